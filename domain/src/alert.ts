@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { ALERT_INTENSITIES, RADII_KM, type DeliveryMode } from './subscription.ts';
+import { instantSchema, pointSchema, stormCellSchema } from './weather.ts';
+
+export const alertSchema = z.object({
+  id: z.uuid(),
+  deviceId: z.uuid(),
+  target: z.enum(['place', 'current']),
+  placeId: z.uuid().nullable(),
+  placeName: z.string().nullable().describe('As it was; null for the current position'),
+  radiusKm: z.literal(RADII_KM),
+  cellId: z.string(),
+  intensity: z.literal(ALERT_INTENSITIES),
+  etaMinutes: z.number().describe('0 when already inside the radius, else 15, 30, 45 or 60'),
+  contactAt: instantSchema.describe('When the outline first touches the radius'),
+  distanceKm: z.number(),
+  issuedAt: instantSchema,
+  state: z.enum(['sent', 'suppressed_night', 'expired']),
+  delivery: z
+    .enum(['silent', 'vibrate', 'sound', 'voice'])
+    .describe('How it was announced, after the night and one-sound rules'),
+});
+export type Alert = z.infer<typeof alertSchema>;
+
+export const alertsReplySchema = z.object({ alerts: z.array(alertSchema) });
+
+/** An alert with the place and the cell as they were when it was issued. */
+export const alertDetailSchema = alertSchema.extend({
+  place: pointSchema.extend({ name: z.string().nullable(), radiusKm: z.literal(RADII_KM) }),
+  cell: stormCellSchema,
+});
+export type AlertDetail = z.infer<typeof alertDetailSchema>;
+
+/** The app creates these Android channels and the server picks one for each alert. */
+export const ANDROID_CHANNEL: Readonly<Record<DeliveryMode, string>> = {
+  silent: 'storm-silent-v1',
+  vibrate: 'storm-vibrate-v1',
+  sound: 'storm-sound-v1',
+  voice: 'storm-sound-v1',
+};
+
+/** iOS has no vibration-only push, so that mode names this bundled sound file of silence. */
+export const IOS_VIBRATE_SOUND = 'silence.wav';

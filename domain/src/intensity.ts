@@ -1,0 +1,11 @@
+export const INTENSITIES = [1, 2, 3, 4] as const;
+
+/** 1 weak, 2 moderate, 3 strong, 4 very strong. */
+export type Intensity = (typeof INTENSITIES)[number];
+
+/** The measured peak from which a cell has each level. */
+export const INTENSITY_DBZ: Readonly<Record<Intensity, number>> = { 1: 35, 2: 40, 3: 45, 4: 55 };
+
+export function intensityOf(peakDbz: number): Intensity {
+  return INTENSITIES.findLast((level) => peakDbz >= INTENSITY_DBZ[level]) ?? 1;
+}

@@ -1,0 +1,20 @@
+/** Reflectivity on the grid, north row first. A byte is `NO_ECHO`, `NOT_OBSERVED` or coded dBZ. */
+export type Field = Uint8Array;
+
+export const NO_ECHO = 0;
+export const NOT_OBSERVED = 255;
+
+/** Half-dBZ steps from −31.5 to 95. */
+export function encodeDbz(dbz: number): number {
+  return Math.max(1, Math.min(254, Math.round((dbz + 32) * 2)));
+}
+
+export function decodeDbz(code: number): number {
+  return code / 2 - 32;
+}
+
+export interface Observation {
+  /** On a 5-minute slot. */
+  timeMs: number;
+  field: Field;
+}
