@@ -1,0 +1,132 @@
+import { type Town, TOWNS } from '@storm-alert/domain/towns';
+
+const DEFAULT_LIMIT = 8;
+
+/** St-Tropez, Ste-Maxime, S. Margherita. */
+const ABBREVIATIONS: ReadonlyMap<string, string> = new Map([
+  ['st', '(?:st|saint)'],
+  ['ste', '(?:ste|sainte)'],
+  ['s', '(?:s|san|sant[ao]?)'],
+]);
+
+/** What may follow a town's name, in folded form. */
+const PROVINCE_NAMES: Readonly<Record<string, string>> = {
+  AL: 'alessandria',
+  AT: 'asti',
+  BI: 'biella',
+  CN: 'cuneo',
+  CO: 'como',
+  CR: 'cremona',
+  GE: 'genova',
+  IM: 'imperia',
+  LC: 'lecco',
+  LO: 'lodi',
+  MB: 'monza',
+  MI: 'milano',
+  NO: 'novara',
+  PC: 'piacenza',
+  PV: 'pavia',
+  SP: 'la spezia',
+  SV: 'savona',
+  TO: 'torino',
+  VA: 'varese',
+  VB: 'verbania',
+  VC: 'vercelli',
+  '06': 'alpes maritimes',
+  '83': 'var',
+};
+
+/** One name of a town. */
+interface Entry {
+  town: Town;
+  /** Its words, one space apart. */
+  spaced: string;
+  /** Its words run together, since "San Remo" is Sanremo and "Santangelo" is Sant'Angelo. */
+  joined: string;
+}
+
+interface Index {
+  /** Most populous first. */
+  entries: Entry[];
+  provinces: string[];
+}
+
+type Matcher = (entry: Entry) => boolean;
+
+/** Lower-case words without accents or punctuation, one space apart. Line breaks are kept. */
+function fold(text: string): string {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[^a-z0-9\n]+/g, ' ');
+}
+
+function buildIndex(): Index {
+  const towns: Town[] = [];
+  const names: string[] = [];
+  for (const town of TOWNS) {
+    towns.push(town);
+    names.push(town.name);
+    if (!town.names) continue;
+    for (const name of Object.values(town.names)) {
+      towns.push(town);
+      names.push(name);
+    }
+  }
+  // Folding all the names as one text keeps the first keystroke fast.
+  const text = fold(names.join('\n'));
+  const spaced = text.split('\n');
+  const joined = text.replace(/ /g, '').split('\n');
+  return {
+    entries: towns.map((town, at) => ({ town, spaced: spaced[at]!, joined: joined[at]! })),
+    provinces: [...new Set(TOWNS.map(({ province }) => province))],
+  };
+}
+
+let index: Index | undefined;
+
+/** From best to worst: the whole name, its start, the starts of its words. */
+function matchersFor(name: string): Matcher[] {
+  const words = name.split(' ').map((word) => ABBREVIATIONS.get(word) ?? word);
+  const whole = new RegExp(`^${words.join('')}$`);
+  const start = new RegExp(`^${words.join('')}`);
+  const wordStarts = words.map((word) => new RegExp(`\\b${word}`));
+  return [
+    ({ joined }) => whole.test(joined),
+    ({ joined }) => start.test(joined),
+    ({ spaced }) => wordStarts.every((wordStart) => wordStart.test(spaced)),
+  ];
+}
+
+/** The text as a name, and as a name followed by a province where it ends with one. */
+function readingsOf(text: string, provinces: string[]): Matcher[][] {
+  const narrowed = provinces.flatMap((province) => {
+    const ending = [province.toLowerCase(), PROVINCE_NAMES[province]].find(
+      (label) => label && text.endsWith(` ${label}`),
+    );
+    if (!ending) return [];
+    const matchers = matchersFor(text.slice(0, -ending.length - 1));
+    return [
+      matchers.map(
+        (matches) => (entry: Entry) => entry.town.province === province && matches(entry),
+      ),
+    ];
+  });
+  return [matchersFor(text), ...narrowed];
+}
+
+/** The towns that a typed text may mean, best match first and then most populous first. */
+export function searchTowns(query: string, limit: number = DEFAULT_LIMIT): Town[] {
+  const text = fold(query).replace(/\s+/g, ' ').trim();
+  if (!text) return [];
+  index ??= buildIndex();
+  const readings = readingsOf(text, index.provinces);
+  const bestFirst = readings[0]!.flatMap((_, rank) => readings.map((reading) => reading[rank]!));
+  const found = new Set<Town>();
+  for (const matches of bestFirst) {
+    if (found.size >= limit) break;
+    index.entries.filter(matches).forEach(({ town }) => found.add(town));
+  }
+  return [...found].slice(0, limit);
+}
