@@ -1,0 +1,29 @@
+import { apiErrorSchema } from '@storm-alert/domain';
+
+const TIMEOUT_MS = 15_000;
+
+/** Empty in the browser build, which talks to the server that served it. */
+export const SERVER_URL: string = (process.env.EXPO_PUBLIC_SERVER_URL ?? '').replace(/\/+$/, '');
+
+/** The server answered, and said no. Any other error means that it was not reached. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export async function request(address: string, init: RequestInit = {}): Promise<Response> {
+  const url = address.startsWith('/') ? SERVER_URL + address : address;
+  const response = await fetch(url, { ...init, signal: AbortSignal.timeout(TIMEOUT_MS) });
+  if (response.ok) return response;
+  const reason = apiErrorSchema.safeParse(await response.json().catch(() => null)).data;
+  throw new Refusal(
+    response.status,
+    reason?.code ?? 'http_error',
+    reason?.message ?? `HTTP ${response.status}`,
+  );
+}

@@ -1,0 +1,1 @@
+export const en = { tabs: { map: 'Map', places: 'Places', settings: 'Settings' } };

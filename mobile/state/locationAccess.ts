@@ -1,0 +1,32 @@
+import * as Location from 'expo-location';
+import { create } from 'zustand';
+
+export type LocationAccess = 'always' | 'whileUsing' | 'denied' | 'unasked';
+
+/** Null until the system has been read. */
+export const useLocationAccess = create<LocationAccess | null>(() => null);
+
+export const isAllowed = (access: LocationAccess | null): boolean =>
+  access === 'always' || access === 'whileUsing';
+
+async function adopt({ status }: Location.PermissionResponse): Promise<LocationAccess> {
+  let access: LocationAccess = status === 'denied' ? 'denied' : 'unasked';
+  if (status === 'granted') {
+    access = (await Location.getBackgroundPermissionsAsync()).granted ? 'always' : 'whileUsing';
+  }
+  useLocationAccess.setState(access);
+  return access;
+}
+
+export async function readLocationAccess(): Promise<LocationAccess> {
+  return adopt(await Location.getForegroundPermissionsAsync());
+}
+
+export async function askWhileUsing(): Promise<LocationAccess> {
+  return adopt(await Location.requestForegroundPermissionsAsync());
+}
+
+export async function askAlways(): Promise<LocationAccess> {
+  await Location.requestBackgroundPermissionsAsync();
+  return readLocationAccess();
+}
