@@ -20,6 +20,7 @@ export default defineConfig({
         test: {
           name: 'browser',
           include: ['e2e/**/*.test.ts'],
+          globalSetup: ['e2e/support/build.ts'],
           expect: { poll: { timeout: 30_000 } },
         },
       },

@@ -1,8 +1,7 @@
-// Draws the pictures in mobile/assets. Run with `npx tsx scripts/icons.ts`; needs `chromium` on PATH.
-import { execFileSync } from 'node:child_process';
+// Draws the pictures in mobile/assets. Run with `npx tsx scripts/icons.ts`.
 import { join } from 'node:path';
 
-import { chromium } from 'playwright-core';
+import { launchChromium } from './chromium.ts';
 
 const NAVY = '#0C2547';
 const BLUE = '#1C93C4';
@@ -66,7 +65,16 @@ interface Picture {
   drawing: string;
 }
 
+/** The head of a track, pointing north from the origin. */
+function arrow(file: string, fill: string, rim: string): Picture {
+  const drawing = `<path d="M0 -17 L14 14 L0 7 L-14 14 Z" fill="${fill}" stroke="${rim}" stroke-width="6"
+    stroke-linejoin="round" paint-order="stroke"/>`;
+  return { file, width: 44, viewBox: square(22), drawing };
+}
+
 const PICTURES: Picture[] = [
+  arrow('arrow-light.png', NAVY, WHITE),
+  arrow('arrow-dark.png', WHITE, NAVY),
   {
     file: 'icon.png',
     width: 1024,
@@ -104,8 +112,7 @@ const PICTURES: Picture[] = [
   },
 ];
 
-const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-const browser = await chromium.launch({ executablePath });
+const browser = await launchChromium();
 const page = await browser.newPage();
 for (const { file, width, height = width, viewBox, drawing } of PICTURES) {
   await page.setViewportSize({ width, height });

@@ -9,6 +9,10 @@ export const COVERAGE_BOUNDS: Bounds = boundsOf(COVERAGE.coordinates.flat());
 
 export const OUTSIDE_COVERAGE = { code: 'outside_coverage', message: 'Outside radar coverage' };
 
-export function isInCoverage({ lat, lon }: Point): boolean {
-  return pointInPolygon([lon, lat], COVERAGE.coordinates) !== false;
+export function isInside(polygon: Polygon, { lat, lon }: Point): boolean {
+  return pointInPolygon([lon, lat], polygon.coordinates) !== false;
+}
+
+export function isInCoverage(point: Point): boolean {
+  return isInside(COVERAGE, point);
 }

@@ -68,6 +68,10 @@ export const framesReplySchema = z.object({
   mode: feedModeSchema,
   credits: z.array(creditSchema),
   frames: z.array(radarFrameSchema),
+  unobserved: z
+    .array(polygonSchema)
+    .describe('Coarse outlines of the ground that the latest observation does not see')
+    .optional(),
 });
 export type FramesReply = z.infer<typeof framesReplySchema>;
 

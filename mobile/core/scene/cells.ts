@@ -1,0 +1,117 @@
+import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { StormCell } from '@storm-alert/domain';
+import { weakMapMemoize } from 'reselect';
+
+import type { Frame } from '../radar/run.ts';
+import {
+  byZoom,
+  feature,
+  INSTANT,
+  LEVEL_COLOUR,
+  ROUND,
+  sourceOf,
+  type Group,
+  type Look,
+  type SceneSource,
+} from './group.ts';
+import { ABOVE_CELLS } from './radar.ts';
+
+const outlines = weakMapMemoize((cells: readonly StormCell[]): SceneSource =>
+  sourceOf(
+    [...cells]
+      .sort((a, b) => a.intensity - b.intensity)
+      .map((cell) => feature(cell.polygon, { id: cell.id, level: cell.intensity })),
+  ),
+);
+
+/** Stronger cells have heavier lines, so that colour is not the only cue. */
+function lineWidth(extra: number): ExpressionSpecification {
+  const at = (weak: number, moderate: number, strong: number): ExpressionSpecification => [
+    'step',
+    ['get', 'level'],
+    weak + extra / 2,
+    2,
+    moderate + extra * 0.75,
+    3,
+    strong + extra,
+  ];
+  return byZoom(at(0.5, 0.9, 1.5), at(2, 2.6, 3.4));
+}
+
+/** One frame's cells. Like its picture they stay mounted, so both change in the same draw. */
+export const cellsGroup = weakMapMemoize(
+  (
+    cells: readonly StormCell[],
+    key: string,
+    kind: Frame['kind'],
+    look: Look,
+    shown: boolean,
+  ): Group => {
+    const opacity = shown ? 1 : 0;
+    const forecast = kind === 'forecast';
+    return {
+      id: `cells-${key}`,
+      source: outlines(cells),
+      below: ABOVE_CELLS,
+      layers: [
+        {
+          id: `cells-fill-${key}`,
+          type: 'fill',
+          paint: {
+            'fill-color': LEVEL_COLOUR,
+            'fill-opacity': opacity * (forecast ? 0.15 : 0.3),
+            'fill-opacity-transition': INSTANT,
+          },
+        },
+        {
+          id: `cells-rim-${key}`,
+          type: 'line',
+          layout: ROUND,
+          paint: {
+            'line-color': forecast ? look.halo : look.ink,
+            'line-width': lineWidth(1.4),
+            'line-opacity': opacity * (forecast ? 0.9 : 0.7),
+            'line-opacity-transition': INSTANT,
+          },
+        },
+        {
+          id: `cells-line-${key}`,
+          type: 'line',
+          paint: {
+            'line-color': LEVEL_COLOUR,
+            'line-width': lineWidth(forecast ? 0.4 : 0),
+            'line-opacity': opacity,
+            'line-opacity-transition': INSTANT,
+            ...(forecast && { 'line-dasharray': [2, 1.3] }),
+          },
+        },
+      ],
+    };
+  },
+);
+
+const selectionLayers = weakMapMemoize((look: Look): Group['layers'] => [
+  {
+    id: 'selection-glow',
+    type: 'line',
+    layout: ROUND,
+    paint: {
+      'line-color': look.halo,
+      'line-width': byZoom(5, 6),
+      'line-gap-width': byZoom(2, 4.5),
+    },
+  },
+  {
+    id: 'selection-line',
+    type: 'line',
+    layout: ROUND,
+    paint: { 'line-color': look.ink, 'line-width': 2, 'line-gap-width': byZoom(4, 7) },
+  },
+]);
+
+export const selectionGroup = weakMapMemoize((look: Look, cell: StormCell | undefined): Group => ({
+  id: 'selection',
+  source: sourceOf(cell ? [feature(cell.polygon, { id: cell.id })] : []),
+  below: look.weatherBelow,
+  layers: selectionLayers(look),
+}));

@@ -1,0 +1,73 @@
+import {
+  contactMinutes,
+  waypointsOf,
+  type StormCell,
+  type Sweep,
+  type Target,
+} from '@storm-alert/domain';
+import { weakMapMemoize } from 'reselect';
+
+import { strongestFirst, sweepsOf, touchesCoverage } from '../radar/outlook.ts';
+import { worldPixel } from './view.ts';
+
+/** How many tracks each zoom draws at most. From the next zoom on, all are drawn. */
+const TRACKS_AT_ZOOM = [
+  { zoom: 5, most: 7 },
+  { zoom: 6, most: 10 },
+  { zoom: 7, most: 24 },
+  { zoom: 8, most: 60 },
+  { zoom: 9, most: 150 },
+];
+export const ALL_TRACKS_ZOOM = 10;
+const SPACING_PX = 20;
+
+export interface Standing {
+  /** 0 for the cell that matters most. */
+  rank: number;
+  fromZoom: number;
+}
+
+function threatens(sweep: Sweep, targets: readonly Target[]): boolean {
+  return targets.some(
+    ({ lat, lon, radiusKm }) => contactMinutes(sweep, lat, lon, radiusKm) < Infinity,
+  );
+}
+
+/** Bound for a place counts as a level and a half more; clear of the coverage, as that much less. */
+function weightOf(sweep: Sweep, targets: readonly Target[]): number {
+  const concern = threatens(sweep, targets) ? 1 : touchesCoverage(sweep.cell) ? 0 : -1;
+  return sweep.cell.intensity + 1.5 * concern;
+}
+
+/** Gives each cell, by id, the zoom from which its track has room beside those that matter more. */
+export const standingsOf = weakMapMemoize(
+  (cells: readonly StormCell[], targets: readonly Target[]): ReadonlyMap<string, Standing> => {
+    const ranked = sweepsOf(cells)
+      .map((sweep) => ({
+        cell: sweep.cell,
+        weight: weightOf(sweep, targets),
+        pixels: waypointsOf(sweep.cell).map((point) => worldPixel(point, 0)),
+        fromZoom: ALL_TRACKS_ZOOM,
+      }))
+      .sort((a, b) => b.weight - a.weight || strongestFirst(a.cell, b.cell));
+
+    const drawn: typeof ranked = [];
+    for (const { zoom, most } of TRACKS_AT_ZOOM) {
+      const spacing = SPACING_PX / 2 ** zoom;
+      for (const entry of ranked) {
+        if (drawn.length >= most) break;
+        const crowded = drawn.some(({ pixels }) =>
+          pixels.some((a) =>
+            entry.pixels.some(
+              (b) => Math.abs(a.x - b.x) < spacing && Math.abs(a.y - b.y) < spacing,
+            ),
+          ),
+        );
+        if (crowded) continue;
+        entry.fromZoom = zoom;
+        drawn.push(entry);
+      }
+    }
+    return new Map(ranked.map(({ cell, fromZoom }, rank) => [cell.id, { rank, fromZoom }]));
+  },
+);

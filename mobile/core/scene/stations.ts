@@ -1,0 +1,35 @@
+import type { StationTemp } from '@storm-alert/domain';
+import { weakMapMemoize } from 'reselect';
+
+import { pointFeature, sourceOf, textPaint, type Group, type Look } from './group.ts';
+
+export const STATIONS_ZOOM = 11;
+
+export function temperatureLabel(tempC: number): string {
+  const tenths = Math.round(tempC * 10);
+  return `${tenths < 0 ? '−' : ''}${(Math.abs(tenths) / 10).toFixed(1)}°`;
+}
+
+export const stationsGroup = weakMapMemoize(
+  (stations: readonly StationTemp[], look: Look): Group => ({
+    id: 'stations',
+    source: sourceOf(
+      stations.map((station) => pointFeature(station, { text: temperatureLabel(station.tempC) })),
+    ),
+    layers: [
+      {
+        id: 'station-temperatures',
+        type: 'symbol',
+        minzoom: STATIONS_ZOOM,
+        layout: {
+          'text-field': ['get', 'text'],
+          'text-font': look.font,
+          'text-size': 17,
+          'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+          'text-radial-offset': 0.8,
+        },
+        paint: { ...textPaint(look), 'text-halo-width': 2.2 },
+      },
+    ],
+  }),
+);

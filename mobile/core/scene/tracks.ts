@@ -1,0 +1,184 @@
+import {
+  HORIZON_MINUTES,
+  KM_PER_DEGREE,
+  kmPerDegreeLon,
+  RADIANS_PER_DEGREE,
+  waypointsOf,
+  type Point,
+  type StormCell,
+} from '@storm-alert/domain';
+import type { Feature } from 'geojson';
+import { weakMapMemoize } from 'reselect';
+
+import type { Standing } from './crowding.ts';
+import {
+  byZoom,
+  HAS_ROOM,
+  INSTANT,
+  lineFeature,
+  pointFeature,
+  ROUND,
+  sourceOf,
+  textPaint,
+  type Group,
+  type Look,
+  type SceneSource,
+} from './group.ts';
+
+/** The end of a track is labelled first, then its middle. */
+const LABEL_ORDER: Record<number, number> = { 60: 0, 30: 1, 15: 2, 45: 2 };
+
+export interface Tracks {
+  shapes: SceneSource;
+  /** Apart from the shapes, which must still draw when a phone is offline and lacks the font. */
+  labels: SceneSource;
+}
+
+function bearingDeg(from: Point, to: Point): number {
+  const eastKm = (to.lon - from.lon) * kmPerDegreeLon(to.lat);
+  return Math.atan2(eastKm, (to.lat - from.lat) * KM_PER_DEGREE) / RADIANS_PER_DEGREE;
+}
+
+/** The side of a track on which its labels do not cover it. */
+function labelAnchor(bearing: number): string {
+  return Math.abs(Math.sin(bearing * RADIANS_PER_DEGREE)) > 0.8
+    ? 'top'
+    : Math.tan(bearing * RADIANS_PER_DEGREE) > 0
+      ? 'top-left'
+      : 'top-right';
+}
+
+export const tracksOf = weakMapMemoize(
+  (
+    cells: readonly StormCell[],
+    standings: ReadonlyMap<string, Standing>,
+    selectedId: string | null,
+    stillText: string,
+  ): Tracks => {
+    const shapes: Feature[] = [];
+    const labels: Feature[] = [];
+    for (const cell of cells) {
+      const { rank, fromZoom } =
+        cell.id === selectedId ? { rank: -1, fromZoom: 0 } : standings.get(cell.id)!;
+      const common = {
+        id: cell.id,
+        fromZoom,
+        minor: cell.intensity < 3 && rank > 2,
+        order: rank * 3,
+      };
+      const points = waypointsOf(cell);
+      if (cell.speedKmh === 0) {
+        labels.push(pointFeature(points[0]!, { ...common, text: stillText, anchor: 'top' }));
+        continue;
+      }
+      shapes.push(lineFeature(points, { ...common, part: 'line' }));
+      cell.track.forEach((point, index) => {
+        const { minutes } = point;
+        const bearing = bearingDeg(points[index]!, point);
+        shapes.push(
+          pointFeature(point, {
+            ...common,
+            bearing,
+            part: minutes === HORIZON_MINUTES ? 'head' : 'mark',
+          }),
+        );
+        labels.push(
+          pointFeature(point, {
+            ...common,
+            text: `+${minutes}`,
+            anchor: labelAnchor(bearing),
+            order: common.order + LABEL_ORDER[minutes]!,
+          }),
+        );
+      });
+    }
+    return { shapes: sourceOf(shapes), labels: sourceOf(labels) };
+  },
+);
+
+export const trackGroups = weakMapMemoize((tracks: Tracks, look: Look, shown: boolean): Group[] => {
+  const opacity = shown ? 1 : 0;
+  const only = (part: string): Group['layers'][number]['filter'] => [
+    'all',
+    ['==', ['get', 'part'], part],
+    HAS_ROOM,
+  ];
+  const line = (id: string, colour: string, extra: number): Group['layers'][number] => ({
+    id,
+    type: 'line',
+    filter: only('line'),
+    layout: ROUND,
+    paint: {
+      'line-color': colour,
+      'line-width': byZoom(
+        ['case', ['get', 'minor'], 1 + extra, 1.7 + extra],
+        ['case', ['get', 'minor'], 1.6 + extra, 2.6 + extra],
+      ),
+      'line-opacity': opacity,
+      'line-opacity-transition': INSTANT,
+    },
+  });
+  return [
+    {
+      id: 'tracks',
+      source: tracks.shapes,
+      layers: [
+        line('track-rim', look.halo, 1.8),
+        line('track-line', look.ink, 0),
+        {
+          id: 'track-marks',
+          type: 'circle',
+          filter: only('mark'),
+          paint: {
+            'circle-color': look.halo,
+            'circle-radius': byZoom(1.2, 3),
+            'circle-stroke-color': look.ink,
+            'circle-stroke-width': byZoom(1.2, 2),
+            'circle-opacity': opacity,
+            'circle-stroke-opacity': opacity,
+            'circle-opacity-transition': INSTANT,
+            'circle-stroke-opacity-transition': INSTANT,
+          },
+        },
+        {
+          id: 'track-heads',
+          type: 'symbol',
+          filter: only('head'),
+          layout: {
+            'icon-image': look.arrow,
+            'icon-rotate': ['get', 'bearing'],
+            'icon-size': byZoom(0.3, 0.48),
+            'icon-allow-overlap': true,
+            'icon-ignore-placement': true,
+          },
+          paint: { 'icon-opacity': opacity, 'icon-opacity-transition': INSTANT },
+        },
+      ],
+    },
+    {
+      id: 'track-labels',
+      source: tracks.labels,
+      layers: [
+        {
+          id: 'track-labels',
+          type: 'symbol',
+          filter: HAS_ROOM,
+          layout: {
+            'text-field': ['get', 'text'],
+            'text-font': look.font,
+            'text-size': byZoom(10.5, 13),
+            'text-anchor': ['get', 'anchor'],
+            'text-radial-offset': 0.55,
+            'text-padding': 2,
+            'symbol-sort-key': ['get', 'order'],
+          },
+          paint: {
+            ...textPaint(look),
+            'text-opacity': opacity,
+            'text-opacity-transition': INSTANT,
+          },
+        },
+      ],
+    },
+  ];
+});

@@ -1,0 +1,26 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { FrameFiles } from '../../core/radar/frameFiles.ts';
+
+const folder = (): Directory => new Directory(Paths.cache, 'radar');
+
+export const frameFiles: FrameFiles = {
+  async uriOf(name) {
+    const file = new File(folder(), name);
+    return file.exists ? file.uri : null;
+  },
+  async readText(name) {
+    const file = new File(folder(), name);
+    return file.exists ? file.text() : null;
+  },
+  async write(name, contents) {
+    folder().create({ idempotent: true });
+    const draft = new File(folder(), `${name}.part`);
+    draft.write(contents);
+    draft.moveSync(new File(folder(), name), { overwrite: true });
+  },
+  async keepOnly(names) {
+    if (!folder().exists) return;
+    for (const entry of folder().list()) if (!names.has(entry.name)) entry.delete();
+  },
+};

@@ -1,0 +1,203 @@
+import { clockTime, STORM_NAME, type StormCell } from '@storm-alert/domain';
+import { townName } from '@storm-alert/domain/towns';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  arrivalsOf,
+  compassPoint,
+  townsOnPath,
+  type Arrival,
+} from '../../core/radar/cellReport.ts';
+import { ready } from '../../core/radar/run.ts';
+import { shownFrame } from '../../core/timeline/timeline.ts';
+import { useLanguage } from '../../state/language.ts';
+import { usePlaces } from '../../state/places.ts';
+import { useTimeline } from '../../state/radar/timelineStore.ts';
+import { useRadar } from '../../state/radar/useRadar.ts';
+import { corner, gap, themedStyles } from '../../theme/index.ts';
+import { Copy } from '../Copy.tsx';
+import { Glyph } from '../Glyph.tsx';
+import { LevelBadge } from '../LevelBadge.tsx';
+import { Tap } from '../Tap.tsx';
+import { standingOf, useServerMinute } from './outlookText.ts';
+
+function Fact({
+  icon,
+  text,
+  detail,
+}: {
+  icon: ReactNode;
+  text: string;
+  detail?: string;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.fact}>
+      <View style={styles.icon}>{icon}</View>
+      <View style={styles.words}>
+        <Copy kind="row">{text}</Copy>
+        {detail && <Copy kind="caption">{detail}</Copy>}
+      </View>
+    </View>
+  );
+}
+
+function Heading({ cell }: { cell: StormCell }): ReactElement {
+  const { t } = useTranslation('map');
+  if (cell.speedKmh === 0)
+    return (
+      <Fact
+        icon={<Glyph name="pause-circle-outline" size={20} tone="secondary" />}
+        text={t('cell.standing')}
+      />
+    );
+  const turned = { transform: [{ rotate: `${cell.directionDeg}deg` }] };
+  return (
+    <Fact
+      icon={
+        <View style={turned}>
+          <Glyph name="arrow-up" size={20} tone="secondary" />
+        </View>
+      }
+      text={t('cell.heading', {
+        direction: t(`cell.compass.${compassPoint(cell.directionDeg)}`),
+        speed: Math.round(cell.speedKmh),
+      })}
+    />
+  );
+}
+
+function ArrivalFact({
+  arrival: { place, threat },
+  nowMs,
+}: {
+  arrival: Arrival;
+  nowMs: number;
+}): ReactElement {
+  const { t } = useTranslation('map');
+  const about = { name: place.name, radius: place.radiusKm };
+  if (!threat)
+    return (
+      <Fact
+        icon={<Glyph name="location-outline" size={20} tone="secondary" />}
+        text={t('cell.misses', about)}
+        detail={t('cell.missesDetail', about)}
+      />
+    );
+  const { key, values } = standingOf(threat, nowMs);
+  const words = { ...about, ...values };
+  return (
+    <Fact
+      icon={<Glyph name="location" size={20} tone="accentText" />}
+      text={t(`cell.${key}`, words)}
+      detail={t(`outlook.${key}Detail`, words)}
+    />
+  );
+}
+
+/** Where the cell goes from the latest observation, whichever stop the slider is at. */
+const Forecast = memo(function Forecast({ cell }: { cell: StormCell }): ReactElement {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  const language = useLanguage();
+  const nowMs = useServerMinute();
+  const places = usePlaces();
+  const arrivals = useMemo(() => arrivalsOf(cell, places), [cell, places]);
+  const towns = useMemo(() => townsOnPath(cell), [cell]);
+  return (
+    <>
+      {arrivals.map((arrival) => (
+        <ArrivalFact key={arrival.place.id} arrival={arrival} nowMs={nowMs} />
+      ))}
+      <View testID="towns-on-path" style={styles.towns}>
+        <Copy kind="caption">{t(towns.length > 0 ? 'cell.towns' : 'cell.noTowns')}</Copy>
+        {towns.map(({ town, contactMs }) => (
+          <View key={`${town.name} ${town.province}`} accessible style={styles.town}>
+            <Copy kind="caption" tone="body">
+              {townName(town, language)}
+            </Copy>
+            <Copy kind="label" style={styles.townTime}>
+              {contactMs <= nowMs ? t('time.present') : clockTime(contactMs)}
+            </Copy>
+          </View>
+        ))}
+      </View>
+      {places.length === 0 && <Copy kind="caption">{t('cell.noPlaces')}</Copy>}
+    </>
+  );
+});
+
+/** A cell as it is at the shown instant, and what lies ahead of it. */
+export function CellFacts({
+  lastSeen,
+  onClose,
+}: {
+  lastSeen: StormCell;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  const language = useLanguage();
+  const frame = useTimeline(shownFrame)!;
+  const { sweeps } = useRadar();
+  const shown = ready(frame.cells)?.find(({ id }) => id === lastSeen.id);
+  const latest = sweeps?.find(({ cell }) => cell.id === lastSeen.id)?.cell;
+  const cell = shown ?? lastSeen;
+  return (
+    <View style={styles.facts}>
+      <View style={styles.fact}>
+        <LevelBadge level={cell.intensity} />
+        <View style={styles.words}>
+          <Copy kind="value" role="heading" style={styles.title}>
+            {STORM_NAME[language][cell.intensity]}
+          </Copy>
+          <Copy kind="caption">
+            {shown
+              ? `${Math.round(cell.maxDbz)} dBZ · ${t(`cell.trend.${cell.trend}`)}`
+              : t('cell.absent', { time: clockTime(frame.timeMs) })}
+          </Copy>
+        </View>
+        <Tap aria-label={t('cell.close')} onPress={onClose} style={styles.close}>
+          <Glyph name="close" tone="secondary" />
+        </Tap>
+      </View>
+      <Heading cell={cell} />
+      {latest ? (
+        <Forecast cell={latest} />
+      ) : (
+        <Fact
+          icon={<Glyph name="information-circle-outline" size={20} tone="secondary" />}
+          text={t(sweeps ? 'cell.gone' : 'cell.noForecast')}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  facts: {
+    gap: gap.sm,
+    marginHorizontal: gap.gutter,
+    paddingBottom: gap.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colours.divider,
+  },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: gap.md - 2 },
+  icon: { width: 32, alignItems: 'center' },
+  words: { flex: 1 },
+  title: { fontSize: 19, lineHeight: 24 },
+  close: { marginRight: -gap.sm },
+  towns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: gap.xs + 2 },
+  town: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.xs + 1,
+    paddingHorizontal: gap.sm + 2,
+    paddingVertical: gap.xs,
+    borderRadius: corner.pill,
+    backgroundColor: colours.accentWash,
+  },
+  townTime: { fontSize: 12.5 },
+}));

@@ -1,0 +1,57 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useMapChoices } from '../../state/radar/mapChoices.ts';
+import { usePlayback } from '../../state/radar/usePlayback.ts';
+import { gap, themedStyles, TOUCH_SIZE } from '../../theme/index.ts';
+import { CellSheet } from './CellSheet.tsx';
+import { Legend } from './Legend.tsx';
+import { LiveMap, type LiveMapHandle } from './LiveMap.tsx';
+import { MapButtons } from './MapButtons.tsx';
+import { OutlookPanel } from './OutlookPanel.tsx';
+import { StatusHeader } from './StatusHeader.tsx';
+import { TimeControls } from './TimeControls.tsx';
+import { useSize } from './useSize.ts';
+
+/** The sheet leaves the rest of the map for the cell that it describes. */
+const SHEET_SHARE = 0.54;
+
+function Playback(): null {
+  usePlayback();
+  return null;
+}
+
+export function MapScreen(): ReactElement {
+  const styles = useStyles();
+  const top = useSafeAreaInsets().top + gap.float;
+  const map = useRef<LiveMapHandle>(null);
+  const [stage, onStageLayout] = useSize();
+  const [foot, onFootLayout] = useSize();
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const sheetOpen = useMapChoices(({ cellId }) => cellId !== null);
+
+  const bottom = Math.max(sheetOpen ? sheetHeight : 0, foot?.height ?? 0);
+  return (
+    <View style={styles.screen}>
+      <View style={styles.stage} onLayout={onStageLayout}>
+        {stage && foot && <LiveMap ref={map} {...stage} top={top + TOUCH_SIZE} bottom={bottom} />}
+        <View style={styles.foot} onLayout={onFootLayout} aria-hidden={sheetOpen}>
+          <Legend />
+          <OutlookPanel onChoose={(point) => map.current?.show(point)} />
+        </View>
+        <StatusHeader top={top} />
+        {stage && <CellSheet maxHeight={stage.height * SHEET_SHARE} onHeight={setSheetHeight} />}
+        <MapButtons top={top} onLocated={(point) => map.current?.show(point)} />
+      </View>
+      <TimeControls />
+      <Playback />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  screen: { flex: 1, backgroundColor: colours.page },
+  stage: { flex: 1, overflow: 'hidden' },
+  foot: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+}));

@@ -1,0 +1,126 @@
+import { clockTime } from '@storm-alert/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { hasFailed, isSettled, type Frame } from '../../core/radar/run.ts';
+import { offsetLabel } from '../../core/timeline/axis.ts';
+import { shownFrame } from '../../core/timeline/timeline.ts';
+import { dispatch, useTimeline } from '../../state/radar/timelineStore.ts';
+import { corner, gap, themedStyles, TOUCH_SIZE } from '../../theme/index.ts';
+import { Copy } from '../Copy.tsx';
+import { Glyph } from '../Glyph.tsx';
+import { useTabPillRoom } from '../TabPill.tsx';
+import { Tap } from '../Tap.tsx';
+import { MAP_TEXT_SCALE } from './metrics.ts';
+import { scrub } from './scrub.ts';
+import { TimeSlider } from './TimeSlider.tsx';
+import { useShownMinutes } from './useStops.ts';
+
+function stateOf(frame: Frame): Frame['kind'] | 'loading' | 'failed' {
+  if (hasFailed(frame)) return 'failed';
+  return isSettled(frame) ? frame.kind : 'loading';
+}
+
+function PlayButton(): ReactElement {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  const playing = useTimeline((timeline) => timeline.playing);
+  const hasRadar = useTimeline(({ run }) => run !== null);
+  const action = playing ? 'pause' : 'play';
+  return (
+    <Tap
+      testID="play"
+      aria-label={t(`time.${action}`)}
+      disabled={!hasRadar}
+      onPress={() => dispatch({ type: action })}
+      style={styles.play}
+    >
+      <Glyph name={action} size={20} tone="onAccent" />
+    </Tap>
+  );
+}
+
+function NowButton(): ReactElement | null {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  const away = useTimeline(({ pinnedMs, playing }) => playing || pinnedMs !== null);
+  if (!away) return null;
+  return (
+    <Tap aria-label={t('time.toNowLabel')} onPress={() => scrub({ type: 'seek', minutes: 0 })}>
+      <Copy
+        kind="label"
+        tone="accentText"
+        maxFontSizeMultiplier={MAP_TEXT_SCALE}
+        style={styles.now}
+      >
+        {t('time.toNow')}
+      </Copy>
+    </Tap>
+  );
+}
+
+const PLAY_BUTTON = <PlayButton />;
+const NOW_BUTTON = <NowButton />;
+
+/** Play, the shown instant and the slider. They never fold away, even under the cell sheet. */
+export function TimeControls(): ReactElement {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  const clearOfTabs = { paddingBottom: useTabPillRoom() + gap.xs };
+  const frame = useTimeline(shownFrame);
+  const offset = offsetLabel(useShownMinutes());
+  const clock = frame ? clockTime(frame.timeMs) : '–';
+  const state = frame ? t(`time.${stateOf(frame)}`) : '';
+  return (
+    <View style={[styles.controls, clearOfTabs]}>
+      <View style={styles.row}>
+        {PLAY_BUTTON}
+        <View style={styles.instant}>
+          <Copy
+            testID="time-label"
+            kind="value"
+            maxFontSizeMultiplier={MAP_TEXT_SCALE}
+            style={styles.offset}
+          >
+            {frame ? offset : '–'}
+          </Copy>
+          {frame && (
+            <View style={styles.beside}>
+              <Copy testID="time-clock" kind="label" maxFontSizeMultiplier={MAP_TEXT_SCALE}>
+                {clock}
+              </Copy>
+              <Copy
+                testID="time-kind"
+                kind="caption"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAP_TEXT_SCALE}
+              >
+                {state}
+              </Copy>
+            </View>
+          )}
+        </View>
+        {NOW_BUTTON}
+      </View>
+      <TimeSlider spoken={`${offset}, ${clock}, ${state}`} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  controls: { paddingTop: gap.sm, backgroundColor: colours.card },
+  row: { flexDirection: 'row', alignItems: 'center', gap: gap.md, paddingHorizontal: gap.gutter },
+  play: { width: TOUCH_SIZE, borderRadius: corner.pill, backgroundColor: colours.accentText },
+  instant: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: gap.sm },
+  // Wide enough for "+60 min", so that what stands beside it does not jiggle.
+  offset: { minWidth: 84 },
+  beside: { flexShrink: 1 },
+  now: {
+    paddingHorizontal: gap.float,
+    paddingVertical: gap.sm - 1,
+    borderRadius: corner.card,
+    overflow: 'hidden',
+    backgroundColor: colours.accentWash,
+  },
+}));

@@ -1,0 +1,8 @@
+// Builds what the package ships, into dist/: the server and the app for the browser.
+import { join } from 'node:path';
+
+import { buildServer } from './buildServer.ts';
+import { buildWeb } from './buildWeb.ts';
+import { ROOT } from './expo.ts';
+
+await Promise.all([buildServer(join(ROOT, 'dist')), buildWeb()]);

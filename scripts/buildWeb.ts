@@ -1,0 +1,73 @@
+import { createHash } from 'node:crypto';
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { createRequire } from 'node:module';
+import { join, relative } from 'node:path';
+
+import { lock } from 'proper-lockfile';
+
+import { MOBILE, ROOT, runExpo } from './expo.ts';
+
+export const WEB_DIR = join(ROOT, 'dist/web');
+
+const STAMP = join(ROOT, 'dist/.web-sources');
+const WORKER = 'maplibre-gl-worker.mjs';
+const SOURCE_FOLDERS = [
+  'domain/src',
+  ...['app', 'assets', 'core', 'state', 'theme', 'ui'].map((name) => `mobile/${name}`),
+];
+const SOURCE_FILES = ['package-lock.json', 'mobile/app.config.ts', 'mobile/index.ts'];
+
+function sourcesHash(): string {
+  const files = SOURCE_FOLDERS.flatMap((folder) =>
+    readdirSync(join(ROOT, folder), { recursive: true, withFileTypes: true }),
+  )
+    .filter((entry) => entry.isFile())
+    .map((entry) => relative(ROOT, join(entry.parentPath, entry.name)));
+  const hash = createHash('sha256');
+  for (const file of [...SOURCE_FILES, ...files.sort()])
+    hash.update(file).update(readFileSync(join(ROOT, file)));
+  return hash.digest('hex');
+}
+
+/** Builds the app for the browser into dist/web, unless that is current. */
+export async function buildWeb(): Promise<void> {
+  // MapLibre loads its worker by address; Expo serves and exports what is in public/.
+  cpSync(
+    createRequire(join(MOBILE, 'package.json')).resolve(`maplibre-gl/dist/${WORKER}`),
+    join(MOBILE, 'public', WORKER),
+  );
+  mkdirSync(WEB_DIR, { recursive: true });
+  const unlock = await lock(WEB_DIR, { retries: { retries: 600, factor: 1 } });
+  try {
+    const hash = sourcesHash();
+    if (
+      existsSync(STAMP) &&
+      readFileSync(STAMP, 'utf8') === hash &&
+      existsSync(join(WEB_DIR, 'index.html'))
+    )
+      return;
+    console.log('Building the app for the browser; the first time takes about a minute…');
+    const draft = join(MOBILE, 'dist/web');
+    // This build is served by the server that it talks to.
+    await runExpo(['export', '--platform', 'web', '--output-dir', draft], {
+      EXPO_PUBLIC_SERVER_URL: '',
+      EXPO_NO_DOTENV: '1',
+    });
+    rmSync(WEB_DIR, { recursive: true });
+    renameSync(draft, WEB_DIR);
+    writeFileSync(STAMP, hash);
+  } finally {
+    await unlock();
+  }
+}
+
+if (process.argv[1] === import.meta.filename) await buildWeb();
