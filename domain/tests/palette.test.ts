@@ -1,0 +1,42 @@
+import {
+  differenceCiede2000,
+  filterDeficiencyDeuter,
+  filterDeficiencyProt,
+  filterDeficiencyTrit,
+  interpolate,
+  lab,
+} from 'culori';
+import { describe, expect, it } from 'vitest';
+
+import { INTENSITY_COLOUR, intensityOf, RAIN_BANDS } from '../src/index.ts';
+
+const distance = differenceCiede2000();
+const LEVELS = Object.values(INTENSITY_COLOUR);
+const SIGHTS = {
+  protanopia: filterDeficiencyProt(1),
+  deuteranopia: filterDeficiencyDeuter(1),
+  tritanopia: filterDeficiencyTrit(1),
+};
+
+describe.each(Object.entries(SIGHTS))('with %s', (_, see) => {
+  it('the four levels stay apart and get darker in order', () => {
+    const seen = LEVELS.map((colour) => see(lab(colour)));
+    for (const [i, a] of seen.entries()) {
+      for (const b of seen.slice(i + 1)) {
+        expect(distance(a, b)).toBeGreaterThan(12);
+        expect(lab(a).l).toBeGreaterThan(lab(b).l);
+      }
+    }
+  });
+
+  it.each(['#DCE9D2', '#152B4A'])('no level looks like rain over %s', (ground) => {
+    for (const { colour, opacity } of RAIN_BANDS) {
+      const rain = see(interpolate([ground, colour])(opacity));
+      for (const level of LEVELS) expect(distance(see(lab(level)), rain)).toBeGreaterThan(10);
+    }
+  });
+});
+
+it('rates a cell by its peak', () => {
+  expect([35, 39.5, 40, 44.5, 45, 54.5, 55, 70].map(intensityOf)).toEqual([1, 1, 2, 2, 3, 3, 4, 4]);
+});

@@ -1,0 +1,90 @@
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+
+import { filesOf } from '../core/radar/fetchParts.ts';
+import { loadRun } from '../core/radar/loadRun.ts';
+import { hasFailed, isSettled, runOf } from '../core/radar/run.ts';
+import { at, listingAt, roundCell } from './support/runs.ts';
+
+const PNG = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0xae, 0x42, 0x60, 0x82);
+
+let disk, requests, broken;
+
+const files = {
+  uriOf: async (name) => (disk.has(name) ? `file:///${name}` : null),
+  readText: async (name) => disk.get(name) ?? null,
+  write: async (name, contents) => void disk.set(name, contents),
+  keepOnly: async (names) => void (disk = new Map([...disk].filter(([name]) => names.has(name)))),
+};
+
+beforeEach(() => {
+  [disk, requests, broken] = [new Map(), [], () => undefined];
+  vi.stubGlobal('fetch', async (url) => {
+    requests.push(url);
+    const time = /time=(.*)/.exec(url)?.[1];
+    return (
+      broken(url) ??
+      (time
+        ? Response.json({ cells: [roundCell({ timeMs: Date.parse(time) })] })
+        : new Response(PNG))
+    );
+  });
+});
+afterEach(() => vi.unstubAllGlobals());
+
+async function load(listing, known = []) {
+  let last;
+  await loadRun(runOf(listing, known), {
+    files,
+    onProgress: (run) => (last = run),
+    signal: new AbortController().signal,
+  });
+  return last;
+}
+
+it('loads the newest frame first, and forecasts cells without asking for them', async () => {
+  const run = await load(listingAt());
+  expect(requests.slice(0, 2).sort()).toEqual([
+    '/cells?time=2026-07-11T12:00:00.000Z',
+    '/tiles/o0/5/16/11.png',
+  ]);
+  expect(requests).toHaveLength(25 + 13);
+  expect(run.frames.every(isSettled)).toBe(true);
+  expect(run.frames.at(-1).cells[0].centroidLon).toBeCloseTo(run.latest.cells[0].track[3].lon, 3);
+});
+
+it('fetches only what is new on a refresh', async () => {
+  const { frames } = await load(listingAt());
+  requests = [];
+  await load(listingAt(5), frames);
+  expect(requests).toHaveLength(13 + 1);
+});
+
+it('starts cold and offline with every frame, viewed or not', async () => {
+  await load(listingAt());
+  broken = () => Promise.reject(new TypeError('offline'));
+  expect((await load(listingAt())).frames.filter(hasFailed)).toEqual([]);
+  disk.clear();
+  expect((await load(listingAt())).frames.filter(hasFailed)).toHaveLength(25);
+});
+
+it.each([
+  ['an error', () => new Response('', { status: 500 })],
+  ['a sign-in page', () => new Response('<html>Wi-Fi</html>')],
+  ['half a file', () => new Response(PNG.slice(0, 6))],
+])('marks a tile that answers %s as failed, and asks for it alone next time', async (_, reply) => {
+  broken = (url) => (url.includes('/o-20/') ? reply() : undefined);
+  const first = await load(listingAt());
+  expect(first.frames.filter(hasFailed).map(({ timeMs }) => timeMs)).toEqual([at(-20)]);
+  [requests, broken] = [[], () => undefined];
+  expect((await load(listingAt(), first.frames)).frames.some(hasFailed)).toBe(false);
+  expect(requests).toEqual(['/tiles/o-20/5/16/11.png']);
+});
+
+it('holds 25 frames after 24 hours', async () => {
+  let frames = [];
+  for (let minutes = 0; minutes <= 24 * 60; minutes += 5) {
+    ({ frames } = await load(listingAt(minutes), frames));
+    await files.keepOnly(filesOf(frames));
+  }
+  expect([frames.length, disk.size]).toEqual([25, 25 + 13]);
+});

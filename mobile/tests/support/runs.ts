@@ -1,0 +1,67 @@
+import { FRAME_TILE_BOUNDS, MINUTE_MS, moveCell, toIso } from '@storm-alert/domain';
+
+import { NOON, roundCell } from '../../../domain/tests/cells.ts';
+import { runOf } from '../../core/radar/run.ts';
+import { STOP_MINUTES } from '../../core/timeline/axis.ts';
+import { emptyTimeline, reduce } from '../../core/timeline/timeline.ts';
+
+export { NOON, roundCell, TURIN } from '../../../domain/tests/cells.ts';
+
+export const at = (minutes) => NOON + minutes * MINUTE_MS;
+
+/** A `/frames` reply whose latest observation is `latest` minutes after noon. */
+export function listingAt(latest = 0, { gaps = [], unobserved = [] } = {}) {
+  return {
+    serverTime: toIso(at(latest + 2)),
+    nextExpectedAt: toIso(at(latest + 7)),
+    mode: 'live',
+    credits: [],
+    unobserved,
+    frames: STOP_MINUTES.filter((minutes) => !gaps.includes(latest + minutes)).map((minutes) => ({
+      time: toIso(at(latest + minutes)),
+      kind: minutes > 0 ? 'forecast' : 'observed',
+      tileUrlTemplate: `/tiles/${minutes > 0 ? `${latest}f` : 'o'}${latest + minutes}/{z}/{x}/{y}.png`,
+      bounds: FRAME_TILE_BOUNDS,
+    })),
+  };
+}
+
+/** A fully loaded run. `cellsAt` gives an observed frame's cells. */
+export function loadedRun(
+  latest = 0,
+  { known = [], cellsAt = (timeMs) => [roundCell({ timeMs })], ...options } = {},
+) {
+  const run = runOf(listingAt(latest, options), known);
+  const frames = run.frames.map((frame) => {
+    if (frame.cells !== 'loading') return frame;
+    const lead = (frame.timeMs - at(latest)) / MINUTE_MS;
+    const cells =
+      lead > 0 ? cellsAt(at(latest)).map((cell) => moveCell(cell, lead)) : cellsAt(frame.timeMs);
+    return { ...frame, cells, picture: { uri: `file:///${frame.key}` } };
+  });
+  return { ...run, frames, latest: frames.find(({ timeMs }) => timeMs === at(latest)) };
+}
+
+export const after = (timeline, ...events) => events.reduce(reduce, timeline);
+
+export const timelineOf = (run) => after(emptyTimeline(run.latest.timeMs), { type: 'loaded', run });
+
+export const LOOK = {
+  ink: '#000',
+  halo: '#fff',
+  accent: '#00f',
+  font: ['Sans'],
+  arrow: 'arrow-light',
+  weatherBelow: 'borders',
+};
+
+const NONE = [];
+export const SCENE_INPUT = {
+  look: LOOK,
+  pins: NONE,
+  targets: NONE,
+  stations: NONE,
+  selectedId: null,
+  radarOn: true,
+  stillText: 'not moving',
+};
