@@ -15,9 +15,9 @@ export const INTENSITY_COLOUR: Readonly<Record<Intensity, string>> = {
 };
 
 export const RAIN_BANDS: readonly RadarBand[] = [
-  { fromDbz: 10, colour: '#7DB9E3', opacity: 0.4 },
-  { fromDbz: 20, colour: '#5BA0D8', opacity: 0.6 },
-  { fromDbz: 28, colour: '#3F83C4', opacity: 0.75 },
+  { fromDbz: 10, colour: '#4FB0F2', opacity: 0.36 },
+  { fromDbz: 20, colour: '#3D9BEA', opacity: 0.56 },
+  { fromDbz: 28, colour: '#2F86E0', opacity: 0.8 },
 ];
 
 /** Weakest first. Echo under the first band is drawn as dry. */
@@ -31,4 +31,4 @@ export const RADAR_BANDS: readonly RadarBand[] = [
 ];
 
 /** A grey veil over ground that the radar does not see, so that it never passes for dry. */
-export const UNOBSERVED_VEIL = { colour: '#7C828C', opacity: 0.5 } as const;
+export const UNOBSERVED_VEIL = { colour: '#858585', opacity: 0.55 } as const;

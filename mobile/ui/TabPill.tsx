@@ -39,7 +39,11 @@ export function TabPill({ state, descriptors, navigation }: BottomTabBarProps): 
             onPress={() => navigation.navigate(route.name)}
             style={[styles.tab, selected && styles.capsule]}
           >
-            <Glyph name={selected ? glyph : `${glyph}-outline`} size={24} tone={selected ? 'accentText' : 'secondary'} />
+            <Glyph
+              name={selected ? glyph : `${glyph}-outline`}
+              size={24}
+              tone={selected ? 'accentText' : 'secondary'}
+            />
           </Tap>
         );
       })}
@@ -48,8 +52,19 @@ export function TabPill({ state, descriptors, navigation }: BottomTabBarProps): 
 }
 
 const useStyles = themedStyles((colours) => ({
-  bar: { position: 'absolute', left: gap.gutter, right: gap.gutter, height: TAB_BAR_HEIGHT, padding: gap.xs, flexDirection: 'row', borderRadius: corner.pill },
-  opaque: { backgroundColor: colours.inset, boxShadow: depth.control },
+  bar: {
+    position: 'absolute',
+    left: gap.gutter,
+    right: gap.gutter,
+    height: TAB_BAR_HEIGHT,
+    padding: gap.xs,
+    flexDirection: 'row',
+    borderRadius: corner.pill,
+  },
+  opaque: {
+    backgroundColor: colours.floating,
+    boxShadow: `${depth.control}, 0 0 0 1px ${colours.divider}`,
+  },
   tab: { flex: 1, borderRadius: corner.pill },
   capsule: { backgroundColor: colours.accentWash },
 }));

@@ -1,5 +1,6 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { StormCell } from '@storm-alert/domain';
+import type { Feature } from 'geojson';
 import { weakMapMemoize } from 'reselect';
 
 import type { Frame } from '../radar/run.ts';
@@ -16,12 +17,12 @@ import {
 } from './group.ts';
 import { ABOVE_CELLS } from './radar.ts';
 
+function outlineOf({ polygon, id, intensity }: StormCell): Feature {
+  return feature(polygon, { id, level: intensity });
+}
+
 const outlines = weakMapMemoize((cells: readonly StormCell[]): SceneSource =>
-  sourceOf(
-    [...cells]
-      .sort((a, b) => a.intensity - b.intensity)
-      .map((cell) => feature(cell.polygon, { id: cell.id, level: cell.intensity })),
-  ),
+  sourceOf([...cells].sort((a, b) => a.intensity - b.intensity).map(outlineOf)),
 );
 
 /** Stronger cells have heavier lines, so that colour is not the only cue. */
@@ -96,22 +97,29 @@ const selectionLayers = weakMapMemoize((look: Look): Group['layers'] => [
     type: 'line',
     layout: ROUND,
     paint: {
-      'line-color': look.halo,
-      'line-width': byZoom(5, 6),
-      'line-gap-width': byZoom(2, 4.5),
+      'line-color': look.ink,
+      'line-width': byZoom(9, 16),
+      'line-blur': byZoom(4, 8),
+      'line-opacity': 0.7,
     },
+  },
+  {
+    id: 'selection-rim',
+    type: 'line',
+    layout: ROUND,
+    paint: { 'line-color': 'white', 'line-width': byZoom(4.5, 8) },
   },
   {
     id: 'selection-line',
     type: 'line',
     layout: ROUND,
-    paint: { 'line-color': look.ink, 'line-width': 2, 'line-gap-width': byZoom(4, 7) },
+    paint: { 'line-color': LEVEL_COLOUR, 'line-width': byZoom(2, 3.6) },
   },
 ]);
 
 export const selectionGroup = weakMapMemoize((look: Look, cell: StormCell | undefined): Group => ({
   id: 'selection',
-  source: sourceOf(cell ? [feature(cell.polygon, { id: cell.id })] : []),
+  source: sourceOf(cell ? [outlineOf(cell)] : []),
   below: look.weatherBelow,
   layers: selectionLayers(look),
 }));

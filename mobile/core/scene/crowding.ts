@@ -12,19 +12,21 @@ import { worldPixel } from './view.ts';
 
 /** How many tracks each zoom draws at most. From the next zoom on, all are drawn. */
 const TRACKS_AT_ZOOM = [
-  { zoom: 5, most: 7 },
-  { zoom: 6, most: 10 },
-  { zoom: 7, most: 24 },
-  { zoom: 8, most: 60 },
+  { zoom: 5, most: 6 },
+  { zoom: 6, most: 8 },
+  { zoom: 7, most: 16 },
+  { zoom: 8, most: 40 },
   { zoom: 9, most: 150 },
 ];
 export const ALL_TRACKS_ZOOM = 10;
-const SPACING_PX = 20;
+const SPACING_PX = 24;
 
 export interface Standing {
   /** 0 for the cell that matters most. */
   rank: number;
   fromZoom: number;
+  /** Neither strong nor bound for a place: drawn lighter, and labelled only from closer in. */
+  minor: boolean;
 }
 
 function threatens(sweep: Sweep, targets: readonly Target[]): boolean {
@@ -68,6 +70,11 @@ export const standingsOf = weakMapMemoize(
         drawn.push(entry);
       }
     }
-    return new Map(ranked.map(({ cell, fromZoom }, rank) => [cell.id, { rank, fromZoom }]));
+    return new Map(
+      ranked.map(({ cell, fromZoom, weight }, rank) => [
+        cell.id,
+        { rank, fromZoom, minor: weight < 3 && rank > 2 },
+      ]),
+    );
   },
 );

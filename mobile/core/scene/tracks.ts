@@ -28,6 +28,9 @@ import {
 /** The end of a track is labelled first, then its middle. */
 const LABEL_ORDER: Record<number, number> = { 60: 0, 30: 1, 15: 2, 45: 2 };
 
+const FOREMOST: Standing = { rank: -1, fromZoom: 0, minor: false };
+const MINOR_LABELS_ZOOM = 8;
+
 export interface Tracks {
   shapes: SceneSource;
   /** Apart from the shapes, which must still draw when a phone is offline and lacks the font. */
@@ -58,17 +61,15 @@ export const tracksOf = weakMapMemoize(
     const shapes: Feature[] = [];
     const labels: Feature[] = [];
     for (const cell of cells) {
-      const { rank, fromZoom } =
-        cell.id === selectedId ? { rank: -1, fromZoom: 0 } : standings.get(cell.id)!;
-      const common = {
-        id: cell.id,
-        fromZoom,
-        minor: cell.intensity < 3 && rank > 2,
-        order: rank * 3,
+      const { rank, fromZoom, minor } = cell.id === selectedId ? FOREMOST : standings.get(cell.id)!;
+      const common = { id: cell.id, fromZoom, minor, order: rank * 3 };
+      const labelled = {
+        ...common,
+        fromZoom: minor ? Math.max(fromZoom, MINOR_LABELS_ZOOM) : fromZoom,
       };
       const points = waypointsOf(cell);
       if (cell.speedKmh === 0) {
-        labels.push(pointFeature(points[0]!, { ...common, text: stillText, anchor: 'top' }));
+        labels.push(pointFeature(points[0]!, { ...labelled, text: stillText, anchor: 'top' }));
         continue;
       }
       shapes.push(lineFeature(points, { ...common, part: 'line' }));
@@ -84,7 +85,7 @@ export const tracksOf = weakMapMemoize(
         );
         labels.push(
           pointFeature(point, {
-            ...common,
+            ...labelled,
             text: `+${minutes}`,
             anchor: labelAnchor(bearing),
             order: common.order + LABEL_ORDER[minutes]!,
@@ -147,7 +148,10 @@ export const trackGroups = weakMapMemoize((tracks: Tracks, look: Look, shown: bo
           layout: {
             'icon-image': look.arrow,
             'icon-rotate': ['get', 'bearing'],
-            'icon-size': byZoom(0.3, 0.48),
+            'icon-size': byZoom(
+              ['case', ['get', 'minor'], 0.24, 0.32],
+              ['case', ['get', 'minor'], 0.38, 0.5],
+            ),
             'icon-allow-overlap': true,
             'icon-ignore-placement': true,
           },

@@ -7,11 +7,11 @@ import { RETRY_MS } from '../../core/radar/polling.ts';
 import { hasFailed, isSettled, runOf, type Frame, type Run } from '../../core/radar/run.ts';
 import { canAdopt } from '../../core/timeline/timeline.ts';
 import { useOnline } from '../connection.ts';
+import { useInForeground } from '../foreground.ts';
 import { frameFiles } from './frameFiles';
 import { keepListing, restoreListing } from './keptListing.ts';
 import { readClock } from './serverClock.ts';
 import { dispatch, useTimeline } from './timelineStore.ts';
-import { useForeground } from './useForeground.ts';
 import { usePolledListing } from './useListing.ts';
 
 const CLOCK_TICK_MS = 5_000;
@@ -47,7 +47,7 @@ function useLoading(listing: FramesReply | undefined, foreground: boolean): void
 
 /** Keeps the timeline fed and the device's copy of it current. Mounted once, at the root. */
 export function RadarSync(): null {
-  const foreground = useForeground();
+  const foreground = useInForeground();
   const [kept, setKept] = useState<FramesReply>();
   const polled = usePolledListing();
   useLoading(polled?.frames.length ? polled : kept, foreground);

@@ -2,8 +2,8 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 
 import { dwellMs } from '../../core/timeline/timeline.ts';
+import { useInForeground } from '../foreground.ts';
 import { dispatch, useTimeline } from './timelineStore.ts';
-import { useForeground } from './useForeground.ts';
 
 const pause = (): void => dispatch({ type: 'pause' });
 
@@ -16,7 +16,7 @@ export function usePlayback(): void {
     return () => clearInterval(timer);
   }, [dwell]);
 
-  const foreground = useForeground();
+  const foreground = useInForeground();
   useEffect(() => {
     if (!foreground) pause();
   }, [foreground]);

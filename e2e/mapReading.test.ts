@@ -1,0 +1,178 @@
+import { offsetByKm } from '@storm-alert/domain';
+import { describe, expect, it } from 'vitest';
+
+import { finishOnboarding, openApp } from './support/app.ts';
+import {
+  dragSlider,
+  drawnIn,
+  drawnMap,
+  onScreen,
+  screenPointOf,
+  setView,
+  waitForPictures,
+} from './support/map.ts';
+import { ASTI, openMap, serve, serveStorm, stormAt, textOf } from './support/mapSession.ts';
+
+const TURIN = { lat: 45.0705, lon: 7.6868 };
+const HOME = { name: 'Home', ...ASTI };
+
+async function tap(page, point, options) {
+  const { x, y } = await screenPointOf(page, point);
+  await page.mouse.click(x, y, options);
+}
+
+async function toggleLayer(page, name) {
+  await page.getByRole('button', { name: 'Layers' }).click();
+  await page.getByRole('switch', { name }).click();
+  await page.getByRole('button', { name: 'Close menu' }).click({ position: { x: 20, y: 300 } });
+}
+
+it('acceptance 9: temperatures appear at zoom 12 and go below 11', async () => {
+  const page = await openApp((await serve(['--feed', 'stand-in'])).url);
+  const asked = [];
+  page.on('request', (request) => request.url().endsWith('/stations') && asked.push(request));
+  await finishOnboarding(page);
+  await page.getByText('Simulated storms').waitFor();
+  const labels = async () => (await drawnIn(page, 'station-temperatures')).map(({ text }) => text);
+
+  await setView(page, TURIN, 9);
+  expect([await labels(), asked]).toEqual([[], []]);
+  await setView(page, TURIN, 12);
+  await expect.poll(labels).toContainEqual(expect.stringMatching(/^−?\d+\.\d°$/));
+  await toggleLayer(page, 'Temperatures');
+  await expect.poll(labels).toEqual([]);
+  await toggleLayer(page, 'Temperatures');
+  await expect.poll(labels).not.toEqual([]);
+  await setView(page, TURIN, 10.9);
+  await expect.poll(labels).toEqual([]);
+});
+
+it('tells a place when the storm comes, and scrubs from its strip', async () => {
+  const page = await openMap(await serveStorm(), {
+    places: [{ name: 'Genova', lat: 44.4048, lon: 8.9444 }, HOME],
+  });
+  await waitForPictures(page, 25);
+  // 36 km less the outline's 6 and the ring's 10, at 48 km/h.
+  expect(await textOf(page, 'outlook')).toMatch(/^Strong thunderstorm from 16:2[3-6]$/);
+  expect(await page.getByTestId('strip-level-3').count()).toBeGreaterThanOrEqual(7);
+
+  const strip = await page.getByTestId('place-strip').boundingBox();
+  await page.mouse.click(strip.x + strip.width - 28, strip.y + 10);
+  await expect.poll(() => textOf(page, 'time-label')).toBe('+60 min');
+  await page.getByRole('button', { name: 'Hide the two hours' }).click();
+  expect(await page.getByTestId('place-strip').count()).toBe(0);
+
+  await page.getByRole('button', { name: /Choose place/ }).click();
+  await page.getByRole('menuitem', { name: 'Genova' }).click();
+  await expect.poll(() => textOf(page, 'outlook')).toBe('No storm on the way');
+});
+
+it('opens a tapped cell, names the place it misses and the one it reaches, and follows it clear of the sheet', async () => {
+  const behind = { name: 'Barn', radiusKm: 5, ...offsetByKm(stormAt(0), -18, 0) };
+  const page = await openMap(await serveStorm(), {
+    places: [behind, HOME],
+    viewport: { width: 360, height: 640 },
+  });
+  await waitForPictures(page, 25);
+  await setView(page, stormAt(0), 9);
+  await tap(page, stormAt(0));
+
+  const sheet = page.getByTestId('cell-sheet');
+  for (const fact of [
+    /Strong thunderstorm/,
+    /5[12] dBZ · steady/,
+    /Heading east at 4[6-9] km\/h/,
+    /Will miss Barn/,
+    /Reaches Home at 16:2[3-6]/,
+    /Asti16:3\d/,
+  ]) {
+    await expect.poll(() => sheet.textContent()).toMatch(fact);
+  }
+
+  await dragSlider(page, 60);
+  await expect.poll(() => drawnIn(page, 'selection-line')).not.toEqual([]);
+  await expect
+    .poll(async () => {
+      const { x, y } = await screenPointOf(page, stormAt(60));
+      return x > 0 && x < 360 && y > 0 && y < (await sheet.boundingBox()).y;
+    })
+    .toBe(true);
+
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await expect.poll(() => sheet.count()).toBe(0);
+});
+
+it('hides the radar but not the cells, and opens Add Place on a long press', async () => {
+  const page = await openMap(await serveStorm({ frames: 2 }));
+  await waitForPictures(page, 14);
+  expect(await textOf(page, 'outlook')).toBe('1 storm cell in the area');
+  await toggleLayer(page, 'Radar');
+  expect(await onScreen(page)).toMatchObject({ radarMs: [], cells: [expect.anything()] });
+
+  await tap(page, ASTI, { delay: 2000 });
+  await page.waitForURL(/\/place\?/);
+  const query = new URL(page.url()).searchParams;
+  expect([+query.get('lat'), +query.get('lon')]).toEqual([
+    expect.closeTo(ASTI.lat, 1),
+    expect.closeTo(ASTI.lon, 1),
+  ]);
+});
+
+describe('"locate me"', () => {
+  it('goes to the user’s dot and gives the outlook there', async () => {
+    const page = await openMap(await serveStorm({ frames: 4 }), {
+      permissions: ['geolocation'],
+      geolocation: { latitude: ASTI.lat, longitude: ASTI.lon },
+    });
+    await drawnMap(page);
+    await page.getByRole('button', { name: 'Locate me' }).click();
+    await page.getByTestId('user-dot').waitFor();
+    await page.getByRole('button', { name: 'Choose place, now Current position' }).waitFor();
+    await expect.poll(() => textOf(page, 'outlook')).toMatch(/^Strong thunderstorm from/);
+    await expect.poll(async () => (await drawnMap(page)).evaluate((map) => map.getZoom())).toBe(8);
+  });
+
+  it('explains itself when location is denied', async () => {
+    const page = await openMap(await serveStorm({ frames: 1 }));
+    await page.getByRole('button', { name: 'Locate me' }).click();
+    await expect.poll(() => textOf(page, 'toast')).toContain('Location is not allowed');
+  });
+});
+
+describe('without a picture', () => {
+  const greyed = async (page) =>
+    (await drawnMap(page)).evaluate((map) => map.getPaintProperty('veil-tile', 'fill-opacity') > 0);
+
+  it('a failed tile is grey, raises a toast, and is tried again', async () => {
+    const page = await openMap(await serveStorm({ frames: 4 }), {
+      before: (fresh) => fresh.route('**/tiles/**', (route) => route.fulfill({ status: 500 })),
+    });
+    await page.getByText('Some radar pictures did not load').waitFor();
+    expect([await greyed(page), await textOf(page, 'time-kind')]).toEqual([true, 'Not loaded']);
+    await page.unrouteAll();
+    await waitForPictures(page, 16);
+    expect([await greyed(page), await textOf(page, 'time-kind')]).toEqual([false, 'Observed']);
+  });
+
+  it.each([
+    ['no data yet', 'No radar data yet', async () => {}],
+    [
+      'no server',
+      'Cannot reach the server',
+      (fresh) => fresh.route('**/frames', (route) => route.abort()),
+    ],
+  ])('a first run with %s says so, and gives no all-clear', async (_, words, before) => {
+    const page = await openMap(await serveStorm({ frames: 0 }), { before });
+    await page.getByText(words).waitFor();
+    expect([await greyed(page), await textOf(page, 'outlook')]).toEqual([true, 'No recent radar']);
+  });
+
+  it('is not how a quiet sky looks', async () => {
+    const page = await openMap(await serveStorm({ frames: 2, storms: () => [] }));
+    await waitForPictures(page, 14);
+    expect([await greyed(page), await textOf(page, 'outlook')]).toEqual([
+      false,
+      'No storms in the area',
+    ]);
+  });
+});

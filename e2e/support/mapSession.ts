@@ -1,0 +1,64 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { MINUTE_MS, offsetByKm } from '@storm-alert/domain';
+import { onTestFinished } from 'vitest';
+
+import { writeStormFrame } from '../../server/tests/support/radarFiles.ts';
+import { startServerProcess } from '../../server/tests/support/serverProcess.ts';
+import { newPhone } from './app.ts';
+import { seedInstall } from './seed.ts';
+
+/** 16:00 in Rome. */
+export const LATEST_MS = Date.parse('2026-07-11T14:00:00Z');
+export const ASTI = { lat: 44.9009, lon: 8.2068 };
+export const SPEED_KMH = 48;
+
+/** Where the test storm is, so many minutes after the latest frame: 36 km west of Asti at 0. */
+export const stormAt = (minutes) => offsetByKm(ASTI, -36 + (SPEED_KMH * minutes) / 60, 0);
+
+export async function serve(args) {
+  const server = await startServerProcess(args);
+  onTestFinished(() => server.stop());
+  return server;
+}
+
+/** A server on an hour of one strong storm heading east. `publish` adds a later frame. */
+export async function serveStorm({
+  gaps = [],
+  frames = 13,
+  storms = (minutes) => [{ ...stormAt(minutes), radiusKm: 6, peakDbz: 52 }],
+} = {}) {
+  const folder = mkdtempSync(join(tmpdir(), 'storm-map-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const publish = (minutes) =>
+    writeStormFrame(folder, LATEST_MS + minutes * MINUTE_MS, storms(minutes));
+  for (let minutes = 5 - 5 * frames; minutes <= 0; minutes += 5)
+    if (!gaps.includes(minutes)) await publish(minutes);
+  return { ...(await serve(['--feed', folder])), publish };
+}
+
+/** The Map of an install that is past onboarding. `before` may set up routes or a clock. */
+export async function openMap(server, { places = [], before = async () => {}, ...options } = {}) {
+  const page = await newPhone(options);
+  const requests = [];
+  page.on('request', (request) => requests.push(request.url().replace(server.url, '')));
+  await seedInstall(page, { places });
+  await before(page);
+  await page.goto(server.url);
+  return Object.assign(page, {
+    radarRequests: () => requests.filter((url) => /^\/(tiles|cells)/.test(url)),
+    seen: requests,
+  });
+}
+
+export const textOf = (page, testID) => page.getByTestId(testID).textContent();
+
+/** What a phone does on going to the background and coming back. */
+export function setVisibility(page, state) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+  }, state);
+}

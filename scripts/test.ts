@@ -1,0 +1,36 @@
+// `npm test`: every check in turn, the quickest first. It stops at the first that fails.
+import { spawnSync } from 'node:child_process';
+
+import { checkPrebuild, exportPhoneBundles } from './checkPhoneBuilds.ts';
+import { findChromium } from './chromium.ts';
+import { MOBILE, ROOT } from './expo.ts';
+
+/** npm puts the tools on PATH, and the shell finds them there on every system. */
+function run(command: string, cwd = ROOT): void {
+  if (spawnSync(command, { cwd, shell: true, stdio: 'inherit' }).status !== 0)
+    throw new Error(`${command} failed`);
+}
+
+const CHECKS: Record<string, () => unknown> = {
+  'Looking for Chromium': findChromium,
+  'Checking the format': () => run('prettier --check --log-level warn .'),
+  Linting: () => run('eslint --max-warnings 0 .'),
+  'Checking types': () => run('tsc && tsc -p mobile'),
+  'Testing the domain, the server and the app’s logic': () => run('vitest run --project unit'),
+  'Testing the phone’s modules': () => run('jest', MOBILE),
+  'Generating the native projects': checkPrebuild,
+  'Bundling for iOS and Android': exportPhoneBundles,
+  // One file at a time: software WebGL takes every core.
+  'Testing in Chromium': () => run('vitest run --project browser --no-file-parallelism'),
+};
+
+try {
+  for (const [title, check] of Object.entries(CHECKS)) {
+    console.log(`\n${title}…`);
+    await check();
+  }
+  console.log('\nEvery check passed.');
+} catch (error) {
+  console.error(`\n${(error as Error).message}`);
+  process.exitCode = 1;
+}
