@@ -26,7 +26,9 @@ export async function askWhileUsing(): Promise<LocationAccess> {
   return adopt(await Location.requestForegroundPermissionsAsync());
 }
 
-export async function askAlways(): Promise<LocationAccess> {
+/** The system asks only once or twice; after that `otherwise` is called in its place. */
+export async function askAlways(otherwise?: () => void): Promise<void> {
+  if (!(await Location.getBackgroundPermissionsAsync()).canAskAgain) return otherwise?.();
   await Location.requestBackgroundPermissionsAsync();
-  return readLocationAccess();
+  await readLocationAccess();
 }

@@ -1,11 +1,11 @@
 import { toIso, type Place, type PlaceBody } from '@storm-alert/domain';
-import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { withoutPlace, withPlace } from '../core/stored/edits.ts';
 import { syncStateOf } from '../core/stored/outbox.ts';
 import { useStored } from './stored.ts';
+import { commit } from './sync.ts';
 
 export function usePlaces(): Place[] {
   const places = useStored((state) => state.places);
@@ -20,19 +20,15 @@ export function usePlaces(): Place[] {
 
 type PlaceFields = Omit<PlaceBody, 'createdAt' | 'updatedAt'>;
 
-export function addPlace(fields: PlaceFields): void {
-  const now = toIso(Date.now());
-  const place = { ...fields, id: randomUUID(), createdAt: now, updatedAt: now };
-  useStored.setState((state) => withPlace(state, place));
-}
-
-export function changePlace(id: string, changes: Partial<PlaceFields>): void {
-  useStored.setState((state) => {
-    const place = state.places.find((saved) => saved.id === id);
-    return place ? withPlace(state, { ...place, ...changes, updatedAt: toIso(Date.now()) }) : state;
+/** Adds the place, or replaces the one with this id. */
+export function savePlace(id: string, fields: PlaceFields): void {
+  const updatedAt = toIso(Date.now());
+  commit((state) => {
+    const createdAt = state.places.find((place) => place.id === id)?.createdAt ?? updatedAt;
+    return withPlace(state, { ...fields, id, createdAt, updatedAt });
   });
 }
 
 export function deletePlace(id: string): void {
-  useStored.setState((state) => withoutPlace(state, id));
+  commit((state) => withoutPlace(state, id));
 }

@@ -1,6 +1,6 @@
 import type { Place } from '@storm-alert/domain';
 
-import { DEVICE, type Change, type StoredState } from './schema.ts';
+import { DEVICE, type Change } from './schema.ts';
 
 export type SyncState = Place['syncState'];
 
@@ -33,9 +33,9 @@ export function markAll(outbox: Change[], failed: boolean): Change[] {
   return outbox.map((change) => ({ ...change, failed }));
 }
 
-/** For a server that knows nothing of this device: the device first, then each place. */
-export function everythingAgain({ outbox, places }: StoredState): Change[] {
-  const all = [DEVICE, ...places.map(({ id }) => id)].reduce(enqueue, outbox);
+/** The server takes nothing else from a device that it does not know. */
+export function withDeviceFirst(outbox: Change[]): Change[] {
+  const all = enqueue(outbox, DEVICE);
   const isDevice = ({ subject }: Change): boolean => subject === DEVICE;
   return [...all.filter(isDevice), ...all.filter((change) => !isDevice(change))];
 }

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import { useColours, WHITE } from '../theme/index.ts';
+import { Tap } from './Tap.tsx';
+
+interface Props {
+  label: string;
+  on: boolean;
+  onChange: (on: boolean) => void;
+  disabled?: boolean;
+}
+
+/** Keeps the drawn switch out of a browser's tab order, and gives its thumb the same colour. */
+const IN_BROWSER = Platform.select({ web: { inert: true, activeThumbColor: WHITE } });
+
+/** The platform's switch is smaller than a thumb, so it is only drawn, inside a full-size target. */
+export function Toggle({ label, on, onChange, disabled }: Props): ReactElement {
+  const { accentFill, faint } = useColours();
+  return (
+    <Tap role="switch" aria-label={label} aria-checked={on} disabled={disabled} onPress={() => onChange(!on)}>
+      <View aria-hidden style={styles.drawn}>
+        <Switch value={on} trackColor={{ true: accentFill, false: faint }} thumbColor={WHITE} style={styles.size} {...IN_BROWSER} />
+      </View>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawn: { pointerEvents: 'none' },
+  size: Platform.select({ web: { height: 24 }, default: {} }),
+});

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isNotKept, useAlert, useAlertHistory } from '../../state/alerts.ts';
+import { useServerNow } from '../../state/radar/useServerNow.ts';
+import { Card } from '../Card.tsx';
+import { PlaceMap } from '../map/PlaceMap.tsx';
+import { MapFrame } from '../MapFrame.tsx';
+import { Notice } from '../Notice.tsx';
+import { StackPage } from '../Page.tsx';
+import { Pill } from '../Pill.tsx';
+import { TapRow } from '../Row.tsx';
+import { AlertFacts, AlertHeadline } from './AlertFacts.tsx';
+import { AlertRow } from './AlertRow.tsx';
+import { Unanswered } from './Unanswered.tsx';
+
+const LISTED_ALERTS = 5;
+
+export function AlertDetail({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const nowMs = useServerNow();
+  const { alert, detail } = useAlert(id);
+  const others = useAlertHistory().data?.filter((other) => other.id !== id) ?? [];
+  const title = alert ? (alert.placeName ?? t('position.name')) : t('alert.title');
+  const footer = <Pill label={t('alert.liveMap')} onPress={() => router.dismissTo('/')} />;
+  return (
+    <StackPage title={title} footer={footer}>
+      {alert && <AlertHeadline alert={alert} nowMs={nowMs} />}
+      {detail.data ? (
+        <MapFrame>
+          <PlaceMap testID="alert-map" place={detail.data.place} cell={detail.data.cell} />
+        </MapFrame>
+      ) : isNotKept(detail.error) ? (
+        <Notice quiet glyph="information-circle-outline" message={t('alert.missing')} />
+      ) : (
+        <Unanswered query={detail} message={t(alert ? 'alert.noMap' : 'alert.unreachable')} />
+      )}
+      {alert && <AlertFacts alert={alert} />}
+      {others.length > 0 && (
+        <Card label={t('alert.history')}>
+          {others.slice(0, LISTED_ALERTS).map((other) => (
+            <AlertRow key={other.id} alert={other} nowMs={nowMs} />
+          ))}
+          {others.length > LISTED_ALERTS && <TapRow label={t('alert.all')} onPress={() => router.push('/history')} />}
+        </Card>
+      )}
+    </StackPage>
+  );
+}

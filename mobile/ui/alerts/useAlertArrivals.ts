@@ -1,0 +1,37 @@
+import { alertSentence, type Alert } from '@storm-alert/domain';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { rememberAlert } from '../../state/alerts.ts';
+import { useLanguage } from '../../state/language.ts';
+import { announce } from '../../state/push/announce.ts';
+import { pushChannel } from '../../state/push/channel';
+import { useServerNow } from '../../state/radar/useServerNow.ts';
+import { showToast } from '../Toast.tsx';
+import { openAlert } from './AlertRow.tsx';
+
+/** Announces each alert that arrives, and shows the one whose notification is tapped. */
+export function useAlertArrivals(): void {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const nowMs = useServerNow();
+
+  function open(alert: Alert): void {
+    rememberAlert(alert);
+    announce(alert, 'opened', nowMs);
+    openAlert(alert);
+  }
+
+  const onOpen = useEffectEvent(open);
+  const onReceive = useEffectEvent((alert: Alert) => {
+    rememberAlert(alert);
+    announce(alert, 'received', nowMs);
+    // A phone draws its own banner over the open app.
+    if (Platform.OS !== 'web') return;
+    showToast(alertSentence(alert, language), { label: t('alert.open'), onPress: () => open(alert) });
+  });
+
+  useEffect(() => pushChannel.onReceive((alert) => onReceive(alert)), []);
+  useEffect(() => pushChannel.onOpen((alert) => onOpen(alert)), []);
+}

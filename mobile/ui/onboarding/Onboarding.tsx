@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { askAlways, askWhileUsing, isAllowed } from '../../state/locationAccess.ts';
+import { askForNotifications } from '../../state/push/access.ts';
+import { changeSettings, finishOnboarding } from '../../state/settings.ts';
+import { Copy } from '../Copy.tsx';
+import type { GlyphName } from '../Glyph.tsx';
+import { Intro } from '../Intro.tsx';
+import { Page } from '../Page.tsx';
+import { Pill } from '../Pill.tsx';
+import { LanguageChoice } from '../settings/LanguageChoice.tsx';
+
+type Stage = 'language' | 'notifications' | 'whileUsing' | 'always';
+type Next = Stage | 'done';
+
+interface StageRules {
+  step: number;
+  glyph: GlyphName;
+  /** Where declining leads. */
+  next: Next;
+  /** Raises the system's prompt, and may choose another next stage. */
+  ask?: () => Promise<Next | undefined>;
+}
+
+const STEPS = 3;
+
+const STAGES: Record<Stage, StageRules> = {
+  language: { step: 1, glyph: 'thunderstorm-outline', next: 'notifications' },
+  notifications: {
+    step: 2,
+    glyph: 'notifications-outline',
+    next: 'whileUsing',
+    ask: () => askForNotifications().then(() => undefined),
+  },
+  whileUsing: {
+    step: 3,
+    glyph: 'navigate-outline',
+    next: 'done',
+    async ask() {
+      const access = await askWhileUsing();
+      changeSettings({ currentPosEnabled: isAllowed(access) });
+      return access === 'whileUsing' ? 'always' : undefined;
+    },
+  },
+  always: { step: 3, glyph: 'walk-outline', next: 'done', ask: () => askAlways().then(() => undefined) },
+};
+
+export function Onboarding(): ReactElement {
+  const { t } = useTranslation('app', { keyPrefix: 'onboarding' });
+  const [stage, setStage] = useState<Stage>('language');
+  const { step, glyph, next, ask } = STAGES[stage];
+
+  function moveTo(target: Next): void {
+    if (target === 'done') finishOnboarding();
+    // A prompt answered late must not undo a step taken meanwhile.
+    else setStage((current) => (current === stage ? target : current));
+  }
+
+  async function accept(): Promise<void> {
+    // A prompt that fails counts as declined: Places offers it again.
+    moveTo((await ask?.().catch(() => undefined)) ?? next);
+  }
+
+  const header = (
+    <Copy kind="group" style={styles.step}>
+      {t('step', { step, steps: STEPS })}
+    </Copy>
+  );
+  const footer = (
+    <>
+      {ask && <Pill kind="quiet" label={t('skip')} onPress={() => moveTo(next)} />}
+      <Pill testID="onboarding-next" label={t('next')} onPress={accept} />
+    </>
+  );
+  return (
+    <Page header={header} footer={footer}>
+      <Intro glyph={glyph} title={t(`${stage}.title`)} body={t(`${stage}.body`)} />
+      {stage === 'language' && <LanguageChoice />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ step: { flex: 1, textAlign: 'center' } });

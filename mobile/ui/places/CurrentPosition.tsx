@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { reportStatus } from '../../core/position/reportStatus.ts';
+import { switchCurrentPosition, useFollowsInBackground } from '../../state/currentPosition.ts';
+import { useUserPosition } from '../../state/location.ts';
+import { askAlways, askWhileUsing, useLocationAccess } from '../../state/locationAccess.ts';
+import { usePhoneNow } from '../../state/phoneClock.ts';
+import { changeSettings, useSettings } from '../../state/settings.ts';
+import { useStored } from '../../state/stored.ts';
+import { useDeviceSyncState } from '../../state/sync.ts';
+import { openSystemSettings } from '../../state/systemSettings.ts';
+import { Card, CardBody } from '../Card.tsx';
+import { Notice } from '../Notice.tsx';
+import { Row } from '../Row.tsx';
+import { Toggle } from '../Toggle.tsx';
+import { useSettingsWayOut } from '../Warnings.tsx';
+import { RadiusPicker } from './RadiusPicker.tsx';
+import { SyncMark } from './SyncMark.tsx';
+import { ThreatStatus } from './ThreatStatus.tsx';
+
+function PositionStatus(): ReactElement {
+  const { t } = useTranslation();
+  const { currentPosRadiusKm } = useSettings();
+  const report = useStored((state) => state.lastReport);
+  const status = reportStatus(report, usePhoneNow());
+  const point = useUserPosition() ?? report;
+  if (status === 'outside') {
+    return <Notice message={t('form.pointError.outside')} hint={t('position.outsideHint')} />;
+  }
+  if (status === 'unknown' || !point) {
+    return <Notice message={t('position.unknown')} hint={t('position.unknownHint')} />;
+  }
+  return <ThreatStatus lat={point.lat} lon={point.lon} radiusKm={currentPosRadiusKm} />;
+}
+
+function FollowWarning(): ReactElement | null {
+  const { t } = useTranslation();
+  const access = useLocationAccess();
+  const follows = useFollowsInBackground();
+  if (access === 'unasked') {
+    return <Notice message={t('position.unasked')} action={{ label: t('position.allow'), onPress: askWhileUsing }} />;
+  }
+  if (follows !== false) return null;
+  const action = { label: t('position.allowAlways'), onPress: () => void askAlways(openSystemSettings) };
+  return <Notice quiet glyph="information-circle-outline" message={t('position.lastKnown')} action={access === 'whileUsing' ? action : undefined} />;
+}
+
+export function CurrentPosition(): ReactElement {
+  const { t } = useTranslation();
+  const { currentPosEnabled: on, currentPosRadiusKm } = useSettings();
+  const denied = useLocationAccess() === 'denied';
+  const syncState = useDeviceSyncState();
+  const wayOut = useSettingsWayOut();
+  return (
+    <Card>
+      <Row icon="navigate-outline" label={t('position.name')} hint={on || denied ? undefined : t('position.off')}>
+        <Toggle label={t('position.name')} on={on} disabled={denied} onChange={switchCurrentPosition} />
+      </Row>
+      <CardBody testID="current-position">
+        {denied && <Notice quiet glyph="information-circle-outline" message={t('position.denied')} {...wayOut} />}
+        {on && <PositionStatus />}
+        {on && <FollowWarning />}
+        {!denied && (
+          <RadiusPicker label={t('position.radius')} value={currentPosRadiusKm} onChange={(km) => changeSettings({ currentPosRadiusKm: km })} />
+        )}
+        {on && <SyncMark state={syncState} />}
+      </CardBody>
+    </Card>
+  );
+}

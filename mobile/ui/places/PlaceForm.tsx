@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { DEFAULT_RADIUS_KM, MAX_PLACE_NAME_LENGTH, type Place, type Point } from '@storm-alert/domain';
+import { router } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+
+import { placeFormSchema, type PlaceDraft, type PointError } from '../../core/places/placeForm.ts';
+import { savePlace } from '../../state/places.ts';
+import { Card, CardBody } from '../Card.tsx';
+import { Copy } from '../Copy.tsx';
+import { Field, FieldError } from '../Field.tsx';
+import { StackPage } from '../Page.tsx';
+import { Pill } from '../Pill.tsx';
+import { Row } from '../Row.tsx';
+import { Toggle } from '../Toggle.tsx';
+import { DiscardGuard } from './DiscardGuard.tsx';
+import { LocationField } from './LocationField.tsx';
+import { RadiusPicker } from './RadiusPicker.tsx';
+
+interface Props {
+  /** Fixed for the form's life, so that a double tap on Save makes one place. */
+  id: string;
+  editing?: Place;
+  start: Point | null;
+}
+
+function draftOf({ editing, start }: Props): PlaceDraft {
+  if (!editing) return { name: '', point: start, radiusKm: DEFAULT_RADIUS_KM, alertsOn: true };
+  const { name, lat, lon, radiusKm, alertsOn } = editing;
+  return { name, point: { lat, lon }, radiusKm, alertsOn };
+}
+
+export function PlaceForm(props: Props): ReactElement {
+  const { t } = useTranslation();
+  const scroll = useRef<ScrollView>(null);
+  const { control, handleSubmit, setValue, formState } = useForm({
+    resolver: zodResolver(placeFormSchema),
+    defaultValues: draftOf(props),
+  });
+  const { errors, isDirty, isSubmitSuccessful } = formState;
+  const { ref: nameInput, ...name } = useController({ control, name: 'name' }).field;
+  const point = useController({ control, name: 'point' }).field;
+  const radius = useController({ control, name: 'radiusKm' }).field;
+  const alerts = useController({ control, name: 'alertsOn' }).field;
+  const [suggestedName, setSuggestedName] = useState('');
+
+  useEffect(() => {
+    // After the render that lifts the discard guard.
+    if (isSubmitSuccessful) router.dismissTo('/places');
+  }, [isSubmitSuccessful]);
+
+  function locate(picked: Point, town?: string): void {
+    const atOnce = { shouldDirty: true, shouldValidate: true };
+    setValue('point', picked, atOnce);
+    // A name that the user typed is theirs; one that the search gave follows the search.
+    if (town === undefined || name.value !== suggestedName) return;
+    setSuggestedName(town);
+    setValue('name', town, atOnce);
+  }
+
+  function save(): void {
+    void handleSubmit(
+      (draft) => savePlace(props.id, { ...draft.point!, name: draft.name, radiusKm: draft.radiusKm, alertsOn: draft.alertsOn }),
+      (invalid) => invalid.point && scroll.current?.scrollTo({ y: 0 }),
+    )();
+  }
+
+  return (
+    <StackPage title={t(props.editing ? 'form.editTitle' : 'form.addTitle')} footer={<Pill label={t('form.save')} onPress={save} />} scrollRef={scroll}>
+      <LocationField point={point.value} radiusKm={radius.value} error={errors.point?.message as PointError | undefined} onChange={locate} />
+      <Card>
+        <CardBody>
+          <Copy kind="row">{t('form.name')}</Copy>
+          <Field ref={nameInput} label={t('form.name')} value={name.value} onChangeText={name.onChange} invalid={Boolean(errors.name)} returnKeyType="done" />
+          {errors.name && <FieldError>{t('form.nameError', { max: MAX_PLACE_NAME_LENGTH })}</FieldError>}
+        </CardBody>
+        <CardBody>
+          <Copy kind="row">{t('form.radius')}</Copy>
+          <RadiusPicker label={t('form.radius')} value={radius.value} onChange={radius.onChange} />
+        </CardBody>
+        <Row label={t('form.alerts')}>
+          <Toggle label={t('form.alerts')} on={alerts.value} onChange={alerts.onChange} />
+        </Row>
+      </Card>
+      <DiscardGuard unsaved={isDirty && !isSubmitSuccessful} />
+    </StackPage>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { SyncState } from '../../core/stored/outbox.ts';
+import { gap } from '../../theme/index.ts';
+import { Copy } from '../Copy.tsx';
+import { Glyph } from '../Glyph.tsx';
+
+const GLYPHS = { synced: 'cloud-done-outline', pending: 'time-outline', failed: 'alert-circle' } as const;
+
+export function SyncMark({ state }: { state: SyncState }): ReactElement {
+  const { t } = useTranslation();
+  const tone = state === 'failed' ? 'danger' : 'secondary';
+  return (
+    <View style={styles.mark}>
+      <Glyph name={GLYPHS[state]} size={15} tone={tone} />
+      <Copy kind="caption" tone={tone}>
+        {t(`sync.${state}`)}
+      </Copy>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { flexDirection: 'row', alignItems: 'center', gap: gap.xs },
+});

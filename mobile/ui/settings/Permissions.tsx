@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { askWhileUsing, useLocationAccess } from '../../state/locationAccess.ts';
+import { askForNotifications, useNotificationAccess } from '../../state/push/access.ts';
+import { openSystemSettings } from '../../state/systemSettings.ts';
+import { Card } from '../Card.tsx';
+import type { GlyphName } from '../Glyph.tsx';
+import { Row, TapRow } from '../Row.tsx';
+
+interface Props {
+  icon: GlyphName;
+  subject: 'notifications' | 'location';
+  access: 'granted' | 'always' | 'whileUsing' | 'denied' | 'unasked' | null;
+  ask: () => unknown;
+}
+
+/** A permission never asked for is not listed in the system's settings, so its row asks. */
+function PermissionRow({ icon, subject, access, ask }: Props): ReactElement {
+  const { t } = useTranslation('app', { keyPrefix: 'settings.permissions' });
+  const words = { icon, label: t(subject), hint: access ? t(access) : '–' };
+  return access === 'unasked' ? <TapRow {...words} onPress={ask} /> : <Row {...words} />;
+}
+
+export function Permissions(): ReactElement {
+  const { t } = useTranslation();
+  const system = { icon: 'options-outline', label: t('settings.permissions.system') } as const;
+  return (
+    <Card label={t('settings.permissions.title')}>
+      <PermissionRow icon="notifications-outline" subject="notifications" access={useNotificationAccess()} ask={askForNotifications} />
+      <PermissionRow icon="navigate-outline" subject="location" access={useLocationAccess()} ask={askWhileUsing} />
+      {openSystemSettings ? <TapRow {...system} onPress={openSystemSettings} /> : <Row {...system} hint={t('common.browserSettings')} />}
+    </Card>
+  );
+}

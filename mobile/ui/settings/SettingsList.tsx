@@ -1,0 +1,51 @@
+import { ALERT_INTENSITIES, DELIVERY_MODES } from '@storm-alert/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { changeSettings, useSettings } from '../../state/settings.ts';
+import { Card } from '../Card.tsx';
+import { Choices } from '../Choices.tsx';
+import { LevelBadge } from '../LevelBadge.tsx';
+import { TabPage } from '../Page.tsx';
+import { Row, TapRow } from '../Row.tsx';
+import { EditWarnings } from '../Warnings.tsx';
+import { LanguageChoice } from './LanguageChoice.tsx';
+import { NightMode } from './NightMode.tsx';
+import { Permissions } from './Permissions.tsx';
+
+const DELIVERY_GLYPHS = {
+  silent: 'chatbox-outline',
+  vibrate: 'pulse-outline',
+  sound: 'volume-high-outline',
+  voice: 'megaphone-outline',
+} as const;
+
+export function SettingsList(): ReactElement {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  return (
+    <TabPage title={t('tabs.settings')}>
+      <EditWarnings />
+      <Choices
+        label={t('delivery.title')}
+        options={DELIVERY_MODES.map((value) => ({ value, icon: DELIVERY_GLYPHS[value], label: t(`delivery.${value}.name`), hint: t(`delivery.${value}.hint`) }))}
+        value={settings.deliveryMode}
+        onChange={(deliveryMode) => changeSettings({ deliveryMode })}
+      />
+      <Choices
+        label={t('settings.intensity.title')}
+        options={ALERT_INTENSITIES.map((value) => ({ value, icon: <LevelBadge level={value} size={24} />, label: t(`settings.intensity.${value}.name`), hint: t(`settings.intensity.${value}.hint`) }))}
+        value={settings.minIntensity}
+        onChange={(minIntensity) => changeSettings({ minIntensity })}
+      />
+      <NightMode />
+      <LanguageChoice />
+      <Permissions />
+      <Card label={t('settings.information')}>
+        <Row icon="map-outline" label={t('settings.coverage.title')} hint={t('settings.coverage.body')} />
+        <TapRow icon="information-circle-outline" label={t('about.title')} onPress={() => router.push('/about')} />
+      </Card>
+    </TabPage>
+  );
+}
