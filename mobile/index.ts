@@ -1,1 +1,3 @@
+import './state/positionTask';
+
 import 'expo-router/entry';

@@ -1,26 +1,61 @@
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
 
 import '../state/language.ts';
 import { ServerData } from '../state/ServerData.tsx';
-import { FONT_FILES, PAPER_THEME, useScheme } from '../theme/index.ts';
+import { openStoredState, useStorageStatus, useStored } from '../state/stored.ts';
+import { FONT_FILES } from '../theme/index.ts';
+import { Services } from '../ui/Services.tsx';
+import { Themed } from '../ui/Themed.tsx';
 import { ToastHost } from '../ui/Toast.tsx';
+import { UnreadableState } from '../ui/UnreadableState.tsx';
+
+void SplashScreen.preventAutoHideAsync();
+
+function Screens(): ReactElement {
+  const onboarded = useStored((state) => state.onboarded);
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={onboarded}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="place" />
+          <Stack.Screen name="about" />
+          <Stack.Screen name="history" />
+          <Stack.Screen name="alert/[id]" />
+        </Stack.Protected>
+        <Stack.Protected guard={!onboarded}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+      {onboarded && <Services />}
+    </>
+  );
+}
 
 export default function RootLayout(): ReactElement | null {
-  const scheme = useScheme();
-  const [fontsReady] = useFonts(FONT_FILES);
-  if (!fontsReady) return null;
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const phase = useStorageStatus((status) => status.phase);
+  // The system's own font will do: an alert must not wait on a typeface.
+  const ready = (fontsLoaded || fontError !== null) && phase !== 'closed';
+
+  useEffect(() => void openStoredState(), []);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <ServerData>
-        <PaperProvider theme={PAPER_THEME[scheme]}>
-          <Stack screenOptions={{ headerShown: false }} />
+        <Themed>
+          {phase === 'open' ? <Screens /> : <UnreadableState />}
           <ToastHost />
-        </PaperProvider>
+        </Themed>
       </ServerData>
     </GestureHandlerRootView>
   );

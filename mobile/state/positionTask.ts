@@ -25,7 +25,8 @@ TaskManager.defineTask<{ locations: Location.LocationObject[] } | null>(TASK, as
  */
 export async function followInBackground(wanted: boolean): Promise<boolean> {
   if (!wanted) {
-    if (await TaskManager.isTaskRegisteredAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
+    if (await TaskManager.isTaskRegisteredAsync(TASK))
+      await Location.stopLocationUpdatesAsync(TASK);
     return false;
   }
   await Location.startLocationUpdatesAsync(TASK, {

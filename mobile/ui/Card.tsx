@@ -1,4 +1,10 @@
-import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  Children,
+  Fragment,
+  isValidElement,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { View } from 'react-native';
 
 import { corner, depth, gap, themedStyles } from '../theme/index.ts';
@@ -33,7 +39,10 @@ export function Card({ label, role, children }: Props): ReactElement {
 }
 
 /** The padded inside of a card, for content that is not a row. */
-export function CardBody({ children, testID }: PropsWithChildren<{ testID?: string }>): ReactElement {
+export function CardBody({
+  children,
+  testID,
+}: PropsWithChildren<{ testID?: string }>): ReactElement {
   return (
     <View testID={testID} style={useStyles().body}>
       {children}

@@ -18,8 +18,18 @@ export function Choices<T extends string | number>(props: Props<T>): ReactElemen
       {props.options.map(({ value, ...words }) => {
         const chosen = value === props.value;
         return (
-          <TapRow key={value} {...words} role="radio" aria-checked={chosen} onPress={() => props.onChange(value)}>
-            <Glyph name={chosen ? 'checkmark-circle' : 'ellipse-outline'} size={24} tone={chosen ? 'accentText' : 'secondary'} />
+          <TapRow
+            key={value}
+            {...words}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => props.onChange(value)}
+          >
+            <Glyph
+              name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
+              size={24}
+              tone={chosen ? 'accentText' : 'secondary'}
+            />
           </TapRow>
         );
       })}

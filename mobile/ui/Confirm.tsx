@@ -20,7 +20,14 @@ export function Confirm({ title, body, confirm, onConfirm, onCancel }: Props): R
   const { t } = useTranslation();
   return (
     <Portal>
-      <Dialog visible dismissable={false} dismissableBackButton onDismiss={onCancel} style={styles.dialog} testID="confirm">
+      <Dialog
+        visible
+        dismissable={false}
+        dismissableBackButton
+        onDismiss={onCancel}
+        style={styles.dialog}
+        testID="confirm"
+      >
         <Dialog.Title>{title}</Dialog.Title>
         <Dialog.Content>
           <Copy>{body}</Copy>
@@ -35,6 +42,12 @@ export function Confirm({ title, body, confirm, onConfirm, onCancel }: Props): R
 }
 
 const styles = StyleSheet.create({
-  dialog: { width: '88%', maxWidth: PAGE_WIDTH, marginHorizontal: 0, alignSelf: 'center', borderRadius: corner.card },
+  dialog: {
+    width: '88%',
+    maxWidth: PAGE_WIDTH,
+    marginHorizontal: 0,
+    alignSelf: 'center',
+    borderRadius: corner.card,
+  },
   actions: { flexWrap: 'wrap', gap: gap.sm, paddingBottom: gap.gutter },
 });

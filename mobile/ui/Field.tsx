@@ -19,7 +19,13 @@ export function Field({ label, glyph, invalid, children, ...input }: Props): Rea
   return (
     <View style={[styles.box, invalid && styles.invalid]}>
       {glyph && <Glyph name={glyph} size={18} tone="secondary" />}
-      <TextInput {...input} aria-label={label} placeholderTextColor={secondary} selectionColor={accentFill} style={styles.input} />
+      <TextInput
+        {...input}
+        aria-label={label}
+        placeholderTextColor={secondary}
+        selectionColor={accentFill}
+        style={styles.input}
+      />
       {children}
     </View>
   );
@@ -34,7 +40,16 @@ export function FieldError({ children }: { children: string }): ReactElement {
 }
 
 const useStyles = themedStyles((colours) => ({
-  box: { paddingLeft: gap.md, flexDirection: 'row', alignItems: 'center', gap: gap.sm, borderRadius: corner.field, borderWidth: 1, borderColor: colours.faint, backgroundColor: colours.inset },
+  box: {
+    paddingLeft: gap.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.sm,
+    borderRadius: corner.field,
+    borderWidth: 1,
+    borderColor: colours.faint,
+    backgroundColor: colours.inset,
+  },
   invalid: { borderColor: colours.danger },
   input: {
     flex: 1,

@@ -30,7 +30,13 @@ export function Intro({ glyph, title, body }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((colours) => ({
-  intro: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: gap.md, paddingHorizontal: gap.sm },
+  intro: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: gap.md,
+    paddingHorizontal: gap.sm,
+  },
   disc: { padding: gap.gutter, borderRadius: corner.pill, backgroundColor: colours.accentWash },
   centred: { textAlign: 'center' },
 }));

@@ -9,5 +9,11 @@ export function MapFrame({ children }: PropsWithChildren): ReactElement {
 }
 
 const useStyles = themedStyles((colours) => ({
-  frame: { width: '100%', aspectRatio: 4 / 3, borderRadius: corner.menu, overflow: 'hidden', backgroundColor: colours.inset },
+  frame: {
+    width: '100%',
+    aspectRatio: 4 / 3,
+    borderRadius: corner.menu,
+    overflow: 'hidden',
+    backgroundColor: colours.inset,
+  },
 }));

@@ -15,7 +15,13 @@ export interface NoticeProps {
   quiet?: boolean;
 }
 
-export function Notice({ message, hint, glyph = 'warning-outline', action, quiet }: NoticeProps): ReactElement {
+export function Notice({
+  message,
+  hint,
+  glyph = 'warning-outline',
+  action,
+  quiet,
+}: NoticeProps): ReactElement {
   const styles = useStyles();
   const tone = quiet ? 'heading' : 'onWarning';
   return (
@@ -43,8 +49,20 @@ export function Notice({ message, hint, glyph = 'warning-outline', action, quiet
 }
 
 const useStyles = themedStyles((colours) => ({
-  notice: { padding: gap.md, flexDirection: 'row', gap: gap.sm, borderRadius: corner.menu, backgroundColor: colours.warning },
+  notice: {
+    padding: gap.md,
+    flexDirection: 'row',
+    gap: gap.sm,
+    borderRadius: corner.menu,
+    backgroundColor: colours.warning,
+  },
   quiet: { backgroundColor: colours.accentWash },
   words: { flex: 1, gap: 2, paddingTop: 1 },
-  action: { alignSelf: 'flex-start', marginTop: gap.sm, paddingHorizontal: gap.lg, borderRadius: corner.pill, backgroundColor: colours.card },
+  action: {
+    alignSelf: 'flex-start',
+    marginTop: gap.sm,
+    paddingHorizontal: gap.lg,
+    borderRadius: corner.pill,
+    backgroundColor: colours.card,
+  },
 }));

@@ -86,8 +86,19 @@ export function StackPage({
 
 const useStyles = themedStyles((colours) => ({
   page: { flex: 1, backgroundColor: colours.page },
-  column: { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center', paddingHorizontal: gap.gutter },
-  header: { minHeight: 64, paddingVertical: gap.sm, flexDirection: 'row', alignItems: 'center', gap: gap.md },
+  column: {
+    width: '100%',
+    maxWidth: PAGE_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: gap.gutter,
+  },
+  header: {
+    minHeight: 64,
+    paddingVertical: gap.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.md,
+  },
   title: { flex: 1 },
   content: { flexGrow: 1, paddingTop: gap.sm, gap: gap.lg },
   footer: { paddingTop: gap.md, gap: gap.xs },

@@ -43,7 +43,14 @@ export function Row(props: Props): ReactElement {
 type TapProps = Pick<ComponentProps<typeof Tap>, 'onPress' | 'role' | 'aria-checked'>;
 
 /** A row that is one button. It ends in a chevron unless given something else. */
-export function TapRow({ icon, label, hint, value, children, ...tap }: Props & TapProps): ReactElement {
+export function TapRow({
+  icon,
+  label,
+  hint,
+  value,
+  children,
+  ...tap
+}: Props & TapProps): ReactElement {
   return (
     <Tap {...tap} style={styles.row}>
       <RowContent {...{ icon, label, hint, value }}>
@@ -54,7 +61,13 @@ export function TapRow({ icon, label, hint, value, children, ...tap }: Props & T
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56, paddingHorizontal: gap.gutter, flexDirection: 'row', alignItems: 'center', gap: gap.md },
+  row: {
+    minHeight: 56,
+    paddingHorizontal: gap.gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.md,
+  },
   words: { flex: 1, paddingVertical: gap.md, gap: 2 },
   value: { maxWidth: '60%', textAlign: 'right' },
 });

@@ -8,7 +8,9 @@ import { COLOURS, PAPER_THEME, useScheme } from '../theme/index.ts';
 import type { GlyphName } from './Glyph.tsx';
 
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
-  icon: ({ name, size, color }) => <Ionicons aria-hidden name={name as GlyphName} size={size} color={color} />,
+  icon: ({ name, size, color }) => (
+    <Ionicons aria-hidden name={name as GlyphName} size={size} color={color} />
+  ),
 };
 
 // The navigator's own ground shows during a transition.

@@ -36,7 +36,13 @@ export function ThreatCard({ level, headline, detail, large }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  card: { padding: gap.md, flexDirection: 'row', alignItems: 'center', gap: gap.md, borderRadius: corner.menu },
+  card: {
+    padding: gap.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.md,
+    borderRadius: corner.menu,
+  },
   large: { padding: gap.gutter, borderRadius: corner.card },
   words: { flex: 1, gap: 2 },
 });

@@ -19,9 +19,21 @@ const IN_BROWSER = Platform.select({ web: { inert: true, activeThumbColor: WHITE
 export function Toggle({ label, on, onChange, disabled }: Props): ReactElement {
   const { accentFill, faint } = useColours();
   return (
-    <Tap role="switch" aria-label={label} aria-checked={on} disabled={disabled} onPress={() => onChange(!on)}>
+    <Tap
+      role="switch"
+      aria-label={label}
+      aria-checked={on}
+      disabled={disabled}
+      onPress={() => onChange(!on)}
+    >
       <View aria-hidden style={styles.drawn}>
-        <Switch value={on} trackColor={{ true: accentFill, false: faint }} thumbColor={WHITE} style={styles.size} {...IN_BROWSER} />
+        <Switch
+          value={on}
+          trackColor={{ true: accentFill, false: faint }}
+          thumbColor={WHITE}
+          style={styles.size}
+          {...IN_BROWSER}
+        />
       </View>
     </Tap>
   );

@@ -28,7 +28,13 @@ export function UnreadableState(): ReactElement {
     <Page footer={footer}>
       <Intro glyph="warning-outline" title={t('storage.title')} body={t('storage.body')} />
       {confirming && (
-        <Confirm title={t('storage.confirmTitle')} body={t('storage.confirmBody')} confirm={t('storage.reset')} onConfirm={startAgain} onCancel={() => setConfirming(false)} />
+        <Confirm
+          title={t('storage.confirmTitle')}
+          body={t('storage.confirmBody')}
+          confirm={t('storage.reset')}
+          onConfirm={startAgain}
+          onCancel={() => setConfirming(false)}
+        />
       )}
     </Page>
   );

@@ -30,10 +30,17 @@ export function DeliveryWarnings(): ReactElement {
     <>
       {Platform.OS !== 'web' && !SERVER_URL && <Notice message={t('warnings.noServer')} />}
       {(access === 'denied' || access === 'unasked') && (
-        <Notice glyph="notifications-off-outline" message={t('warnings.notifications')} {...(access === 'denied' ? viaSettings : viaPrompt)} />
+        <Notice
+          glyph="notifications-off-outline"
+          message={t('warnings.notifications')}
+          {...(access === 'denied' ? viaSettings : viaPrompt)}
+        />
       )}
       {access === 'granted' && lacksToken && (
-        <Notice message={t('warnings.noToken')} action={{ label: t('common.retry'), onPress: refreshToken }} />
+        <Notice
+          message={t('warnings.noToken')}
+          action={{ label: t('common.retry'), onPress: refreshToken }}
+        />
       )}
     </>
   );
@@ -48,9 +55,13 @@ export function EditWarnings(): ReactElement {
   const label = t('common.retry');
   return (
     <>
-      {writeFailed && <Notice message={t('warnings.writeFailed')} action={{ label, onPress: writeStoredState }} />}
+      {writeFailed && (
+        <Notice message={t('warnings.writeFailed')} action={{ label, onPress: writeStoredState }} />
+      )}
       {!online && <Notice quiet glyph="cloud-offline-outline" message={t('warnings.offline')} />}
-      {online && syncFailed && <Notice message={t('warnings.syncFailed')} action={{ label, onPress: sync }} />}
+      {online && syncFailed && (
+        <Notice message={t('warnings.syncFailed')} action={{ label, onPress: sync }} />
+      )}
     </>
   );
 }

@@ -1,3 +1,1 @@
-export default function Page(): null {
-  return null;
-}
+export { PlaceList as default } from '../../ui/places/PlaceList.tsx';

@@ -1,3 +1,1 @@
-export default function Page(): null {
-  return null;
-}
+export { SettingsList as default } from '../../ui/settings/SettingsList.tsx';

@@ -42,7 +42,9 @@ export function AlertDetail({ id }: { id: string }): ReactElement {
           {others.slice(0, LISTED_ALERTS).map((other) => (
             <AlertRow key={other.id} alert={other} nowMs={nowMs} />
           ))}
-          {others.length > LISTED_ALERTS && <TapRow label={t('alert.all')} onPress={() => router.push('/history')} />}
+          {others.length > LISTED_ALERTS && (
+            <TapRow label={t('alert.all')} onPress={() => router.push('/history')} />
+          )}
         </Card>
       )}
     </StackPage>

@@ -21,7 +21,9 @@ export function AlertHeadline({ alert, nowMs }: { alert: Alert; nowMs: number })
       ) : (
         <ThreatCard large level={alert.intensity} headline={title} detail={body} />
       )}
-      {alert.state === 'suppressed_night' && <Notice quiet glyph="moon-outline" message={t('alert.suppressed')} />}
+      {alert.state === 'suppressed_night' && (
+        <Notice quiet glyph="moon-outline" message={t('alert.suppressed')} />
+      )}
     </>
   );
 }
@@ -35,8 +37,22 @@ export function AlertFacts({ alert }: { alert: Alert }): ReactElement {
       <Row label={STORM_NAME[language][intensity]}>
         <LevelBadge level={intensity} size={28} />
       </Row>
-      <Row label={t('alert.arrival')} value={etaMinutes === 0 ? t('alert.inside', { km: radiusKm }) : t('alert.inMinutes', { minutes: etaMinutes })} />
-      <Row label={t('alert.distance')} value={distanceKm === 0 ? t('alert.overhead') : t('common.km', { km: Math.max(1, Math.round(distanceKm)) })} />
+      <Row
+        label={t('alert.arrival')}
+        value={
+          etaMinutes === 0
+            ? t('alert.inside', { km: radiusKm })
+            : t('alert.inMinutes', { minutes: etaMinutes })
+        }
+      />
+      <Row
+        label={t('alert.distance')}
+        value={
+          distanceKm === 0
+            ? t('alert.overhead')
+            : t('common.km', { km: Math.max(1, Math.round(distanceKm)) })
+        }
+      />
       <Row label={t('alert.issued')} value={dayAndTime(alert.issuedAt, language)} />
     </Card>
   );

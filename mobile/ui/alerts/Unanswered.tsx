@@ -6,7 +6,13 @@ import { ActivityIndicator } from 'react-native-paper';
 import { Notice } from '../Notice.tsx';
 
 /** A request that is still out, or that failed and can be tried again. Nothing once it is answered. */
-export function Unanswered({ query, message }: { query: UseQueryResult; message: string }): ReactElement | null {
+export function Unanswered({
+  query,
+  message,
+}: {
+  query: UseQueryResult;
+  message: string;
+}): ReactElement | null {
   const { t } = useTranslation();
   if (query.isError || query.isPaused) {
     const action = { label: t('common.retry'), onPress: () => void query.refetch() };

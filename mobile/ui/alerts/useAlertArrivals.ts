@@ -29,7 +29,10 @@ export function useAlertArrivals(): void {
     announce(alert, 'received', nowMs);
     // A phone draws its own banner over the open app.
     if (Platform.OS !== 'web') return;
-    showToast(alertSentence(alert, language), { label: t('alert.open'), onPress: () => open(alert) });
+    showToast(alertSentence(alert, language), {
+      label: t('alert.open'),
+      onPress: () => open(alert),
+    });
   });
 
   useEffect(() => pushChannel.onReceive((alert) => onReceive(alert)), []);

@@ -44,7 +44,12 @@ const STAGES: Record<Stage, StageRules> = {
       return access === 'whileUsing' ? 'always' : undefined;
     },
   },
-  always: { step: 3, glyph: 'walk-outline', next: 'done', ask: () => askAlways().then(() => undefined) },
+  always: {
+    step: 3,
+    glyph: 'walk-outline',
+    next: 'done',
+    ask: () => askAlways().then(() => undefined),
+  },
 };
 
 export function Onboarding(): ReactElement {

@@ -39,11 +39,26 @@ function FollowWarning(): ReactElement | null {
   const access = useLocationAccess();
   const follows = useFollowsInBackground();
   if (access === 'unasked') {
-    return <Notice message={t('position.unasked')} action={{ label: t('position.allow'), onPress: askWhileUsing }} />;
+    return (
+      <Notice
+        message={t('position.unasked')}
+        action={{ label: t('position.allow'), onPress: askWhileUsing }}
+      />
+    );
   }
   if (follows !== false) return null;
-  const action = { label: t('position.allowAlways'), onPress: () => void askAlways(openSystemSettings) };
-  return <Notice quiet glyph="information-circle-outline" message={t('position.lastKnown')} action={access === 'whileUsing' ? action : undefined} />;
+  const action = {
+    label: t('position.allowAlways'),
+    onPress: () => void askAlways(openSystemSettings),
+  };
+  return (
+    <Notice
+      quiet
+      glyph="information-circle-outline"
+      message={t('position.lastKnown')}
+      action={access === 'whileUsing' ? action : undefined}
+    />
+  );
 }
 
 export function CurrentPosition(): ReactElement {
@@ -54,15 +69,35 @@ export function CurrentPosition(): ReactElement {
   const wayOut = useSettingsWayOut();
   return (
     <Card>
-      <Row icon="navigate-outline" label={t('position.name')} hint={on || denied ? undefined : t('position.off')}>
-        <Toggle label={t('position.name')} on={on} disabled={denied} onChange={switchCurrentPosition} />
+      <Row
+        icon="navigate-outline"
+        label={t('position.name')}
+        hint={on || denied ? undefined : t('position.off')}
+      >
+        <Toggle
+          label={t('position.name')}
+          on={on}
+          disabled={denied}
+          onChange={switchCurrentPosition}
+        />
       </Row>
       <CardBody testID="current-position">
-        {denied && <Notice quiet glyph="information-circle-outline" message={t('position.denied')} {...wayOut} />}
+        {denied && (
+          <Notice
+            quiet
+            glyph="information-circle-outline"
+            message={t('position.denied')}
+            {...wayOut}
+          />
+        )}
         {on && <PositionStatus />}
         {on && <FollowWarning />}
         {!denied && (
-          <RadiusPicker label={t('position.radius')} value={currentPosRadiusKm} onChange={(km) => changeSettings({ currentPosRadiusKm: km })} />
+          <RadiusPicker
+            label={t('position.radius')}
+            value={currentPosRadiusKm}
+            onChange={(km) => changeSettings({ currentPosRadiusKm: km })}
+          />
         )}
         {on && <SyncMark state={syncState} />}
       </CardBody>

@@ -27,14 +27,18 @@ export function LocationField({ point, radiusKm, error, onChange }: Props): Reac
   return (
     <Card label={t('form.location')}>
       <CardBody>
-        <TownSearch onChoose={(town) => onChange({ lat: town.lat, lon: town.lon }, townName(town, language))} />
+        <TownSearch
+          onChoose={(town) => onChange({ lat: town.lat, lon: town.lon }, townName(town, language))}
+        />
         <MapFrame>
           <PlaceMap testID="place-map" place={place} onPick={(picked) => onChange(picked)} />
         </MapFrame>
         {error ? (
           <FieldError>{t(`form.pointError.${error}`)}</FieldError>
         ) : (
-          <Copy kind="caption">{point ? `${point.lat.toFixed(4)}°, ${point.lon.toFixed(4)}°` : t('form.pickHint')}</Copy>
+          <Copy kind="caption">
+            {point ? `${point.lat.toFixed(4)}°, ${point.lon.toFixed(4)}°` : t('form.pickHint')}
+          </Copy>
         )}
       </CardBody>
     </Card>

@@ -20,7 +20,10 @@ export function PlaceEditor({ id, start }: { id?: string; start: Point | null })
   if (!id && others.length < MAX_PLACES) return <PlaceForm id={newId} start={start} />;
   return (
     <StackPage title={t(id ? 'form.editTitle' : 'form.addTitle')}>
-      <Intro glyph="location-outline" body={id ? t('form.gone') : t('places.full', { max: MAX_PLACES })} />
+      <Intro
+        glyph="location-outline"
+        body={id ? t('form.gone') : t('places.full', { max: MAX_PLACES })}
+      />
     </StackPage>
   );
 }

@@ -1,5 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { DEFAULT_RADIUS_KM, MAX_PLACE_NAME_LENGTH, type Place, type Point } from '@storm-alert/domain';
+import {
+  DEFAULT_RADIUS_KM,
+  MAX_PLACE_NAME_LENGTH,
+  type Place,
+  type Point,
+} from '@storm-alert/domain';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -62,19 +67,43 @@ export function PlaceForm(props: Props): ReactElement {
 
   function save(): void {
     void handleSubmit(
-      (draft) => savePlace(props.id, { ...draft.point!, name: draft.name, radiusKm: draft.radiusKm, alertsOn: draft.alertsOn }),
+      (draft) =>
+        savePlace(props.id, {
+          ...draft.point!,
+          name: draft.name,
+          radiusKm: draft.radiusKm,
+          alertsOn: draft.alertsOn,
+        }),
       (invalid) => invalid.point && scroll.current?.scrollTo({ y: 0 }),
     )();
   }
 
   return (
-    <StackPage title={t(props.editing ? 'form.editTitle' : 'form.addTitle')} footer={<Pill label={t('form.save')} onPress={save} />} scrollRef={scroll}>
-      <LocationField point={point.value} radiusKm={radius.value} error={errors.point?.message as PointError | undefined} onChange={locate} />
+    <StackPage
+      title={t(props.editing ? 'form.editTitle' : 'form.addTitle')}
+      footer={<Pill label={t('form.save')} onPress={save} />}
+      scrollRef={scroll}
+    >
+      <LocationField
+        point={point.value}
+        radiusKm={radius.value}
+        error={errors.point?.message as PointError | undefined}
+        onChange={locate}
+      />
       <Card>
         <CardBody>
           <Copy kind="row">{t('form.name')}</Copy>
-          <Field ref={nameInput} label={t('form.name')} value={name.value} onChangeText={name.onChange} invalid={Boolean(errors.name)} returnKeyType="done" />
-          {errors.name && <FieldError>{t('form.nameError', { max: MAX_PLACE_NAME_LENGTH })}</FieldError>}
+          <Field
+            ref={nameInput}
+            label={t('form.name')}
+            value={name.value}
+            onChangeText={name.onChange}
+            invalid={Boolean(errors.name)}
+            returnKeyType="done"
+          />
+          {errors.name && (
+            <FieldError>{t('form.nameError', { max: MAX_PLACE_NAME_LENGTH })}</FieldError>
+          )}
         </CardBody>
         <CardBody>
           <Copy kind="row">{t('form.radius')}</Copy>

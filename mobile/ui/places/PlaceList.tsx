@@ -21,8 +21,15 @@ export function PlaceList(): ReactElement {
   const places = usePlaces();
   const actions = (
     <>
-      <IconButton raised glyph="time-outline" label={t('alert.history')} onPress={() => router.push('/history')} />
-      {places.length > 0 && <IconButton raised glyph="add" label={t('places.add')} onPress={openForm} />}
+      <IconButton
+        raised
+        glyph="time-outline"
+        label={t('alert.history')}
+        onPress={() => router.push('/history')}
+      />
+      {places.length > 0 && (
+        <IconButton raised glyph="add" label={t('places.add')} onPress={openForm} />
+      )}
     </>
   );
   return (

@@ -26,7 +26,11 @@ export const PlaceRow = memo(function PlaceRow(place: Place): ReactElement {
         <Copy kind="value" style={styles.name}>
           {name}
         </Copy>
-        <Toggle label={t('places.alertsFor', { name })} on={alertsOn} onChange={(on) => savePlace(id, { name, lat, lon, radiusKm, alertsOn: on })} />
+        <Toggle
+          label={t('places.alertsFor', { name })}
+          on={alertsOn}
+          onChange={(on) => savePlace(id, { name, lat, lon, radiusKm, alertsOn: on })}
+        />
       </View>
       <ThreatStatus lat={lat} lon={lon} radiusKm={radiusKm} />
       <View style={styles.foot}>
@@ -37,9 +41,19 @@ export const PlaceRow = memo(function PlaceRow(place: Place): ReactElement {
           <SyncMark state={syncState} />
           {!alertsOn && <Copy kind="caption">{t('places.alertsOff')}</Copy>}
         </View>
-        {syncState === 'failed' && <IconButton glyph="refresh" label={t('common.retry')} onPress={sync} />}
-        <IconButton glyph="create-outline" label={t('places.edit', { name })} onPress={() => router.push({ pathname: '/place', params: { id } })} />
-        <IconButton glyph="trash-outline" label={t('places.remove', { name })} onPress={() => setDeleting(true)} />
+        {syncState === 'failed' && (
+          <IconButton glyph="refresh" label={t('common.retry')} onPress={sync} />
+        )}
+        <IconButton
+          glyph="create-outline"
+          label={t('places.edit', { name })}
+          onPress={() => router.push({ pathname: '/place', params: { id } })}
+        />
+        <IconButton
+          glyph="trash-outline"
+          label={t('places.remove', { name })}
+          onPress={() => setDeleting(true)}
+        />
       </View>
       {deleting && (
         <Confirm
@@ -59,6 +73,19 @@ const useStyles = themedStyles((colours) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: gap.md },
   name: { flex: 1, fontSize: 18, lineHeight: 23 },
   foot: { flexDirection: 'row', alignItems: 'center', marginRight: -gap.sm },
-  facts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: gap.sm, rowGap: gap.xs },
-  chip: { paddingHorizontal: gap.md, paddingVertical: gap.xs, borderRadius: corner.pill, overflow: 'hidden', backgroundColor: colours.accentWash },
+  facts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: gap.sm,
+    rowGap: gap.xs,
+  },
+  chip: {
+    paddingHorizontal: gap.md,
+    paddingVertical: gap.xs,
+    borderRadius: corner.pill,
+    overflow: 'hidden',
+    backgroundColor: colours.accentWash,
+  },
 }));

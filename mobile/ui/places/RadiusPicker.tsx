@@ -19,7 +19,13 @@ export function RadiusPicker({ label, value, onChange }: Props): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {RADII_KM.map((km) => (
-        <Tap key={km} role="radio" aria-checked={km === value} onPress={() => onChange(km)} style={[styles.segment, km === value && styles.chosen]}>
+        <Tap
+          key={km}
+          role="radio"
+          aria-checked={km === value}
+          onPress={() => onChange(km)}
+          style={[styles.segment, km === value && styles.chosen]}
+        >
           <Copy kind="label" tone={km === value ? 'onAccent' : 'secondary'}>
             {t('common.km', { km })}
           </Copy>

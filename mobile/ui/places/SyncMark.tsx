@@ -7,7 +7,11 @@ import { gap } from '../../theme/index.ts';
 import { Copy } from '../Copy.tsx';
 import { Glyph } from '../Glyph.tsx';
 
-const GLYPHS = { synced: 'cloud-done-outline', pending: 'time-outline', failed: 'alert-circle' } as const;
+const GLYPHS = {
+  synced: 'cloud-done-outline',
+  pending: 'time-outline',
+  failed: 'alert-circle',
+} as const;
 
 export function SyncMark({ state }: { state: SyncState }): ReactElement {
   const { t } = useTranslation();

@@ -37,7 +37,9 @@ export function TownSearch({ onChoose }: { onChoose: (town: Town) => void }): Re
         autoCorrect={false}
         returnKeyType="search"
       >
-        {query !== '' && <IconButton glyph="close" label={t('form.clearSearch')} onPress={() => setQuery('')} />}
+        {query !== '' && (
+          <IconButton glyph="close" label={t('form.clearSearch')} onPress={() => setQuery('')} />
+        )}
       </Field>
       {towns.length > 0 && (
         <View>

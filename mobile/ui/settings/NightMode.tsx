@@ -13,16 +13,28 @@ export function NightMode(): ReactElement {
   return (
     <Card label={t('title')}>
       <Row icon="moon-outline" label={t('name')} hint={t('hint')}>
-        <Toggle label={t('name')} on={nightMode} onChange={(on) => changeSettings({ nightMode: on })} />
+        <Toggle
+          label={t('name')}
+          on={nightMode}
+          onChange={(on) => changeSettings({ nightMode: on })}
+        />
       </Row>
       {nightMode && (
         <Row label={t('start')}>
-          <TimeField label={t('start')} value={nightStart} onChange={(time) => changeSettings({ nightStart: time })} />
+          <TimeField
+            label={t('start')}
+            value={nightStart}
+            onChange={(time) => changeSettings({ nightStart: time })}
+          />
         </Row>
       )}
       {nightMode && (
         <Row label={t('end')} hint={nightStart === nightEnd ? t('empty') : undefined}>
-          <TimeField label={t('end')} value={nightEnd} onChange={(time) => changeSettings({ nightEnd: time })} />
+          <TimeField
+            label={t('end')}
+            value={nightEnd}
+            onChange={(time) => changeSettings({ nightEnd: time })}
+          />
         </Row>
       )}
     </Card>

@@ -27,9 +27,23 @@ export function Permissions(): ReactElement {
   const system = { icon: 'options-outline', label: t('settings.permissions.system') } as const;
   return (
     <Card label={t('settings.permissions.title')}>
-      <PermissionRow icon="notifications-outline" subject="notifications" access={useNotificationAccess()} ask={askForNotifications} />
-      <PermissionRow icon="navigate-outline" subject="location" access={useLocationAccess()} ask={askWhileUsing} />
-      {openSystemSettings ? <TapRow {...system} onPress={openSystemSettings} /> : <Row {...system} hint={t('common.browserSettings')} />}
+      <PermissionRow
+        icon="notifications-outline"
+        subject="notifications"
+        access={useNotificationAccess()}
+        ask={askForNotifications}
+      />
+      <PermissionRow
+        icon="navigate-outline"
+        subject="location"
+        access={useLocationAccess()}
+        ask={askWhileUsing}
+      />
+      {openSystemSettings ? (
+        <TapRow {...system} onPress={openSystemSettings} />
+      ) : (
+        <Row {...system} hint={t('common.browserSettings')} />
+      )}
     </Card>
   );
 }

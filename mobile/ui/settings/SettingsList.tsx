@@ -29,13 +29,23 @@ export function SettingsList(): ReactElement {
       <EditWarnings />
       <Choices
         label={t('delivery.title')}
-        options={DELIVERY_MODES.map((value) => ({ value, icon: DELIVERY_GLYPHS[value], label: t(`delivery.${value}.name`), hint: t(`delivery.${value}.hint`) }))}
+        options={DELIVERY_MODES.map((value) => ({
+          value,
+          icon: DELIVERY_GLYPHS[value],
+          label: t(`delivery.${value}.name`),
+          hint: t(`delivery.${value}.hint`),
+        }))}
         value={settings.deliveryMode}
         onChange={(deliveryMode) => changeSettings({ deliveryMode })}
       />
       <Choices
         label={t('settings.intensity.title')}
-        options={ALERT_INTENSITIES.map((value) => ({ value, icon: <LevelBadge level={value} size={24} />, label: t(`settings.intensity.${value}.name`), hint: t(`settings.intensity.${value}.hint`) }))}
+        options={ALERT_INTENSITIES.map((value) => ({
+          value,
+          icon: <LevelBadge level={value} size={24} />,
+          label: t(`settings.intensity.level${value}.name`),
+          hint: t(`settings.intensity.level${value}.hint`),
+        }))}
         value={settings.minIntensity}
         onChange={(minIntensity) => changeSettings({ minIntensity })}
       />
@@ -43,8 +53,16 @@ export function SettingsList(): ReactElement {
       <LanguageChoice />
       <Permissions />
       <Card label={t('settings.information')}>
-        <Row icon="map-outline" label={t('settings.coverage.title')} hint={t('settings.coverage.body')} />
-        <TapRow icon="information-circle-outline" label={t('about.title')} onPress={() => router.push('/about')} />
+        <Row
+          icon="map-outline"
+          label={t('settings.coverage.title')}
+          hint={t('settings.coverage.body')}
+        />
+        <TapRow
+          icon="information-circle-outline"
+          label={t('about.title')}
+          onPress={() => router.push('/about')}
+        />
       </Card>
     </TabPage>
   );

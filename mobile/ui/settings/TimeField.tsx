@@ -29,10 +29,21 @@ export function TimeField({ label, value, onChange }: TimeFieldProps): ReactElem
     onValueChange: (_event: unknown, time: Date) => onChange(clockTime(time.getTime())),
   } as const;
   if (Platform.OS === 'ios') {
-    return <DateTimePicker {...picker} display="compact" locale={LOCALE_TAG[language]} aria-label={label} />;
+    return (
+      <DateTimePicker
+        {...picker}
+        display="compact"
+        locale={LOCALE_TAG[language]}
+        aria-label={label}
+      />
+    );
   }
   return (
-    <Tap aria-label={`${label} ${value}`} onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: true })} style={styles.pill}>
+    <Tap
+      aria-label={`${label} ${value}`}
+      onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: true })}
+      style={styles.pill}
+    >
       <Copy kind="label" tone="accentText">
         {value}
       </Copy>
@@ -41,5 +52,9 @@ export function TimeField({ label, value, onChange }: TimeFieldProps): ReactElem
 }
 
 const useStyles = themedStyles((colours) => ({
-  pill: { paddingHorizontal: gap.lg, borderRadius: corner.pill, backgroundColor: colours.accentWash },
+  pill: {
+    paddingHorizontal: gap.lg,
+    borderRadius: corner.pill,
+    backgroundColor: colours.accentWash,
+  },
 }));

@@ -112,9 +112,9 @@ export const en = {
     language: 'Language',
     intensity: {
       title: 'Minimum alert intensity',
-      2: { name: 'Moderate', hint: 'Also heavy showers: the most alerts' },
-      3: { name: 'Strong', hint: 'Strong and very strong thunderstorms' },
-      4: { name: 'Very strong', hint: 'Only the most violent storms' },
+      level2: { name: 'Moderate', hint: 'Also heavy showers: the most alerts' },
+      level3: { name: 'Strong', hint: 'Strong and very strong thunderstorms' },
+      level4: { name: 'Very strong', hint: 'Only the most violent storms' },
     },
     night: {
       title: 'At night',
@@ -198,7 +198,8 @@ export const en = {
     body: 'The data on this phone is damaged, or comes from a newer version of the app. It has not been changed. Try again, or update the app.',
     reset: 'Start again',
     confirmTitle: 'Start again with no places?',
-    confirmBody: 'You will have to add your places again. A copy of the old data stays on the phone.',
+    confirmBody:
+      'You will have to add your places again. A copy of the old data stays on the phone.',
     resetFailed: 'The old data could not be copied, so nothing was changed.',
   },
 };

@@ -55,18 +55,24 @@ export const fr: typeof en = {
   warnings: {
     notifications: 'Les alertes sont désactivées – activez les notifications',
     enable: 'Activer',
-    noToken: 'Ce téléphone n’a pas pu s’inscrire aux notifications\u00A0: aucune alerte ne peut lui parvenir.',
-    offline: 'Vous êtes hors ligne. Vos modifications sont gardées ici et prendront effet à la reconnexion.',
-    syncFailed: 'Des modifications ne sont pas parvenues au serveur\u00A0: les alertes n’en tiennent pas encore compte.',
-    writeFailed: 'Vos dernières modifications n’ont pas pu être enregistrées sur ce téléphone. Libérez de l’espace.',
-    noServer: 'Cette version n’a pas d’adresse de serveur. Définissez EXPO_PUBLIC_SERVER_URL et recompilez-la.',
+    noToken:
+      'Ce téléphone n’a pas pu s’inscrire aux notifications\u00A0: aucune alerte ne peut lui parvenir.',
+    offline:
+      'Vous êtes hors ligne. Vos modifications sont gardées ici et prendront effet à la reconnexion.',
+    syncFailed:
+      'Des modifications ne sont pas parvenues au serveur\u00A0: les alertes n’en tiennent pas encore compte.',
+    writeFailed:
+      'Vos dernières modifications n’ont pas pu être enregistrées sur ce téléphone. Libérez de l’espace.',
+    noServer:
+      'Cette version n’a pas d’adresse de serveur. Définissez EXPO_PUBLIC_SERVER_URL et recompilez-la.',
   },
   position: {
     name: 'Position actuelle',
     off: 'Activez-la pour des alertes là où vous êtes',
     radius: 'Rayon autour de votre position',
     denied: 'La localisation est désactivée\u00A0: les alertes ne peuvent pas vous suivre.',
-    unasked: 'L’autorisation de localisation a expiré\u00A0: les alertes ne peuvent pas vous suivre.',
+    unasked:
+      'L’autorisation de localisation a expiré\u00A0: les alertes ne peuvent pas vous suivre.',
     allow: 'Autoriser la localisation',
     unknown: 'Position inconnue',
     unknownHint: 'Aucune alerte pour votre position tant qu’elle n’est pas retrouvée.',
@@ -114,9 +120,9 @@ export const fr: typeof en = {
     language: 'Langue',
     intensity: {
       title: 'Intensité minimale',
-      2: { name: 'Modérée', hint: 'Aussi les fortes averses\u00A0: plus d’alertes' },
-      3: { name: 'Forte', hint: 'Les orages forts et très forts' },
-      4: { name: 'Très forte', hint: 'Seulement les orages les plus violents' },
+      level2: { name: 'Modérée', hint: 'Aussi les fortes averses\u00A0: plus d’alertes' },
+      level3: { name: 'Forte', hint: 'Les orages forts et très forts' },
+      level4: { name: 'Très forte', hint: 'Seulement les orages les plus violents' },
     },
     night: {
       title: 'La nuit',
@@ -200,7 +206,8 @@ export const fr: typeof en = {
     body: 'Les données de ce téléphone sont endommagées ou viennent d’une version plus récente de l’app. Elles n’ont pas été modifiées. Réessayez, ou mettez l’app à jour.',
     reset: 'Recommencer',
     confirmTitle: 'Recommencer sans aucun lieu\u00A0?',
-    confirmBody: 'Vous devrez ajouter vos lieux de nouveau. Une copie des anciennes données reste sur le téléphone.',
+    confirmBody:
+      'Vous devrez ajouter vos lieux de nouveau. Une copie des anciennes données reste sur le téléphone.',
     resetFailed: 'Les anciennes données n’ont pas pu être copiées\u00A0: rien n’a été modifié.',
   },
 };

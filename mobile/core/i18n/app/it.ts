@@ -55,11 +55,16 @@ export const it: typeof en = {
   warnings: {
     notifications: 'Gli avvisi sono disattivati – attiva le notifiche',
     enable: 'Attiva',
-    noToken: 'Il telefono non è riuscito a registrarsi per le notifiche: nessun avviso può raggiungerlo.',
-    offline: 'Sei offline. Le modifiche restano qui e avranno effetto al ritorno della connessione.',
-    syncFailed: 'Alcune modifiche non sono arrivate al server: gli avvisi non ne tengono ancora conto.',
-    writeFailed: 'Le ultime modifiche non sono state salvate sul telefono. Libera un po’ di spazio.',
-    noServer: 'Questa build non ha l’indirizzo del server. Imposta EXPO_PUBLIC_SERVER_URL e ricompilala.',
+    noToken:
+      'Il telefono non è riuscito a registrarsi per le notifiche: nessun avviso può raggiungerlo.',
+    offline:
+      'Sei offline. Le modifiche restano qui e avranno effetto al ritorno della connessione.',
+    syncFailed:
+      'Alcune modifiche non sono arrivate al server: gli avvisi non ne tengono ancora conto.',
+    writeFailed:
+      'Le ultime modifiche non sono state salvate sul telefono. Libera un po’ di spazio.',
+    noServer:
+      'Questa build non ha l’indirizzo del server. Imposta EXPO_PUBLIC_SERVER_URL e ricompilala.',
   },
   position: {
     name: 'Posizione attuale',
@@ -114,9 +119,9 @@ export const it: typeof en = {
     language: 'Lingua',
     intensity: {
       title: 'Intensità minima',
-      2: { name: 'Moderata', hint: 'Anche i rovesci intensi: più avvisi' },
-      3: { name: 'Forte', hint: 'Temporali forti e molto forti' },
-      4: { name: 'Molto forte', hint: 'Solo i temporali più violenti' },
+      level2: { name: 'Moderata', hint: 'Anche i rovesci intensi: più avvisi' },
+      level3: { name: 'Forte', hint: 'Temporali forti e molto forti' },
+      level4: { name: 'Molto forte', hint: 'Solo i temporali più violenti' },
     },
     night: {
       title: 'Di notte',
@@ -200,7 +205,8 @@ export const it: typeof en = {
     body: 'I dati sul telefono sono danneggiati o provengono da una versione più recente dell’app. Non sono stati modificati. Riprova o aggiorna l’app.',
     reset: 'Ricomincia',
     confirmTitle: 'Ricominciare senza luoghi?',
-    confirmBody: 'Dovrai aggiungere di nuovo i tuoi luoghi. Una copia dei vecchi dati resta sul telefono.',
+    confirmBody:
+      'Dovrai aggiungere di nuovo i tuoi luoghi. Una copia dei vecchi dati resta sul telefono.',
     resetFailed: 'Non è stato possibile copiare i vecchi dati, quindi nulla è cambiato.',
   },
 };

@@ -1,0 +1,1 @@
+export { AboutData as default } from '../ui/settings/AboutData.tsx';

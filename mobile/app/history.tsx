@@ -1,0 +1,1 @@
+export { AlertHistory as default } from '../ui/alerts/AlertHistory.tsx';
