@@ -3,3 +3,10 @@ export interface Log {
   info(line: string): void;
   warn(line: string): void;
 }
+
+/** What went wrong, in one line. */
+export function messageOf(error: unknown): string {
+  const message =
+    error instanceof Error ? error.message || (error as NodeJS.ErrnoException).code : error;
+  return String(message).trim().split('\n')[0]!;
+}

@@ -4,9 +4,9 @@ export type Field = Uint8Array;
 export const NO_ECHO = 0;
 export const NOT_OBSERVED = 255;
 
-/** Half-dBZ steps from −31.5 to 95. */
+/** Half-dBZ steps from −31.5 to 95. A value that no weather gives is a marker for missing data. */
 export function encodeDbz(dbz: number): number {
-  return Math.max(1, Math.min(254, Math.round((dbz + 32) * 2)));
+  return dbz > -90 && dbz <= 95 ? Math.max(1, Math.round((dbz + 32) * 2)) : NOT_OBSERVED;
 }
 
 export function decodeDbz(code: number): number {
@@ -17,4 +17,8 @@ export interface Observation {
   /** On a 5-minute slot. */
   timeMs: number;
   field: Field;
+}
+
+export function isEcho(code: number): boolean {
+  return code !== NO_ECHO && code !== NOT_OBSERVED;
 }
