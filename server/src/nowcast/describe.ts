@@ -1,0 +1,56 @@
+import {
+  INTENSITY_DBZ,
+  RADIANS_PER_DEGREE,
+  roundDegrees,
+  SLOT_MS,
+  toIso,
+  TRACK_MINUTES,
+  type StormCell,
+} from '@storm-alert/domain';
+
+import { latOf, lonOf, pixelKm } from '../radar/grid.ts';
+import { outlineOf } from './outline.ts';
+import type { Look, Tracked } from './trackerState.ts';
+
+/** Slower than this is within the noise of the motion, and is reported as standing still. */
+const STILL_KMH = 1.5;
+/** A change of this much in peak and area together, over up to 15 minutes, is a trend. */
+const TREND_DB = 2.5;
+
+function trendOf(looks: readonly Look[]): StormCell['trend'] {
+  if (looks.length === 1) return 'new';
+  const [first, last] = [looks[0]!, looks.at(-1)!];
+  const changeDb = last.maxDbz - first.maxDbz + 5 * Math.log10(last.areaKm2 / first.areaKm2);
+  return Math.abs(changeDb) < TREND_DB ? 'steady' : changeDb > 0 ? 'growing' : 'weakening';
+}
+
+export function describe({ id, looks, pixels, col, row, east, south }: Tracked): StormCell {
+  const [now, before] = [looks.at(-1)!, looks.at(-2)];
+  // A level rises at once and falls one frame late, so that a peak near a threshold does not flicker.
+  const held =
+    before &&
+    now.timeMs - before.timeMs <= SLOT_MS &&
+    before.level > now.level &&
+    now.maxDbz >= INTENSITY_DBZ[before.level] - Number(process.env.HY ?? 0);
+  const speedKmh = Math.hypot(east, south) * pixelKm(row) * 60;
+  const moving = speedKmh >= STILL_KMH;
+  const at = (minutes: number): { lat: number; lon: number } => ({
+    lat: roundDegrees(latOf(row + (moving ? south * minutes : 0))),
+    lon: roundDegrees(lonOf(col + (moving ? east * minutes : 0))),
+  });
+  return {
+    id,
+    frameTime: toIso(now.timeMs),
+    centroidLat: at(0).lat,
+    centroidLon: at(0).lon,
+    polygon: outlineOf(pixels),
+    intensity: held ? before.level : now.level,
+    maxDbz: now.maxDbz,
+    trend: trendOf(looks),
+    directionDeg: moving
+      ? Math.round(Math.atan2(east, -south) / RADIANS_PER_DEGREE + 360) % 360
+      : 0,
+    speedKmh: moving ? Math.round(speedKmh * 10) / 10 : 0,
+    track: TRACK_MINUTES.map((minutes) => ({ minutes, ...at(minutes) })),
+  };
+}

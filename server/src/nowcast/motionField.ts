@@ -1,0 +1,31 @@
+import { GRID } from '../radar/grid.ts';
+
+/** Motion is held at nodes about 14 km apart, and is linear between them. */
+export const NODE_PX = 16;
+export const NODES_ACROSS = Math.ceil(GRID.width / NODE_PX) + 1;
+export const NODES_DOWN = Math.ceil(GRID.height / NODE_PX) + 1;
+export const NODE_COUNT = NODES_ACROSS * NODES_DOWN;
+
+/** Grid pixels a minute, eastwards and southwards, at each node. */
+export interface Motion {
+  east: Float32Array;
+  south: Float32Array;
+}
+
+export function stillMotion(): Motion {
+  return { east: new Float32Array(NODE_COUNT), south: new Float32Array(NODE_COUNT) };
+}
+
+export function bilinear(values: Float32Array, width: number, x: number, y: number): number {
+  const col = x | 0;
+  const row = y | 0;
+  const i = row * width + col;
+  const upper = values[i]! + (values[i + 1]! - values[i]!) * (x - col);
+  const lower = values[i + width]! + (values[i + width + 1]! - values[i + width]!) * (x - col);
+  return upper + (lower - upper) * (y - row);
+}
+
+/** One component of the motion, at a position inside the grid. */
+export function speedAt(component: Float32Array, col: number, row: number): number {
+  return bilinear(component, NODES_ACROSS, col / NODE_PX, row / NODE_PX);
+}

@@ -1,0 +1,143 @@
+import { HOUR_MS, MINUTE_MS, SLOT_MS } from '@storm-alert/domain';
+import KDBush from 'kdbush';
+
+import { GRID } from '../radar/grid.ts';
+import type { Ancestor } from './ancestry.ts';
+import { speedAt, type Motion } from './motionField.ts';
+import type { Region } from './regions.ts';
+import type { Tracked } from './trackerState.ts';
+
+/** A cell that is not seen is looked for this long: one missed frame, even at 10-minute steps. */
+const MEMORY_MS = 20 * MINUTE_MS;
+/** Two cells are related if they share this much of the smaller. */
+const LEAST_OVERLAP = 0.2;
+/** A small cell can miss its expected place entirely; it is still taken within this distance. */
+const NEAR_PX = 6;
+/** Of two relatives, the one whose peak is this much closer counts double. */
+const HALVING_DB = 5;
+const LOOKS_KEPT = 4;
+
+interface Link {
+  old: Tracked;
+  region: number;
+  /** Higher for the likelier continuation. Below 0, they are only near each other. */
+  score: number;
+}
+
+function linksOf(
+  known: readonly Tracked[],
+  regions: readonly Region[],
+  motion: Motion,
+  timeMs: number,
+): Link[] {
+  const owner = new Int32Array(GRID.size).fill(-1);
+  const centres = new KDBush(regions.length);
+  regions.forEach(({ pixels, col, row }, index) => {
+    for (const i of pixels) owner[i] = index;
+    centres.add(col, row);
+  });
+  centres.finish();
+
+  return known.flatMap((old) => {
+    const last = old.looks.at(-1)!;
+    const minutes = (timeMs - last.timeMs) / MINUTE_MS;
+    // The present motion knows the step just made; a cell that it does not cover keeps its own.
+    const [east, south] = [
+      speedAt(motion.east, old.col, old.row),
+      speedAt(motion.south, old.col, old.row),
+    ];
+    const [shiftX, shiftY] =
+      east === 0 && south === 0
+        ? [old.east * minutes, old.south * minutes]
+        : [east * minutes, south * minutes];
+    const shift = Math.round(shiftY) * GRID.width + Math.round(shiftX);
+    const shared = new Map<number, number>();
+    for (const i of old.pixels) {
+      const region = owner[i + shift] ?? -1;
+      if (region >= 0) shared.set(region, (shared.get(region) ?? 0) + 1);
+    }
+    const [col, row] = [old.col + shiftX, old.row + shiftY];
+    const near = centres
+      .within(col, row, NEAR_PX)
+      .map((region) => ({
+        old,
+        region,
+        score: -1 - Math.hypot(regions[region]!.col - col, regions[region]!.row - row),
+      }));
+    const overlapping = [...shared]
+      .filter(
+        ([region, count]) =>
+          count >= LEAST_OVERLAP * Math.min(old.pixels.length, regions[region]!.pixels.length),
+      )
+      .map(([region, count]) => ({
+        old,
+        region,
+        score:
+          count / minutes / 2 ** (Math.abs(regions[region]!.maxDbz - last.maxDbz) / HALVING_DB),
+      }));
+    return [...overlapping, ...near];
+  });
+}
+
+function ancestorsOf(id: string, parents: readonly Tracked[], timeMs: number): Ancestor[] {
+  const untilMs = new Map<string, number>();
+  for (const ancestor of parents.flatMap((parent) => [
+    ...parent.ancestors,
+    { cellId: parent.id, untilMs: timeMs },
+  ])) {
+    if (ancestor.cellId === id || ancestor.untilMs <= timeMs - HOUR_MS) continue;
+    untilMs.set(ancestor.cellId, Math.max(ancestor.untilMs, untilMs.get(ancestor.cellId) ?? 0));
+  }
+  return [...untilMs].map(([cellId, until]) => ({ cellId, untilMs: until }));
+}
+
+function meanSpeed(component: Float32Array, pixels: readonly number[]): number {
+  let sum = 0;
+  for (const i of pixels)
+    sum += speedAt(component, (i % GRID.width) + 0.5, Math.floor(i / GRID.width) + 0.5);
+  return sum / pixels.length;
+}
+
+/**
+ * Names each region after the cell that it continues. In a split the main part keeps the id, and in
+ * a merge the main parent's; the others become ancestors. `missing` are still being looked for.
+ */
+export function follow(
+  previous: readonly Tracked[],
+  regions: readonly Region[],
+  motion: Motion,
+  timeMs: number,
+): { seen: Tracked[]; missing: Tracked[] } {
+  const known = previous.filter(
+    ({ looks }) => looks.at(-1)!.timeMs < timeMs && timeMs - looks.at(-1)!.timeMs <= MEMORY_MS,
+  );
+  const continues = new Map<number, Tracked>();
+  const continued = new Set<Tracked>();
+  const parents = regions.map((): Tracked[] => []);
+  for (const { old, region, score } of linksOf(known, regions, motion, timeMs).sort(
+    (a, b) => b.score - a.score,
+  )) {
+    const free = !continues.has(region) && !continued.has(old);
+    if (free) {
+      continues.set(region, old);
+      continued.add(old);
+    }
+    if (free || score > 0) parents[region]!.push(old);
+  }
+
+  const seen = regions.map(({ pixels, col, row, maxDbz, areaKm2, level }, index): Tracked => {
+    const old = continues.get(index);
+    const id = old?.id ?? `${(timeMs / SLOT_MS).toString(36)}-${index.toString(36)}`;
+    return {
+      id,
+      looks: [...(old?.looks ?? []), { timeMs, maxDbz, areaKm2, level }].slice(-LOOKS_KEPT),
+      pixels,
+      col,
+      row,
+      east: meanSpeed(motion.east, pixels),
+      south: meanSpeed(motion.south, pixels),
+      ancestors: ancestorsOf(id, parents[index]!, timeMs),
+    };
+  });
+  return { seen, missing: known.filter((old) => !continued.has(old)) };
+}
