@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from './time.ts';
+import { HOUR_MS, MINUTE_MS, SLOT_MS } from './time.ts';
 
 export const STALE_AFTER_MS = 10 * MINUTE_MS;
 export const OUTDATED_AFTER_MS = 30 * MINUTE_MS;
@@ -16,4 +16,9 @@ export function freshnessOf(observedMs: number, nowMs: number): Freshness {
 
 export function isAlertExpired(issuedMs: number, nowMs: number): boolean {
   return nowMs - issuedMs > ALERT_LIFETIME_MS;
+}
+
+/** A station's reading shows for 90 minutes. Its clock may run a slot ahead, and no more. */
+export function isReadingCurrent(observedMs: number, nowMs: number): boolean {
+  return nowMs - observedMs <= 90 * MINUTE_MS && observedMs - nowMs <= SLOT_MS;
 }

@@ -1,6 +1,9 @@
-import type { Credit, FeedMode, StationTemp } from '@storm-alert/domain';
+import type { StationTemp } from '@storm-alert/domain';
 
+import type { Clock } from '../clock.ts';
+import type { Log } from '../log.ts';
 import type { Observation } from '../radar/field.ts';
+import type { Settings } from '../settings.ts';
 
 export interface SourceStatus {
   name: string;
@@ -20,20 +23,24 @@ export interface FeedSink {
   radar(observations: Observation[]): Promise<void>;
   /** Replaces all readings. */
   stations(stations: StationTemp[]): void;
-  /** Replaces all statuses. */
+  /** Replaces all statuses. The first call also says that the start-up is over. */
   status(sources: SourceStatus[]): void;
 }
 
-export interface Feed {
-  mode: FeedMode;
-  credits: Credit[];
-  /** How long after its own time a frame is normally published. */
-  delayMs: number;
-  /**
-   * Delivers until the signal aborts, then resolves. A bad file or reply is logged and costs only
-   * itself. `heldMs` lists the observations that the server has already.
-   */
-  run(sink: FeedSink, heldMs: readonly number[], signal: AbortSignal): Promise<void>;
+/**
+ * Delivers until the signal aborts, then resolves. A bad file or reply is logged and costs only
+ * itself. `heldMs` lists the observations that the server has already.
+ */
+export type Feed = (
+  sink: FeedSink,
+  heldMs: readonly number[],
+  signal: AbortSignal,
+) => Promise<void>;
+
+export interface FeedContext {
+  settings: Settings;
+  log: Log;
+  clock: Clock;
 }
 
 /** The command line's choice, as plain data that can cross to the ingest thread. */

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+const address = (fallback: string): z.ZodType<string> =>
+  z
+    .url({ protocol: /^https?$/, error: 'expected an http or https address' })
+    .transform((url) => url.replace(/\/+$/, ''))
+    .default(fallback);
+
+const count = (fallback: number): z.ZodType<number> =>
+  z.coerce
+    .number({ error: 'expected a number' })
+    .positive('expected a number above 0')
+    .default(fallback);
+
+const settingsSchema = z.strictObject({
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'expected postgres://…')
+    .optional(),
+  STORM_ALERT_WEB_DIR: z.string().optional(),
+  STORM_ALERT_TRUST_PROXY: z.string().optional(),
+  STORM_ALERT_REQUESTS_PER_MINUTE: count(12_000),
+
+  STORM_ALERT_DPC_URL: address('https://radar-api.protezionecivile.it'),
+  STORM_ALERT_DPC_ORIGIN: address('https://radar.protezionecivile.it'),
+  STORM_ALERT_ARPA_URL: address('https://www.arpa.piemonte.it/rischi_naturali/radar'),
+  STORM_ALERT_OPERA_URL: address('https://s3.waw3-1.cloudferro.com/openradar-24h'),
+  STORM_ALERT_METEOHUB_URL: address('https://meteohub.agenziaitaliameteo.it'),
+  STORM_ALERT_ESOH_URL: address('https://observations.meteogate.eu'),
+  STORM_ALERT_FEED_TIMEOUT_SECONDS: count(20),
+
+  STORM_ALERT_APNS_KEY_FILE: z.string().optional(),
+  STORM_ALERT_APNS_KEY_ID: z.string().optional(),
+  STORM_ALERT_APNS_TEAM_ID: z.string().optional(),
+  STORM_ALERT_APNS_TOPIC: z.string().optional(),
+  STORM_ALERT_APNS_ENVIRONMENT: z
+    .enum(['production', 'sandbox'], 'expected production or sandbox')
+    .default('production'),
+  STORM_ALERT_FCM_KEY_FILE: z.string().optional(),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** A blank setting counts as unset. A misspelt one is refused, since it would silently do nothing. */
+export function readSettings(env: Record<string, string | undefined>): Settings {
+  const ours = Object.entries(env)
+    .map(([name, value]) => [name, value?.trim()] as const)
+    .filter(
+      ([name, value]) => value && (name === 'DATABASE_URL' || name.startsWith('STORM_ALERT_')),
+    );
+  const { data, error } = settingsSchema.safeParse(Object.fromEntries(ours));
+  if (data) return data;
+  const issue = error.issues[0]!;
+  throw new Error(
+    issue.code === 'unrecognized_keys'
+      ? `There is no setting ${issue.keys[0]}.`
+      : `${String(issue.path[0])}: ${issue.message}.`,
+  );
+}
