@@ -52,6 +52,7 @@ if (task === 'start') {
   node('--import', 'tsx', 'scripts/build.ts');
   // In this process, so that signals reach the server itself.
   process.argv.splice(2, 1);
+  process.chdir(process.env.INIT_CWD ?? '.');
   await import(pathToFileURL(join(ROOT, 'dist/storm-alert.js')).href);
 } else {
   node('--import', 'tsx', task, ...args);

@@ -3,95 +3,138 @@ import { MINUTE_MS, TRACK_MINUTES } from './time.ts';
 import { waypointsOf } from './track.ts';
 import type { Bounds, StormCell } from './weather.ts';
 
+/** A degree of longitude is up to this much longer at one end of a track than at the other. */
+const SCALE_SLACK = 1.05;
+
 /** A cell laid out for many distance questions. Build it once with `sweepOf`. */
 export interface Sweep {
   cell: StormCell;
-  /** Each edge of the outline as lon, lat, lon, lat. */
-  edges: Float64Array;
-  /** The outline's box now. */
+  /** The outline as degrees east and north of the centroid, closed. A hole counts as inside. */
+  ring: Float64Array;
+  /** No part of the outline is further from the centroid. */
+  extentKm: number;
+  /** Each waypoint as minutes, lon, lat. */
+  path: Float64Array;
+  /** All the ground that the outline passes over within the hour. */
   bounds: Bounds;
-  /** Each waypoint as minutes, degrees moved east, degrees moved north. */
-  shifts: Float64Array;
 }
 
 export function sweepOf(cell: StormCell): Sweep {
-  const rings = cell.polygon.coordinates;
+  const offsets = cell.polygon.coordinates[0]!.map(
+    ([lon, lat]) => [lon - cell.centroidLon, lat - cell.centroidLat] as const,
+  );
+  const waypoints = waypointsOf(cell);
+  const kmEast = kmPerDegreeLon(cell.centroidLat);
+  const [outline, centres] = [
+    boundsOf(offsets),
+    boundsOf(waypoints.map(({ lon, lat }) => [lon, lat])),
+  ];
   return {
     cell,
-    edges: Float64Array.from(
-      rings.flatMap((ring) => ring.slice(1).flatMap((to, i) => [...ring[i]!, ...to])),
-    ),
-    bounds: boundsOf(rings.flat()),
-    shifts: Float64Array.from(
-      waypointsOf(cell).flatMap(({ minutes, lat, lon }) => [
-        minutes,
-        lon - cell.centroidLon,
-        lat - cell.centroidLat,
-      ]),
-    ),
+    ring: Float64Array.from(offsets.flat()),
+    extentKm:
+      SCALE_SLACK *
+      Math.max(...offsets.map(([east, north]) => Math.hypot(east * kmEast, north * KM_PER_DEGREE))),
+    path: Float64Array.from(waypoints.flatMap(({ minutes, lon, lat }) => [minutes, lon, lat])),
+    bounds: outline.map((side, index) => side + centres[index]!) as Bounds,
   };
 }
 
-/** Haversine distance from a point to the outline as it is now; 0 inside. */
-export function distanceKm({ edges }: Sweep, lat: number, lon: number): number {
-  const squeeze = kmPerDegreeLon(lat) / KM_PER_DEGREE;
+/** Where `nearestOnRing` leaves its point, as km east and north, to spare an object a call. */
+const nearest = new Float64Array(2);
+
+/** The squared distance from the origin to the ring centred at (x, y) km; 0 if it is inside. */
+function nearestOnRing(ring: Float64Array, kmEast: number, x: number, y: number): number {
   let inside = false;
-  let [best, bestX, bestY] = [Infinity, 0, 0];
-  for (let i = 0; i < edges.length; i += 4) {
-    const ax = (edges[i]! - lon) * squeeze;
-    const ay = edges[i + 1]! - lat;
-    const ex = (edges[i + 2]! - lon) * squeeze - ax;
-    const by = edges[i + 3]! - lat;
+  let least = Infinity;
+  let bx = x + ring[0]! * kmEast;
+  let by = y + ring[1]! * KM_PER_DEGREE;
+  for (let i = 2; i < ring.length; i += 2) {
+    const ax = bx;
+    const ay = by;
+    bx = x + ring[i]! * kmEast;
+    by = y + ring[i + 1]! * KM_PER_DEGREE;
+    const ex = bx - ax;
     const ey = by - ay;
     if (ay > 0 !== by > 0 && ax - (ay * ex) / ey > 0) inside = !inside;
-    const share = Math.max(0, Math.min(1, -(ax * ex + ay * ey) / (ex * ex + ey * ey) || 0));
-    const x = ax + share * ex;
-    const y = ay + share * ey;
-    if (x * x + y * y < best) {
-      best = x * x + y * y;
-      bestX = x;
-      bestY = y;
+    const along = -(ax * ex + ay * ey);
+    const length = ex * ex + ey * ey;
+    // The far end is the next edge's near end.
+    if (along > length) continue;
+    const share = along > 0 ? along / length : 0;
+    const px = ax + share * ex;
+    const py = ay + share * ey;
+    if (px * px + py * py < least) {
+      least = px * px + py * py;
+      nearest[0] = px;
+      nearest[1] = py;
     }
   }
-  return inside ? 0 : haversineKm({ lat, lon }, { lat: lat + bestY, lon: lon + bestX / squeeze });
+  return inside ? 0 : least;
+}
+
+/** Haversine distance from a point to the outline as it is now; 0 inside. */
+export function distanceKm({ ring, path }: Sweep, lat: number, lon: number): number {
+  const kmEast = kmPerDegreeLon(lat);
+  if (
+    nearestOnRing(ring, kmEast, (path[1]! - lon) * kmEast, (path[2]! - lat) * KM_PER_DEGREE) === 0
+  )
+    return 0;
+  return haversineKm(
+    { lat, lon },
+    { lat: lat + nearest[1]! / KM_PER_DEGREE, lon: lon + nearest[0]! / kmEast },
+  );
 }
 
 /**
  * Minutes after the cell's frame at which its outline, swept along the whole track, first comes
- * within the radius of a point: 0 if it is there already, Infinity if not within the hour.
+ * within the radius of a point: 0 if it is there already, Infinity if not within the hour. It works
+ * in the plane that touches the earth at the point, which is within 15 m of haversine at 20 km.
  */
 export function contactMinutes(sweep: Sweep, lat: number, lon: number, radiusKm: number): number {
-  if (distanceKm(sweep, lat, lon) <= radiusKm) return 0;
-  const { edges, shifts } = sweep;
+  const { ring, path } = sweep;
   const kmEast = kmPerDegreeLon(lat);
-  for (let leg = 0; leg + 3 < shifts.length; leg += 3) {
-    const moveX = (shifts[leg + 4]! - shifts[leg + 1]!) * kmEast;
-    const moveY = (shifts[leg + 5]! - shifts[leg + 2]!) * KM_PER_DEGREE;
-    const legKm = Math.sqrt(moveX * moveX + moveY * moveY);
+  const reachKm = radiusKm + sweep.extentKm;
+  let x = (path[1]! - lon) * kmEast;
+  let y = (path[2]! - lat) * KM_PER_DEGREE;
+  if (
+    x * x + y * y <= reachKm * reachKm &&
+    nearestOnRing(ring, kmEast, x, y) <= radiusKm * radiusKm
+  )
+    return 0;
+
+  for (let leg = 3; leg < path.length; leg += 3) {
+    const fromX = x;
+    const fromY = y;
+    x = (path[leg + 1]! - lon) * kmEast;
+    y = (path[leg + 2]! - lat) * KM_PER_DEGREE;
+    const legKm = Math.sqrt((x - fromX) * (x - fromX) + (y - fromY) * (y - fromY));
     if (legKm === 0) continue;
-    const [unitX, unitY] = [moveX / legKm, moveY / legKm];
-    const originLon = lon - shifts[leg + 1]!;
-    const originLat = lat - shifts[leg + 2]!;
+    const unitX = (x - fromX) / legKm;
+    const unitY = (y - fromY) / legKm;
+    // From here on, the first axis runs along the leg.
+    const along = fromX * unitX + fromY * unitY;
+    const across = fromY * unitX - fromX * unitY;
+    const gap = along > 0 ? along : Math.min(0, along + legKm);
+    if (gap * gap + across * across > reachKm * reachKm) continue;
+
     let travelKm = Infinity;
-    for (let i = 0; i < edges.length; i += 4) {
-      const ax = (edges[i]! - originLon) * kmEast;
-      const ay = (edges[i + 1]! - originLat) * KM_PER_DEGREE;
-      const bx = (edges[i + 2]! - originLon) * kmEast;
-      const by = (edges[i + 3]! - originLat) * KM_PER_DEGREE;
-      travelKm = Math.min(
-        travelKm,
-        travelToTouchKm(
-          ax * unitX + ay * unitY,
-          ay * unitX - ax * unitY,
-          bx * unitX + by * unitY,
-          by * unitX - bx * unitY,
-          radiusKm,
-        ),
-      );
+    let bx = NaN;
+    let by = NaN;
+    for (let i = 0; i < ring.length; i += 2) {
+      const ax = bx;
+      const ay = by;
+      const east = ring[i]! * kmEast;
+      const north = ring[i + 1]! * KM_PER_DEGREE;
+      bx = along + east * unitX + north * unitY;
+      by = across + north * unitX - east * unitY;
+      // An edge that cannot come first, or not on this leg, is not worth the square roots.
+      const soonestKm = -(ax > bx ? ax : bx) - radiusKm;
+      if (i > 0 && soonestKm < travelKm && soonestKm <= legKm)
+        travelKm = Math.min(travelKm, travelToTouchKm(ax, ay, bx, by, radiusKm));
     }
-    if (travelKm <= legKm) {
-      return shifts[leg]! + (travelKm / legKm) * (shifts[leg + 3]! - shifts[leg]!);
-    }
+    if (travelKm <= legKm)
+      return path[leg - 3]! + (travelKm / legKm) * (path[leg]! - path[leg - 3]!);
   }
   return Infinity;
 }

@@ -47,7 +47,10 @@ export const DEFAULT_SETTINGS: DeviceSettings = {
 /** The body of `POST /devices`. The id travels in the Authorization header; here it is optional. */
 export const deviceBodySchema = deviceSettingsSchema.extend({
   deviceId: z.uuid().optional(),
-  pushToken: z.string().min(1).max(512).nullable(),
+  pushToken: z
+    .string()
+    .regex(/^[!-~]{1,512}$/, 'Expected up to 512 printable characters')
+    .nullable(),
   platform: z.enum(['ios', 'android', 'web']),
   timeZone: z.string().min(1).max(64),
   clientTime: instantSchema,
@@ -56,7 +59,13 @@ export type DeviceBody = z.infer<typeof deviceBodySchema>;
 
 /** The body of `PUT /places/:id`. */
 export const placeBodySchema = z.object({
-  name: z.string().normalize().trim().min(1).max(MAX_PLACE_NAME_LENGTH),
+  name: z
+    .string()
+    .normalize()
+    .trim()
+    .min(1)
+    .max(MAX_PLACE_NAME_LENGTH)
+    .regex(/^[^\0]*$/, 'Expected text without a NUL character'),
   ...pointSchema.shape,
   radiusKm: z.literal(RADII_KM),
   alertsOn: z.boolean(),

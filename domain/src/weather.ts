@@ -70,8 +70,7 @@ export const framesReplySchema = z.object({
   frames: z.array(radarFrameSchema),
   unobserved: z
     .array(polygonSchema)
-    .describe('Coarse outlines of the ground that the latest observation does not see')
-    .optional(),
+    .describe('Coarse outlines of the ground that the latest observation does not see'),
 });
 export type FramesReply = z.infer<typeof framesReplySchema>;
 

@@ -30,7 +30,7 @@ export type Outlook =
 interface Sky {
   sweeps: Sweep[];
   latestMs: number;
-  unobserved: FramesReply['unobserved'];
+  unobserved: FramesReply['unobserved'] | undefined;
 }
 
 export interface AreaOutlook {

@@ -1,5 +1,5 @@
 import {
-  MINUTE_MS,
+  isReadingCurrent,
   SLOT_MS,
   slotOf,
   stationsReplySchema,
@@ -11,9 +11,6 @@ import { useMemo } from 'react';
 import { request } from '../../core/api/request.ts';
 import { useTimeline } from './timelineStore.ts';
 
-/** The server applies this too, but a phone may go on showing a reply while it is offline. */
-const READING_LIFETIME_MS = 90 * MINUTE_MS;
-
 export function useStations(wanted: boolean): StationTemp[] {
   const { data } = useQuery({
     queryKey: ['stations'],
@@ -23,10 +20,11 @@ export function useStations(wanted: boolean): StationTemp[] {
     staleTime: SLOT_MS,
     refetchInterval: SLOT_MS,
   });
-  const oldestMs = useTimeline(({ nowMs }) => slotOf(nowMs) - READING_LIFETIME_MS);
+  // A phone may go on showing one reply for as long as it is offline.
+  const slotMs = useTimeline(({ nowMs }) => slotOf(nowMs));
   return useMemo(
     () =>
-      wanted && data ? data.filter(({ observedAt }) => Date.parse(observedAt) >= oldestMs) : [],
-    [wanted, data, oldestMs],
+      wanted && data ? data.filter(({ observedAt }) => isReadingCurrent(Date.parse(observedAt), slotMs)) : [],
+    [wanted, data, slotMs],
   );
 }

@@ -1,0 +1,71 @@
+import { setImmediate as yieldTurn } from 'node:timers/promises';
+
+import {
+  ALERT_INTENSITIES,
+  etaMinutesOf,
+  sweepOf,
+  type StormCell,
+  type Sweep,
+} from '@storm-alert/domain';
+
+import type { Db } from '../store/tables.ts';
+import { activeTargetsAfter } from '../store/targets.ts';
+import { issueAlerts, type Match, type Moment } from './issue.ts';
+import { matchTargets, PAGE_SIZE } from './match.ts';
+
+const BATCH = 400;
+
+/** Lower is more urgent: the sooner ETA, then the stronger cell, then the sooner minute. */
+function urgencyOf({ cell }: Sweep, contact: number): number {
+  return (etaMinutesOf(contact) * 4 + (4 - cell.intensity)) * 61 + Math.floor(contact);
+}
+
+async function matchesByUrgency(db: Db, sweeps: readonly Sweep[], nowMs: number): Promise<Match[]> {
+  const ranks: Match[][] = [];
+  let page = await activeTargetsAfter(db, 0, PAGE_SIZE, nowMs);
+  while (page.length > 0) {
+    matchTargets(page, sweeps, ({ serial }, sweep, contact) =>
+      (ranks[urgencyOf(sweep, contact)] ??= []).push({ serial, sweep }),
+    );
+    await yieldTurn();
+    page = await activeTargetsAfter(db, page.at(-1)!.serial, PAGE_SIZE, nowMs);
+  }
+  return ([] as Match[]).concat(...Object.values(ranks));
+}
+
+/** The spec's trigger for one frame. `onStored` follows each batch, so that sending starts at once. */
+export async function checkFrame(
+  db: Db,
+  cells: readonly StormCell[],
+  moment: Moment,
+  onStored: () => void,
+): Promise<number> {
+  const sweeps = cells
+    .filter(({ intensity }) => intensity >= ALERT_INTENSITIES[0])
+    .map((cell) => sweepOf(cell));
+  const matches = sweeps.length > 0 ? await matchesByUrgency(db, sweeps, moment.nowMs) : [];
+  if (matches.length === 0) return 0;
+
+  const matched = new Set<StormCell>();
+  for (const { sweep } of matches) matched.add(sweep.cell);
+  await db
+    .insertInto('alertCells')
+    .values(
+      [...matched].map((cell) => ({
+        frameMs: moment.frameMs,
+        cellId: cell.id,
+        json: JSON.stringify(cell),
+      })),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+  let issued = 0;
+  for (let from = 0; from < matches.length; from += BATCH) {
+    const stored = await issueAlerts(db, matches.slice(from, from + BATCH), moment);
+    if (stored > 0) onStored();
+    issued += stored;
+    await yieldTurn();
+  }
+  return issued;
+}

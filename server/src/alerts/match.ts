@@ -1,0 +1,48 @@
+import {
+  contactMinutes,
+  KM_PER_DEGREE,
+  kmPerDegreeLon,
+  RADII_KM,
+  type Sweep,
+} from '@storm-alert/domain';
+import KDBush from 'kdbush';
+
+import type { TargetPoint } from '../store/targets.ts';
+
+/** Targets are read and indexed this many at a time, so that requests are served in between. */
+export const PAGE_SIZE = 4000;
+
+const WIDEST_KM = Math.max(...RADII_KM);
+
+/** Calls back for each target and each cell that meets its minimum and will reach its radius. */
+export function matchTargets(
+  targets: readonly TargetPoint[],
+  sweeps: readonly Sweep[],
+  onMatch: (target: TargetPoint, sweep: Sweep, contact: number) => void,
+): void {
+  const index = new KDBush(targets.length);
+  for (const { lon, lat } of targets) index.add(lon, lat);
+  index.finish();
+  const lowest = targets.reduce(
+    (least, { minIntensity }) => Math.min(least, minIntensity),
+    Infinity,
+  );
+
+  for (const sweep of sweeps) {
+    if (sweep.cell.intensity < lowest) continue;
+    const [west, south, east, north] = sweep.bounds;
+    const latMargin = WIDEST_KM / KM_PER_DEGREE;
+    const lonMargin = WIDEST_KM / kmPerDegreeLon(north + latMargin);
+    for (const at of index.range(
+      west - lonMargin,
+      south - latMargin,
+      east + lonMargin,
+      north + latMargin,
+    )) {
+      const target = targets[at]!;
+      if (sweep.cell.intensity < target.minIntensity) continue;
+      const contact = contactMinutes(sweep, target.lat, target.lon, target.radiusKm);
+      if (contact < Infinity) onMatch(target, sweep, contact);
+    }
+  }
+}

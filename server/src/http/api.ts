@@ -1,0 +1,38 @@
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawServerDefault,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+
+import type { AlertService } from '../alerts/alertService.ts';
+import type { FeedChoice } from '../feeds/feed.ts';
+import type { Published } from '../ingest/published.ts';
+import type { Log } from '../log.ts';
+import type { Senders } from '../push/sender.ts';
+import type { ServerTime } from '../serverTime.ts';
+import type { Settings } from '../settings.ts';
+import type { Db } from '../store/tables.ts';
+
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+export interface ApiParts {
+  db: Db;
+  choice: FeedChoice;
+  settings: Settings;
+  published: Published;
+  alerts: AlertService;
+  senders: Senders;
+  time: ServerTime;
+  log: Log;
+  /** Resolves once a replay's or the stand-in's first hour is in. */
+  started: Promise<void>;
+}

@@ -1,0 +1,95 @@
+import { existsSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
+import serveFiles from '@fastify/static';
+import swagger from '@fastify/swagger';
+import fastify from 'fastify';
+import {
+  jsonSchemaTransform,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+
+import { version } from '../../../package.json';
+import type { Api, ApiParts } from './api.ts';
+import { deviceRoutes } from './deviceRoutes.ts';
+import { BODY_LIMIT_BYTES, errorHandler, Refused } from './errors.ts';
+import { healthRoute } from './healthRoute.ts';
+import { radarRoutes } from './radarRoutes.ts';
+
+const REQUEST_TIMEOUT_MS = 20_000;
+const CLIENTS_COUNTED = 100_000;
+
+/** The browser build. Its routes are not files, so a page that is not found is the app's to draw. */
+async function serveApp(api: Api, root: string): Promise<void> {
+  const built = existsSync(join(root, 'index.html'));
+  if (built) {
+    await api.register(serveFiles, {
+      root,
+      preCompressed: true,
+      cacheControl: false,
+      // All but the page and the map's worker have a hash in their name.
+      setHeaders: (reply, path) =>
+        void reply.header(
+          'cache-control',
+          /[.-][\da-f]{32}[.@]/.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+        ),
+    });
+  }
+  api.setNotFoundHandler((request, reply) => {
+    if (built && request.method === 'GET' && request.headers.accept?.includes('text/html'))
+      return reply.sendFile('index.html');
+    throw new Refused(404, { code: 'not_found', message: 'No such route' });
+  });
+}
+
+export async function createApi(parts: ApiParts): Promise<Api> {
+  const { settings, log } = parts;
+  const api = fastify({
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.STORM_ALERT_TRUST_PROXY ?? false,
+    frameworkErrors: errorHandler(log),
+    forceCloseConnections: true,
+  }).withTypeProvider<ZodTypeProvider>();
+  api.setValidatorCompiler(validatorCompiler);
+  // Replies are built from typed values; their schemas serve the types and the OpenAPI document.
+  api.setSerializerCompiler(() => JSON.stringify);
+  api.setErrorHandler(errorHandler(log));
+  // Some clients name a type on a DELETE that has no body.
+  api.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
+  api.addHook(
+    'onRequest',
+    async (_, reply) => void reply.header('x-content-type-options', 'nosniff'),
+  );
+
+  // No cookies are used, so another site's page gains nothing by calling.
+  await api.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 7200 });
+  await api.register(rateLimit, {
+    max: settings.STORM_ALERT_REQUESTS_PER_MINUTE,
+    timeWindow: '1 minute',
+    cache: CLIENTS_COUNTED,
+    errorResponseBuilder: (_, { max }) =>
+      new Refused(429, {
+        code: 'rate_limited',
+        message: `More than ${max} requests a minute from this address`,
+      }),
+  });
+  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await api.register(swagger, {
+    openapi: {
+      info: { title: 'Storm Alert', version },
+      components: { securitySchemes: { device: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  for (const routes of [radarRoutes, deviceRoutes, healthRoute])
+    await api.register(async (scope) => routes(scope as Api, parts));
+  api.get('/openapi.json', { schema: { hide: true } }, async () => api.swagger());
+  await serveApp(api, resolve(settings.STORM_ALERT_WEB_DIR ?? join(import.meta.dirname, 'web')));
+  return api;
+}

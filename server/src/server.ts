@@ -1,0 +1,67 @@
+import type { AddressInfo } from 'node:net';
+
+import { AlertService } from './alerts/alertService.ts';
+import type { FeedChoice } from './feeds/feed.ts';
+import { createApi } from './http/createApi.ts';
+import type { Ingest } from './ingest/ingest.ts';
+import { leadWhenPossible } from './ingest/lead.ts';
+import { Published } from './ingest/published.ts';
+import { messageOf, type Log } from './log.ts';
+import type { Senders } from './push/sender.ts';
+import { ServerTime } from './serverTime.ts';
+import type { Settings } from './settings.ts';
+import type { Store } from './store/openStore.ts';
+import { redatePositions } from './store/targets.ts';
+
+export interface ServerParts {
+  host: string;
+  port: number;
+  choice: FeedChoice;
+  settings: Settings;
+  store: Store;
+  ingest: Ingest;
+  senders: Senders;
+  wallNow: () => number;
+  log: Log;
+}
+
+export interface Server {
+  url: string;
+  /** Stops serving, ingesting and sending. The store and the senders are the caller's to close. */
+  stop(): Promise<void>;
+}
+
+const LISTEN_FAULTS: Record<string, string> = {
+  EADDRINUSE: 'the port is in use; choose another with --port',
+  EACCES: 'the port needs more rights; choose another with --port',
+};
+
+export async function startServer(parts: ServerParts): Promise<Server> {
+  const { host, port, choice, store, senders, log } = parts;
+  const { db } = store;
+  const time = new ServerTime(choice.mode, parts.wallNow);
+  const published = new Published(store, choice.mode, log, async (latestMs) => {
+    if (time.follow(latestMs)) await redatePositions(db, latestMs);
+  });
+  const alerts = new AlertService({ db, published, senders, time, log });
+  let onStarted!: () => void;
+  const started = new Promise<void>((resolve) => (onStarted = resolve));
+
+  const api = await createApi({ ...parts, db, published, alerts, time, started });
+  await api.listen({ host, port }).catch((cause: NodeJS.ErrnoException) => {
+    throw new Error(
+      `Cannot listen on ${host}:${port}: ${LISTEN_FAULTS[cause.code!] ?? messageOf(cause)}.`,
+      { cause },
+    );
+  });
+
+  const stopping = new AbortController();
+  const leading = leadWhenPossible({ ...parts, published, alerts, onStarted }, stopping.signal);
+  return {
+    url: `http://${host.includes(':') ? `[${host}]` : host}:${(api.server.address() as AddressInfo).port}`,
+    async stop() {
+      stopping.abort();
+      await Promise.all([leading, api.close()]);
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import type { Db, DeviceRow } from './tables.ts';
+import { currentTargetId } from './targets.ts';
+
+export function findDevice(db: Db, id: string): Promise<DeviceRow | undefined> {
+  return db.selectFrom('devices').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+/** The first save binds the secret. Resolves to false, changing nothing, if another is bound. */
+export function saveDevice(db: Db, device: DeviceRow): Promise<boolean> {
+  const { id, secretHash, pushToken, minIntensity, currentPosEnabled, currentPosRadiusKm } = device;
+  const tokenless = { ...device, pushToken: null };
+  return db.transaction().execute(async (trx) => {
+    const saved = await trx
+      .insertInto('devices')
+      .values(tokenless)
+      .onConflict((conflict) =>
+        conflict.column('id').doUpdateSet(tokenless).where('devices.secretHash', '=', secretHash),
+      )
+      .returning('id')
+      .executeTakeFirst();
+    if (!saved) return false;
+    if (pushToken !== null) {
+      // A reinstall brings the same token under a new id, and the old device loses it.
+      await trx
+        .updateTable('devices')
+        .set({ pushToken: null })
+        .where('pushToken', '=', pushToken)
+        .execute();
+      await trx.updateTable('devices').set({ pushToken }).where('id', '=', id).execute();
+    }
+    await trx
+      .updateTable('targets')
+      .set({ minIntensity })
+      .where('deviceId', '=', id)
+      .where('minIntensity', '<>', minIntensity)
+      .execute();
+    const current = currentTargetId(id);
+    if (currentPosEnabled)
+      await trx
+        .updateTable('targets')
+        .set({ radiusKm: currentPosRadiusKm })
+        .where('id', '=', current)
+        .execute();
+    else await trx.deleteFrom('targets').where('id', '=', current).execute();
+    return true;
+  });
+}

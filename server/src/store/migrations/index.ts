@@ -1,0 +1,16 @@
+import { Migrator, type Kysely, type MigrationProvider } from 'kysely';
+
+import { firstRelease } from './001-first-release.ts';
+
+export type Dialect = 'sqlite' | 'postgres';
+
+/** A released migration never changes: a new shape gets the next number. */
+export async function migrate<T>(db: Kysely<T>, dialect: Dialect): Promise<void> {
+  const getMigrations: MigrationProvider['getMigrations'] = async () => ({
+    '001-first-release': firstRelease(dialect),
+  });
+  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  if (/previously executed migration/.test(String(error)))
+    throw new Error('it was written by a newer release');
+  if (error) throw error;
+}

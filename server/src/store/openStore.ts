@@ -1,0 +1,34 @@
+import { messageOf } from '../log.ts';
+import { migrate } from './migrations/index.ts';
+import type { Db } from './tables.ts';
+
+export interface Lock {
+  lost: AbortSignal;
+  release(): void | Promise<void>;
+}
+
+export interface Store {
+  db: Db;
+  /** The right to ingest and alert, or undefined while another server has it. */
+  tryLock(): Promise<Lock | undefined>;
+}
+
+export type StoreAddress = { folder: string } | { databaseUrl: string };
+
+export async function openStore(address: StoreAddress): Promise<Store> {
+  const sqlite = 'folder' in address;
+  let store: Store | undefined;
+  try {
+    store = sqlite
+      ? (await import('./sqlite.ts')).openSqlite(address.folder)
+      : (await import('./postgres.ts')).openPostgres(address.databaseUrl);
+    await migrate(store.db, sqlite ? 'sqlite' : 'postgres');
+    return store;
+  } catch (cause) {
+    await store?.db.destroy();
+    throw new Error(
+      `Cannot use ${sqlite ? `the data folder ${address.folder}` : 'the database at DATABASE_URL'}: ${messageOf(cause)}.`,
+      { cause },
+    );
+  }
+}

@@ -1,0 +1,53 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+import type { Lock, Store } from './openStore.ts';
+import type { Tables } from './tables.ts';
+
+const INGEST_LOCK = 0x53746f72;
+const HEARTBEAT_MS = 10_000;
+
+// Serials and counts are 64-bit there, and far below 2^53 here.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/**
+ * The lock lasts as long as its connection. If the holder's machine vanishes, the database ends
+ * the silent session; if the database vanishes, the holder's heartbeat fails and it stands down.
+ */
+async function tryLock(config: pg.ClientConfig): Promise<Lock | undefined> {
+  const client = new pg.Client({ ...config, query_timeout: HEARTBEAT_MS });
+  const lost = new AbortController();
+  const heartbeat = setInterval(
+    () => client.query('select 1').catch(() => lost.abort()),
+    HEARTBEAT_MS,
+  );
+  const release = (): Promise<void> => {
+    clearInterval(heartbeat);
+    return client.end();
+  };
+  client.on('error', () => lost.abort());
+  let held = false;
+  try {
+    await client.connect();
+    await client.query(`set idle_session_timeout = ${6 * HEARTBEAT_MS}`);
+    held = (
+      await client.query<{ held: boolean }>('select pg_try_advisory_lock($1) as held', [
+        INGEST_LOCK,
+      ])
+    ).rows[0]!.held;
+    return held ? { lost: lost.signal, release } : undefined;
+  } finally {
+    if (!held) await release();
+  }
+}
+
+export function openPostgres(connectionString: string): Store {
+  const config = { connectionString, connectionTimeoutMillis: HEARTBEAT_MS };
+  const pool = new pg.Pool({ ...config, query_timeout: 6 * HEARTBEAT_MS });
+  // A broken connection fails the query that uses it, and the pool opens another for the next.
+  pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
+  return {
+    db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }),
+    tryLock: () => tryLock(config),
+  };
+}
