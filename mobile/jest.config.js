@@ -1,7 +1,13 @@
 const [modules, ...others] = require('jest-expo/jest-preset').transformIgnorePatterns;
 
 // Published as ES modules only, so Babel has to see them.
-const UNTRANSPILED = ['@rnmapbox', 'point-in-polygon-hao', 'robust-predicates'];
+const UNTRANSPILED = [
+  '@rnmapbox',
+  'point-in-polygon-hao',
+  'robust-predicates',
+  'p-limit',
+  'yocto-queue',
+];
 
 module.exports = {
   preset: 'jest-expo',

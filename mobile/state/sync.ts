@@ -1,4 +1,5 @@
 import { toIso, type DeviceBody } from '@storm-alert/domain';
+import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
 import { Platform } from 'react-native';
 
@@ -20,6 +21,7 @@ const link = { store: useStored, api: deviceApi, isOnline };
 
 export const sync = createSyncer({
   ...link,
+  newId: randomUUID,
   describePhone: () => ({
     platform: Platform.OS as DeviceBody['platform'],
     timeZone: getCalendars()[0].timeZone ?? COVERAGE_TIME_ZONE,

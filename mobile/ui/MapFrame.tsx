@@ -11,7 +11,7 @@ export function MapFrame({ children }: PropsWithChildren): ReactElement {
 const useStyles = themedStyles((colours) => ({
   frame: {
     width: '100%',
-    aspectRatio: 4 / 3,
+    aspectRatio: 3 / 2,
     borderRadius: corner.menu,
     overflow: 'hidden',
     backgroundColor: colours.inset,

@@ -57,7 +57,7 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.warning,
   },
   quiet: { backgroundColor: colours.accentWash },
-  words: { flex: 1, gap: 2, paddingTop: 1 },
+  words: { flex: 1, gap: 2, paddingTop: 2 },
   action: {
     alignSelf: 'flex-start',
     marginTop: gap.sm,

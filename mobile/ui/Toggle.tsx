@@ -12,12 +12,11 @@ interface Props {
   disabled?: boolean;
 }
 
-/** Keeps the drawn switch out of a browser's tab order, and gives its thumb the same colour. */
-const IN_BROWSER = Platform.select({ web: { inert: true, activeThumbColor: WHITE } });
-
 /** The platform's switch is smaller than a thumb, so it is only drawn, inside a full-size target. */
 export function Toggle({ label, on, onChange, disabled }: Props): ReactElement {
-  const { accentFill, faint } = useColours();
+  const { accentFill, accentText, faint } = useColours();
+  // In a browser the drawn switch would take a tab stop, and its thumb overhangs the track.
+  const inBrowser = Platform.select({ web: { inert: true, activeThumbColor: accentText } });
   return (
     <Tap
       role="switch"
@@ -32,7 +31,7 @@ export function Toggle({ label, on, onChange, disabled }: Props): ReactElement {
           trackColor={{ true: accentFill, false: faint }}
           thumbColor={WHITE}
           style={styles.size}
-          {...IN_BROWSER}
+          {...inBrowser}
         />
       </View>
     </Tap>

@@ -29,7 +29,7 @@ export interface PositionReporter {
   renew(): void;
 }
 
-interface Context extends Omit<SyncContext, 'describePhone'> {
+interface Context extends Pick<SyncContext, 'store' | 'api' | 'isOnline'> {
   sync: () => Promise<void>;
   now: () => number;
 }

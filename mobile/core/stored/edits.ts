@@ -27,3 +27,14 @@ export function withoutPlace(state: StoredState, id: string): StoredState {
   const places = state.places.filter((place) => place.id !== id);
   return { ...state, places, outbox: enqueue(state.outbox, id) };
 }
+
+/** For places restored from a backup without the secret of the device that owns their ids. */
+export function withPlaceId(state: StoredState, oldId: string, id: string): StoredState {
+  return {
+    ...state,
+    places: state.places.map((place) => (place.id === oldId ? { ...place, id } : place)),
+    outbox: state.outbox.map((change) =>
+      change.subject === oldId ? { ...change, subject: id } : change,
+    ),
+  };
+}

@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { isUnknownDevice, type DeviceApi } from '../api/deviceApi.ts';
 import { Refusal } from '../api/request.ts';
+import { withPlaceId } from '../stored/edits.ts';
 import {
   enqueue,
   markAll,
@@ -22,9 +23,12 @@ export interface SyncContext {
   store: StoreApi<StoredState>;
   api: DeviceApi;
   isOnline: () => boolean;
+  newId: () => string;
   /** Called as each registration leaves, since the server takes the phone's clock from it. */
   describePhone: () => Pick<DeviceBody, 'platform' | 'timeZone' | 'clientTime'>;
 }
+
+const isIdTaken = (error: unknown): boolean => error instanceof Refusal && error.status === 409;
 
 function isFinal(error: unknown): boolean {
   return error instanceof Refusal && error.status < 500 && !PASSING_STATUSES.includes(error.status);
@@ -35,7 +39,7 @@ function isFinal(error: unknown): boolean {
  * retries. It resolves when that first pass is over, and never rejects.
  */
 export function createSyncer(context: SyncContext): () => Promise<void> {
-  const { store, api, isOnline, describePhone } = context;
+  const { store, api, isOnline, newId, describePhone } = context;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let lastPass = Promise.resolve();
   let freshPassWaiting = false;
@@ -69,6 +73,7 @@ export function createSyncer(context: SyncContext): () => Promise<void> {
   /** Resolves to false if it stopped at a change that is worth another try. */
   async function drain(): Promise<boolean> {
     let registeredAgain = false;
+    const newIds = new Set<string>();
     while (isOnline()) {
       const change = store.getState().outbox.find(({ failed }) => !failed);
       if (!change) break;
@@ -76,7 +81,11 @@ export function createSyncer(context: SyncContext): () => Promise<void> {
         await send(change.subject);
         updateOutbox((outbox) => settle(outbox, change));
       } catch (error) {
-        if (isFinal(error)) {
+        if (isIdTaken(error) && !newIds.has(change.subject)) {
+          const id = newId();
+          newIds.add(id);
+          store.setState((state) => withPlaceId(state, change.subject, id));
+        } else if (isFinal(error)) {
           updateOutbox((outbox) => refuse(outbox, change));
         } else if (isUnknownDevice(error) && !registeredAgain) {
           registeredAgain = true;

@@ -93,6 +93,10 @@ export function PlaceForm(props: Props): ReactElement {
       <Card>
         <CardBody>
           <Copy kind="row">{t('form.name')}</Copy>
+          {/* Above the field, where the keyboard cannot cover it. */}
+          {errors.name && (
+            <FieldError>{t('form.nameError', { max: MAX_PLACE_NAME_LENGTH })}</FieldError>
+          )}
           <Field
             ref={nameInput}
             label={t('form.name')}
@@ -101,9 +105,6 @@ export function PlaceForm(props: Props): ReactElement {
             invalid={Boolean(errors.name)}
             returnKeyType="done"
           />
-          {errors.name && (
-            <FieldError>{t('form.nameError', { max: MAX_PLACE_NAME_LENGTH })}</FieldError>
-          )}
         </CardBody>
         <CardBody>
           <Copy kind="row">{t('form.radius')}</Copy>

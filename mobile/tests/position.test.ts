@@ -1,0 +1,92 @@
+import { HOUR_MS, MINUTE_MS, offsetByKm } from '@storm-alert/domain';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+
+import { reportStatus } from '../core/position/reportStatus.ts';
+import { withSettings } from '../core/stored/edits.ts';
+import { fakeServer, startApp } from './support/device.ts';
+
+const TURIN = { lat: 45.0705, lon: 7.6868 };
+const ROME = { lat: 41.9028, lon: 12.4964 };
+let server, app;
+
+const reports = () => server.log.filter((line) => line === 'position').length;
+const status = () => reportStatus(app.store.getState().lastReport, Date.now());
+
+function fixAfter(delayMs, point) {
+  vi.advanceTimersByTime(delayMs);
+  return app.reporter.offer({ ...point, takenMs: Date.now() });
+}
+
+beforeEach(async () => {
+  vi.useFakeTimers();
+  server = fakeServer();
+  app = startApp(server);
+  await app.commit(withSettings, { currentPosEnabled: true });
+  await fixAfter(0, TURIN);
+});
+afterEach(() => void vi.useRealTimers());
+
+test('a fix a second makes one report in 5 minutes, across restarts of the task', async () => {
+  for (let second = 1; second <= 900; second++) {
+    app = app.restart();
+    await fixAfter(1000, offsetByKm(TURIN, second * 0.03, 0));
+  }
+  expect(reports()).toBe(1 + 3);
+});
+
+test('only a move of more than 1 km is reported', async () => {
+  await fixAfter(6 * MINUTE_MS, offsetByKm(TURIN, 0.9, 0));
+  expect(server.position).toEqual(TURIN);
+  await fixAfter(0, offsetByKm(TURIN, 1.1, 0));
+  expect(server.position).toEqual(offsetByKm(TURIN, 1.1, 0));
+});
+
+test('someone who stays put reports again after an hour, or on resume once the throttle allows', async () => {
+  await fixAfter(HOUR_MS - 1, TURIN);
+  expect(reports()).toBe(1);
+  await fixAfter(1, TURIN);
+  app.reporter.renew();
+  await fixAfter(MINUTE_MS, TURIN);
+  expect(reports()).toBe(2);
+  await fixAfter(4 * MINUTE_MS, TURIN);
+  expect(reports()).toBe(3);
+});
+
+test('nothing is reported while the toggle is off, and at once when it is on again', async () => {
+  await app.commit(withSettings, { currentPosEnabled: false });
+  await fixAfter(HOUR_MS, TURIN);
+  expect([reports(), status(), server.device.currentPosEnabled]).toEqual([1, 'unknown', false]);
+
+  app.store.setState((state) => withSettings(state, { currentPosEnabled: true }));
+  await fixAfter(0, TURIN);
+  expect(server.log.slice(-2)).toEqual(['register', 'position']);
+});
+
+test('an old fix is not passed off as the current position', async () => {
+  const takenMs = Date.now();
+  vi.advanceTimersByTime(2 * HOUR_MS + 1);
+  await app.reporter.offer({ ...TURIN, takenMs });
+  expect([reports(), status()]).toEqual([1, 'unknown']);
+});
+
+test('a report that fails does not count as known', async () => {
+  server.intercept = () => Promise.reject(new TypeError('Network request failed'));
+  await fixAfter(2 * HOUR_MS, TURIN);
+  expect(status()).toBe('known');
+  vi.advanceTimersByTime(1);
+  expect(status()).toBe('unknown');
+});
+
+test('leaving the coverage clears the position, and the server follows no further', async () => {
+  await fixAfter(HOUR_MS, ROME);
+  await fixAfter(HOUR_MS, offsetByKm(ROME, 30, 0));
+  expect([server.position, status(), reports()]).toEqual([null, 'outside', 2]);
+  await fixAfter(HOUR_MS, TURIN);
+  expect([server.position, status()]).toEqual([TURIN, 'known']);
+});
+
+test('a server that has forgotten the device is told of it, and then of the position', async () => {
+  server.forget();
+  await fixAfter(HOUR_MS, TURIN);
+  expect(server.position).toEqual(TURIN);
+});
