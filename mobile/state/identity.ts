@@ -1,6 +1,5 @@
-import { randomUUID } from 'expo-crypto';
-
 import { vault } from './vault';
+import { randomUUID } from './uuid';
 
 const KEY = 'storm-alert.credential';
 

@@ -1,5 +1,4 @@
 import { toIso, type DeviceBody } from '@storm-alert/domain';
-import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
 import { Platform } from 'react-native';
 
@@ -11,6 +10,7 @@ import { createSyncer } from '../core/sync/syncer.ts';
 import { isOnline } from './connection.ts';
 import { credential } from './identity.ts';
 import { useStored } from './stored.ts';
+import { randomUUID } from './uuid';
 
 /** Where the system names no zone, the one that the whole coverage shares. */
 const COVERAGE_TIME_ZONE = 'Europe/Rome';

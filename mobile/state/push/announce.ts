@@ -5,13 +5,14 @@ import * as Speech from 'expo-speech';
 import { LOCALE_TAG } from '../../core/i18n/locales.ts';
 import { voiceLine } from '../../core/push/voiceLine.ts';
 import { isInForeground } from '../foreground.ts';
+import { serverNowMs } from '../radar/serverClock.ts';
 import { useStored } from '../stored.ts';
 
 /** What the open app adds to the system's own banner, sound and vibration. */
-export function announce(alert: Alert, moment: 'received' | 'opened', nowMs: number): void {
+export function announce(alert: Alert, moment: 'received' | 'opened'): void {
   if (moment === 'received' && !isInForeground()) return;
   const { settings } = useStored.getState();
-  const line = voiceLine(alert, moment, settings, nowMs);
+  const line = voiceLine(alert, moment, settings, serverNowMs());
   if (line !== null) Speech.speak(line, { language: LOCALE_TAG[settings.language] });
   if (moment === 'received' && alert.delivery === 'vibrate') {
     void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning);

@@ -1,5 +1,4 @@
 import { notificationText, type Alert } from '@storm-alert/domain';
-import { randomUUID } from 'expo-crypto';
 
 import { isUnknownDevice } from '../../core/api/deviceApi.ts';
 import { createLocalChannel } from '../../core/push/localChannel.ts';
@@ -10,6 +9,7 @@ import { DEVICE } from '../../core/stored/schema.ts';
 import { isOnline } from '../connection.ts';
 import { useStored } from '../stored.ts';
 import { commit, deviceApi } from '../sync.ts';
+import { randomUUID } from '../uuid';
 
 const WATCH_EVERY_MS = 3000;
 const ANNOUNCED_KEY = 'storm-alert.announced';

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { renderRouter, screen } from 'expo-router/testing-library';
 
 import { freshState } from '../../core/stored/schema.ts';
+import { useLocationAccess } from '../../state/locationAccess.ts';
 import { queryClient } from '../../state/ServerData.tsx';
 import { STATE_KEY, useStorageStatus } from '../../state/stored.ts';
 
@@ -27,6 +28,7 @@ export function recordWrites() {
 /** As if the process had ended, leaving this on the disk: a state, a raw text, or nothing. */
 export async function coldStorage(stored) {
   useStorageStatus.setState({ phase: 'closed', lastWriteFailed: false });
+  useLocationAccess.setState(null);
   queryClient.clear();
   await AsyncStorage.clear();
   if (stored === null) return;

@@ -7,7 +7,6 @@ import { rememberAlert } from '../../state/alerts.ts';
 import { useLanguage } from '../../state/language.ts';
 import { announce } from '../../state/push/announce.ts';
 import { pushChannel } from '../../state/push/channel';
-import { useServerNow } from '../../state/radar/useServerNow.ts';
 import { showToast } from '../Toast.tsx';
 import { openAlert } from './AlertRow.tsx';
 
@@ -15,18 +14,17 @@ import { openAlert } from './AlertRow.tsx';
 export function useAlertArrivals(): void {
   const { t } = useTranslation();
   const language = useLanguage();
-  const nowMs = useServerNow();
 
   function open(alert: Alert): void {
     rememberAlert(alert);
-    announce(alert, 'opened', nowMs);
+    announce(alert, 'opened');
     openAlert(alert);
   }
 
   const onOpen = useEffectEvent(open);
   const onReceive = useEffectEvent((alert: Alert) => {
     rememberAlert(alert);
-    announce(alert, 'received', nowMs);
+    announce(alert, 'received');
     // A phone draws its own banner over the open app.
     if (Platform.OS !== 'web') return;
     showToast(alertSentence(alert, language), {

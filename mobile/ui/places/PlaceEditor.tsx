@@ -1,5 +1,4 @@
 import { MAX_PLACES, type Point } from '@storm-alert/domain';
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { usePlaces } from '../../state/places.ts';
 import { Intro } from '../Intro.tsx';
 import { StackPage } from '../Page.tsx';
 import { PlaceForm } from './PlaceForm.tsx';
+import { randomUUID } from '../../state/uuid';
 
 /** The form for a saved place or a new one, or the reason why there can be none. */
 export function PlaceEditor({ id, start }: { id?: string; start: Point | null }): ReactElement {
