@@ -41,6 +41,10 @@ const config: ExpoConfig = {
     allowBackup: false,
     // expo-task-manager's jobs outlive a restart of the phone, which needs this.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [

@@ -3,7 +3,13 @@ import { create } from 'zustand';
 
 import { useInForeground } from './foreground.ts';
 import { useLanguage } from './language.ts';
-import { askAlways, askWhileUsing, isAllowed, useLocationAccess } from './locationAccess.ts';
+import {
+  askAlways,
+  askWhileUsing,
+  canBecomeAlways,
+  isAllowed,
+  useLocationAccess,
+} from './locationAccess.ts';
 import { followInBackground } from './positionTask';
 import { changeSettings, useSettings } from './settings.ts';
 
@@ -15,7 +21,7 @@ export async function switchCurrentPosition(on: boolean): Promise<void> {
   const access = await askWhileUsing();
   if (!isAllowed(access)) return;
   changeSettings({ currentPosEnabled: true });
-  if (access === 'whileUsing') await askAlways();
+  if (canBecomeAlways(access)) await askAlways();
 }
 
 /** Keeps the background task in step with the toggle and the permission. */

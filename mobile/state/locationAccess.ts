@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 
 export type LocationAccess = 'always' | 'whileUsing' | 'denied' | 'unasked';
@@ -9,10 +10,17 @@ export const useLocationAccess = create<LocationAccess | null>(() => null);
 export const isAllowed = (access: LocationAccess | null): boolean =>
   access === 'always' || access === 'whileUsing';
 
+/** A browser claims the background permission, but a closed page gets no position. */
+const HAS_BACKGROUND = Platform.OS !== 'web';
+
+export const canBecomeAlways = (access: LocationAccess | null): boolean =>
+  HAS_BACKGROUND && access === 'whileUsing';
+
 async function adopt({ status }: Location.PermissionResponse): Promise<LocationAccess> {
   let access: LocationAccess = status === 'denied' ? 'denied' : 'unasked';
   if (status === 'granted') {
-    access = (await Location.getBackgroundPermissionsAsync()).granted ? 'always' : 'whileUsing';
+    const always = HAS_BACKGROUND && (await Location.getBackgroundPermissionsAsync()).granted;
+    access = always ? 'always' : 'whileUsing';
   }
   useLocationAccess.setState(access);
   return access;

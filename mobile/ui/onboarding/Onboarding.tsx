@@ -2,7 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { askAlways, askWhileUsing, isAllowed } from '../../state/locationAccess.ts';
+import {
+  askAlways,
+  askWhileUsing,
+  canBecomeAlways,
+  isAllowed,
+} from '../../state/locationAccess.ts';
 import { askForNotifications } from '../../state/push/access.ts';
 import { changeSettings, finishOnboarding } from '../../state/settings.ts';
 import { Copy } from '../Copy.tsx';
@@ -41,7 +46,7 @@ const STAGES: Record<Stage, StageRules> = {
     async ask() {
       const access = await askWhileUsing();
       changeSettings({ currentPosEnabled: isAllowed(access) });
-      return access === 'whileUsing' ? 'always' : undefined;
+      return canBecomeAlways(access) ? 'always' : undefined;
     },
   },
   always: {

@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { reportStatus } from '../../core/position/reportStatus.ts';
 import { switchCurrentPosition, useFollowsInBackground } from '../../state/currentPosition.ts';
 import { useUserPosition } from '../../state/location.ts';
-import { askAlways, askWhileUsing, useLocationAccess } from '../../state/locationAccess.ts';
+import {
+  askAlways,
+  askWhileUsing,
+  canBecomeAlways,
+  useLocationAccess,
+} from '../../state/locationAccess.ts';
 import { usePhoneNow } from '../../state/phoneClock.ts';
 import { changeSettings, useSettings } from '../../state/settings.ts';
 import { useStored } from '../../state/stored.ts';
@@ -56,7 +61,7 @@ function FollowWarning(): ReactElement | null {
       quiet
       glyph="information-circle-outline"
       message={t('position.lastKnown')}
-      action={access === 'whileUsing' ? action : undefined}
+      action={canBecomeAlways(access) ? action : undefined}
     />
   );
 }
