@@ -11,13 +11,13 @@ export const INTENSITY_COLOUR: Readonly<Record<Intensity, string>> = {
   1: '#F7E463',
   2: '#F59B23',
   3: '#D92B2B',
-  4: '#6A1B9A',
+  4: '#6E0D72',
 };
 
 export const RAIN_BANDS: readonly RadarBand[] = [
   { fromDbz: 10, colour: '#4FB0F2', opacity: 0.36 },
   { fromDbz: 20, colour: '#3D9BEA', opacity: 0.56 },
-  { fromDbz: 28, colour: '#2F86E0', opacity: 0.8 },
+  { fromDbz: 28, colour: '#3888DC', opacity: 0.74 },
 ];
 
 /** Weakest first. Echo under the first band is drawn as dry. */

@@ -52,11 +52,9 @@ export function errorHandler(
     reply.header('cache-control', 'no-store').type('application/json');
     if (refusal) return reply.code(refusal.statusCode).send(refusal.reason);
     log.warn(`${request.method} ${request.routeOptions.url} failed: ${messageOf(error)}`);
-    return reply
-      .code(503)
-      .send({
-        code: 'unavailable',
-        message: 'The server could not do this just now; nothing was changed',
-      });
+    return reply.code(503).send({
+      code: 'unavailable',
+      message: 'The server could not do this just now; nothing was changed',
+    });
   };
 }

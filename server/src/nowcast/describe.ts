@@ -13,9 +13,11 @@ import { outlineOf } from './outline.ts';
 import type { Look, Tracked } from './trackerState.ts';
 
 /** Slower than this is within the noise of the motion, and is reported as standing still. */
-const STILL_KMH = 1.5;
+const STILL_KMH = 2;
 /** A change of this much in peak and area together, over up to 15 minutes, is a trend. */
 const TREND_DB = 2.5;
+/** One step of the radar's own scale. Holding a cell that has really weakened adds false alarms. */
+const HYSTERESIS_DB = 0.5;
 
 function trendOf(looks: readonly Look[]): StormCell['trend'] {
   if (looks.length === 1) return 'new';
@@ -26,12 +28,12 @@ function trendOf(looks: readonly Look[]): StormCell['trend'] {
 
 export function describe({ id, looks, pixels, col, row, east, south }: Tracked): StormCell {
   const [now, before] = [looks.at(-1)!, looks.at(-2)];
-  // A level rises at once and falls one frame late, so that a peak near a threshold does not flicker.
+  // A level rises at once, but falls a frame late while the peak is still at its threshold.
   const held =
     before &&
     now.timeMs - before.timeMs <= SLOT_MS &&
     before.level > now.level &&
-    now.maxDbz >= INTENSITY_DBZ[before.level] - Number(process.env.HY ?? 0);
+    now.maxDbz >= INTENSITY_DBZ[before.level] - HYSTERESIS_DB;
   const speedKmh = Math.hypot(east, south) * pixelKm(row) * 60;
   const moving = speedKmh >= STILL_KMH;
   const at = (minutes: number): { lat: number; lon: number } => ({

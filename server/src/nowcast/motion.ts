@@ -13,18 +13,21 @@ import {
 } from './motionField.ts';
 import { pyramidOf, type Level } from './pyramid.ts';
 
-const P = (name: string, value: number): number => Number(process.env[name] ?? value);
 /** Three pairs average out one frame's noise and still follow a storm that turns. */
-const PAIRS = P('PAIRS', 3);
+const PAIRS = 3;
 /** Cells change beyond recognition in a longer gap. */
 const LONGEST_GAP_MINUTES = 20;
 const ITERATIONS = 3;
 /** Gaussian windows in nodes, widest first. Each is the fallback of the next where echo is scarce. */
-const WINDOWS = [20, P('W1', 4), P('W2', 0.9)];
+const WINDOWS = [20, 4, 0.9];
 /** How much evidence, in (dB/pixel)² a node, it takes to leave the wider window's motion. */
-const FALLBACK_WEIGHT = P('LAM', 2);
-/** Growth and decay leave residuals that no shift explains; beyond this they count less. */
-const ROBUST_DB = P('ROB', 50);
+const FALLBACK_WEIGHT = 2;
+
+/** By this level the frames are aligned, so what does not overlap has not merely moved. */
+const ALIGNED_SCALE = 4;
+/** About 160 km/h, faster than any storm. */
+const FASTEST_PX_A_MINUTE = 3.1;
+const STILL = stillMotion();
 
 /** Lucas–Kanade's normal equations at each node: xx, xy, yy, and the two right-hand sides. */
 const TERMS = 5;
@@ -62,11 +65,13 @@ function accumulate(
           bilinear(earlier, width, fromX, fromY + 1) -
           bilinear(earlier, width, fromX, fromY - 1)) /
         4;
-      const residual = bilinear(earlier, width, fromX, fromY) - values[i]!;
-      const target = (slopeX * shiftX + slopeY * shiftY + residual) / reach;
+      const now = values[i]!;
+      const then = bilinear(earlier, width, fromX, fromY);
+      const target = (slopeX * shiftX + slopeY * shiftY + then - now) / reach;
+      // Echo that is in one frame only has formed or died there, and says nothing of motion.
+      const weight = scale > ALIGNED_SCALE ? 1 : (2 * now * then) / (now * now + then * then);
       // The edge of unobserved ground stands still, and must not be taken for weather.
-      if (Number.isNaN(target)) continue;
-      const weight = 1 / (1 + (residual / ROBUST_DB) ** 2);
+      if (Number.isNaN(target + weight)) continue;
       const node = (Math.round(y / NODE_PX) * NODES_ACROSS + Math.round(x / NODE_PX)) * TERMS;
       sums[node]! += weight * slopeX * slopeX;
       sums[node + 1]! += weight * slopeX * slopeY;
@@ -101,6 +106,17 @@ function gatherRows(sums: Float32Array, across: number, down: number, sigma: num
     }
   }
   return gathered;
+}
+
+/** Draws `to` back until it is nowhere further than `most` from `from`. */
+function limit(to: Motion, from: Motion, most: number): void {
+  for (let node = 0; node < NODE_COUNT; node++) {
+    const east = to.east[node]! - from.east[node]!;
+    const south = to.south[node]! - from.south[node]!;
+    const share = Math.min(1, most / Math.sqrt(east * east + south * south));
+    to.east[node] = from.east[node]! + east * share;
+    to.south[node] = from.south[node]! + south * share;
+  }
 }
 
 function solve(sums: Float32Array, scale: number, start: Motion): Motion {
@@ -138,13 +154,18 @@ export function estimateMotion(history: readonly Observation[]): Motion {
       after: pyramidOf(history[i]!.field),
     });
   }
-  let motion = stillMotion();
+  const longestMinutes = Math.max(...pairs.map(({ minutes }) => minutes));
+  let motion = STILL;
   for (const [depth, { scale }] of pairs[0]?.after.entries() ?? []) {
     for (let iteration = 0; iteration < ITERATIONS; iteration++) {
       const sums = new Float32Array(NODE_COUNT * TERMS);
       for (const { before, after, minutes } of pairs)
         accumulate(sums, before[depth]!, after[depth]!, minutes, motion);
-      motion = solve(sums, scale, motion);
+      const solved = solve(sums, scale, motion);
+      // The equations hold for about a pixel around the last estimate, so no step goes further.
+      if (scale > ALIGNED_SCALE) limit(solved, motion, scale / longestMinutes);
+      limit(solved, STILL, FASTEST_PX_A_MINUTE);
+      motion = solved;
     }
   }
   return motion;

@@ -2,7 +2,7 @@ import { encodeDbz, NOT_OBSERVED, type Field } from '../radar/field.ts';
 import { GRID } from '../radar/grid.ts';
 
 /** Weaker echo is mostly stratiform, and often drifts differently from the storms in it. */
-const FLOOR_CODE = encodeDbz(Number(process.env.FLOOR ?? 22));
+const FLOOR_CODE = encodeDbz(22);
 const HALVINGS = 4;
 
 /** Echo in dB above the floor, at 1/`scale` of the grid's resolution. NaN is not observed. */

@@ -3,17 +3,16 @@ import { INTENSITIES, INTENSITY_DBZ, type Intensity } from '@storm-alert/domain'
 import { decodeDbz, encodeDbz, NOT_OBSERVED, type Field } from '../radar/field.ts';
 import { GRID, pixelKm } from '../radar/grid.ts';
 
-const P = (name: string, value: number): number => Number(process.env[name] ?? value);
 const { width, height } = GRID;
 const EDGE_CODE = encodeDbz(INTENSITY_DBZ[1]);
 const STRONG_CODE = encodeDbz(INTENSITY_DBZ[3]);
 
-/** The outline takes in echo of 35 dBZ this close to the core: the storm's own heavy rain. */
-const SKIRT_KM = P('SKIRT', 3);
+/** The outline takes in echo of 35 dBZ as far from the core as the core's own radius, within these. */
+const SKIRT_KM = { least: 1.3, most: 5 };
 /** Less than this is a speck: a few radar pixels, as a mast or an aircraft gives. */
-const LEAST_AREA_KM2 = P('MINA', 4);
+const LEAST_AREA_KM2 = 4;
 /** A level needs its reflectivity over this much ground: more than a stray pixel or two. */
-const LEAST_CORE_KM2 = P('CORE', 2.5);
+const LEAST_CORE_KM2 = 2.5;
 /** A weak or moderate cell ends this far from its peak, or widespread rain would be one cell. */
 const WIDEST_RADIUS_KM = 20;
 /** A weak or moderate cell's peak is the highest within this many pixels, not another's flank. */
@@ -50,14 +49,20 @@ function isOwnPeak(echo: Field, claimed: Uint8Array, seed: number): boolean {
 }
 
 /** Spreads from a peak through its core, and from there through 35 dBZ for as far as the skirt. */
-function grow(echo: Field, claimed: Uint8Array, seed: number, coreCode: number): number[] {
+function grow(
+  echo: Field,
+  claimed: Uint8Array,
+  seed: number,
+  coreCode: number,
+  skirtKm: number,
+): number[] {
   const km = pixelKm(Math.floor(seed / width));
   const widestPx = coreCode === STRONG_CODE ? Infinity : WIDEST_RADIUS_KM / km;
   const fromCoreKm = new Map([[seed, 0]]);
   const queue = [seed];
   const free = (i: number): boolean => echo[i]! >= EDGE_CODE && !claimed[i];
   const reach = (i: number, distanceKm: number): void => {
-    if (!free(i) || distanceKm > SKIRT_KM) return;
+    if (!free(i) || distanceKm > skirtKm) return;
     const next = echo[i]! >= coreCode ? 0 : distanceKm;
     if (next >= (fromCoreKm.get(i) ?? Infinity)) return;
     if (Math.hypot((i % width) - (seed % width), (i - seed) / width) > widestPx) return;
@@ -70,6 +75,20 @@ function grow(echo: Field, claimed: Uint8Array, seed: number, coreCode: number):
     for (const [along, down] of CORNERS) reach(i + along + down, hereKm + km * Math.SQRT2);
   }
   return [...fromCoreKm.keys()];
+}
+
+function cellAround(echo: Field, claimed: Uint8Array, seed: number, coreCode: number): number[] {
+  const core = grow(echo, claimed, seed, coreCode, SKIRT_KM.least).filter(
+    (i) => echo[i]! >= coreCode,
+  );
+  const radiusKm = Math.sqrt(core.length / Math.PI) * pixelKm(seed / width);
+  return grow(
+    echo,
+    claimed,
+    seed,
+    coreCode,
+    Math.max(SKIRT_KM.least, Math.min(SKIRT_KM.most, radiusKm)),
+  );
 }
 
 /** Null for a speck or a spoke. */
@@ -118,7 +137,7 @@ export function findRegions(field: Field): Region[] {
     for (const seed of seeds) {
       if (echo[seed]! < coreCode) break;
       if (claimed[seed] || (coreCode < STRONG_CODE && !isOwnPeak(echo, claimed, seed))) continue;
-      const pixels = grow(echo, claimed, seed, coreCode);
+      const pixels = cellAround(echo, claimed, seed, coreCode);
       const codes = Uint8Array.from(pixels, (i) => echo[i]!).sort();
       const heldDbz = decodeDbz(
         codes.at(-Math.ceil(LEAST_CORE_KM2 / pixelKm(seed / width) ** 2)) ?? 0,

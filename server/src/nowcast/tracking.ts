@@ -57,13 +57,11 @@ function linksOf(
       if (region >= 0) shared.set(region, (shared.get(region) ?? 0) + 1);
     }
     const [col, row] = [old.col + shiftX, old.row + shiftY];
-    const near = centres
-      .within(col, row, NEAR_PX)
-      .map((region) => ({
-        old,
-        region,
-        score: -1 - Math.hypot(regions[region]!.col - col, regions[region]!.row - row),
-      }));
+    const near = centres.within(col, row, NEAR_PX).map((region) => ({
+      old,
+      region,
+      score: -1 - Math.hypot(regions[region]!.col - col, regions[region]!.row - row),
+    }));
     const overlapping = [...shared]
       .filter(
         ([region, count]) =>

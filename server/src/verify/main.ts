@@ -1,9 +1,8 @@
 // `npm run verify -- DIR`: forecast scores on a recorded event.
 import { resolve } from 'node:path';
 
-import { namesIn, openFiles, readOrSkip } from '../feeds/radarFolder.ts';
 import { messageOf } from '../log.ts';
-import type { Observation } from '../radar/field.ts';
+import { readEvent } from './readEvent.ts';
 import { reportOf } from './report.ts';
 import { scoreEvent } from './score.ts';
 
@@ -18,12 +17,7 @@ function showProgress(done: number, total: number): void {
 async function verify(folderArgument: string | undefined): Promise<string> {
   if (!folderArgument) throw new Error('Name a folder of radar files: npm run verify -- DIR');
   const folder = resolve(process.env.INIT_CWD ?? '', folderArgument);
-  const frames: Observation[] = [];
-  for (const file of await openFiles(folder, await namesIn(folder), console)) {
-    const frame =
-      file.timeMs === frames.at(-1)?.timeMs ? undefined : await readOrSkip(file, console);
-    if (frame) frames.push(frame);
-  }
+  const frames = await readEvent(folder, console);
   const scores = scoreEvent(frames, showProgress);
   if (scores.issues === 0) {
     throw new Error(

@@ -19,6 +19,8 @@ export class RadarWatch {
   readonly health: SourceHealth;
   readonly fields = new Map<number, Field>();
   private done = new Set<string>();
+  /** The frame that last failed. It is tried again only until a newer one is in. */
+  private spoilt: string | undefined;
   private failures = 0;
   private polling: Promise<void> | undefined;
 
@@ -65,7 +67,8 @@ export class RadarWatch {
     let fetched = 0;
     for (const [index, frame] of frames.entries()) {
       if (fetched === most) break;
-      if (this.done.has(frame.name)) continue;
+      const overtaken = frames.slice(0, index).some(({ name }) => this.done.has(name));
+      if (this.done.has(frame.name) || (overtaken && frame.name === this.spoilt)) continue;
       if (index >= RETRIED_FRAMES) this.done.add(frame.name);
       if (await this.fetchOne(frame)) fetched++;
     }
@@ -84,6 +87,7 @@ export class RadarWatch {
       this.done.add(frame.name);
       return true;
     } catch (cause) {
+      this.spoilt = frame.name;
       throw new Error(`${frame.name}: ${messageOf(cause)}`, { cause });
     }
   }
