@@ -1,0 +1,252 @@
+import { HOUR_MS, offsetByKm } from '@storm-alert/domain';
+import { expect, it } from 'vitest';
+
+import { TURIN } from '../../../domain/tests/cells.ts';
+import { purge } from '../../src/store/purge.ts';
+import { deviceWith } from '../support/client.ts';
+import { serveHere, START_MS } from '../support/inProcess.ts';
+import { onEachStore } from '../support/stores.ts';
+
+/** Its outline is `km` east of Turin's centre. */
+const storm = (km, peakDbz = 50, more = {}) => ({
+  ...offsetByKm(TURIN, km + Math.sign(km) * 4, 0),
+  radiusKm: 4,
+  peakDbz,
+  ...more,
+});
+const home = (radiusKm = 20) => ({ ...TURIN, radiusKm });
+const levels = (server, device) => server.pushesTo(device).map(({ alert }) => alert.intensity);
+const atNight = (time) => ({ nightMode: true, clientTime: `2026-07-11T${time}:00+02:00` });
+
+onEachStore((emptyStore) => {
+  const serve = async (options) => serveHere({ address: await emptyStore(), ...options });
+
+  it('acceptance 4 and 5 over HTTP: a cell 15 km away alerts a radius of 20 with ETA 0, and not one of 10', async () => {
+    const server = await serve();
+    const [wide, narrow] = [
+      await deviceWith(server, [home(20)]),
+      await deviceWith(server, [home(10)]),
+    ];
+    await server.publish(0, [storm(15)]);
+    expect(server.pushesTo(wide)).toMatchObject([
+      {
+        title: 'Strong thunderstorm',
+        body: 'Strong thunderstorm within 20 km of Home now.',
+        alert: { etaMinutes: 0, intensity: 3, distanceKm: expect.closeTo(15, -0.3), state: 'sent' },
+      },
+    ]);
+    expect([server.pushesTo(narrow), await narrow.alerts()]).toEqual([[], []]);
+  });
+
+  it('acceptance 6 over HTTP: a cell alerts once, again on a rise, and again after an hour', async () => {
+    const server = await serve();
+    const device = await deviceWith(server, [home()]);
+    for (const [index, peakDbz] of [50, 50, 60, 50, 50, 60].entries())
+      await server.publish(5 * index, [storm(15, peakDbz)]);
+    expect(levels(server, device)).toEqual([3, 4]);
+    for (const minutes of [45, 65]) await server.publish(minutes, [storm(15)]);
+    expect(levels(server, device)).toEqual([3, 4]);
+    await server.publish(70, [storm(15)]);
+    expect(
+      (await device.alerts()).map(({ intensity, state }) => `${intensity} ${state}`).slice(0, 3),
+    ).toEqual(['3 sent', expect.stringMatching(/^4/), '3 expired']);
+  });
+
+  it('acceptance 7 over HTTP: at 23:30 level 3 is logged as suppressed, and level 4 sounds', async () => {
+    const server = await serve();
+    const [asleep, awake] = [
+      await deviceWith(server, [home()], { ...atNight('23:30'), deliveryMode: 'silent' }),
+      await deviceWith(server, [home()], atNight('21:30')),
+    ];
+    for (const minutes of [0, 5]) await server.publish(minutes, [storm(15)]);
+    expect([levels(server, asleep), levels(server, awake)]).toEqual([[], [3]]);
+    expect(await asleep.alerts()).toMatchObject([{ state: 'suppressed_night' }]);
+    await server.publish(10, [storm(15, 60)]);
+    expect(server.pushesTo(asleep)).toMatchObject([{ alert: { intensity: 4, delivery: 'sound' } }]);
+  });
+
+  it('acceptance 12 over HTTP: a deleted place gets no more alerts', async () => {
+    const server = await serve();
+    const [gone, kept] = [await deviceWith(server, [home()]), await deviceWith(server, [home()])];
+    for (let repeat = 0; repeat < 2; repeat++)
+      expect((await gone.call('DELETE', `/places/${gone.placeIds[0]}`)).status).toBe(204);
+    await server.publish(0, [storm(15)]);
+    expect([levels(server, gone), levels(server, kept)]).toEqual([[], [3]]);
+  });
+
+  it('announces a suppressed storm that is still there when the night ends', async () => {
+    const server = await serve();
+    const device = await deviceWith(server, [home()], atNight('06:55'));
+    await server.publish(0, [storm(15)]);
+    await device.register(atNight('07:00'));
+    await server.publish(5, [storm(15)]);
+    expect((await device.alerts()).map(({ state }) => state)).toEqual(['sent', 'suppressed_night']);
+  });
+
+  it('respects the minimum intensity and the place’s toggle', async () => {
+    const server = await serve();
+    const devices = [
+      await deviceWith(server, [home()]),
+      await deviceWith(server, [home()]),
+      await deviceWith(server, [{ ...home(), alertsOn: false }], { minIntensity: 2 }),
+    ];
+    await devices[0].register({ minIntensity: 2 });
+    await server.publish(0, [storm(15, 43)]);
+    expect(devices.map((device) => levels(server, device))).toEqual([[2], [], []]);
+  });
+
+  it('gives an approaching storm’s ETA and clock time, in the device’s language and zone', async () => {
+    const server = await serve();
+    await server.publish(-5, [storm(-36)]);
+    const device = await deviceWith(server, [{ ...home(10), name: 'Casa' }], {
+      language: 'it',
+      timeZone: 'Europe/London',
+    });
+    await server.publish(0, [storm(-32)]);
+    expect(server.pushesTo(device)).toMatchObject([
+      {
+        body: expect.stringMatching(
+          /^Temporale forte previsto su Casa tra circa 30 minuti\. Entro 10 km dalle 15:2[6-9]\.$/,
+        ),
+        alert: { etaMinutes: 30 },
+      },
+    ]);
+  });
+
+  it('alerts home and the current position with one sound, until the position is stale, outside or off', async () => {
+    const server = await serve();
+    const following = async (places = []) => {
+      const device = await deviceWith(server, places, {
+        currentPosEnabled: true,
+        currentPosRadiusKm: 20,
+      });
+      await device.call('POST', '/position', TURIN);
+      return device;
+    };
+    const [both, left, off] = [await following([home()]), await following(), await following()];
+    expect((await left.call('POST', '/position', { lat: 41.9, lon: 12.5 })).status).toBe(422);
+    await off.register({ currentPosEnabled: false });
+    await off.call('POST', '/position', TURIN);
+    await server.publish(0, [storm(15)]);
+    expect(server.pushesTo(both).map(({ alert }) => alert.delivery)).toEqual(['sound', 'silent']);
+    expect([levels(server, left), levels(server, off)]).toEqual([[], []]);
+
+    await server.publish(125, [storm(15)]);
+    expect(
+      server
+        .pushesTo(both)
+        .map(({ alert }) => alert.target)
+        .slice(2),
+    ).toEqual(['place']);
+  });
+
+  it('does not repeat after a split, a merge, a missed frame or a restart, but does for another storm', async () => {
+    const first = await serve();
+    const device = await deviceWith(first, [home()]);
+    const pair = (apartKm) => [
+      storm(5, 52),
+      { ...storm(5, 49), lat: offsetByKm(TURIN, 0, apartKm).lat },
+    ];
+    for (const [minutes, apartKm] of [
+      [0, 2],
+      [5, 5],
+      [10, 8],
+      [15, 11],
+      [25, 11],
+    ])
+      await first.publish(minutes, pair(apartKm));
+    expect((await (await fetch(`${first.url}/cells`)).json()).cells).toHaveLength(2);
+    await first.stop();
+
+    const second = await serveHere({ address: first.address });
+    for (const [minutes, apartKm] of [
+      [30, 11],
+      [35, 7],
+      [40, 3],
+    ])
+      await second.publish(minutes, pair(apartKm));
+    expect([levels(first, device), levels(second, device)]).toEqual([[3], []]);
+    await second.publish(45, [...pair(3), storm(-15)]);
+    expect(levels(second, device)).toEqual([3]);
+  });
+
+  it('goes on through a slow push service, and withdraws what waits for a deleted place', async () => {
+    const [sent, held] = [[], []];
+    const slow = {
+      name: 'apns',
+      send: (token) =>
+        new Promise((resolve) =>
+          sent.push(token) === 1 ? held.push(resolve) : resolve('delivered'),
+        ),
+    };
+    const server = await serve({ senders: { ios: slow } });
+    const first = await deviceWith(server, [home()]);
+    await server.publish(0, [storm(15)], { sent: false });
+    await expect.poll(() => held).toHaveLength(1);
+    const [deleted, kept, android] = [
+      await deviceWith(server, [home()]),
+      await deviceWith(server, [home()]),
+      await deviceWith(server, [home()], { platform: 'android' }),
+    ];
+    await server.publish(5, [storm(15)], { sent: false });
+    await expect.poll(() => levels(server, android)).toEqual([3]);
+    await deleted.call('DELETE', `/places/${deleted.placeIds[0]}`);
+    held[0]('delivered');
+    await server.allSent();
+    expect(sent).toEqual([first.token, kept.token]);
+  });
+
+  it('logs a failed push without retrying it, and clears only a dead token', async () => {
+    const tries = [];
+    const server = await serve({
+      senders: {
+        ios: {
+          name: 'apns',
+          send: async (token) =>
+            tries.push(token) && token === 'dead'
+              ? 'dead_token'
+              : Promise.reject(new Error('APNs 500')),
+        },
+      },
+    });
+    for (const pushToken of ['dead', 'unlucky']) await deviceWith(server, [home()], { pushToken });
+    for (const minutes of [0, 5]) await server.publish(minutes, [storm(15)]);
+    expect([tries.sort(), server.log.warnings]).toEqual([
+      ['dead', 'unlucky'],
+      ['1 ios push failed and will not be retried: APNs 500'],
+    ]);
+    await expect
+      .poll(async () =>
+        (await server.db.selectFrom('devices').select('pushToken').execute()).flatMap(
+          ({ pushToken }) => pushToken ?? [],
+        ),
+      )
+      .toEqual(['unlucky']);
+  });
+
+  it('purges old alerts, stale positions and long-dead devices, and nothing else', async () => {
+    const server = await serve();
+    await (
+      await deviceWith(server, [home()], { currentPosEnabled: true })
+    ).call('POST', '/position', TURIN);
+    await deviceWith(server, [home()], { pushToken: null });
+    await server.publish(0, [storm(15)]);
+    const after = async (hours) => {
+      await purge(server.db, {
+        nowMs: START_MS + hours * HOUR_MS,
+        wallMs: Date.now() + hours * HOUR_MS,
+      });
+      return Promise.all(
+        ['devices', 'targets', 'alerts', 'alertCells'].map(
+          async (table) => (await server.db.selectFrom(table).selectAll().execute()).length,
+        ),
+      );
+    };
+    expect([await after(1), await after(3), await after(8 * 24), await after(401 * 24)]).toEqual([
+      [2, 3, 2, 1],
+      [2, 2, 2, 1],
+      [2, 2, 0, 0],
+      [1, 1, 0, 0],
+    ]);
+  });
+});

@@ -1,0 +1,159 @@
+import {
+  FRAME_TILE,
+  frameTileUrl,
+  framesReplySchema,
+  haversineKm,
+  INTENSITY_COLOUR,
+  isInside,
+  mercator,
+  offsetByKm,
+  UNOBSERVED_VEIL,
+} from '@storm-alert/domain';
+import { PNG } from 'pngjs';
+import { expect, it } from 'vitest';
+
+import { TURIN } from '../../../domain/tests/cells.ts';
+import { wallClock } from '../../src/clock.ts';
+import { paintStorms } from '../../src/feeds/standIn/paint.ts';
+import { NOT_OBSERVED } from '../../src/radar/field.ts';
+import { colOf, GRID } from '../../src/radar/grid.ts';
+import { getJson } from '../support/client.ts';
+import { serveHere, START_MS } from '../support/inProcess.ts';
+import { writeFieldFrame } from '../support/radarFiles.ts';
+import { onEachStore } from '../support/stores.ts';
+
+const stormAt = (minutes) => [{ ...offsetByKm(TURIN, minutes * 0.8, 0), radiusKm: 6, peakDbz: 52 }];
+const TOULON = { lat: 43.12, lon: 5.93 };
+const bytesOf = async (url) => Buffer.from(await (await fetch(url)).arrayBuffer());
+
+async function colourAt(url, template, { lat, lon }, z) {
+  const [x, y] = [mercator.x(lon), mercator.y(lat)].map((share) => share * 2 ** z);
+  const { data, width } = PNG.sync.read(
+    await bytesOf(url + template.replace('{z}/{x}/{y}', [z, x, y].map(Math.floor).join('/'))),
+  );
+  const at = 4 * (Math.floor((y % 1) * width) * width + Math.floor((x % 1) * width));
+  return data[at + 3] === 0 ? 'clear' : `#${data.toString('hex', at, at + 3).toUpperCase()}`;
+}
+
+it('draws storm, dry and unobserved ground differently at every zoom, and outlines the last', async () => {
+  const server = await serveHere();
+  await writeFieldFrame(
+    server.folder,
+    START_MS,
+    paintStorms(stormAt(0)).map((code, i) => (i % GRID.width < colOf(6.5) ? NOT_OBSERVED : code)),
+  );
+  await server.checked(START_MS);
+  const { frames, unobserved } = framesReplySchema.parse(await getJson(`${server.url}/frames`));
+  for (const z of [4, FRAME_TILE.z, 6, 7, 8]) {
+    const points = [TURIN, { lat: 44.4, lon: 8.9 }, TOULON, { lat: 41.9, lon: 12.5 }];
+    const colours = await Promise.all(
+      points.map((point) => colourAt(server.url, frames[0].tileUrlTemplate, point, z)),
+    );
+    expect(colours).toEqual([
+      INTENSITY_COLOUR[3],
+      'clear',
+      UNOBSERVED_VEIL.colour,
+      UNOBSERVED_VEIL.colour,
+    ]);
+  }
+  expect(
+    [TOULON, TURIN].map((point) => unobserved.some((polygon) => isInside(polygon, point))),
+  ).toEqual([true, false]);
+});
+
+it('serves cells for any listed time, with cache headers that keep forecast and observation apart', async () => {
+  const server = await serveHere();
+  for (const minutes of [-5, 0]) await server.publish(minutes, stormAt(minutes));
+  const cellsAt = async (query) => {
+    const response = await fetch(`${server.url}/cells${query}`);
+    const { cells, code } = await response.json();
+    const km =
+      cells &&
+      Math.round(haversineKm(TURIN, { lat: cells[0].centroidLat, lon: cells[0].centroidLon }));
+    return [response.status, km ?? code, response.headers.get('cache-control')];
+  };
+  expect(await cellsAt('')).toEqual([200, 0, 'public, max-age=0, s-maxage=5']);
+  expect(await cellsAt('?time=2026-07-11T15:55:00+02:00')).toEqual([
+    200,
+    4,
+    'public, max-age=0, s-maxage=3600',
+  ]);
+  expect(await cellsAt('?time=2026-07-11T14:30Z')).toEqual([200, 24, 'no-store']);
+  expect(await cellsAt('?time=2026-07-11T13:50:00Z')).toEqual([404, 'not_found', 'no-store']);
+  expect(await cellsAt('?time=noon')).toEqual([400, 'invalid_field', 'no-store']);
+});
+
+it('answers 304 only while the run and the minute are the same, and is unwell without recent radar', async () => {
+  let aheadMs = 0;
+  const server = await serveHere({ clock: { ...wallClock, now: () => START_MS + aheadMs } });
+  const health = async () => (await fetch(`${server.url}/health`)).status;
+  expect(await health()).toBe(503);
+  await server.publish(0, []);
+  const headers = { 'if-none-match': (await fetch(`${server.url}/frames`)).headers.get('etag') };
+  const again = async () => (await fetch(`${server.url}/frames`, { headers })).status;
+  expect([await again(), await health()]).toEqual([304, 200]);
+  aheadMs = 31 * 60_000;
+  expect([await again(), await health()]).toEqual([200, 503]);
+});
+
+it('describes every route in its OpenAPI document', async () => {
+  const { paths } = await getJson(`${(await serveHere()).url}/openapi.json`);
+  expect(Object.keys(paths)).toEqual(
+    expect.arrayContaining([
+      '/frames',
+      '/cells',
+      '/stations',
+      '/devices',
+      '/places/{id}',
+      '/position',
+      '/alerts',
+      '/alerts/{id}',
+      '/health',
+    ]),
+  );
+});
+
+onEachStore((emptyStore) => {
+  it('never changes a tile, keeps the previous run’s for one cycle, and holds no more', async () => {
+    const server = await serveHere({ address: await emptyStore() });
+    const listedTiles = async () =>
+      (await getJson(`${server.url}/frames`)).frames.map(
+        ({ tileUrlTemplate }) => server.url + frameTileUrl(tileUrlTemplate),
+      );
+    const runs = [];
+    for (let minutes = 0; minutes <= 75; minutes += 5) {
+      await server.publish(minutes, [{ ...stormAt(minutes)[0], peakDbz: 40 + minutes / 5 }]);
+      const tiles = await listedTiles();
+      runs.push({ tiles, bytes: await Promise.all(tiles.map(bytesOf)) });
+    }
+    const [older, previous, latest] = runs.slice(-3);
+    expect(latest.tiles).toHaveLength(25);
+    expect(
+      (await Promise.all(previous.tiles.map(bytesOf))).every((bytes, index) =>
+        bytes.equals(previous.bytes[index]),
+      ),
+    ).toBe(true);
+    expect((await fetch(older.tiles.at(-1))).status).toBe(404);
+    expect(
+      (await server.db.selectFrom('parts').select('key').execute()).length,
+    ).toBeLessThanOrEqual(14 * 3 + 2 * 25);
+  });
+
+  it('serves the same run at once after a restart, and keeps the cell’s id', async () => {
+    const first = await serveHere({ address: await emptyStore() });
+    for (const minutes of [0, 5]) await first.publish(minutes, stormAt(minutes));
+    const seen = async ({ url }) => [
+      (await getJson(`${url}/frames`)).frames,
+      (await getJson(`${url}/cells`)).cells,
+    ];
+    const before = await seen(first);
+    await first.stop();
+
+    const second = await serveHere({ address: first.address });
+    expect(await seen(second)).toEqual(before);
+    await second.publish(10, stormAt(10));
+    expect((await seen(second))[1]).toMatchObject([
+      { id: before[1][0].id, speedKmh: expect.closeTo(48, -0.6) },
+    ]);
+  });
+});

@@ -1,0 +1,98 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
+import { offsetByKm } from '@storm-alert/domain';
+import { describe, expect, it } from 'vitest';
+
+import { decodeDbz, isEcho, NO_ECHO, NOT_OBSERVED } from '../../src/radar/field.ts';
+import { withOdimFile } from '../../src/radar/odimFile.ts';
+import { columnMaximum, readVolume } from '../../src/radar/odimVolume.ts';
+import { readRadarFile } from '../../src/radar/readRadarFile.ts';
+import { IN_AREA } from '../../src/verify/truth.ts';
+import { codeAt } from '../support/radarFiles.ts';
+import { hasRealRadar, REAL_RADAR } from '../support/realRadar.ts';
+
+const read = (path) => readRadarFile(`${REAL_RADAR}/${path}`);
+const peakOf = (codes) => decodeDbz(codes.filter(isEcho).reduce((a, b) => Math.max(a, b)));
+const peakInArea = ({ field }) => peakOf(field.filter((_, i) => IN_AREA[i]));
+const expected = () => JSON.parse(readFileSync(`${REAL_RADAR}/formats/expected.json`, 'utf8'));
+
+describe.skipIf(!hasRealRadar)('recorded radar', () => {
+  it.each([
+    ['dpc-20250416', 56],
+    ['mch-20160711', 55.5],
+    ['mch-20170131', 39.5],
+    ['dpc-20250315-geotiff', 53],
+  ])('%s peaks at %d dBZ', async (event, dbz) => {
+    const peaks = [];
+    for (const name of readdirSync(`${REAL_RADAR}/events/${event}`))
+      peaks.push(peakInArea(await read(`events/${event}/${name}`)));
+    expect(Math.max(...peaks)).toBe(dbz);
+  });
+
+  it.each([
+    'events/dpc-20250315-geotiff/vmi_20250315T1300Z.tif',
+    'formats/dpc_vmi_2026layout_20250315T1300Z.tif',
+  ])('%s has its core in place', async (path) => {
+    const { timeMs, field } = await read(path);
+    expect([timeMs, decodeDbz(codeAt(field, { lat: 44.7489, lon: 10.0605 }))]).toEqual([
+      Date.parse('2025-03-15T13:00Z'),
+      51.5,
+    ]);
+    expect(codeAt(field, { lat: 43.12, lon: 5.93 })).toBe(NOT_OBSERVED);
+  });
+
+  it('gives OPERA’s listed values, within the one resampling', async () => {
+    const [{ file, points }] = expected().samples;
+    const { field } = await read(`formats/${file}`);
+    for (const point of points.filter(({ state }) => state !== 'nodata')) {
+      // The grid's pixel centre can lie in the next source pixel.
+      const around = [0, -0.4, 0.4].flatMap((east) =>
+        [0, -0.4, 0.4].map((north) => codeAt(field, offsetByKm(point, east, north))),
+      );
+      if (point.state === 'echo') expect(around.map(decodeDbz)).toContain(point.value);
+      else expect(around[0]).toBe(NO_ECHO);
+    }
+  });
+
+  it.each(['opera_cirrus_dbzh_20240821T0400Z.h5', 'opera_dbzh_coglayout_20240821T0400Z.tiff'])(
+    'reads %s with Turin dry',
+    async (name) => {
+      const observation = await read(`formats/${name}`);
+      expect([
+        codeAt(observation.field, { lat: 45.07, lon: 7.686 }),
+        peakInArea(observation),
+      ]).toEqual([NO_ECHO, 32.5]);
+    },
+  );
+
+  it('refuses rain rate by name', async () => {
+    await expect(read('formats/T_PAAH21_C_EUOC_20180824180000.hdf')).rejects.toThrow(
+      /RATE.*not reflectivity/,
+    );
+  });
+
+  it.each(['IDR66_20141206_094829.vol.h5', 'T_PAGZ35_C_ENMI_20170421090837.hdf'])(
+    'turns %s into the listed column maximum',
+    async (name) => {
+      const { maxDbz, thresholdDbz, totalAreaKm2, largestAreas } = expected().volumes[name];
+      const volume = await withOdimFile(`${REAL_RADAR}/formats/${name}`, readVolume);
+      const around = (centre, reachKm) => {
+        const steps = Array.from({ length: 2 * reachKm + 1 }, (_, i) => i - reachKm);
+        return steps
+          .flatMap((east) =>
+            steps.map((north) => columnMaximum(volume, offsetByKm(centre, east, north))),
+          )
+          .filter(isEcho)
+          .map(decodeDbz);
+      };
+      const values = around(volume.site, 240);
+      expect(values.filter((dbz) => dbz >= thresholdDbz).length / totalAreaKm2).toBeCloseTo(1, 0.5);
+      expect(Math.abs(values.reduce((a, b) => Math.max(a, b)) - maxDbz)).toBeLessThanOrEqual(4);
+      for (const {
+        centroidLatLon: [lat, lon],
+      } of largestAreas)
+        expect(Math.max(...around({ lat, lon }, 2))).toBeGreaterThanOrEqual(thresholdDbz);
+      await expect(read(`formats/${name}`)).rejects.toThrow('does not reach the area');
+    },
+  );
+});

@@ -1,0 +1,72 @@
+import { MINUTE_MS, toIso } from '@storm-alert/domain';
+import { expect, onTestFinished } from 'vitest';
+
+import { wallClock } from '../../src/clock.ts';
+import { createFeed } from '../../src/feeds/createFeed.ts';
+import { ingestHere } from '../../src/ingest/ingest.ts';
+import { recordingSender } from '../../src/push/recording.ts';
+import { startServer } from '../../src/server.ts';
+import { readSettings } from '../../src/settings.ts';
+import { openStore } from '../../src/store/openStore.ts';
+import { writeStormFrame } from './radarFiles.ts';
+import { recordingLog, scratchFolder } from './scratch.ts';
+
+/** 16:00 in Rome. */
+export const START_MS = Date.parse('2026-07-11T14:00:00Z');
+
+/** The whole server in this thread, on a folder feed unless told otherwise. */
+export async function serveHere({
+  address = { folder: scratchFolder() },
+  folder = scratchFolder(),
+  choice = { mode: 'replay', folder },
+  clock = wallClock,
+  env = {},
+  senders = {},
+} = {}) {
+  const [log, recording, settings, store] = [
+    recordingLog(),
+    recordingSender(),
+    readSettings(env),
+    await openStore(address),
+  ];
+  const server = await startServer({
+    host: '127.0.0.1',
+    port: 0,
+    choice,
+    settings,
+    store,
+    log,
+    senders: { ios: recording, android: recording, web: recording, ...senders },
+    ingest: ingestHere(choice.mode, createFeed(choice, { settings, log, clock })),
+    wallNow: clock.now,
+  });
+  let stopped;
+  const stop = () => (stopped ??= server.stop().then(() => store.db.destroy()));
+  onTestFinished(stop);
+  await (await fetch(`${server.url}/health`)).text();
+
+  const checked = (timeMs) =>
+    expect.poll(() => log.lines.join('\n')).toContain(`Published ${toIso(timeMs)}`);
+  const allSent = () =>
+    expect
+      .poll(() => store.db.selectFrom('alerts').select('id').where('outcome', 'is', null).execute())
+      .toEqual([]);
+  return {
+    url: server.url,
+    stop,
+    log,
+    folder,
+    address,
+    checked,
+    allSent,
+    db: store.db,
+    pushesTo: ({ token }) =>
+      recording.messages.filter((message) => message.token === token).map(({ payload }) => payload),
+    /** Puts a frame into the folder, and waits until its alerts have been stored and sent. */
+    async publish(minutes, storms, { sent = true } = {}) {
+      await writeStormFrame(folder, START_MS + minutes * MINUTE_MS, storms);
+      await checked(START_MS + minutes * MINUTE_MS);
+      if (sent) await allSent();
+    },
+  };
+}
