@@ -24,7 +24,12 @@ const SOURCE_FOLDERS = [
   'domain/src',
   ...['app', 'assets', 'core', 'state', 'theme', 'ui'].map((name) => `mobile/${name}`),
 ];
-const SOURCE_FILES = ['package-lock.json', 'mobile/app.config.ts', 'mobile/index.ts'];
+const SOURCE_FILES = [
+  'package-lock.json',
+  'mobile/app.config.ts',
+  'mobile/index.ts',
+  'mobile/metro.config.js',
+];
 
 function sourcesHash(): string {
   const files = SOURCE_FOLDERS.flatMap((folder) =>

@@ -6,7 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { corner, NAVY, WHITE } from '../theme/index.ts';
 
 /** A bolt on a level's colour. It always stands beside the level's name. */
-export function LevelBadge({ level, size = 32 }: { level: Intensity; size?: number }): ReactElement {
+export function LevelBadge({
+  level,
+  size = 32,
+}: {
+  level: Intensity;
+  size?: number;
+}): ReactElement {
   const disc = { width: size, height: size, backgroundColor: INTENSITY_COLOUR[level] };
   return (
     <View aria-hidden style={[styles.disc, disc]}>
@@ -16,5 +22,11 @@ export function LevelBadge({ level, size = 32 }: { level: Intensity; size?: numb
 }
 
 const styles = StyleSheet.create({
-  disc: { borderRadius: corner.pill, borderWidth: 1.5, borderColor: WHITE, alignItems: 'center', justifyContent: 'center' },
+  disc: {
+    borderRadius: corner.pill,
+    borderWidth: 1.5,
+    borderColor: WHITE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

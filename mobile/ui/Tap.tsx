@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { PRESSED_OPACITY, TOUCH_SIZE } from '../theme/index.ts';
 
@@ -20,6 +26,11 @@ export function Tap({ style, disabled, ...rest }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  target: {
+    minWidth: TOUCH_SIZE,
+    minHeight: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   dimmed: { opacity: PRESSED_OPACITY },
 });

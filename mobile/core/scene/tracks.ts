@@ -24,12 +24,22 @@ import {
   type Look,
   type SceneSource,
 } from './group.ts';
+import { kmPerPixel } from './view.ts';
 
-/** The end of a track is labelled first, then its middle. */
+/** The end of a track is labelled first, then its middle; the rest wait until there is room. */
 const LABEL_ORDER: Record<number, number> = { 60: 0, 30: 1, 15: 2, 45: 2 };
+const LABEL_SPACING_PX = 26;
 
 const FOREMOST: Standing = { rank: -1, fromZoom: 0, minor: false };
-const MINOR_LABELS_ZOOM = 8;
+const MINOR_LABELS_ZOOM = 7;
+
+/** The zoom from which labels of this order are far enough apart on a cell's track. */
+function labelsZoom({ speedKmh, centroidLat }: StormCell, order: number): number {
+  const apartKm = speedKmh / 2 ** order;
+  return order === 0
+    ? 0
+    : Math.round(Math.log2((LABEL_SPACING_PX * kmPerPixel(centroidLat, 0)) / apartKm));
+}
 
 export interface Tracks {
   shapes: SceneSource;
@@ -75,6 +85,7 @@ export const tracksOf = weakMapMemoize(
       shapes.push(lineFeature(points, { ...common, part: 'line' }));
       cell.track.forEach((point, index) => {
         const { minutes } = point;
+        const order = LABEL_ORDER[minutes]!;
         const bearing = bearingDeg(points[index]!, point);
         shapes.push(
           pointFeature(point, {
@@ -88,7 +99,11 @@ export const tracksOf = weakMapMemoize(
             ...labelled,
             text: `+${minutes}`,
             anchor: labelAnchor(bearing),
-            order: common.order + LABEL_ORDER[minutes]!,
+            order: common.order + order,
+            fromZoom: Math.max(
+              labelled.fromZoom + (minor ? Math.min(1, order) : 0),
+              labelsZoom(cell, order),
+            ),
           }),
         );
       });

@@ -24,7 +24,9 @@ export function useStations(wanted: boolean): StationTemp[] {
   const slotMs = useTimeline(({ nowMs }) => slotOf(nowMs));
   return useMemo(
     () =>
-      wanted && data ? data.filter(({ observedAt }) => isReadingCurrent(Date.parse(observedAt), slotMs)) : [],
+      wanted && data
+        ? data.filter(({ observedAt }) => isReadingCurrent(Date.parse(observedAt), slotMs))
+        : [],
     [wanted, data, slotMs],
   );
 }

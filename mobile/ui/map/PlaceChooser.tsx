@@ -43,9 +43,11 @@ export function PlaceChooser({ watched, chosen, onChoose }: Props): ReactElement
       {several && <Glyph name="caret-down" size={13} tone="secondary" />}
     </Tap>
   );
+  // Mounted only while open: a closed menu takes the keyboard's focus as it mounts.
+  if (!open) return anchor;
   return (
     <Menu
-      visible={open}
+      visible
       anchor={anchor}
       onDismiss={() => setOpen(false)}
       overlayAccessibilityLabel={t('layers.close')}

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 
-import { isSettled } from '../../core/radar/run.ts';
+import { isSettled, type Frame } from '../../core/radar/run.ts';
 import { shareOf, STOP_MINUTES } from '../../core/timeline/axis.ts';
 import { useRadar } from '../../state/radar/useRadar.ts';
 import { corner, themedStyles, TOUCH_SIZE } from '../../theme/index.ts';
@@ -12,10 +12,24 @@ import { useServerMinute } from './outlookText.ts';
 import { useAxisFrames } from './useStops.ts';
 
 export const RAIL_CENTRE = 16;
-const STOP_WIDTH = `${100 / (STOP_MINUTES.length - 1)}%` as const;
+const RAIL_HEIGHT = 6;
 
 export function atMinutes(minutes: number): ViewStyle {
   return { left: `${shareOf(minutes) * 100}%` };
+}
+
+const isDrawnSolid = (frame: Frame | undefined): boolean =>
+  frame?.kind === 'observed' && isSettled(frame);
+
+/** The unbroken stretches of loaded observations, as first and last minutes. */
+function observedSpans(frames: readonly (Frame | undefined)[]): [number, number][] {
+  const spans: [number, number][] = [];
+  STOP_MINUTES.forEach((minutes, index) => {
+    if (!isDrawnSolid(frames[index])) return;
+    if (isDrawnSolid(frames[index - 1])) spans.at(-1)![1] = minutes;
+    else spans.push([minutes, minutes]);
+  });
+  return spans;
 }
 
 /** Solid where observed, dotted where forecast, bare at a gap; and marks at 0 and at the present. */
@@ -34,28 +48,22 @@ export const TimeRail = memo(function TimeRail(): ReactElement {
   );
   return (
     <>
+      {observedSpans(frames).map(([from, to]) => (
+        <View
+          key={from}
+          testID="observed-span"
+          style={[styles.solid, atMinutes(from), { right: `${(1 - shareOf(to)) * 100}%` }]}
+        />
+      ))}
       {STOP_MINUTES.map((minutes, index) => {
         const frame = frames[index];
-        if (!frame) return null;
-        const observed = frame.kind === 'observed';
+        if (!frame || isDrawnSolid(frame)) return null;
         return (
           <View
             key={minutes}
             testID={`stop-${frame.kind}`}
-            style={[styles.stop, atMinutes(minutes), !isSettled(frame) && styles.waiting]}
-          >
-            <View
-              style={
-                observed
-                  ? [
-                      styles.solid,
-                      !frames[index - 1] && styles.opening,
-                      (minutes === 0 || !frames[index + 1]) && styles.closing,
-                    ]
-                  : styles.dot
-              }
-            />
-          </View>
+            style={[styles.dot, atMinutes(minutes), !isSettled(frame) && styles.waiting]}
+          />
         );
       })}
       <View style={[styles.boundary, atMinutes(0)]} />
@@ -78,33 +86,25 @@ export const TimeRail = memo(function TimeRail(): ReactElement {
 });
 
 const useStyles = themedStyles((colours) => ({
-  stop: {
-    position: 'absolute',
-    top: RAIL_CENTRE - 3,
-    width: STOP_WIDTH,
-    height: 6,
-    transform: [{ translateX: '-50%' }],
-    alignItems: 'center',
-  },
-  waiting: { opacity: 0.3 },
-  // A hair wider than its stop, so that neighbours join without a seam.
   solid: {
     position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: -0.5,
-    right: -0.5,
+    top: RAIL_CENTRE - RAIL_HEIGHT / 2,
+    height: RAIL_HEIGHT,
+    marginHorizontal: -RAIL_HEIGHT / 2,
+    borderRadius: corner.pill,
     backgroundColor: colours.accentFill,
   },
-  opening: { borderTopLeftRadius: 3, borderBottomLeftRadius: 3, left: 3 },
-  closing: { borderTopRightRadius: 3, borderBottomRightRadius: 3, right: 3 },
   dot: {
-    width: 6,
-    height: 6,
+    position: 'absolute',
+    top: RAIL_CENTRE - RAIL_HEIGHT / 2,
+    width: RAIL_HEIGHT,
+    height: RAIL_HEIGHT,
+    marginLeft: -RAIL_HEIGHT / 2,
     borderRadius: corner.pill,
     borderWidth: 1.5,
     borderColor: colours.accentFill,
   },
+  waiting: { opacity: 0.3 },
   boundary: {
     position: 'absolute',
     top: RAIL_CENTRE - 10,
