@@ -1,10 +1,11 @@
 import { boundsOf, haversineKm, KM_PER_DEGREE, kmPerDegreeLon } from './geo.ts';
 import { MINUTE_MS, TRACK_MINUTES } from './time.ts';
-import { waypointsOf } from './track.ts';
+import { waypointsOf, type Waypoint } from './track.ts';
 import type { Bounds, StormCell } from './weather.ts';
 
 /** A degree of longitude is up to this much longer at one end of a track than at the other. */
 const SCALE_SLACK = 1.05;
+const ROUNDING_DEG = 1.01e-4;
 
 /** A cell laid out for many distance questions. Build it once with `sweepOf`. */
 export interface Sweep {
@@ -13,17 +14,34 @@ export interface Sweep {
   ring: Float64Array;
   /** No part of the outline is further from the centroid. */
   extentKm: number;
+  /** All ground this near the centroid is inside the outline. */
+  coreKm: number;
   /** Each waypoint as minutes, lon, lat. */
   path: Float64Array;
   /** All the ground that the outline passes over within the hour. */
   bounds: Bounds;
 }
 
+/** Waypoints that lie on one straight line, within their rounding, are as good as its two ends. */
+function turningPoints(waypoints: Waypoint[]): Waypoint[] {
+  const [first, last] = [waypoints[0]!, waypoints.at(-1)!];
+  const straight = waypoints.every((point) =>
+    (['lat', 'lon'] as const).every(
+      (axis) =>
+        Math.abs(
+          first[axis] + ((last[axis] - first[axis]) * point.minutes) / last.minutes - point[axis],
+        ) <= ROUNDING_DEG,
+    ),
+  );
+  return straight ? [first, last] : waypoints;
+}
+
 export function sweepOf(cell: StormCell): Sweep {
   const offsets = cell.polygon.coordinates[0]!.map(
     ([lon, lat]) => [lon - cell.centroidLon, lat - cell.centroidLat] as const,
   );
-  const waypoints = waypointsOf(cell);
+  const waypoints = turningPoints(waypointsOf(cell));
+  const ring = Float64Array.from(offsets.flat());
   const kmEast = kmPerDegreeLon(cell.centroidLat);
   const [outline, centres] = [
     boundsOf(offsets),
@@ -31,7 +49,8 @@ export function sweepOf(cell: StormCell): Sweep {
   ];
   return {
     cell,
-    ring: Float64Array.from(offsets.flat()),
+    ring,
+    coreKm: Math.max(0, -signedGapKm(ring, kmEast, 0, 0)) / SCALE_SLACK,
     extentKm:
       SCALE_SLACK *
       Math.max(...offsets.map(([east, north]) => Math.hypot(east * kmEast, north * KM_PER_DEGREE))),
@@ -40,11 +59,11 @@ export function sweepOf(cell: StormCell): Sweep {
   };
 }
 
-/** Where `nearestOnRing` leaves its point, as km east and north, to spare an object a call. */
+/** Where `signedGapKm` leaves its point, as km east and north, to spare an object a call. */
 const nearest = new Float64Array(2);
 
-/** The squared distance from the origin to the ring centred at (x, y) km; 0 if it is inside. */
-function nearestOnRing(ring: Float64Array, kmEast: number, x: number, y: number): number {
+/** The distance from the origin to the ring centred at (x, y) km; negative if it is inside. */
+function signedGapKm(ring: Float64Array, kmEast: number, x: number, y: number): number {
   let inside = false;
   let least = Infinity;
   let bx = x + ring[0]! * kmEast;
@@ -70,15 +89,13 @@ function nearestOnRing(ring: Float64Array, kmEast: number, x: number, y: number)
       nearest[1] = py;
     }
   }
-  return inside ? 0 : least;
+  return inside ? -Math.sqrt(least) : Math.sqrt(least);
 }
 
 /** Haversine distance from a point to the outline as it is now; 0 inside. */
 export function distanceKm({ ring, path }: Sweep, lat: number, lon: number): number {
   const kmEast = kmPerDegreeLon(lat);
-  if (
-    nearestOnRing(ring, kmEast, (path[1]! - lon) * kmEast, (path[2]! - lat) * KM_PER_DEGREE) === 0
-  )
+  if (signedGapKm(ring, kmEast, (path[1]! - lon) * kmEast, (path[2]! - lat) * KM_PER_DEGREE) <= 0)
     return 0;
   return haversineKm(
     { lat, lon },
@@ -97,11 +114,9 @@ export function contactMinutes(sweep: Sweep, lat: number, lon: number, radiusKm:
   const reachKm = radiusKm + sweep.extentKm;
   let x = (path[1]! - lon) * kmEast;
   let y = (path[2]! - lat) * KM_PER_DEGREE;
-  if (
-    x * x + y * y <= reachKm * reachKm &&
-    nearestOnRing(ring, kmEast, x, y) <= radiusKm * radiusKm
-  )
-    return 0;
+  const awayKm = Math.sqrt(x * x + y * y);
+  if (sweep.coreKm > 0 && awayKm <= radiusKm + sweep.coreKm) return 0;
+  if (awayKm <= reachKm && signedGapKm(ring, kmEast, x, y) <= radiusKm) return 0;
 
   for (let leg = 3; leg < path.length; leg += 3) {
     const fromX = x;
@@ -128,9 +143,12 @@ export function contactMinutes(sweep: Sweep, lat: number, lon: number, radiusKm:
       const north = ring[i + 1]! * KM_PER_DEGREE;
       bx = along + east * unitX + north * unitY;
       by = across + north * unitX - east * unitY;
-      // An edge that cannot come first, or not on this leg, is not worth the square roots.
-      const soonestKm = -(ax > bx ? ax : bx) - radiusKm;
-      if (i > 0 && soonestKm < travelKm && soonestKm <= legKm)
+      // An edge whose box cannot touch sooner than the best so far is not worth the square roots.
+      const aside =
+        ay > 0 && by > 0 ? (ay < by ? ay : by) : ay < 0 && by < 0 ? (ay > by ? ay : by) : 0;
+      const behind = -(ax > bx ? ax : bx) - travelKm;
+      const hopeless = aside * aside + (behind > 0 ? behind * behind : 0) > radiusKm * radiusKm;
+      if (i > 0 && !hopeless)
         travelKm = Math.min(travelKm, travelToTouchKm(ax, ay, bx, by, radiusKm));
     }
     if (travelKm <= legKm)

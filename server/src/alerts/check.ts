@@ -13,7 +13,7 @@ import { activeTargetsAfter } from '../store/targets.ts';
 import { issueAlerts, type Match, type Moment } from './issue.ts';
 import { matchTargets, PAGE_SIZE } from './match.ts';
 
-const BATCH = 400;
+const BATCH = 200;
 
 /** Lower is more urgent: the sooner ETA, then the stronger cell, then the sooner minute. */
 function urgencyOf({ cell }: Sweep, contact: number): number {

@@ -8,7 +8,7 @@ import type { ServerTime } from '../serverTime.ts';
 import { alertOf } from '../store/alerts.ts';
 import type { AlertRow, Db, DeviceRow, Outcome } from '../store/tables.ts';
 
-const BATCH = 400;
+const BATCH = 200;
 
 type Waiting = AlertRow &
   Pick<DeviceRow, 'pushToken' | 'language' | 'timeZone'> & { alertsOn: number | null };

@@ -10,9 +10,10 @@ import KDBush from 'kdbush';
 import type { TargetPoint } from '../store/targets.ts';
 
 /** Targets are read and indexed this many at a time, so that requests are served in between. */
-export const PAGE_SIZE = 4000;
+export const PAGE_SIZE = 2500;
 
-const WIDEST_KM = Math.max(...RADII_KM);
+/** With a metre to spare for rounding. */
+const WIDEST_KM = Math.max(...RADII_KM) + 0.001;
 
 /** Calls back for each target and each cell that meets its minimum and will reach its radius. */
 export function matchTargets(

@@ -9,7 +9,7 @@ import type { Observation } from '../radar/field.ts';
 import type { Feed, FeedChoice, FeedContext, SourceStatus } from './feed.ts';
 import { namesIn, openFiles, readOrSkip, skipLine, type NamedFile } from './radarFolder.ts';
 
-const LOOK_EVERY_MS = 250;
+const LOOK_EVERY_MS = 200;
 
 /**
  * Returns the names that are new or changed since it last gave them, once they have stood still

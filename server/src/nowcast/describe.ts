@@ -1,10 +1,12 @@
 import {
+  HORIZON_MINUTES,
   INTENSITY_DBZ,
   RADIANS_PER_DEGREE,
   roundDegrees,
   SLOT_MS,
   toIso,
   TRACK_MINUTES,
+  type Point,
   type StormCell,
 } from '@storm-alert/domain';
 
@@ -36,9 +38,14 @@ export function describe({ id, looks, pixels, col, row, east, south }: Tracked):
     now.maxDbz >= INTENSITY_DBZ[before.level] - HYSTERESIS_DB;
   const speedKmh = Math.hypot(east, south) * pixelKm(row) * 60;
   const moving = speedKmh >= STILL_KMH;
-  const at = (minutes: number): { lat: number; lon: number } => ({
-    lat: roundDegrees(latOf(row + (moving ? south * minutes : 0))),
-    lon: roundDegrees(lonOf(col + (moving ? east * minutes : 0))),
+  const start = { lat: latOf(row), lon: lonOf(col) };
+  const end = moving
+    ? { lat: latOf(row + south * HORIZON_MINUTES), lon: lonOf(col + east * HORIZON_MINUTES) }
+    : start;
+  // Straight in degrees, which lets the alert check treat the whole track as one leg.
+  const at = (minutes: number): Point => ({
+    lat: roundDegrees(start.lat + ((end.lat - start.lat) * minutes) / HORIZON_MINUTES),
+    lon: roundDegrees(start.lon + ((end.lon - start.lon) * minutes) / HORIZON_MINUTES),
   });
   return {
     id,

@@ -6,42 +6,55 @@ import { speedAt, type Motion } from './motionField.ts';
 
 const { width, height } = GRID;
 const BLOCK_PX = 4;
+const ACROSS = Math.ceil(width / BLOCK_PX) + 1;
+const DOWN = Math.ceil(height / BLOCK_PX) + 1;
+const CORNER_X = Float32Array.from({ length: ACROSS * DOWN }, (_, i) =>
+  Math.min(width, (i % ACROSS) * BLOCK_PX),
+);
+const CORNER_Y = Float32Array.from({ length: ACROSS * DOWN }, (_, i) =>
+  Math.min(height, Math.floor(i / ACROSS) * BLOCK_PX),
+);
+
+/** Adding 1 wraps "not observed" round to 0, below "no echo", so that the larger rank always wins. */
+function shifted(codes: Uint8Array, by: number): Uint8Array {
+  const result = new Uint8Array(codes.length);
+  for (let i = 0; i < codes.length; i++) result[i] = codes[i]! + by;
+  return result;
+}
+
+function cornersAfter(start: Float32Array, speeds: Float32Array, minutes: number): Int32Array {
+  const moved = new Int32Array(start.length);
+  for (let i = 0; i < moved.length; i++)
+    moved[i] = Math.floor(start[i]! + speeds[i]! * minutes + 0.5);
+  return moved;
+}
 
 /**
- * Carries each block of the frame forward at its own velocity, stretched to meet its neighbours so
- * that nothing tears. Where blocks overlap the stronger echo wins, so cores survive; where none
- * arrives, the air came from unobserved ground and stays unobserved.
+ * Carries each block forward to where its corners go, stretched to meet its neighbours so that
+ * nothing tears. Where blocks overlap the stronger echo wins, so cores survive; where none arrives,
+ * the air came from unobserved ground and stays unobserved.
  */
-function carry(latest: Field, motion: Motion, minutes: number): Field {
-  const across = Math.ceil(width / BLOCK_PX) + 1;
-  const corners = across * (Math.ceil(height / BLOCK_PX) + 1);
-  const xs = new Float32Array(corners);
-  const ys = new Float32Array(corners);
-  for (let i = 0; i < corners; i++) {
-    const x = Math.min(width, (i % across) * BLOCK_PX);
-    const y = Math.min(height, Math.floor(i / across) * BLOCK_PX);
-    xs[i] = x + speedAt(motion.east, Math.min(x, width - 1), Math.min(y, height - 1)) * minutes;
-    ys[i] = y + speedAt(motion.south, Math.min(x, width - 1), Math.min(y, height - 1)) * minutes;
-  }
-
-  const carried = new Uint8Array(GRID.size).fill(NOT_OBSERVED);
-  for (let top = 0; top < height; top += BLOCK_PX) {
-    for (let left = 0; left < width; left += BLOCK_PX) {
-      const i = (top / BLOCK_PX) * across + left / BLOCK_PX;
-      const j = i + across;
-      const x0 = Math.round(Math.min(xs[i]!, xs[i + 1]!, xs[j]!, xs[j + 1]!));
-      const x1 = Math.round(Math.max(xs[i]!, xs[i + 1]!, xs[j]!, xs[j + 1]!));
-      const y0 = Math.round(Math.min(ys[i]!, ys[i + 1]!, ys[j]!, ys[j + 1]!));
-      const y1 = Math.round(Math.max(ys[i]!, ys[i + 1]!, ys[j]!, ys[j + 1]!));
-      const stepX = Math.min(BLOCK_PX, width - left) / (x1 - x0);
-      const stepY = Math.min(BLOCK_PX, height - top) / (y1 - y0);
-      for (let y = Math.max(0, y0); y < Math.min(height, y1); y++) {
-        const sourceRow = (top + (((y - y0 + 0.5) * stepY) | 0)) * width + left;
-        for (let x = Math.max(0, x0); x < Math.min(width, x1); x++) {
-          const code = latest[sourceRow + (((x - x0 + 0.5) * stepX) | 0)]!;
-          // Adding 1 wraps "not observed" round to the lowest rank.
-          if (((code + 1) & 255) > ((carried[y * width + x]! + 1) & 255))
-            carried[y * width + x] = code;
+function carry(ranks: Uint8Array, xs: Int32Array, ys: Int32Array): Uint8Array {
+  const carried = new Uint8Array(GRID.size);
+  for (let top = 0, first = 0; top < height; top += BLOCK_PX, first += ACROSS) {
+    for (let left = 0, i = first; left < width; left += BLOCK_PX, i++) {
+      const j = i + ACROSS;
+      const x0 = Math.min(xs[i]!, xs[i + 1]!, xs[j]!, xs[j + 1]!);
+      const x1 = Math.max(xs[i]!, xs[i + 1]!, xs[j]!, xs[j + 1]!);
+      const y0 = Math.min(ys[i]!, ys[i + 1]!, ys[j]!, ys[j + 1]!);
+      const y1 = Math.max(ys[i]!, ys[i + 1]!, ys[j]!, ys[j + 1]!);
+      // Source pixels for each pixel drawn, in 16-bit fixed point.
+      const stepX = ((Math.min(BLOCK_PX, width - left) << 16) / (x1 - x0)) | 0;
+      const stepY = ((Math.min(BLOCK_PX, height - top) << 16) / (y1 - y0)) | 0;
+      const fromX = Math.max(0, x0);
+      const toX = Math.min(width, x1);
+      const toY = Math.min(height, y1);
+      for (let y = Math.max(0, y0); y < toY; y++) {
+        const source = (top + (((y - y0) * stepY + (stepY >> 1)) >> 16)) * width + left;
+        let along = (fromX - x0) * stepX + (stepX >> 1);
+        for (let to = y * width + fromX, end = y * width + toX; to < end; to++, along += stepX) {
+          const rank = ranks[source + (along >> 16)]!;
+          if (rank > carried[to]!) carried[to] = rank;
         }
       }
     }
@@ -51,7 +64,17 @@ function carry(latest: Field, motion: Motion, minutes: number): Field {
 
 /** The 12 forecast frames. Each is taken from the observation itself, so nothing smears. */
 export function extrapolate(latest: Field, motion: Motion): Field[] {
-  return Array.from({ length: HORIZON_SLOTS }, (_, slot) =>
-    carry(latest, motion, (slot + 1) * SLOT_MINUTES),
+  const ranks = shifted(latest, 256 - NOT_OBSERVED);
+  const [east, south] = [motion.east, motion.south].map((component) =>
+    CORNER_X.map((x, i) =>
+      speedAt(component, Math.min(x, width - 1), Math.min(CORNER_Y[i]!, height - 1)),
+    ),
   );
+  return Array.from({ length: HORIZON_SLOTS }, (_, slot) => {
+    const minutes = (slot + 1) * SLOT_MINUTES;
+    return shifted(
+      carry(ranks, cornersAfter(CORNER_X, east!, minutes), cornersAfter(CORNER_Y, south!, minutes)),
+      NOT_OBSERVED,
+    );
+  });
 }

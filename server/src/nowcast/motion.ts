@@ -17,9 +17,10 @@ import { pyramidOf, type Level } from './pyramid.ts';
 const PAIRS = 3;
 /** Cells change beyond recognition in a longer gap. */
 const LONGEST_GAP_MINUTES = 20;
-const ITERATIONS = 3;
+/** At each level, coarsest first. By the finest there is only a fraction of a pixel left to find. */
+const ITERATIONS = [3, 3, 2, 1];
 /** Gaussian windows in nodes, widest first. Each is the fallback of the next where echo is scarce. */
-const WINDOWS = [20, 4, 0.9];
+const WINDOWS = [Infinity, 4, 0.9];
 /** How much evidence, in (dB/pixel)² a node, it takes to leave the wider window's motion. */
 const FALLBACK_WEIGHT = 2;
 
@@ -119,15 +120,24 @@ function limit(to: Motion, from: Motion, most: number): void {
   }
 }
 
-function solve(sums: Float32Array, scale: number, start: Motion): Motion {
-  const { east, south } = { east: start.east.slice(), south: start.south.slice() };
-  for (const sigma of WINDOWS) {
-    const near = gatherRows(
+function gather(sums: Float32Array, sigma: number): Float32Array {
+  if (sigma < Infinity)
+    return gatherRows(
       gatherRows(sums, NODES_ACROSS, NODES_DOWN, sigma),
       NODES_DOWN,
       NODES_ACROSS,
       sigma,
     );
+  const total = new Float32Array(sums.length);
+  for (let i = 0; i < sums.length; i++) total[i % TERMS]! += sums[i]!;
+  for (let i = TERMS; i < sums.length; i++) total[i] = total[i - TERMS]!;
+  return total;
+}
+
+function solve(sums: Float32Array, scale: number, start: Motion): Motion {
+  const { east, south } = { east: start.east.slice(), south: start.south.slice() };
+  for (const sigma of WINDOWS) {
+    const near = gather(sums, sigma);
     const pull = FALLBACK_WEIGHT / scale;
     for (let node = 0; node < NODE_COUNT; node++) {
       const xx = near[node * TERMS]! + pull;
@@ -157,7 +167,7 @@ export function estimateMotion(history: readonly Observation[]): Motion {
   const longestMinutes = Math.max(...pairs.map(({ minutes }) => minutes));
   let motion = STILL;
   for (const [depth, { scale }] of pairs[0]?.after.entries() ?? []) {
-    for (let iteration = 0; iteration < ITERATIONS; iteration++) {
+    for (let iteration = 0; iteration < ITERATIONS[depth]!; iteration++) {
       const sums = new Float32Array(NODE_COUNT * TERMS);
       for (const { before, after, minutes } of pairs)
         accumulate(sums, before[depth]!, after[depth]!, minutes, motion);
