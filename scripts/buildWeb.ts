@@ -11,6 +11,7 @@ import {
 } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join, relative } from 'node:path';
+import { gzipSync } from 'node:zlib';
 
 import { lock } from 'proper-lockfile';
 
@@ -43,6 +44,17 @@ function sourcesHash(): string {
   return hash.digest('hex');
 }
 
+/** Once here, rather than by the server at every request. */
+function precompress(folder: string): void {
+  for (const name of readdirSync(folder, { recursive: true, encoding: 'utf8' })) {
+    if (/\.(m?js|css|ttf)$/.test(name))
+      writeFileSync(
+        join(folder, `${name}.gz`),
+        gzipSync(readFileSync(join(folder, name)), { level: 9 }),
+      );
+  }
+}
+
 /** Builds the app for the browser into dist/web, unless that is current. */
 export async function buildWeb(): Promise<void> {
   // MapLibre loads its worker by address; Expo serves and exports what is in public/.
@@ -67,6 +79,7 @@ export async function buildWeb(): Promise<void> {
       EXPO_PUBLIC_SERVER_URL: '',
       EXPO_NO_DOTENV: '1',
     });
+    precompress(draft);
     rmSync(WEB_DIR, { recursive: true });
     renameSync(draft, WEB_DIR);
     writeFileSync(STAMP, hash);
@@ -74,5 +87,3 @@ export async function buildWeb(): Promise<void> {
     await unlock();
   }
 }
-
-if (process.argv[1] === import.meta.filename) await buildWeb();

@@ -37,6 +37,8 @@ function node(...args) {
 
 if (!isInstalled()) {
   console.log('Installing packages (1 GB); the first time takes two or three minutes…');
+  // Each task builds only what it needs, so the install need not build the whole package.
+  process.env.SKIP_PACKAGE_BUILD = '1';
   node(
     String(process.env.npm_execpath),
     'ci',

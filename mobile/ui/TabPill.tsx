@@ -62,7 +62,7 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: corner.pill,
   },
   opaque: {
-    backgroundColor: colours.floating,
+    backgroundColor: colours.inset,
     boxShadow: `${depth.control}, 0 0 0 1px ${colours.divider}`,
   },
   tab: { flex: 1, borderRadius: corner.pill },

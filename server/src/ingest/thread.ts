@@ -4,7 +4,7 @@ import { Worker } from 'node:worker_threads';
 import type { StationTemp } from '@storm-alert/domain';
 
 import type { FeedChoice, SourceStatus } from '../feeds/feed.ts';
-import type { Log } from '../log.ts';
+import { messageOf, type Log } from '../log.ts';
 import type { Settings } from '../settings.ts';
 import type { Ingest } from './ingest.ts';
 import type { Publication } from './run.ts';
@@ -32,11 +32,15 @@ export function ingestInThread(choice: FeedChoice, settings: Settings, log: Log)
       workerData,
       resourceLimits: HEAP,
     });
+    let publishing: Promise<unknown> | undefined;
     worker.on('message', (message: ThreadMessage) => {
       if (message.type === 'publish') {
-        host.publish(message.publication, message.cycleMs).then(
+        publishing = host.publish(message.publication, message.cycleMs).then(
           () => worker.postMessage('published'),
-          (error) => worker.emit('error', error),
+          (error) =>
+            worker
+              .terminate()
+              .then(() => log.warn(`A run could not be published: ${messageOf(error)}`)),
         );
       } else if (message.type === 'stations') host.stations(message.stations);
       else if (message.type === 'status') host.status(message.sources);
@@ -49,6 +53,7 @@ export function ingestInThread(choice: FeedChoice, settings: Settings, log: Log)
       if (!signal.aborted) throw error;
     } finally {
       await worker.terminate();
+      await publishing;
     }
   };
 }
