@@ -11,7 +11,7 @@ export const INTENSITY_COLOUR: Readonly<Record<Intensity, string>> = {
   1: '#F7E463',
   2: '#F59B23',
   3: '#D92B2B',
-  4: '#6E0D72',
+  4: '#7C0C6C',
 };
 
 export const RAIN_BANDS: readonly RadarBand[] = [

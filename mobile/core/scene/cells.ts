@@ -17,6 +17,8 @@ import {
 } from './group.ts';
 import { ABOVE_CELLS } from './radar.ts';
 
+const DASHES = { observed: [1, 0], forecast: [2, 1.3] };
+
 function outlineOf({ polygon, id, intensity }: StormCell): Feature {
   return feature(polygon, { id, level: intensity });
 }
@@ -69,7 +71,7 @@ export const cellsGroup = weakMapMemoize(
           type: 'line',
           layout: ROUND,
           paint: {
-            'line-color': forecast ? look.halo : look.ink,
+            'line-color': forecast ? 'white' : look.ink,
             'line-width': lineWidth(1.4),
             'line-opacity': opacity * (forecast ? 0.9 : 0.7),
             'line-opacity-transition': INSTANT,
@@ -83,7 +85,7 @@ export const cellsGroup = weakMapMemoize(
             'line-width': lineWidth(forecast ? 0.4 : 0),
             'line-opacity': opacity,
             'line-opacity-transition': INSTANT,
-            ...(forecast && { 'line-dasharray': [2, 1.3] }),
+            ...(forecast && { 'line-dasharray': DASHES.forecast }),
           },
         },
       ],
@@ -91,7 +93,7 @@ export const cellsGroup = weakMapMemoize(
   },
 );
 
-const selectionLayers = weakMapMemoize((look: Look): Group['layers'] => [
+const selectionLayers = weakMapMemoize((look: Look, kind: Frame['kind']): Group['layers'] => [
   {
     id: 'selection-glow',
     type: 'line',
@@ -112,14 +114,19 @@ const selectionLayers = weakMapMemoize((look: Look): Group['layers'] => [
   {
     id: 'selection-line',
     type: 'line',
-    layout: ROUND,
-    paint: { 'line-color': LEVEL_COLOUR, 'line-width': byZoom(2, 3.6) },
+    paint: {
+      'line-color': LEVEL_COLOUR,
+      'line-dasharray': DASHES[kind],
+      'line-width': byZoom(2, 3.6),
+    },
   },
 ]);
 
-export const selectionGroup = weakMapMemoize((look: Look, cell: StormCell | undefined): Group => ({
-  id: 'selection',
-  source: sourceOf(cell ? [outlineOf(cell)] : []),
-  below: look.weatherBelow,
-  layers: selectionLayers(look),
-}));
+export const selectionGroup = weakMapMemoize(
+  (look: Look, cell: StormCell | undefined, kind: Frame['kind']): Group => ({
+    id: 'selection',
+    source: sourceOf(cell ? [outlineOf(cell)] : []),
+    below: look.weatherBelow,
+    layers: selectionLayers(look, kind),
+  }),
+);

@@ -13,6 +13,8 @@ import {
 } from './group.ts';
 
 const RING_VERTICES = 72;
+/** From further out, a name would cover the very storm that is near its place. */
+const NAMES_ZOOM = 7;
 
 export interface Pin extends Target {
   name?: string;
@@ -77,6 +79,7 @@ export const pinGroups = weakMapMemoize((pins: readonly Pin[], look: Look): Grou
         {
           id: 'pin-names',
           type: 'symbol',
+          minzoom: NAMES_ZOOM,
           layout: {
             'text-field': ['get', 'name'],
             'text-font': look.font,

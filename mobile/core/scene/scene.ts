@@ -48,7 +48,7 @@ export function mapScene(input: SceneInput): Scene {
     coverageGroup(look),
     ringsGroup(targets, look),
     trailsGroup(trails, look, inPast ? observed.indexOf(shown) : observed.length - 1),
-    selectionGroup(look, selected),
+    selectionGroup(look, selected, selected ? shown!.kind : 'observed'),
     ...trackGroups(tracksOf(tracked, standings, selectedId, input.stillText), look, !inPast),
     stationsGroup(input.stations, look),
     ...pinGroups(input.pins, look),
@@ -74,7 +74,7 @@ export function placeScene(
   return [
     coverageGroup(look),
     ringsGroup(places, look),
-    selectionGroup(look, cell),
+    selectionGroup(look, cell, 'observed'),
     ...trackGroups(
       tracksOf(cells, standingsOf(cells, places), cell?.id ?? null, stillText),
       look,

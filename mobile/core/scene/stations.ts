@@ -26,7 +26,7 @@ export const stationsGroup = weakMapMemoize(
           'text-font': look.font,
           'text-size': 17,
           'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
-          'text-radial-offset': 0.8,
+          'text-radial-offset': 1.3,
         },
         paint: { ...textPaint(look), 'text-halo-width': 2.2 },
       },

@@ -181,8 +181,6 @@ const useStyles = themedStyles((colours) => ({
     gap: gap.sm,
     marginHorizontal: gap.gutter,
     paddingBottom: gap.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colours.divider,
   },
   fact: { flexDirection: 'row', alignItems: 'center', gap: gap.md - 2 },
   icon: { width: 32, alignItems: 'center' },

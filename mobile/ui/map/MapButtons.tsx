@@ -141,7 +141,12 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.floating,
     boxShadow: depth.control,
   },
-  menu: { backgroundColor: colours.card, paddingVertical: gap.xs, minWidth: 232 },
+  menu: {
+    backgroundColor: colours.card,
+    boxShadow: `${depth.card}, 0 0 0 1px ${colours.divider}`,
+    paddingVertical: gap.xs,
+    minWidth: 232,
+  },
   row: { flexDirection: 'row', gap: gap.md, paddingHorizontal: gap.float, paddingVertical: gap.xs },
   rowText: { flexGrow: 1 },
 }));

@@ -53,7 +53,7 @@ const Bars = memo(function Bars({
             height={BAR_HEIGHT[level]}
             rx={level === 0 ? 1.5 : 3}
             fill={colour}
-            fillOpacity={level === 0 ? 0.35 : minutes > 0 ? 0.7 : 1}
+            fillOpacity={level === 0 ? 0.35 : minutes > 0 ? 0.8 : 1}
             stroke={level === 0 ? 'none' : colours.faint}
             strokeWidth={0.75}
           />

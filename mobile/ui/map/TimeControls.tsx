@@ -6,16 +6,19 @@ import { View } from 'react-native';
 import { hasFailed, isSettled, type Frame } from '../../core/radar/run.ts';
 import { offsetLabel } from '../../core/timeline/axis.ts';
 import { shownFrame } from '../../core/timeline/timeline.ts';
+import { useMapChoices } from '../../state/radar/mapChoices.ts';
 import { dispatch, useTimeline } from '../../state/radar/timelineStore.ts';
 import { corner, gap, themedStyles, TOUCH_SIZE } from '../../theme/index.ts';
 import { Copy } from '../Copy.tsx';
 import { Glyph } from '../Glyph.tsx';
 import { useTabPillRoom } from '../TabPill.tsx';
 import { Tap } from '../Tap.tsx';
-import { MAP_TEXT_SCALE } from './metrics.ts';
 import { scrub } from './scrub.ts';
 import { TimeSlider } from './TimeSlider.tsx';
 import { useShownMinutes } from './useStops.ts';
+
+/** All four parts of the row must fit on one line of a small phone. */
+const ROW_TEXT_SCALE = 1.15;
 
 function stateOf(frame: Frame): Frame['kind'] | 'loading' | 'failed' {
   if (hasFailed(frame)) return 'failed';
@@ -51,7 +54,7 @@ function NowButton(): ReactElement | null {
       <Copy
         kind="label"
         tone="accentText"
-        maxFontSizeMultiplier={MAP_TEXT_SCALE}
+        maxFontSizeMultiplier={ROW_TEXT_SCALE}
         style={styles.now}
       >
         {t('time.toNow')}
@@ -68,33 +71,34 @@ export function TimeControls(): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const clearOfTabs = { paddingBottom: useTabPillRoom() + gap.xs };
+  const underSheet = useMapChoices(({ cellId }) => cellId !== null);
   const frame = useTimeline(shownFrame);
   const offset = offsetLabel(useShownMinutes());
   const clock = frame ? clockTime(frame.timeMs) : '–';
   const state = frame ? t(`time.${stateOf(frame)}`) : '';
   return (
-    <View style={[styles.controls, clearOfTabs]}>
+    <View style={[styles.controls, underSheet && styles.divided, clearOfTabs]}>
       <View style={styles.row}>
         {PLAY_BUTTON}
         <View style={styles.instant}>
           <Copy
             testID="time-label"
             kind="value"
-            maxFontSizeMultiplier={MAP_TEXT_SCALE}
+            maxFontSizeMultiplier={ROW_TEXT_SCALE}
             style={styles.offset}
           >
             {frame ? offset : '–'}
           </Copy>
           {frame && (
             <View style={styles.beside}>
-              <Copy testID="time-clock" kind="label" maxFontSizeMultiplier={MAP_TEXT_SCALE}>
+              <Copy testID="time-clock" kind="label" maxFontSizeMultiplier={ROW_TEXT_SCALE}>
                 {clock}
               </Copy>
               <Copy
                 testID="time-kind"
                 kind="caption"
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAP_TEXT_SCALE}
+                maxFontSizeMultiplier={ROW_TEXT_SCALE}
               >
                 {state}
               </Copy>
@@ -110,11 +114,12 @@ export function TimeControls(): ReactElement {
 
 const useStyles = themedStyles((colours) => ({
   controls: { paddingTop: gap.sm, backgroundColor: colours.card },
+  divided: { boxShadow: `0 -1px 0 ${colours.divider}` },
   row: { flexDirection: 'row', alignItems: 'center', gap: gap.md, paddingHorizontal: gap.gutter },
   play: { width: TOUCH_SIZE, borderRadius: corner.pill, backgroundColor: colours.accentText },
   instant: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: gap.sm },
   // Wide enough for "+60 min", so that what stands beside it does not jiggle.
-  offset: { minWidth: 84 },
+  offset: { minWidth: 84, flexShrink: 0 },
   beside: { flexShrink: 1 },
   now: {
     paddingHorizontal: gap.float,
