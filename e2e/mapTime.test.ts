@@ -10,17 +10,10 @@ import {
   holdSlider,
   onScreen,
   setView,
+  setVisibility,
   waitForPictures,
 } from './support/map.ts';
-import {
-  LATEST_MS,
-  openMap,
-  serve,
-  serveStorm,
-  setVisibility,
-  stormAt,
-  textOf,
-} from './support/mapSession.ts';
+import { LATEST_MS, openMap, serve, serveStorm, stormAt, textOf } from './support/mapSession.ts';
 
 const at = (minutes) => LATEST_MS + minutes * MINUTE_MS;
 const label = (page) => expect.poll(() => textOf(page, 'time-label'));
@@ -36,13 +29,6 @@ function centreOf({ geometry }) {
 async function resume(page) {
   await setVisibility(page, 'hidden');
   await setVisibility(page, 'visible');
-}
-
-async function publishAndWait(server, minutes) {
-  await server.publish(minutes);
-  await expect
-    .poll(async () => Date.parse((await (await fetch(`${server.url}/health`)).json()).latestFrame))
-    .toBe(at(minutes));
 }
 
 it('acceptance 8: the slider at +30 shows that forecast frame and its cells', async () => {
@@ -175,7 +161,7 @@ it('takes new data on resume, keeps its instant, fetches only what is new, and k
   await dragSlider(page, 30);
   const fetched = page.radarRequests().length;
 
-  await publishAndWait(server, 5);
+  await server.publish();
   await resume(page);
   await label(page).toBe('+25 min');
   expect([await textOf(page, 'time-clock'), await textOf(page, 'updated')]).toEqual([

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { finishOnboarding, openApp } from './support/app.ts';
-import { setVisibility } from './support/mapSession.ts';
+import { setVisibility } from './support/map.ts';
 import {
   addPlace,
   allSent,

@@ -86,3 +86,11 @@ export async function drawnIn(page: Page, layer: string) {
     layer,
   );
 }
+
+/** What a phone does on going to the background and coming back. */
+export function setVisibility(page, state) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+  }, state);
+}

@@ -1,11 +1,8 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
-import { MINUTE_MS, offsetByKm } from '@storm-alert/domain';
-import { onTestFinished } from 'vitest';
+import { MINUTE_MS, offsetByKm, toIso } from '@storm-alert/domain';
+import { expect, onTestFinished } from 'vitest';
 
 import { writeStormFrame } from '../../server/tests/support/radarFiles.ts';
+import { scratchFolder } from '../../server/tests/support/scratch.ts';
 import { startServerProcess } from '../../server/tests/support/serverProcess.ts';
 import { newPhone } from './app.ts';
 import { seedInstall } from './seed.ts';
@@ -24,19 +21,27 @@ export async function serve(args) {
   return server;
 }
 
-/** A server on an hour of one strong storm heading east. `publish` adds a later frame. */
+/** A server on an hour of one strong storm heading east. `publish` adds the next frame. */
 export async function serveStorm({
   gaps = [],
   frames = 13,
   storms = (minutes) => [{ ...stormAt(minutes), radiusKm: 6, peakDbz: 52 }],
 } = {}) {
-  const folder = mkdtempSync(join(tmpdir(), 'storm-map-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
-  const publish = (minutes) =>
-    writeStormFrame(folder, LATEST_MS + minutes * MINUTE_MS, storms(minutes));
+  const folder = scratchFolder();
+  const write = (minutes, sky = storms(minutes)) =>
+    writeStormFrame(folder, LATEST_MS + minutes * MINUTE_MS, sky);
   for (let minutes = 5 - 5 * frames; minutes <= 0; minutes += 5)
-    if (!gaps.includes(minutes)) await publish(minutes);
-  return { ...(await serve(['--feed', folder])), publish };
+    if (!gaps.includes(minutes)) await write(minutes);
+  const server = await serve(['--feed', folder]);
+
+  let latestMinutes = 0;
+  async function publish(sky) {
+    await write((latestMinutes += 5), sky);
+    await expect
+      .poll(server.output)
+      .toContain(`Published ${toIso(LATEST_MS + latestMinutes * MINUTE_MS)}`);
+  }
+  return { ...server, publish };
 }
 
 /** The Map of an install that is past onboarding. `before` may set up routes or a clock. */
@@ -54,11 +59,3 @@ export async function openMap(server, { places = [], before = async () => {}, ..
 }
 
 export const textOf = (page, testID) => page.getByTestId(testID).textContent();
-
-/** What a phone does on going to the background and coming back. */
-export function setVisibility(page, state) {
-  return page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
-  }, state);
-}

@@ -1,13 +1,7 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { offsetByKm } from '@storm-alert/domain';
 
-import { offsetByKm, SLOT_MS } from '@storm-alert/domain';
-import { expect, onTestFinished } from 'vitest';
-
-import { writeStormFrame } from '../../server/tests/support/radarFiles.ts';
-import { startServerProcess } from '../../server/tests/support/serverProcess.ts';
 import { finishOnboarding, newPhone } from './app.ts';
+import { serveStorm } from './mapSession.ts';
 import { watchNotifications } from './phoneUser.ts';
 
 const PEAK_DBZ = { 3: 50, 4: 60 };
@@ -22,26 +16,8 @@ export const stormNear = (point, edgeKm, intensity = 3) => ({
 
 /** The real server on a clear sky at 16:00 in Rome. `publish` ingests the next frame. */
 export async function serveWeather() {
-  const folder = mkdtempSync(join(tmpdir(), 'storm-acceptance-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
-  let timeMs = Date.parse('2026-07-11T14:00:00Z');
-  await writeStormFrame(folder, timeMs, []);
-  const server = await startServerProcess(['--feed', folder]);
-  onTestFinished(() => server.stop());
-
-  async function ingested() {
-    const latestMs = async () =>
-      Date.parse((await (await fetch(`${server.url}/health`)).json()).latestFrame);
-    await expect.poll(latestMs).toBe(timeMs);
-  }
-  await ingested();
-
-  async function publish(...storms) {
-    timeMs += SLOT_MS;
-    await writeStormFrame(folder, timeMs, storms);
-    await ingested();
-  }
-  return { url: server.url, publish };
+  const { url, publish } = await serveStorm({ frames: 1, storms: () => [] });
+  return { url, publish: (...storms) => publish(storms) };
 }
 
 /** A fresh install that has been through onboarding, with a server of its own. */

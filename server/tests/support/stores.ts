@@ -5,7 +5,7 @@ import { describe, onTestFinished } from 'vitest';
 
 import { scratchFolder } from './scratch.ts';
 
-const { TEST_DATABASE_URL } = process.env;
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
 async function administer(statement) {
   const client = new pg.Client(TEST_DATABASE_URL);
