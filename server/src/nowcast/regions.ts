@@ -17,8 +17,8 @@ const LEAST_CORE_KM2 = 2.5;
 const WIDEST_RADIUS_KM = 20;
 /** A weak or moderate cell's peak is the highest within this many pixels, not another's flank. */
 const PEAK_CLEARANCE_PX = 3;
-/** Interference draws a line along one beam: far longer and thinner than a squall line. */
-const SPOKE = { leastElongation: 10, widestSpreadKm: 1.5 };
+/** Interference draws a long thin line along one beam. Unlike a squall line, it has no rain beside it. */
+const SPOKE = { leastElongation: 10, widestSpreadKm: 1.5, besideCode: encodeDbz(20) };
 
 /** One cell's pixels in one frame. `col` and `row` are its centroid. */
 export interface Region {
@@ -91,8 +91,14 @@ function cellAround(echo: Field, claimed: Uint8Array, seed: number, coreCode: nu
   );
 }
 
+function hasRainBeside(field: Field, pixels: number[]): boolean {
+  const inside = new Set(pixels);
+  const beside = pixels.flatMap((i) => SIDES.map((side) => i + side)).filter((i) => !inside.has(i));
+  return beside.filter((i) => field[i]! >= SPOKE.besideCode).length > beside.length / 2;
+}
+
 /** Null for a speck or a spoke. */
-function measure(pixels: number[], maxDbz: number, level: Intensity): Region | null {
+function measure(field: Field, pixels: number[], maxDbz: number, level: Intensity): Region | null {
   let [x, y, xx, xy, yy] = [0, 0, 0, 0, 0];
   for (const i of pixels) {
     const col = (i % width) + 0.5;
@@ -112,7 +118,10 @@ function measure(pixels: number[], maxDbz: number, level: Intensity): Region | n
     (sign) => Math.sqrt((varX + varY) / 2 + sign * lopsided + 1 / 12) * km,
   ) as [number, number];
   const areaKm2 = count * km * km;
-  const spoke = short < SPOKE.widestSpreadKm && long > SPOKE.leastElongation * short;
+  const spoke =
+    short < SPOKE.widestSpreadKm &&
+    long > SPOKE.leastElongation * short &&
+    !hasRainBeside(field, pixels);
   return areaKm2 < LEAST_AREA_KM2 || spoke ? null : { pixels, col, row, areaKm2, maxDbz, level };
 }
 
@@ -146,7 +155,7 @@ export function findRegions(field: Field): Region[] {
       // Too small a core for this level; it may yet be the peak of a weaker cell.
       if (!level || level < coreLevel) continue;
       for (const i of pixels) claimed[i] = 1;
-      const region = measure(pixels, decodeDbz(codes.at(-1)!), level);
+      const region = measure(field, pixels, decodeDbz(codes.at(-1)!), level);
       if (region) regions.push(region);
     }
   }

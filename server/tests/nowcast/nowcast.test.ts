@@ -183,6 +183,9 @@ describe('a cell', () => {
     expect(sky(2, (east, north) => (Math.hypot(east, north) < 0.8 ? 60 : 0))).toEqual([]);
     expect(sky(60, (east, north) => (Math.abs(east - north) < 1.4 ? 50 : 0))).toEqual([]);
     expect(sky(40, (east, north) => (Math.abs(east - north) < 6 ? 50 : 0))).toHaveLength(1);
+    expect(sky(60, (east, north) => 52 - 9 * Math.abs(east - north))).toMatchObject([
+      { intensity: 3 },
+    ]);
     const sheet = sky(90, (east, north) => 38 + 2.5 * noise(east / 25, north / 25));
     expect(sheet.length).toBeGreaterThan(1);
     expect(Math.max(...sheet.map((cell) => sweepOf(cell).extentKm))).toBeLessThan(40);
