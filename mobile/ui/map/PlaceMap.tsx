@@ -2,7 +2,6 @@ import {
   boundsOf,
   COVERAGE_BOUNDS,
   offsetByKm,
-  waypointsOf,
   type Bounds,
   type Point,
   type StormCell,
@@ -37,7 +36,7 @@ function boundsAround(place: Target, cell: StormCell | undefined): Bounds {
   const reachKm = place.radiusKm * SURROUNDINGS;
   const points = [
     offsetByKm(place, reachKm, reachKm),
-    ...(cell ? waypointsOf(cell).slice(0, 1) : []),
+    ...(cell?.polygon.coordinates[0]!.map(([lon, lat]) => ({ lat, lon })) ?? []),
   ];
   return boundsOf(
     points.flatMap(({ lat, lon }): [number, number][] => [

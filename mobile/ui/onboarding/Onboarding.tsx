@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import {
   askAlways,
@@ -70,7 +70,9 @@ export function Onboarding(): ReactElement {
 
   async function accept(): Promise<void> {
     // A prompt that fails counts as declined: Places offers it again.
-    moveTo((await ask?.().catch(() => undefined)) ?? next);
+    const answer = ask?.().catch(() => undefined);
+    // A browser's prompt stays beside the page and may never be answered.
+    moveTo(Platform.OS === 'web' ? next : ((await answer) ?? next));
   }
 
   const header = (

@@ -14,7 +14,7 @@ import { loadPart, loadRunsAfter, saveRun } from '../store/runs.ts';
 import { jsonOf, latestOf, partsOf, type FrameRecord, type Publication, type Run } from './run.ts';
 
 /** Two runs take about 5 MB on a wet day. */
-const CACHE_BYTES = 32 * 2 ** 20;
+const CACHE_BYTES = 12 * 2 ** 20;
 
 interface Notes {
   stations: StationTemp[];

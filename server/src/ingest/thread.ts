@@ -22,7 +22,7 @@ export type ThreadMessage =
   | { type: 'info' | 'warn'; line: string };
 
 /** Without a limit V8 lets garbage pile up in proportion to the machine's memory. */
-const HEAP = { maxYoungGenerationSizeMb: 16, maxOldGenerationSizeMb: 512 };
+const HEAP = { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 256 };
 
 /** Fetching, decoding and forecasting on a thread of their own, so that requests never wait. */
 export function ingestInThread(choice: FeedChoice, settings: Settings, log: Log): Ingest {

@@ -41,7 +41,7 @@ export function openSqlite(folder: string): Store {
   const database = new Database(join(folder, DATABASE_FILE));
   // "Full" makes an acknowledged write survive a power cut too.
   database.exec(
-    'pragma journal_mode = wal; pragma synchronous = full; pragma journal_size_limit = 8388608; pragma secure_delete = fast; pragma cache_size = -32768',
+    'pragma journal_mode = wal; pragma synchronous = full; pragma journal_size_limit = 8388608; pragma secure_delete = fast',
   );
   return {
     db: new Kysely<Tables>({ dialect: new Sqlite({ database }) }),
