@@ -11,6 +11,7 @@ import type { Senders } from './push/sender.ts';
 import { ServerTime } from './serverTime.ts';
 import type { Settings } from './settings.ts';
 import type { Store } from './store/openStore.ts';
+import { loadRunsAfter } from './store/runs.ts';
 import { redatePositions } from './store/targets.ts';
 
 export interface ServerParts {
@@ -39,6 +40,14 @@ const LISTEN_FAULTS: Record<string, string> = {
 export async function startServer(parts: ServerParts): Promise<Server> {
   const { host, port, choice, store, senders, log } = parts;
   const { db } = store;
+  if (
+    choice.mode !== 'live' &&
+    (await loadRunsAfter(db, 0)).some(({ run }) => run.mode === 'live')
+  ) {
+    throw new Error(
+      'This database is a live server’s, and its users would be alerted to storms that are not there. Use another --data or DATABASE_URL.',
+    );
+  }
   const time = new ServerTime(choice.mode, parts.wallNow);
   const published = new Published(store, choice.mode, log, async (latestMs) => {
     if (time.follow(latestMs)) await redatePositions(db, latestMs);

@@ -203,6 +203,26 @@ it('with no feed reachable, says why, names the stand-in and serves no radar', a
   ]).toEqual([[], 503]);
 });
 
+it('never mixes invented storms with live ones in one database', async () => {
+  const standIn = await serveHere({ choice: { mode: 'stand-in' } });
+  await standIn.stop();
+  const { address } = standIn;
+  const clock = manualClock(at(8));
+  const { env, faults } = await serveAgencies(clock, weatherOn(clock));
+  Object.assign(faults, { dpc: down, opera: down, arpa: down });
+  const live = await serveHere({ address, choice: { mode: 'live' }, clock, env });
+  expect((await getJson(`${live.url}/frames`)).frames).toEqual([]);
+
+  await clock.runTo(at(8), LOOPS + 2);
+  faults.dpc = null;
+  await clock.runTo(at(11), LOOPS);
+  await live.checked(at(0));
+  await live.stop();
+  await expect(serveHere({ address, choice: { mode: 'stand-in' } })).rejects.toThrow(
+    'a live server’s',
+  );
+});
+
 async function watching(nowMs, changes = () => ({}), settings = {}) {
   const clock = { now: () => nowMs };
   const weather = weatherOn(clock);
