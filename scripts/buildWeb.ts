@@ -1,7 +1,5 @@
-import { createHash } from 'node:crypto';
 import {
   cpSync,
-  existsSync,
   mkdirSync,
   readdirSync,
   readFileSync,
@@ -10,39 +8,17 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { createRequire } from 'node:module';
-import { join, relative } from 'node:path';
+import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import { lock } from 'proper-lockfile';
 
 import { MOBILE, ROOT, runExpo } from './expo.ts';
+import { stampOf } from './stamps.js';
 
 export const WEB_DIR = join(ROOT, 'dist/web');
 
-const STAMP = join(ROOT, 'dist/.web-sources');
 const WORKER = 'maplibre-gl-worker.mjs';
-const SOURCE_FOLDERS = [
-  'domain/src',
-  ...['app', 'assets', 'core', 'state', 'theme', 'ui'].map((name) => `mobile/${name}`),
-];
-const SOURCE_FILES = [
-  'package-lock.json',
-  'mobile/app.config.ts',
-  'mobile/index.ts',
-  'mobile/metro.config.js',
-];
-
-function sourcesHash(): string {
-  const files = SOURCE_FOLDERS.flatMap((folder) =>
-    readdirSync(join(ROOT, folder), { recursive: true, withFileTypes: true }),
-  )
-    .filter((entry) => entry.isFile())
-    .map((entry) => relative(ROOT, join(entry.parentPath, entry.name)));
-  const hash = createHash('sha256');
-  for (const file of [...SOURCE_FILES, ...files.sort()])
-    hash.update(file).update(readFileSync(join(ROOT, file)));
-  return hash.digest('hex');
-}
 
 /** Once here, rather than by the server at every request. */
 function precompress(folder: string): void {
@@ -65,13 +41,8 @@ export async function buildWeb(): Promise<void> {
   mkdirSync(WEB_DIR, { recursive: true });
   const unlock = await lock(WEB_DIR, { retries: { retries: 600, factor: 1 } });
   try {
-    const hash = sourcesHash();
-    if (
-      existsSync(STAMP) &&
-      readFileSync(STAMP, 'utf8') === hash &&
-      existsSync(join(WEB_DIR, 'index.html'))
-    )
-      return;
+    const stamp = stampOf('web');
+    if (stamp.current) return;
     console.log('Building the app for the browser; the first time takes about a minute…');
     const draft = join(MOBILE, 'dist/web');
     // This build is served by the server that it talks to.
@@ -82,7 +53,7 @@ export async function buildWeb(): Promise<void> {
     precompress(draft);
     rmSync(WEB_DIR, { recursive: true });
     renameSync(draft, WEB_DIR);
-    writeFileSync(STAMP, hash);
+    stamp.save();
   } finally {
     await unlock();
   }

@@ -4,6 +4,8 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import { stampOf } from './stamps.js';
+
 const ROOT = join(import.meta.dirname, '..');
 
 /**
@@ -36,7 +38,7 @@ function node(...args) {
 }
 
 if (!isInstalled()) {
-  console.log('Installing packages (1 GB); the first time takes two or three minutes…');
+  console.log('Installing packages (1 GB); the first time takes a few minutes…');
   // Each task builds only what it needs, so the install need not build the whole package.
   process.env.SKIP_PACKAGE_BUILD = '1';
   node(
@@ -51,7 +53,8 @@ if (!isInstalled()) {
 
 const [task = '', ...args] = process.argv.slice(2);
 if (task === 'start') {
-  node('--import', 'tsx', 'scripts/build.ts');
+  if (!stampOf('server').current || !stampOf('web').current)
+    node('--import', 'tsx', 'scripts/build.ts');
   // In this process, so that signals reach the server itself.
   process.argv.splice(2, 1);
   process.chdir(process.env.INIT_CWD ?? '.');
