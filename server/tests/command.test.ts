@@ -5,8 +5,12 @@ import { join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { version } from '../../package.json';
+import { wallClock } from '../src/clock.ts';
+import { paintStorms } from '../src/feeds/standIn/paint.ts';
+import { serveAgencies } from './support/agencies.ts';
 import { getJson } from './support/client.ts';
 import { listen } from './support/loopback.ts';
+import { geoTiffOf } from './support/radarFiles.ts';
 import { scratchFolder } from './support/scratch.ts';
 import { spawnCommand, startServerProcess } from './support/serverProcess.ts';
 
@@ -95,3 +99,16 @@ it.each(['SIGINT', 'SIGTERM'])(
     expect(server.output()).toMatch(/no phone will be reached[^]*Stopped\.\n$/);
   },
 );
+
+it('with no --feed, serves the live feeds', async () => {
+  const sky = geoTiffOf(paintStorms([]));
+  const { env } = await serveAgencies(wallClock, {
+    dpc: () => sky,
+    opera: () => 404,
+    volume: () => 404,
+  });
+  const server = await startServerProcess(['--data', scratchFolder()], env);
+  onTestFinished(() => server.stop());
+  await expect.poll(async () => (await getJson(`${server.url}/frames`)).frames.length).toBe(25);
+  expect((await getJson(`${server.url}/frames`)).mode).toBe('live');
+});
