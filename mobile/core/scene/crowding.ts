@@ -19,7 +19,9 @@ const TRACKS_AT_ZOOM = [
   { zoom: 9, most: 150 },
 ];
 export const ALL_TRACKS_ZOOM = 10;
-const SPACING_PX = 24;
+/** The room that a track needs. A strong cell, or one bound for a place, makes do with less. */
+const SPACING_PX = { major: 10, minor: 24 };
+const MAJOR_WEIGHT = 3;
 
 export interface Standing {
   /** 0 for the cell that matters most. */
@@ -55,9 +57,9 @@ export const standingsOf = weakMapMemoize(
 
     const drawn: typeof ranked = [];
     for (const { zoom, most } of TRACKS_AT_ZOOM) {
-      const spacing = SPACING_PX / 2 ** zoom;
       for (const entry of ranked) {
         if (drawn.length >= most) break;
+        const spacing = SPACING_PX[entry.weight >= MAJOR_WEIGHT ? 'major' : 'minor'] / 2 ** zoom;
         const crowded = drawn.some(({ pixels }) =>
           pixels.some((a) =>
             entry.pixels.some(
@@ -73,7 +75,7 @@ export const standingsOf = weakMapMemoize(
     return new Map(
       ranked.map(({ cell, fromZoom, weight }, rank) => [
         cell.id,
-        { rank, fromZoom, minor: weight < 3 && rank > 2 },
+        { rank, fromZoom, minor: weight < MAJOR_WEIGHT && rank > 2 },
       ]),
     );
   },
