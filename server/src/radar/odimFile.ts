@@ -56,8 +56,11 @@ export function numberIn(file: File, name: string, ...groups: string[]): number 
   return value;
 }
 
-/** Each dataset's reflectivity. Throws, naming what the file does hold, if none has any. */
-export function reflectivityLayers(file: File): OdimLayer[] {
+/**
+ * Each dataset's reflectivity. Throws, naming what the file does hold, if none has any.
+ * `ambiguousCode` is what a value means where it stands for both "no data" and "no echo".
+ */
+export function reflectivityLayers(file: File, ambiguousCode: number): OdimLayer[] {
   const found = new Set<string>();
   const layers = file
     .keys()
@@ -82,9 +85,13 @@ export function reflectivityLayers(file: File): OdimLayer[] {
       const [nodata, undetect] = ['nodata', 'undetect'].map((key) =>
         Number(attribute(file, key, ...whats(name))),
       );
-      // Where one value stands for both, it is a scanned bin with nothing in it.
+      const undetectCode = undetect === nodata ? ambiguousCode : NO_ECHO;
       const codeOf = (raw: number): number =>
-        raw === undetect ? NO_ECHO : raw === nodata ? NOT_OBSERVED : encodeDbz(raw * gain + offset);
+        raw === undetect
+          ? undetectCode
+          : raw === nodata
+            ? NOT_OBSERVED
+            : encodeDbz(raw * gain + offset);
       return [{ dataset, data, rows, columns, codeOf }];
     });
   if (layers.length === 0)

@@ -1,7 +1,7 @@
 import { haversineKm, KM_PER_DEGREE, RADIANS_PER_DEGREE, type Point } from '@storm-alert/domain';
 import type { File } from 'h5wasm/node';
 
-import { NOT_OBSERVED, type Field } from './field.ts';
+import { NO_ECHO, NOT_OBSERVED, type Field } from './field.ts';
 import { GRID, latOf, lonOf } from './grid.ts';
 import { checkPixelCount } from './limits.ts';
 import { attribute, numberIn, reflectivityLayers } from './odimFile.ts';
@@ -25,7 +25,8 @@ export interface Volume {
 }
 
 export function readVolume(file: File): Volume {
-  const layers = reflectivityLayers(file);
+  // Every bin of a sweep was scanned.
+  const layers = reflectivityLayers(file, NO_ECHO);
   checkPixelCount(layers.reduce((sum, { rows, columns }) => sum + rows * columns, 0));
   return {
     site: { lat: numberIn(file, 'lat', 'where'), lon: numberIn(file, 'lon', 'where') },

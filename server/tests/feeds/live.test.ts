@@ -263,6 +263,26 @@ describe('the national composite', () => {
     expect(log.warnings).toEqual([expect.stringContaining(cause)]);
   });
 
+  const frozenSince =
+    (minutes) =>
+    ({ dpc }) => ({ dpc: (timeMs) => dpc(Math.min(timeMs, at(minutes))) });
+
+  it('never takes a frozen picture for a new one, however long it stays', async () => {
+    const { national, advance } = await watching(at(8), frozenSince(0));
+    await national.poll(1);
+    advance(100);
+    await national.poll(1);
+    expect(national.newestMs).toBe(at(0));
+    expect(national.health.status.lastError).toContain('repeats the frame');
+  });
+
+  it('dates a picture that froze before the start by its first showing', async () => {
+    const { national, log } = await watching(at(8), frozenSince(-10));
+    await national.poll(3);
+    expect([...national.fields.keys()]).toEqual([at(-10), at(-15), at(-20)]);
+    expect(log.warnings).toEqual([expect.stringContaining('repeat')]);
+  });
+
   it('times out when it hangs', async () => {
     const { national, faults } = await watching(at(8), undefined, {
       STORM_ALERT_FEED_TIMEOUT_SECONDS: '0.2',

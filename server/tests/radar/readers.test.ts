@@ -6,6 +6,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { NOON, TURIN } from '../../../domain/tests/cells.ts';
+import { paintStorms } from '../../src/feeds/standIn/paint.ts';
 import { standInField } from '../../src/feeds/standIn/weather.ts';
 import { encodeDbz, NO_ECHO, NOT_OBSERVED } from '../../src/radar/field.ts';
 import { GRID } from '../../src/radar/grid.ts';
@@ -31,6 +32,16 @@ it('reads an ODIM composite on the grid exactly', async () => {
     await writeFieldFrame(scratchFolder(), NOON + 2000, FIELD),
   );
   expect([timeMs, Buffer.compare(field, FIELD)]).toEqual([NOON, 0]);
+});
+
+it('shows no clear sky where a composite has one value for no echo and no data', async () => {
+  const field = paintStorms([{ ...TURIN, radiusKm: 6, peakDbz: 52 }]);
+  const path = await writeFieldFrame(scratchFolder(), NOON, field, {
+    what: { nodata: 0, undetect: 0 },
+  });
+  const read = (await readRadarFile(path)).field;
+  expect(codeAt(read, { lat: 44, lon: 10 })).toBe(NOT_OBSERVED);
+  expect(codeAt(read, TURIN)).toBe(codeAt(field, TURIN));
 });
 
 it('leaves ground beyond a GeoTIFF, and its missing pixels, not observed', async () => {

@@ -14,6 +14,9 @@ const STUCK_AFTER_MS = 20 * MINUTE_MS;
 /** The newest frames may yet appear or be mended, so they are asked for until they are older. */
 const RETRIED_FRAMES = 2;
 
+/** Dry skies are alike; two pictures of rain never are. */
+const isSameRain = (a: Field, b: Field): boolean => Buffer.compare(a, b) === 0 && a.some(isEcho);
+
 /** Follows one radar source and holds its last hour. */
 export class RadarWatch {
   readonly health: SourceHealth;
@@ -60,32 +63,33 @@ export class RadarWatch {
 
   private async fetchNew(most: number): Promise<void> {
     const { clock } = this.context;
-    for (const timeMs of this.fields.keys())
-      if (timeMs < clock.now() - 1.5 * HOUR_MS) this.fields.delete(timeMs);
+    // The newest stays however old it is, so that a frozen picture is still known as a repeat.
+    const keptFromMs = Math.min(clock.now() - 1.5 * HOUR_MS, this.newestMs);
+    for (const timeMs of this.fields.keys()) if (timeMs < keptFromMs) this.fields.delete(timeMs);
     const frames = await this.source.list();
     this.done = new Set(frames.map(({ name }) => name).filter((name) => this.done.has(name)));
-    let fetched = 0;
+    const enough = this.fields.size + most;
     for (const [index, frame] of frames.entries()) {
-      if (fetched === most) break;
+      if (this.fields.size >= enough) break;
       const overtaken = frames.slice(0, index).some(({ name }) => this.done.has(name));
       if (this.done.has(frame.name) || (overtaken && frame.name === this.spoilt)) continue;
       if (index >= RETRIED_FRAMES) this.done.add(frame.name);
-      if (await this.fetchOne(frame)) fetched++;
+      await this.fetchOne(frame);
     }
     if (this.fields.size === 0) throw new Error('it has no frame from the last hour');
     if (clock.now() - this.newestMs > STUCK_AFTER_MS)
       throw new Error(`nothing newer than ${toIso(this.newestMs)}`);
   }
 
-  private async fetchOne(frame: RemoteFrame): Promise<boolean> {
+  private async fetchOne(frame: RemoteFrame): Promise<void> {
     try {
       const observation = await frame.fetch();
-      if (!observation) return false;
+      if (!observation) return;
       this.check(observation);
       if (observation.timeMs > this.newestMs) this.health.succeeded(observation.timeMs);
       this.fields.set(observation.timeMs, observation.field);
       this.done.add(frame.name);
-      return true;
+      this.dropLaterCopies(observation);
     } catch (cause) {
       this.spoilt = frame.name;
       throw new Error(`${frame.name}: ${messageOf(cause)}`, { cause });
@@ -96,11 +100,17 @@ export class RadarWatch {
     if (timeMs > this.context.clock.now() + MINUTE_MS)
       throw new Error(`it is dated in the future, ${toIso(timeMs)}`);
     for (const [otherMs, other] of this.fields) {
-      // Dry skies are alike; two pictures of rain never are.
-      const repeated =
-        otherMs === timeMs ||
-        (otherMs < timeMs && Buffer.compare(field, other) === 0 && field.some(isEcho));
-      if (repeated) throw new Error(`it repeats the frame of ${toIso(otherMs)}`);
+      if (otherMs === timeMs || (otherMs < timeMs && isSameRain(field, other)))
+        throw new Error(`it repeats the frame of ${toIso(otherMs)}`);
+    }
+  }
+
+  /** History comes newest first, so at start a repeat arrives before the frame that it repeats. */
+  private dropLaterCopies({ timeMs, field }: Observation): void {
+    for (const [otherMs, other] of this.fields) {
+      if (otherMs <= timeMs || !isSameRain(field, other)) continue;
+      this.fields.delete(otherMs);
+      this.health.failed('its newer frames repeat an older picture');
     }
   }
 }
