@@ -10,8 +10,8 @@ import { messageOf, type Log } from './log.ts';
 import type { Senders } from './push/sender.ts';
 import { ServerTime } from './serverTime.ts';
 import type { Settings } from './settings.ts';
+import { loadNote, saveNote } from './store/notes.ts';
 import type { Store } from './store/openStore.ts';
-import { loadRunsAfter } from './store/runs.ts';
 import { redatePositions } from './store/targets.ts';
 
 export interface ServerParts {
@@ -40,10 +40,8 @@ const LISTEN_FAULTS: Record<string, string> = {
 export async function startServer(parts: ServerParts): Promise<Server> {
   const { host, port, choice, store, senders, log } = parts;
   const { db } = store;
-  if (
-    choice.mode !== 'live' &&
-    (await loadRunsAfter(db, 0)).some(({ run }) => run.mode === 'live')
-  ) {
+  if (choice.mode === 'live') await saveNote(db, 'served live', true);
+  else if (await loadNote(db, 'served live')) {
     throw new Error(
       'This database is a live server’s, and its users would be alerted to storms that are not there. Use another --data or DATABASE_URL.',
     );
