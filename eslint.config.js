@@ -1,5 +1,5 @@
-import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
 import typescript from 'typescript-eslint';
 
 const APP_LAYERS = {
@@ -10,15 +10,37 @@ const APP_LAYERS = {
   theme: [],
 };
 
+const SERVER_LAYERS = {
+  cli: ['leader', 'verify', 'feeds', 'push', 'store', 'radar'],
+  http: ['alerts', 'runs', 'feeds', 'push', 'store', 'tiles', 'radar'],
+  leader: ['alerts', 'runs', 'feeds', 'store'],
+  alerts: ['runs', 'push', 'store', 'nowcast'],
+  runs: ['feeds', 'store', 'tiles', 'nowcast', 'radar'],
+  verify: ['feeds', 'nowcast', 'radar'],
+  feeds: ['radar'],
+  tiles: ['radar'],
+  nowcast: ['radar'],
+  push: [],
+  store: [],
+  radar: [],
+};
+
+/** Each folder may import only the folders listed for it. */
+const zonesOf = (root, layers) =>
+  Object.entries(layers).flatMap(([layer, allowed]) =>
+    Object.keys(layers)
+      .filter((other) => other !== layer && !allowed.includes(other))
+      .map((other) => ({ target: `${root}/${layer}`, from: `${root}/${other}` })),
+  );
+
 const zones = [
   { target: 'domain/src', from: ['server', 'mobile'] },
   { target: 'server', from: 'mobile' },
   { target: 'mobile', from: 'server' },
-  ...Object.entries(APP_LAYERS).flatMap(([layer, allowed]) =>
-    Object.keys(APP_LAYERS)
-      .filter((other) => other !== layer && !allowed.includes(other))
-      .map((other) => ({ target: `mobile/${layer}`, from: `mobile/${other}` })),
-  ),
+  { target: 'server/src', from: 'server/tests' },
+  { target: 'mobile/ui/kit', from: 'mobile/ui', except: ['./kit'] },
+  ...zonesOf('mobile', APP_LAYERS),
+  ...zonesOf('server/src', SERVER_LAYERS),
 ];
 
 export default defineConfig(
@@ -29,6 +51,14 @@ export default defineConfig(
     settings: { react: { version: '19.2' } },
     rules: {
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'parent', 'sibling'],
+          'newlines-between': 'ignore',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // The type checker covers these, and much faster.
       'import/namespace': 'off',
       'import/named': 'off',
@@ -47,6 +77,23 @@ export default defineConfig(
     ],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['{domain,server}/src/**'],
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  {
+    files: ['server/src/**'],
+    ignores: ['server/src/store/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['selectFrom', 'insertInto', 'updateTable', 'deleteFrom'].map((property) => ({
+          property,
+          message: 'SQL belongs in store/.',
+        })),
+      ],
     },
   },
   {

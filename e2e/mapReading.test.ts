@@ -1,4 +1,3 @@
-import { offsetByKm } from '@storm-alert/domain';
 import { describe, expect, it } from 'vitest';
 
 import { finishOnboarding, openApp } from './support/app.ts';
@@ -12,6 +11,8 @@ import {
   waitForPictures,
 } from './support/map.ts';
 import { ASTI, openMap, serve, serveStorm, stormAt, textOf } from './support/mapSession.ts';
+
+import { offsetByKm } from '@storm-alert/domain';
 
 const TURIN = { lat: 45.0705, lon: 7.6868 };
 const HOME = { name: 'Home', ...ASTI };
@@ -141,7 +142,9 @@ describe('"locate me"', () => {
 
 describe('without a picture', () => {
   const greyed = async (page) =>
-    (await drawnMap(page)).evaluate((map) => map.getPaintProperty('veil-tile', 'fill-opacity') > 0);
+    (await drawnMap(page)).evaluate(
+      (map) => map.getPaintProperty('unobserved-tile', 'fill-opacity') > 0,
+    );
 
   it('a failed tile is grey, raises a toast, and is tried again', async () => {
     const page = await openMap(await serveStorm({ frames: 4 }), {

@@ -1,4 +1,3 @@
-import { haversineKm, MINUTE_MS } from '@storm-alert/domain';
 import { describe, expect, it } from 'vitest';
 
 import { hasRealRadar, REAL_RADAR } from '../server/tests/support/realRadar.ts';
@@ -14,6 +13,8 @@ import {
   waitForPictures,
 } from './support/map.ts';
 import { LATEST_MS, openMap, serve, serveStorm, stormAt, textOf } from './support/mapSession.ts';
+
+import { haversineKm, MINUTE_MS } from '@storm-alert/domain';
 
 const at = (minutes) => LATEST_MS + minutes * MINUTE_MS;
 const label = (page) => expect.poll(() => textOf(page, 'time-label'));
@@ -52,7 +53,7 @@ it('acceptance 8: the slider at +30 shows that forecast frame and its cells', as
 });
 
 it.skipIf(!hasRealRadar)(
-  'shows the real storm north of Turin heading east-north-east (needs the recorded radar)',
+  'shows the real storm north of Turin heading east-north-east (needs the recorded radar) (needs ../shared/radar)',
   async () => {
     const page = await openMap(
       await serve(['--feed', `${REAL_RADAR}/events/mch-20160711`, '--until', '2016-07-11T21:20Z']),

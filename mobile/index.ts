@@ -1,3 +1,3 @@
-import './state/positionTask';
+import './state/position/positionTask';
 
 import 'expo-router/entry';

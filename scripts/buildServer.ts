@@ -10,8 +10,8 @@ export async function buildServer(outdir: string): Promise<void> {
   await build({
     absWorkingDir: ROOT,
     entryPoints: {
-      'storm-alert': join(ROOT, 'server/src/main.ts'),
-      ingest: join(ROOT, 'server/src/ingest/threadMain.ts'),
+      'storm-alert': join(ROOT, 'server/src/cli/main.ts'),
+      ingest: join(ROOT, 'server/src/leader/threadMain.ts'),
     },
     outdir,
     bundle: true,

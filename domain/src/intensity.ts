@@ -6,6 +6,7 @@ export type Intensity = (typeof INTENSITIES)[number];
 /** The measured peak from which a cell has each level. */
 export const INTENSITY_DBZ: Readonly<Record<Intensity, number>> = { 1: 35, 2: 40, 3: 45, 4: 55 };
 
-export function intensityOf(peakDbz: number): Intensity {
-  return INTENSITIES.findLast((level) => peakDbz >= INTENSITY_DBZ[level]) ?? 1;
+/** Undefined below the lowest level. */
+export function intensityOf(dbz: number): Intensity | undefined {
+  return INTENSITIES.findLast((level) => dbz >= INTENSITY_DBZ[level]);
 }

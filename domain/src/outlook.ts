@@ -1,5 +1,5 @@
 import type { Intensity } from './intensity.ts';
-import { contactMinutes, contactTimeMs, distanceKm, type Sweep } from './reach.ts';
+import { contactMinutes, contactTimeMs, distanceKm, type Course } from './reach.ts';
 import type { Point, StormCell } from './weather.ts';
 
 export interface Target extends Point {
@@ -15,26 +15,26 @@ export interface Threat {
 }
 
 /** What one cell means for one target, by the rule that the alerts use. */
-export function threatOf(sweep: Sweep, { lat, lon, radiusKm }: Target): Threat | null {
-  const contact = contactMinutes(sweep, lat, lon, radiusKm);
+export function threatOf(course: Course, { lat, lon, radiusKm }: Target): Threat | null {
+  const contact = contactMinutes(course, lat, lon, radiusKm);
   if (contact === Infinity) return null;
-  const distance = distanceKm(sweep, lat, lon);
+  const distance = distanceKm(course, lat, lon);
   return {
-    cell: sweep.cell,
+    cell: course.cell,
     kind: contact > 0 ? 'approaching' : distance > 0 ? 'near' : 'overhead',
     distanceKm: distance,
-    contactMs: contactTimeMs(sweep.cell, contact),
+    contactMs: contactTimeMs(course.cell, contact),
   };
 }
 
 /** The soonest threat that would raise an alert or, failing that, the strongest weaker one. */
 export function mainThreat(
-  sweeps: readonly Sweep[],
+  courses: readonly Course[],
   target: Target,
   minIntensity: Intensity,
 ): Threat | null {
   const rank = (threat: Threat): number => Math.min(threat.cell.intensity, minIntensity);
-  const threats = sweeps.flatMap((sweep) => threatOf(sweep, target) ?? []);
+  const threats = courses.flatMap((course) => threatOf(course, target) ?? []);
   threats.sort(
     (a, b) =>
       rank(b) - rank(a) ||

@@ -30,5 +30,5 @@ export const RADAR_BANDS: readonly RadarBand[] = [
   })),
 ];
 
-/** A grey veil over ground that the radar does not see, so that it never passes for dry. */
-export const UNOBSERVED_VEIL = { colour: '#858585', opacity: 0.55 } as const;
+/** Grey over ground that the radar does not see, so that it never passes for dry. */
+export const UNOBSERVED_SHADE = { colour: '#858585', opacity: 0.55 } as const;

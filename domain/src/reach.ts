@@ -7,8 +7,8 @@ import type { Bounds, StormCell } from './weather.ts';
 const SCALE_SLACK = 1.05;
 const ROUNDING_DEG = 1.01e-4;
 
-/** A cell laid out for many distance questions. Build it once with `sweepOf`. */
-export interface Sweep {
+/** A cell's outline and track, prepared once by `courseOf` so that many places can be tested fast. */
+export interface Course {
   cell: StormCell;
   /** The outline as degrees east and north of the centroid, closed. A hole counts as inside. */
   ring: Float64Array;
@@ -22,7 +22,7 @@ export interface Sweep {
   bounds: Bounds;
 }
 
-/** Waypoints that lie on one straight line, within their rounding, are as good as its two ends. */
+/** A straight track needs only its two ends, which makes one leg to test instead of four. */
 function turningPoints(waypoints: Waypoint[]): Waypoint[] {
   const [first, last] = [waypoints[0]!, waypoints.at(-1)!];
   const straight = waypoints.every((point) =>
@@ -36,7 +36,7 @@ function turningPoints(waypoints: Waypoint[]): Waypoint[] {
   return straight ? [first, last] : waypoints;
 }
 
-export function sweepOf(cell: StormCell): Sweep {
+export function courseOf(cell: StormCell): Course {
   const offsets = cell.polygon.coordinates[0]!.map(
     ([lon, lat]) => [lon - cell.centroidLon, lat - cell.centroidLat] as const,
   );
@@ -59,7 +59,7 @@ export function sweepOf(cell: StormCell): Sweep {
   };
 }
 
-/** Where `signedGapKm` leaves its point, as km east and north, to spare an object a call. */
+/** The nearest point that `signedGapKm` last found, in km east and north. Reused, to save allocations. */
 const nearest = new Float64Array(2);
 
 /** The distance from the origin to the ring centred at (x, y) km; negative if it is inside. */
@@ -78,7 +78,7 @@ function signedGapKm(ring: Float64Array, kmEast: number, x: number, y: number): 
     if (ay > 0 !== by > 0 && ax - (ay * ex) / ey > 0) inside = !inside;
     const along = -(ax * ex + ay * ey);
     const length = ex * ex + ey * ey;
-    // The far end is the next edge's near end.
+    // The nearest point is b, which the next edge tests as its a.
     if (along > length) continue;
     const share = along > 0 ? along / length : 0;
     const px = ax + share * ex;
@@ -93,7 +93,7 @@ function signedGapKm(ring: Float64Array, kmEast: number, x: number, y: number): 
 }
 
 /** Haversine distance from a point to the outline as it is now; 0 inside. */
-export function distanceKm({ ring, path }: Sweep, lat: number, lon: number): number {
+export function distanceKm({ ring, path }: Course, lat: number, lon: number): number {
   const kmEast = kmPerDegreeLon(lat);
   if (signedGapKm(ring, kmEast, (path[1]! - lon) * kmEast, (path[2]! - lat) * KM_PER_DEGREE) <= 0)
     return 0;
@@ -108,14 +108,14 @@ export function distanceKm({ ring, path }: Sweep, lat: number, lon: number): num
  * within the radius of a point: 0 if it is there already, Infinity if not within the hour. It works
  * in the plane that touches the earth at the point, which is within 15 m of haversine at 20 km.
  */
-export function contactMinutes(sweep: Sweep, lat: number, lon: number, radiusKm: number): number {
-  const { ring, path } = sweep;
+export function contactMinutes(course: Course, lat: number, lon: number, radiusKm: number): number {
+  const { ring, path } = course;
   const kmEast = kmPerDegreeLon(lat);
-  const reachKm = radiusKm + sweep.extentKm;
+  const reachKm = radiusKm + course.extentKm;
   let x = (path[1]! - lon) * kmEast;
   let y = (path[2]! - lat) * KM_PER_DEGREE;
   const awayKm = Math.sqrt(x * x + y * y);
-  if (sweep.coreKm > 0 && awayKm <= radiusKm + sweep.coreKm) return 0;
+  if (course.coreKm > 0 && awayKm <= radiusKm + course.coreKm) return 0;
   if (awayKm <= reachKm && signedGapKm(ring, kmEast, x, y) <= radiusKm) return 0;
 
   for (let leg = 3; leg < path.length; leg += 3) {
@@ -127,7 +127,7 @@ export function contactMinutes(sweep: Sweep, lat: number, lon: number, radiusKm:
     if (legKm === 0) continue;
     const unitX = (x - fromX) / legKm;
     const unitY = (y - fromY) / legKm;
-    // From here on, the first axis runs along the leg.
+    // Rotate, so that the cell travels along +x and the place stays at the origin.
     const along = fromX * unitX + fromY * unitY;
     const across = fromY * unitX - fromX * unitY;
     const gap = along > 0 ? along : Math.min(0, along + legKm);
@@ -143,7 +143,7 @@ export function contactMinutes(sweep: Sweep, lat: number, lon: number, radiusKm:
       const north = ring[i + 1]! * KM_PER_DEGREE;
       bx = along + east * unitX + north * unitY;
       by = across + north * unitX - east * unitY;
-      // An edge whose box cannot touch sooner than the best so far is not worth the square roots.
+      // Skip an edge whose bounding box is still outside the radius after the shortest travel found.
       const aside =
         ay > 0 && by > 0 ? (ay < by ? ay : by) : ay < 0 && by < 0 ? (ay > by ? ay : by) : 0;
       const behind = -(ax > bx ? ax : bx) - travelKm;
@@ -180,7 +180,7 @@ export function etaMinutesOf(contact: number): number {
   return contact === 0 ? 0 : (TRACK_MINUTES.find((minutes) => minutes >= contact) ?? Infinity);
 }
 
-/** First contact as the clock time that every screen and notification shows; never too late. */
+/** First contact as the clock time that every screen and notification shows; rounded down, so never late. */
 export function contactTimeMs(cell: StormCell, contact: number): number {
   return Date.parse(cell.frameTime) + Math.floor(contact) * MINUTE_MS;
 }

@@ -8,7 +8,7 @@ import {
   MINUTE_MS,
   moveCell,
   offsetByKm,
-  sweepOf,
+  courseOf,
 } from '../src/index.ts';
 import { NOON, roundCell, TURIN } from './cells.ts';
 
@@ -16,7 +16,7 @@ const home = { ...TURIN, radiusKm: 10 };
 const west = (km) => offsetByKm(TURIN, -km, 0);
 const threat = (cells, minIntensity = 3) =>
   mainThreat(
-    cells.map((cell) => sweepOf(roundCell(cell))),
+    cells.map((cell) => courseOf(roundCell(cell))),
     home,
     minIntensity,
   );

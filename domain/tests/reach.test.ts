@@ -8,7 +8,7 @@ import {
   etaMinutesOf,
   moveCell,
   offsetByKm,
-  sweepOf,
+  courseOf,
 } from '../src/index.ts';
 import { roundCell, TURIN } from './cells.ts';
 
@@ -57,13 +57,13 @@ it('finds first contact where a minute-by-minute search on the sphere does', () 
           asideKm,
           asideKm / 3,
         );
-        const contact = contactMinutes(sweepOf(cell), point.lat, point.lon, radiusKm);
+        const contact = contactMinutes(courseOf(cell), point.lat, point.lon, radiusKm);
         const gapKm = (at) => trueDistanceKm(moveCell(cell, at), point) - radiusKm;
         for (let earlier = 0; earlier <= 60 && earlier < contact; earlier++)
           expect(gapKm(earlier)).toBeGreaterThan(-0.05);
         if (contact < Infinity)
           expect(contact === 0 ? gapKm(0) : Math.abs(gapKm(contact))).toBeLessThan(0.05);
-        expect(distanceKm(sweepOf(cell), point.lat, point.lon)).toBeCloseTo(
+        expect(distanceKm(courseOf(cell), point.lat, point.lon)).toBeCloseTo(
           trueDistanceKm(cell, point),
           0.7,
         );
@@ -76,10 +76,10 @@ it('finds first contact where a minute-by-minute search on the sphere does', () 
 });
 
 it('catches a fast cell that passes between two track points, with no margin', () => {
-  const sweep = sweepOf(roundCell({ radiusKm: 2, speedKmh: 120 }));
+  const course = courseOf(roundCell({ radiusKm: 2, speedKmh: 120 }));
   const eta = (northKm) => {
     const { lat, lon } = offsetByKm(TURIN, 45, northKm);
-    return etaMinutesOf(contactMinutes(sweep, lat, lon, 5));
+    return etaMinutesOf(contactMinutes(course, lat, lon, 5));
   };
   expect([eta(6.9), eta(7.1)]).toEqual([30, Infinity]);
 });

@@ -1,6 +1,6 @@
-import type { Point } from '@storm-alert/domain';
 import type { Map as MapLibre } from 'maplibre-gl';
 import type { Page } from 'playwright-core';
+import type { Point } from '@storm-alert/domain';
 
 const THUMB_INSET = 10;
 

@@ -1,4 +1,3 @@
-import { MINUTE_MS, offsetByKm, toIso } from '@storm-alert/domain';
 import { expect, onTestFinished } from 'vitest';
 
 import { writeStormFrame } from '../../server/tests/support/radarFiles.ts';
@@ -6,6 +5,8 @@ import { scratchFolder } from '../../server/tests/support/scratch.ts';
 import { startServerProcess } from '../../server/tests/support/serverProcess.ts';
 import { newPhone } from './app.ts';
 import { seedInstall } from './seed.ts';
+
+import { MINUTE_MS, offsetByKm, toIso } from '@storm-alert/domain';
 
 /** 16:00 in Rome. */
 export const LATEST_MS = Date.parse('2026-07-11T14:00:00Z');

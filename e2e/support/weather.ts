@@ -1,8 +1,8 @@
-import { offsetByKm } from '@storm-alert/domain';
-
 import { finishOnboarding, newPhone } from './app.ts';
 import { serveStorm } from './mapSession.ts';
 import { watchNotifications } from './phoneUser.ts';
+
+import { offsetByKm } from '@storm-alert/domain';
 
 const PEAK_DBZ = { 3: 50, 4: 60 };
 const STORM_RADIUS_KM = 4;

@@ -5,14 +5,15 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import '../state/language.ts';
-import { ServerData } from '../state/ServerData.tsx';
-import { openStoredState, useStorageStatus, useStored } from '../state/stored.ts';
+import '../state/device/language.ts';
+import { openStoredState, useStorageStatus, useStored } from '../state/device/stored.ts';
+import { ServerData } from '../state/platform/ServerData.tsx';
+import { RadarSync } from '../state/radar/RadarSync.tsx';
 import { FONT_FILES } from '../theme/index.ts';
-import { Services } from '../ui/Services.tsx';
-import { Themed } from '../ui/Themed.tsx';
-import { ToastHost } from '../ui/Toast.tsx';
-import { UnreadableState } from '../ui/UnreadableState.tsx';
+import { ToastHost } from '../ui/kit/Toast.tsx';
+import { Services } from '../ui/shell/Services.tsx';
+import { Themed } from '../ui/shell/Themed.tsx';
+import { UnreadableState } from '../ui/shell/UnreadableState.tsx';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -52,6 +53,7 @@ export default function RootLayout(): ReactElement | null {
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <ServerData>
+        <RadarSync />
         <Themed>
           {phase === 'open' ? <Screens /> : <UnreadableState />}
           <ToastHost />

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { mapScene } from '../core/scene/scene.ts';
-import { applyScene } from '../ui/map/applyScene.ts';
+import { applyScene } from '../ui/map/surface/applyScene.ts';
 import { after, at, loadedRun, SCENE_INPUT, timelineOf, TURIN } from './support/runs.ts';
 
 /** As much of a map as keeps layers in order. Like the real ones, it needs the layer to go under. */

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
-import { filesOf } from '../core/radar/fetchParts.ts';
+import { filesOf } from '../core/radar/fetchFrame.ts';
 import { loadRun } from '../core/radar/loadRun.ts';
 import { hasFailed, isSettled, runOf } from '../core/radar/run.ts';
 import { at, listingAt, roundCell } from './support/runs.ts';

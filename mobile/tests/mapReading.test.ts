@@ -2,7 +2,7 @@ import { COVERAGE_BOUNDS, offsetByKm } from '@storm-alert/domain';
 import { describe, expect, it } from 'vitest';
 
 import { arrivalsOf, compassPoint, townsOnPath } from '../core/radar/cellReport.ts';
-import { areaOutlook, levelNear, placeOutlook, sweepsOf } from '../core/radar/outlook.ts';
+import { areaOutlook, levelNear, placeOutlook, coursesOf } from '../core/radar/outlook.ts';
 import { cellUnder } from '../core/scene/hit.ts';
 import { fittedView, kmPerPixel, revealingView, worldPixel } from '../core/scene/view.ts';
 import { at, loadedRun, NOON, roundCell, TURIN } from './support/runs.ts';
@@ -48,18 +48,18 @@ describe('the cell sheet', () => {
 });
 
 describe('an outlook', () => {
-  const blind = [roundCell({ radiusKm: 30 }).polygon];
+  const hole = [roundCell({ radiusKm: 30 }).polygon];
   const kindOf = (cells, unobserved) =>
-    placeOutlook({ sweeps: sweepsOf(cells), latestMs: NOON, unobserved }, place('home', TURIN), 3)
+    placeOutlook({ courses: coursesOf(cells), latestMs: NOON, unobserved }, place('home', TURIN), 3)
       .kind;
 
-  it('is never clear where the radar is blind, but still warns of what it sees coming', () => {
+  it('is never clear on unobserved ground, but still warns of what it sees coming', () => {
     expect([
       kindOf([], []),
-      kindOf([], blind),
-      kindOf([roundCell({ at: from(-40) })], blind),
-    ]).toEqual(['clear', 'unseen', 'threat']);
-    expect([[], blind].map((unobserved) => areaOutlook([], unobserved).partlyUnseen)).toEqual([
+      kindOf([], hole),
+      kindOf([roundCell({ at: from(-40) })], hole),
+    ]).toEqual(['clear', 'unobserved', 'threat']);
+    expect([[], hole].map((unobserved) => areaOutlook([], unobserved).partlyUnobserved)).toEqual([
       false,
       true,
     ]);
@@ -71,7 +71,7 @@ describe('an outlook', () => {
       roundCell({ id: 'coming', at: aosta, directionDeg: 135, speedKmh: 60 }),
       roundCell({ id: 'leaving', at: aosta, directionDeg: 315 }),
     ];
-    expect(areaOutlook(sweepsOf(cells), []).cells.map(({ id }) => id)).toEqual(['coming']);
+    expect(areaOutlook(coursesOf(cells), []).cells.map(({ id }) => id)).toEqual(['coming']);
   });
 
   it('fills the strip with the strongest cell in the radius, and leaves it blank when unknown', () => {

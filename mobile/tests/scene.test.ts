@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { BUNDLED_WEATHER_BELOW, bundledStyle } from '../core/scene/bundledStyle.ts';
-import { standingsOf } from '../core/scene/crowding.ts';
+import { prominencesOf } from '../core/scene/crowding.ts';
 import { mapScene, placeScene } from '../core/scene/scene.ts';
 import { temperatureLabel } from '../core/scene/stations.ts';
 import { shownFrame } from '../core/timeline/timeline.ts';
@@ -13,7 +13,7 @@ import {
   after,
   at,
   loadedRun,
-  LOOK,
+  THEME,
   NOON,
   roundCell,
   SCENE_INPUT,
@@ -38,16 +38,16 @@ const visible = (scene, prefix, property) =>
     .map(({ id }) => id.slice(prefix.length));
 
 describe.each(['light', 'dark'])('on the %s bundled map', (scheme) => {
-  const base = bundledStyle(MAP_COLOURS[scheme].ground, LOOK.font, 'fr');
-  const look = { ...LOOK, ...MAP_COLOURS[scheme].marks, weatherBelow: BUNDLED_WEATHER_BELOW };
+  const base = bundledStyle(MAP_COLOURS[scheme].ground, THEME.font, 'fr');
+  const theme = { ...THEME, ...MAP_COLOURS[scheme].marks, weatherBelow: BUNDLED_WEATHER_BELOW };
   const stations = [{ ...TURIN, tempC: 23.4 }];
 
   it.each([
     [
       'the Map',
-      sceneOf(seek(30), { look, pins: [HOME], targets: [HOME], stations, selectedId: 'cell' }),
+      sceneOf(seek(30), { theme, pins: [HOME], targets: [HOME], stations, selectedId: 'cell' }),
     ],
-    ['an alert', placeScene(look, HOME, roundCell(), 'not moving')],
+    ['an alert', placeScene(theme, HOME, roundCell(), 'not moving')],
   ])('every layer of %s is valid, and goes under one that exists by then', (_, scene) => {
     const style = structuredClone(base);
     for (const { id, source, layers, below } of scene) {
@@ -129,13 +129,17 @@ it('draws forecast outlines dashed, and observed ones solid', () => {
 });
 
 it('greys the sky whenever it has no picture', () => {
-  const veil = (picture) => {
+  const greyOpacity = (picture) => {
     const latest = { ...start.run.latest, picture };
-    return layerIn(sceneOf(timelineOf({ ...start.run, frames: [latest], latest })), 'veil-tile')
-      .paint['fill-opacity'];
+    return layerIn(
+      sceneOf(timelineOf({ ...start.run, frames: [latest], latest })),
+      'unobserved-tile',
+    ).paint['fill-opacity'];
   };
-  expect([veil('failed'), veil('loading')].every((opacity) => opacity > 0.3)).toBe(true);
-  expect(veil({ uri: 'file:///a.png' })).toBe(0);
+  expect([greyOpacity('failed'), greyOpacity('loading')].every((opacity) => opacity > 0.3)).toBe(
+    true,
+  );
+  expect(greyOpacity({ uri: 'file:///a.png' })).toBe(0);
 });
 
 describe('a track', () => {
@@ -148,7 +152,7 @@ describe('a track', () => {
       '+60',
     ]);
     expect(featuresIn(scene, 'tracks').at(-1).properties).toMatchObject({
-      part: 'head',
+      shape: 'head',
       bearing: expect.closeTo(90, 0),
     });
     const [lon, lat] = featuresIn(scene, 'trails').at(-1).geometry.coordinates[0];
@@ -177,12 +181,12 @@ describe('a track', () => {
       roundCell({ id: 'strong', at: offsetByKm(TURIN, 0, 14) }),
     ];
     const first = (targets) =>
-      [...standingsOf(cells, targets)]
+      [...prominencesOf(cells, targets)]
         .filter(([, { fromZoom }]) => fromZoom === 5)
         .map(([id]) => id);
     expect(first([])).toEqual(['strong']);
     expect(first([{ ...offsetByKm(TURIN, 30, 0), radiusKm: 5 }])).toEqual(['moderate']);
-    expect(standingsOf(cells, []).get('moderate').fromZoom).toBeLessThan(8);
+    expect(prominencesOf(cells, []).get('moderate').fromZoom).toBeLessThan(8);
   });
 });
 

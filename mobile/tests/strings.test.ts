@@ -33,3 +33,9 @@ test.each(['it', 'fr'])('no sentence is left in English in %s', (language) => {
   const same = stringsOf(language).filter(([key, text]) => english.get(key) === text);
   expect(same.filter(([, text]) => isSentence(text))).toEqual([]);
 });
+
+test('no phrase is written twice', () => {
+  const texts = LANGUAGES.map((language) => new Map(stringsOf(language)));
+  const phrases = stringsOf('en').map(([key]) => texts.map((text) => text.get(key)).join(' | '));
+  expect(phrases.filter((phrase, at) => phrases.indexOf(phrase) < at)).toEqual([]);
+});

@@ -48,3 +48,7 @@ export const typeScale = {
     textTransform: 'uppercase',
   },
 } satisfies Record<string, TextStyle>;
+
+/** Text on the map grows less than elsewhere, so that some map is left to read. */
+export const MAP_TEXT_SCALE = 1.3;
+export const PANEL_TEXT_SCALE = 1.6;

@@ -1,20 +1,20 @@
 import type { AddressInfo } from 'node:net';
 
 import { AlertService } from './alerts/alertService.ts';
+import { ServerTime } from './clock.ts';
 import type { FeedChoice } from './feeds/feed.ts';
 import { createApi } from './http/createApi.ts';
-import type { Ingest } from './ingest/ingest.ts';
-import { leadWhenPossible } from './ingest/lead.ts';
-import { Published } from './ingest/published.ts';
+import type { Ingest } from './leader/ingest.ts';
+import { leadWhenPossible } from './leader/lead.ts';
 import { messageOf, type Log } from './log.ts';
 import type { Senders } from './push/sender.ts';
-import { ServerTime } from './serverTime.ts';
+import { Published } from './runs/published.ts';
 import type { Settings } from './settings.ts';
 import { loadNote, saveNote } from './store/notes.ts';
-import type { Store } from './store/openStore.ts';
+import type { Store } from './store/store.ts';
 import { redatePositions } from './store/targets.ts';
 
-export interface ServerParts {
+export interface ServerDeps {
   host: string;
   port: number;
   choice: FeedChoice;
@@ -37,8 +37,8 @@ const LISTEN_FAULTS: Record<string, string> = {
   EACCES: 'the port needs more rights; choose another with --port',
 };
 
-export async function startServer(parts: ServerParts): Promise<Server> {
-  const { host, port, choice, store, senders, log } = parts;
+export async function startServer(deps: ServerDeps): Promise<Server> {
+  const { host, port, choice, store, senders, log } = deps;
   const { db } = store;
   if (choice.mode === 'live') await saveNote(db, 'served live', true);
   else if (await loadNote(db, 'served live')) {
@@ -46,7 +46,7 @@ export async function startServer(parts: ServerParts): Promise<Server> {
       'This database is a live server’s, and its users would be alerted to storms that are not there. Use another --data or DATABASE_URL.',
     );
   }
-  const time = new ServerTime(choice.mode, parts.wallNow);
+  const time = new ServerTime(choice.mode, deps.wallNow);
   const published = new Published(store, choice.mode, log, async (latestMs) => {
     if (time.follow(latestMs)) await redatePositions(db, latestMs);
   });
@@ -54,7 +54,7 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   let onStarted!: () => void;
   const started = new Promise<void>((resolve) => (onStarted = resolve));
 
-  const api = await createApi({ ...parts, db, published, alerts, time, started });
+  const api = await createApi({ ...deps, db, published, alerts, time, started });
   await api.listen({ host, port }).catch((cause: NodeJS.ErrnoException) => {
     throw new Error(
       `Cannot listen on ${host}:${port}: ${LISTEN_FAULTS[cause.code!] ?? messageOf(cause)}.`,
@@ -63,7 +63,10 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   });
 
   const stopping = new AbortController();
-  const leading = leadWhenPossible({ ...parts, published, alerts, onStarted }, stopping.signal);
+  const leading = leadWhenPossible(
+    { ...deps, published, alerts, time, onStarted },
+    stopping.signal,
+  );
   return {
     url: `http://${host.includes(':') ? `[${host}]` : host}:${(api.server.address() as AddressInfo).port}`,
     async stop() {

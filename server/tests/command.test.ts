@@ -6,10 +6,10 @@ import { expect, it, onTestFinished } from 'vitest';
 
 import { version } from '../../package.json';
 import { wallClock } from '../src/clock.ts';
-import { paintStorms } from '../src/feeds/standIn/paint.ts';
 import { serveAgencies } from './support/agencies.ts';
 import { getJson } from './support/client.ts';
 import { listen } from './support/loopback.ts';
+import { paintStorms } from './support/paintStorms.ts';
 import { geoTiffOf } from './support/radarFiles.ts';
 import { scratchFolder } from './support/scratch.ts';
 import { spawnCommand, startServerProcess } from './support/serverProcess.ts';

@@ -1,6 +1,6 @@
 import {
   distanceKm,
-  sweepOf,
+  courseOf,
   threatOf,
   type Place,
   type StormCell,
@@ -28,12 +28,12 @@ export interface Arrival {
 
 /** The nearest saved place and, if the cell misses that one, the first on its path. */
 export function arrivalsOf(cell: StormCell, places: readonly Place[]): Arrival[] {
-  const sweep = sweepOf(cell);
+  const course = courseOf(cell);
   const [nearest, ...others] = places
     .map((place) => ({
       place,
-      threat: threatOf(sweep, place),
-      km: distanceKm(sweep, place.lat, place.lon),
+      threat: threatOf(course, place),
+      km: distanceKm(course, place.lat, place.lon),
     }))
     .sort((a, b) => a.km - b.km);
   if (!nearest) return [];
@@ -44,11 +44,11 @@ export function arrivalsOf(cell: StormCell, places: readonly Place[]): Arrival[]
 
 /** The largest towns that the cell is over or will cross, in the order in which it gets there. */
 export function townsOnPath(cell: StormCell): { town: Town; contactMs: number }[] {
-  const sweep = sweepOf(cell);
+  const course = courseOf(cell);
   const ahead: { town: Town; contactMs: number }[] = [];
   const under: typeof ahead = [];
   for (const town of TOWNS) {
-    const threat = threatOf(sweep, { lat: town.lat, lon: town.lon, radiusKm: TOWN_RADIUS_KM });
+    const threat = threatOf(course, { lat: town.lat, lon: town.lon, radiusKm: TOWN_RADIUS_KM });
     if (threat)
       (threat.kind === 'approaching' ? ahead : under).push({ town, contactMs: threat.contactMs });
     if (ahead.length === TOWNS_LISTED) break;

@@ -1,9 +1,9 @@
 import { MINUTE_MS, moveCell } from '@storm-alert/domain';
 import pLimit from 'p-limit';
 
-import { fetchCells, fetchPicture } from './fetchParts.ts';
+import { fetchCells, fetchPicture } from './fetchFrame.ts';
 import type { FrameFiles } from './frameFiles.ts';
-import { ready, type Frame, type Part, type Run } from './run.ts';
+import { ready, type Frame, type Loadable, type Run } from './run.ts';
 
 const PARALLEL_FRAMES = 4;
 
@@ -13,8 +13,11 @@ interface Loading {
   signal: AbortSignal;
 }
 
-function attempt<T extends object>(part: Part<T>, load: () => Promise<T>): Promise<Part<T>> {
-  return ready(part) ? Promise.resolve(part) : load().catch(() => 'failed' as const);
+function attempt<T extends object>(
+  value: Loadable<T>,
+  load: () => Promise<T>,
+): Promise<Loadable<T>> {
+  return ready(value) ? Promise.resolve(value) : load().catch(() => 'failed' as const);
 }
 
 /** Loads what a run lacks, the latest frame first and then outwards from it. */

@@ -5,13 +5,13 @@ import {
   isInside,
   mainThreat,
   MINUTE_MS,
-  sweepOf,
+  courseOf,
   waypointsOf,
   type FramesReply,
   type Intensity,
   type Point,
   type StormCell,
-  type Sweep,
+  type Course,
   type Target,
   type Threat,
 } from '@storm-alert/domain';
@@ -24,11 +24,11 @@ import { ready, type Frame } from './run.ts';
 export type Outlook =
   | { kind: 'threat'; threat: Threat; radiusKm: number }
   | { kind: 'clear'; threat: null; radiusKm: number; untilMs: number }
-  | { kind: 'loading' | 'noRadar' | 'unseen' | 'noPosition'; threat: null };
+  | { kind: 'loading' | 'noRadar' | 'unobserved' | 'noPosition'; threat: null };
 
-/** Recent radar: its cells, and where it is blind. */
+/** Recent radar: its cells, and the ground that it does not observe. */
 interface Sky {
-  sweeps: Sweep[];
+  courses: Course[];
   latestMs: number;
   unobserved: FramesReply['unobserved'] | undefined;
 }
@@ -36,29 +36,30 @@ interface Sky {
 export interface AreaOutlook {
   /** In the coverage or heading into it, strongest first. */
   cells: StormCell[];
-  partlyUnseen: boolean;
+  partlyUnobserved: boolean;
 }
 
 /** The largest towns stand for the area when asking whether the radar sees all of it. */
 const SAMPLE_TOWNS = TOWNS.slice(0, 300);
 
-export const sweepsOf: (cells: readonly StormCell[]) => Sweep[] = weakMapMemoize(
-  (cells: readonly StormCell[]) => cells.map((cell) => sweepOf(cell)),
+export const coursesOf: (cells: readonly StormCell[]) => Course[] = weakMapMemoize(
+  (cells: readonly StormCell[]) => cells.map((cell) => courseOf(cell)),
 );
 
-export function isUnseen(unobserved: Sky['unobserved'], point: Point): boolean {
+export function isUnobserved(unobserved: Sky['unobserved'], point: Point): boolean {
   return unobserved?.some((polygon) => isInside(polygon, point)) ?? false;
 }
 
 export function placeOutlook(
-  { sweeps, latestMs, unobserved }: Sky,
+  { courses, latestMs, unobserved }: Sky,
   target: Target,
   minIntensity: Intensity,
 ): Outlook {
   const { radiusKm } = target;
-  const threat = mainThreat(sweeps, target, minIntensity);
+  const threat = mainThreat(courses, target, minIntensity);
   if (threat) return { kind: 'threat', threat, radiusKm };
-  if (isUnseen(unobserved, target) || !isInCoverage(target)) return { kind: 'unseen', threat };
+  if (isUnobserved(unobserved, target) || !isInCoverage(target))
+    return { kind: 'unobserved', threat };
   return { kind: 'clear', threat, radiusKm, untilMs: latestMs + HORIZON_MINUTES * MINUTE_MS };
 }
 
@@ -69,13 +70,13 @@ export function touchesCoverage(cell: StormCell): boolean {
   );
 }
 
-export function areaOutlook(sweeps: Sweep[], unobserved: Sky['unobserved']): AreaOutlook {
+export function areaOutlook(courses: Course[], unobserved: Sky['unobserved']): AreaOutlook {
   return {
-    cells: sweeps
+    cells: courses
       .map(({ cell }) => cell)
       .filter(touchesCoverage)
       .sort(strongestFirst),
-    partlyUnseen: SAMPLE_TOWNS.some((town) => isUnseen(unobserved, town)),
+    partlyUnobserved: SAMPLE_TOWNS.some((town) => isUnobserved(unobserved, town)),
   };
 }
 
@@ -87,6 +88,6 @@ export function strongestFirst(a: StormCell, b: StormCell): number {
 export function levelNear(frame: Frame, { lat, lon, radiusKm }: Target): Intensity | 0 | null {
   const cells = ready(frame.cells);
   if (!cells) return null;
-  const near = sweepsOf(cells).filter((sweep) => distanceKm(sweep, lat, lon) <= radiusKm);
+  const near = coursesOf(cells).filter((course) => distanceKm(course, lat, lon) <= radiusKm);
   return near.map(({ cell }) => cell).sort(strongestFirst)[0]?.intensity ?? 0;
 }

@@ -1,10 +1,10 @@
 import { frameTileUrl, type FramesReply, type StormCell } from '@storm-alert/domain';
 
 /** Something that is fetched. `ready` tells a value from the two other states. */
-export type Part<T extends object> = T | 'loading' | 'failed';
+export type Loadable<T extends object> = T | 'loading' | 'failed';
 
-export function ready<T extends object>(part: Part<T>): T | null {
-  return typeof part === 'string' ? null : part;
+export function ready<T extends object>(value: Loadable<T>): T | null {
+  return typeof value === 'string' ? null : value;
 }
 
 export interface Frame {
@@ -13,8 +13,8 @@ export interface Frame {
   timeMs: number;
   kind: 'observed' | 'forecast';
   tileUrl: string;
-  picture: Part<{ uri: string }>;
-  cells: Part<StormCell[]>;
+  picture: Loadable<{ uri: string }>;
+  cells: Loadable<StormCell[]>;
 }
 
 /** One observation with its past hour and its forecast, as far as they have loaded. */

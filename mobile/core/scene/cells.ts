@@ -12,7 +12,7 @@ import {
   ROUND,
   sourceOf,
   type Group,
-  type Look,
+  type MapTheme,
   type SceneSource,
 } from './group.ts';
 import { ABOVE_CELLS } from './radar.ts';
@@ -47,7 +47,7 @@ export const cellsGroup = weakMapMemoize(
     cells: readonly StormCell[],
     key: string,
     kind: Frame['kind'],
-    look: Look,
+    theme: MapTheme,
     shown: boolean,
   ): Group => {
     const opacity = shown ? 1 : 0;
@@ -71,7 +71,7 @@ export const cellsGroup = weakMapMemoize(
           type: 'line',
           layout: ROUND,
           paint: {
-            'line-color': forecast ? 'white' : look.ink,
+            'line-color': forecast ? 'white' : theme.ink,
             'line-width': lineWidth(1.4),
             'line-opacity': opacity * (forecast ? 0.9 : 0.7),
             'line-opacity-transition': INSTANT,
@@ -93,13 +93,13 @@ export const cellsGroup = weakMapMemoize(
   },
 );
 
-const selectionLayers = weakMapMemoize((look: Look, kind: Frame['kind']): Group['layers'] => [
+const selectionLayers = weakMapMemoize((theme: MapTheme, kind: Frame['kind']): Group['layers'] => [
   {
     id: 'selection-glow',
     type: 'line',
     layout: ROUND,
     paint: {
-      'line-color': look.ink,
+      'line-color': theme.ink,
       'line-width': byZoom(9, 16),
       'line-blur': byZoom(4, 8),
       'line-opacity': 0.7,
@@ -123,10 +123,10 @@ const selectionLayers = weakMapMemoize((look: Look, kind: Frame['kind']): Group[
 ]);
 
 export const selectionGroup = weakMapMemoize(
-  (look: Look, cell: StormCell | undefined, kind: Frame['kind']): Group => ({
+  (theme: MapTheme, cell: StormCell | undefined, kind: Frame['kind']): Group => ({
     id: 'selection',
     source: sourceOf(cell ? [outlineOf(cell)] : []),
-    below: look.weatherBelow,
-    layers: selectionLayers(look, kind),
+    below: theme.weatherBelow,
+    layers: selectionLayers(theme, kind),
   }),
 );

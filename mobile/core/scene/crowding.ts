@@ -2,12 +2,12 @@ import {
   contactMinutes,
   waypointsOf,
   type StormCell,
-  type Sweep,
+  type Course,
   type Target,
 } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
-import { strongestFirst, sweepsOf, touchesCoverage } from '../radar/outlook.ts';
+import { strongestFirst, coursesOf, touchesCoverage } from '../radar/outlook.ts';
 import { worldPixel } from './view.ts';
 
 /** How many tracks each zoom draws at most. From the next zoom on, all are drawn. */
@@ -23,7 +23,7 @@ export const ALL_TRACKS_ZOOM = 10;
 const SPACING_PX = { major: 10, minor: 24 };
 const MAJOR_WEIGHT = 3;
 
-export interface Standing {
+export interface Prominence {
   /** 0 for the cell that matters most. */
   rank: number;
   fromZoom: number;
@@ -31,26 +31,26 @@ export interface Standing {
   minor: boolean;
 }
 
-function threatens(sweep: Sweep, targets: readonly Target[]): boolean {
+function threatens(course: Course, targets: readonly Target[]): boolean {
   return targets.some(
-    ({ lat, lon, radiusKm }) => contactMinutes(sweep, lat, lon, radiusKm) < Infinity,
+    ({ lat, lon, radiusKm }) => contactMinutes(course, lat, lon, radiusKm) < Infinity,
   );
 }
 
 /** Bound for a place counts as a level and a half more; clear of the coverage, as that much less. */
-function weightOf(sweep: Sweep, targets: readonly Target[]): number {
-  const concern = threatens(sweep, targets) ? 1 : touchesCoverage(sweep.cell) ? 0 : -1;
-  return sweep.cell.intensity + 1.5 * concern;
+function weightOf(course: Course, targets: readonly Target[]): number {
+  const concern = threatens(course, targets) ? 1 : touchesCoverage(course.cell) ? 0 : -1;
+  return course.cell.intensity + 1.5 * concern;
 }
 
 /** Gives each cell, by id, the zoom from which its track has room beside those that matter more. */
-export const standingsOf = weakMapMemoize(
-  (cells: readonly StormCell[], targets: readonly Target[]): ReadonlyMap<string, Standing> => {
-    const ranked = sweepsOf(cells)
-      .map((sweep) => ({
-        cell: sweep.cell,
-        weight: weightOf(sweep, targets),
-        pixels: waypointsOf(sweep.cell).map((point) => worldPixel(point, 0)),
+export const prominencesOf = weakMapMemoize(
+  (cells: readonly StormCell[], targets: readonly Target[]): ReadonlyMap<string, Prominence> => {
+    const ranked = coursesOf(cells)
+      .map((course) => ({
+        cell: course.cell,
+        weight: weightOf(course, targets),
+        pixels: waypointsOf(course.cell).map((point) => worldPixel(point, 0)),
         fromZoom: ALL_TRACKS_ZOOM,
       }))
       .sort((a, b) => b.weight - a.weight || strongestFirst(a.cell, b.cell));

@@ -40,7 +40,7 @@ export interface Group {
 export type Scene = Group[];
 
 /** The colours, font and pictures of one base style. */
-export interface Look {
+export interface MapTheme {
   ink: string;
   halo: string;
   accent: string;
@@ -104,6 +104,6 @@ export function cornersOf([west, south, east, north]: Bounds): [Corner, Corner, 
   ];
 }
 
-export function textPaint(look: Look): NonNullable<SymbolLayerSpecification['paint']> {
-  return { 'text-color': look.ink, 'text-halo-color': look.halo, 'text-halo-width': 1.6 };
+export function textPaint(theme: MapTheme): NonNullable<SymbolLayerSpecification['paint']> {
+  return { 'text-color': theme.ink, 'text-halo-color': theme.halo, 'text-halo-width': 1.6 };
 }

@@ -6,7 +6,7 @@ import {
   type StormCell,
 } from '@storm-alert/domain';
 
-import { sweepsOf } from '../radar/outlook.ts';
+import { coursesOf } from '../radar/outlook.ts';
 import { kmPerPixel } from './view.ts';
 
 const FINGER_PX = 22;
@@ -20,8 +20,8 @@ export function cellUnder(
   zoom: number,
 ): StormCell | undefined {
   const pixelKm = kmPerPixel(tap.lat, zoom);
-  return sweepsOf(cells)
-    .map((sweep) => ({ cell: sweep.cell, px: distanceKm(sweep, tap.lat, tap.lon) / pixelKm }))
+  return coursesOf(cells)
+    .map((course) => ({ cell: course.cell, px: distanceKm(course, tap.lat, tap.lon) / pixelKm }))
     .filter(({ px }) => px <= FINGER_PX)
     .sort((a, b) => a.px - b.px - PULL_PX_PER_LEVEL * (a.cell.intensity - b.cell.intensity))[0]
     ?.cell;

@@ -9,7 +9,7 @@ import {
   sourceOf,
   textPaint,
   type Group,
-  type Look,
+  type MapTheme,
 } from './group.ts';
 
 const RING_VERTICES = 72;
@@ -33,27 +33,27 @@ function ringOf(target: Target): Feature {
   return feature({ type: 'Polygon', coordinates: [ring] });
 }
 
-export const ringsGroup = weakMapMemoize((targets: readonly Target[], look: Look): Group => ({
+export const ringsGroup = weakMapMemoize((targets: readonly Target[], theme: MapTheme): Group => ({
   id: 'rings',
   source: sourceOf(targets.map(ringOf)),
-  below: look.weatherBelow,
+  below: theme.weatherBelow,
   layers: [
-    { id: 'ring-fill', type: 'fill', paint: { 'fill-color': look.halo, 'fill-opacity': 0.16 } },
+    { id: 'ring-fill', type: 'fill', paint: { 'fill-color': theme.halo, 'fill-opacity': 0.16 } },
     {
       id: 'ring-rim',
       type: 'line',
-      paint: { 'line-color': look.halo, 'line-width': byZoom(2.6, 4), 'line-opacity': 0.8 },
+      paint: { 'line-color': theme.halo, 'line-width': byZoom(2.6, 4), 'line-opacity': 0.8 },
     },
     {
       id: 'ring-line',
       type: 'line',
-      paint: { 'line-color': look.accent, 'line-width': byZoom(1.2, 2) },
+      paint: { 'line-color': theme.accent, 'line-width': byZoom(1.2, 2) },
     },
   ],
 }));
 
 /** Names have a source of their own, so that pins still draw when a phone lacks the font. */
-export const pinGroups = weakMapMemoize((pins: readonly Pin[], look: Look): Group[] => {
+export const pinGroups = weakMapMemoize((pins: readonly Pin[], theme: MapTheme): Group[] => {
   const source = sourceOf(pins.map((pin) => pointFeature(pin, { name: pin.name ?? '' })));
   return [
     {
@@ -82,12 +82,12 @@ export const pinGroups = weakMapMemoize((pins: readonly Pin[], look: Look): Grou
           minzoom: NAMES_ZOOM,
           layout: {
             'text-field': ['get', 'name'],
-            'text-font': look.font,
+            'text-font': theme.font,
             'text-size': 13,
             'text-anchor': 'top',
             'text-offset': [0, 0.2],
           },
-          paint: { ...textPaint(look), 'text-color': look.accent, 'text-halo-width': 2 },
+          paint: { ...textPaint(theme), 'text-color': theme.accent, 'text-halo-width': 2 },
         },
       ],
     },

@@ -1,4 +1,4 @@
-import { COVERAGE, FRAME_TILE_BOUNDS, UNOBSERVED_VEIL, type Bounds } from '@storm-alert/domain';
+import { COVERAGE, FRAME_TILE_BOUNDS, UNOBSERVED_SHADE, type Bounds } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
 import {
@@ -9,7 +9,7 @@ import {
   ROUND,
   sourceOf,
   type Group,
-  type Look,
+  type MapTheme,
   type SceneSource,
 } from './group.ts';
 
@@ -18,7 +18,7 @@ export const RADAR_OPACITY = 0.85;
 export const HIDDEN_OPACITY = 0.0001;
 
 /** Pictures go under this layer and cells under the next, whenever they are mounted. */
-export const ABOVE_RADAR = 'veil-beyond';
+export const ABOVE_RADAR = 'unobserved-beyond';
 export const ABOVE_CELLS = 'coverage';
 
 const WORLD: Bounds = [-180, -85, 180, 85];
@@ -28,30 +28,30 @@ function ringOf(bounds: Bounds): number[][] {
   return [...corners, corners[0]];
 }
 
-const VEIL = sourceOf([
+const UNOBSERVED_GROUND = sourceOf([
   feature(
     { type: 'Polygon', coordinates: [ringOf(WORLD), ringOf(FRAME_TILE_BOUNDS).reverse()] },
-    { part: 'beyond' },
+    { area: 'beyond' },
   ),
-  feature({ type: 'Polygon', coordinates: [ringOf(FRAME_TILE_BOUNDS)] }, { part: 'tile' }),
+  feature({ type: 'Polygon', coordinates: [ringOf(FRAME_TILE_BOUNDS)] }, { area: 'tile' }),
 ]);
 
 /** Grey beyond the frame's tile, and over the tile too while there is no picture for it. */
-export const veilGroup = weakMapMemoize(
-  (look: Look, radarOn: boolean, hasPicture: boolean): Group => ({
-    id: 'veil',
-    source: VEIL,
-    below: look.weatherBelow,
-    layers: (['beyond', 'tile'] as const).map((part) => ({
-      id: `veil-${part}`,
+export const unobservedGroup = weakMapMemoize(
+  (theme: MapTheme, radarOn: boolean, hasPicture: boolean): Group => ({
+    id: 'unobserved',
+    source: UNOBSERVED_GROUND,
+    below: theme.weatherBelow,
+    layers: (['beyond', 'tile'] as const).map((area) => ({
+      id: `unobserved-${area}`,
       type: 'fill',
-      filter: ['==', ['get', 'part'], part],
+      filter: ['==', ['get', 'area'], area],
       paint: {
-        'fill-color': UNOBSERVED_VEIL.colour,
+        'fill-color': UNOBSERVED_SHADE.colour,
         'fill-antialias': false,
         'fill-opacity':
-          radarOn && (part === 'beyond' || !hasPicture)
-            ? UNOBSERVED_VEIL.opacity * RADAR_OPACITY
+          radarOn && (area === 'beyond' || !hasPicture)
+            ? UNOBSERVED_SHADE.opacity * RADAR_OPACITY
             : 0,
         'fill-opacity-transition': INSTANT,
       },
@@ -61,16 +61,16 @@ export const veilGroup = weakMapMemoize(
 
 const OUTLINE = sourceOf([feature(COVERAGE)]);
 
-export const coverageGroup = weakMapMemoize((look: Look): Group => ({
+export const coverageGroup = weakMapMemoize((theme: MapTheme): Group => ({
   id: 'coverage',
   source: OUTLINE,
-  below: look.weatherBelow,
+  below: theme.weatherBelow,
   layers: [
     {
       id: ABOVE_CELLS,
       type: 'line',
       layout: ROUND,
-      paint: { 'line-color': look.accent, 'line-width': byZoom(1.3, 2.5), 'line-opacity': 0.8 },
+      paint: { 'line-color': theme.accent, 'line-width': byZoom(1.3, 2.5), 'line-opacity': 0.8 },
     },
   ],
 }));

@@ -3,17 +3,17 @@ import type { StationTemp, StormCell, Target } from '@storm-alert/domain';
 import { ready } from '../radar/run.ts';
 import { freshnessIn, shownFrame, stopsOf, type Timeline } from '../timeline/timeline.ts';
 import { cellsGroup, selectionGroup } from './cells.ts';
-import { standingsOf } from './crowding.ts';
-import type { Look, Scene } from './group.ts';
+import { prominencesOf } from './crowding.ts';
+import type { MapTheme, Scene } from './group.ts';
 import { pinGroups, ringsGroup, type Pin } from './places.ts';
-import { coverageGroup, pictureGroup, veilGroup } from './radar.ts';
+import { coverageGroup, pictureGroup, unobservedGroup } from './radar.ts';
 import { stationsGroup } from './stations.ts';
 import { trackGroups, tracksOf } from './tracks.ts';
 import { trailsGroup, trailsOf } from './trails.ts';
 
 export interface SceneInput {
   timeline: Timeline;
-  look: Look;
+  theme: MapTheme;
   pins: readonly Pin[];
   /** The saved places and the current position: what has a ring, and what storms matter to. */
   targets: readonly Target[];
@@ -26,9 +26,9 @@ export interface SceneInput {
 
 const NO_CELLS: readonly StormCell[] = [];
 
-/** The Map at the timeline's instant. Its parts are memoised, so a step costs next to nothing. */
+/** The Map at the timeline's instant. Its groups are memoised, so a step costs next to nothing. */
 export function mapScene(input: SceneInput): Scene {
-  const { timeline, look, targets, selectedId, radarOn } = input;
+  const { timeline, theme, targets, selectedId, radarOn } = input;
   const { run, incoming } = timeline;
   const shown = shownFrame(timeline);
   const stops = stopsOf(timeline);
@@ -37,26 +37,26 @@ export function mapScene(input: SceneInput): Scene {
     incoming?.frames.filter(({ key }) => !stops.some((stop) => stop.key === key)) ?? [];
 
   const latestCells = (run && ready(run.latest.cells)) ?? NO_CELLS;
-  const standings = standingsOf(latestCells, targets);
-  const trails = trailsOf(standings, selectedId, ...observed.map(({ cells }) => ready(cells)));
+  const prominences = prominencesOf(latestCells, targets);
+  const trails = trailsOf(prominences, selectedId, ...observed.map(({ cells }) => ready(cells)));
   const tracked = freshnessIn(timeline) === 'outdated' ? NO_CELLS : latestCells;
   const inPast = !!shown && shown.timeMs < run!.latest.timeMs;
   const selected = shown ? ready(shown.cells)?.find(({ id }) => id === selectedId) : undefined;
 
   return [
-    veilGroup(look, radarOn, !!shown && !!ready(shown.picture)),
-    coverageGroup(look),
-    ringsGroup(targets, look),
-    trailsGroup(trails, look, inPast ? observed.indexOf(shown) : observed.length - 1),
-    selectionGroup(look, selected, selected ? shown!.kind : 'observed'),
-    ...trackGroups(tracksOf(tracked, standings, selectedId, input.stillText), look, !inPast),
-    stationsGroup(input.stations, look),
-    ...pinGroups(input.pins, look),
+    unobservedGroup(theme, radarOn, !!shown && !!ready(shown.picture)),
+    coverageGroup(theme),
+    ringsGroup(targets, theme),
+    trailsGroup(trails, theme, inPast ? observed.indexOf(shown) : observed.length - 1),
+    selectionGroup(theme, selected, selected ? shown!.kind : 'observed'),
+    ...trackGroups(tracksOf(tracked, prominences, selectedId, input.stillText), theme, !inPast),
+    stationsGroup(input.stations, theme),
+    ...pinGroups(input.pins, theme),
     ...[...stops, ...arriving].flatMap((frame) => {
       const [picture, cells] = [ready(frame.picture), ready(frame.cells)];
       return [
         ...(picture ? [pictureGroup(picture, frame.key, radarOn && frame === shown)] : []),
-        ...(cells ? [cellsGroup(cells, frame.key, frame.kind, look, frame === shown)] : []),
+        ...(cells ? [cellsGroup(cells, frame.key, frame.kind, theme, frame === shown)] : []),
       ];
     }),
   ];
@@ -64,7 +64,7 @@ export function mapScene(input: SceneInput): Scene {
 
 /** One place and, for an alert, the cell as it was then. */
 export function placeScene(
-  look: Look,
+  theme: MapTheme,
   place: Target | null,
   cell: StormCell | undefined,
   stillText: string,
@@ -72,15 +72,15 @@ export function placeScene(
   const places = place ? [place] : [];
   const cells = cell ? [cell] : [];
   return [
-    coverageGroup(look),
-    ringsGroup(places, look),
-    selectionGroup(look, cell, 'observed'),
+    coverageGroup(theme),
+    ringsGroup(places, theme),
+    selectionGroup(theme, cell, 'observed'),
     ...trackGroups(
-      tracksOf(cells, standingsOf(cells, places), cell?.id ?? null, stillText),
-      look,
+      tracksOf(cells, prominencesOf(cells, places), cell?.id ?? null, stillText),
+      theme,
       true,
     ),
-    ...pinGroups(places, look),
-    cellsGroup(cells, 'alert', 'observed', look, true),
+    ...pinGroups(places, theme),
+    cellsGroup(cells, 'alert', 'observed', theme, true),
   ];
 }

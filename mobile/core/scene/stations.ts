@@ -1,7 +1,7 @@
 import type { StationTemp } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
-import { pointFeature, sourceOf, textPaint, type Group, type Look } from './group.ts';
+import { pointFeature, sourceOf, textPaint, type Group, type MapTheme } from './group.ts';
 
 export const STATIONS_ZOOM = 11;
 
@@ -11,7 +11,7 @@ export function temperatureLabel(tempC: number): string {
 }
 
 export const stationsGroup = weakMapMemoize(
-  (stations: readonly StationTemp[], look: Look): Group => ({
+  (stations: readonly StationTemp[], theme: MapTheme): Group => ({
     id: 'stations',
     source: sourceOf(
       stations.map((station) => pointFeature(station, { text: temperatureLabel(station.tempC) })),
@@ -23,12 +23,12 @@ export const stationsGroup = weakMapMemoize(
         minzoom: STATIONS_ZOOM,
         layout: {
           'text-field': ['get', 'text'],
-          'text-font': look.font,
+          'text-font': theme.font,
           'text-size': 17,
           'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
           'text-radial-offset': 1.3,
         },
-        paint: { ...textPaint(look), 'text-halo-width': 2.2 },
+        paint: { ...textPaint(theme), 'text-halo-width': 2.2 },
       },
     ],
   }),

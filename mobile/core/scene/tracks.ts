@@ -10,7 +10,7 @@ import {
 import type { Feature } from 'geojson';
 import { weakMapMemoize } from 'reselect';
 
-import type { Standing } from './crowding.ts';
+import type { Prominence } from './crowding.ts';
 import {
   byZoom,
   HAS_ROOM,
@@ -21,7 +21,7 @@ import {
   sourceOf,
   textPaint,
   type Group,
-  type Look,
+  type MapTheme,
   type SceneSource,
 } from './group.ts';
 import { kmPerPixel } from './view.ts';
@@ -30,7 +30,7 @@ import { kmPerPixel } from './view.ts';
 const LABEL_ORDER: Record<number, number> = { 60: 0, 30: 1, 15: 2, 45: 2 };
 const LABEL_SPACING_PX = 26;
 
-const FOREMOST: Standing = { rank: -1, fromZoom: 0, minor: false };
+const FOREMOST: Prominence = { rank: -1, fromZoom: 0, minor: false };
 const MINOR_LABELS_ZOOM = 7;
 
 /** The zoom from which labels of this order are far enough apart on a cell's track. */
@@ -64,14 +64,15 @@ function labelAnchor(bearing: number): string {
 export const tracksOf = weakMapMemoize(
   (
     cells: readonly StormCell[],
-    standings: ReadonlyMap<string, Standing>,
+    prominences: ReadonlyMap<string, Prominence>,
     selectedId: string | null,
     stillText: string,
   ): Tracks => {
     const shapes: Feature[] = [];
     const labels: Feature[] = [];
     for (const cell of cells) {
-      const { rank, fromZoom, minor } = cell.id === selectedId ? FOREMOST : standings.get(cell.id)!;
+      const { rank, fromZoom, minor } =
+        cell.id === selectedId ? FOREMOST : prominences.get(cell.id)!;
       const common = { id: cell.id, fromZoom, minor, order: rank * 3 };
       const labelled = {
         ...common,
@@ -82,7 +83,7 @@ export const tracksOf = weakMapMemoize(
         labels.push(pointFeature(points[0]!, { ...labelled, text: stillText, anchor: 'top' }));
         continue;
       }
-      shapes.push(lineFeature(points, { ...common, part: 'line' }));
+      shapes.push(lineFeature(points, { ...common, shape: 'line' }));
       cell.track.forEach((point, index) => {
         const { minutes } = point;
         const order = LABEL_ORDER[minutes]!;
@@ -91,7 +92,7 @@ export const tracksOf = weakMapMemoize(
           pointFeature(point, {
             ...common,
             bearing,
-            part: minutes === HORIZON_MINUTES ? 'head' : 'mark',
+            shape: minutes === HORIZON_MINUTES ? 'head' : 'mark',
           }),
         );
         labels.push(
@@ -112,92 +113,94 @@ export const tracksOf = weakMapMemoize(
   },
 );
 
-export const trackGroups = weakMapMemoize((tracks: Tracks, look: Look, shown: boolean): Group[] => {
-  const opacity = shown ? 1 : 0;
-  const only = (part: string): Group['layers'][number]['filter'] => [
-    'all',
-    ['==', ['get', 'part'], part],
-    HAS_ROOM,
-  ];
-  const line = (id: string, colour: string, extra: number): Group['layers'][number] => ({
-    id,
-    type: 'line',
-    filter: only('line'),
-    layout: ROUND,
-    paint: {
-      'line-color': colour,
-      'line-width': byZoom(
-        ['case', ['get', 'minor'], 1 + extra, 1.7 + extra],
-        ['case', ['get', 'minor'], 1.6 + extra, 2.6 + extra],
-      ),
-      'line-opacity': opacity,
-      'line-opacity-transition': INSTANT,
-    },
-  });
-  return [
-    {
-      id: 'tracks',
-      source: tracks.shapes,
-      layers: [
-        line('track-rim', look.halo, 1.8),
-        line('track-line', look.ink, 0),
-        {
-          id: 'track-marks',
-          type: 'circle',
-          filter: only('mark'),
-          paint: {
-            'circle-color': look.halo,
-            'circle-radius': byZoom(1.2, 3),
-            'circle-stroke-color': look.ink,
-            'circle-stroke-width': byZoom(1.2, 2),
-            'circle-opacity': opacity,
-            'circle-stroke-opacity': opacity,
-            'circle-opacity-transition': INSTANT,
-            'circle-stroke-opacity-transition': INSTANT,
+export const trackGroups = weakMapMemoize(
+  (tracks: Tracks, theme: MapTheme, shown: boolean): Group[] => {
+    const opacity = shown ? 1 : 0;
+    const only = (shape: string): Group['layers'][number]['filter'] => [
+      'all',
+      ['==', ['get', 'shape'], shape],
+      HAS_ROOM,
+    ];
+    const line = (id: string, colour: string, extra: number): Group['layers'][number] => ({
+      id,
+      type: 'line',
+      filter: only('line'),
+      layout: ROUND,
+      paint: {
+        'line-color': colour,
+        'line-width': byZoom(
+          ['case', ['get', 'minor'], 1 + extra, 1.7 + extra],
+          ['case', ['get', 'minor'], 1.6 + extra, 2.6 + extra],
+        ),
+        'line-opacity': opacity,
+        'line-opacity-transition': INSTANT,
+      },
+    });
+    return [
+      {
+        id: 'tracks',
+        source: tracks.shapes,
+        layers: [
+          line('track-rim', theme.halo, 1.8),
+          line('track-line', theme.ink, 0),
+          {
+            id: 'track-marks',
+            type: 'circle',
+            filter: only('mark'),
+            paint: {
+              'circle-color': theme.halo,
+              'circle-radius': byZoom(1.2, 3),
+              'circle-stroke-color': theme.ink,
+              'circle-stroke-width': byZoom(1.2, 2),
+              'circle-opacity': opacity,
+              'circle-stroke-opacity': opacity,
+              'circle-opacity-transition': INSTANT,
+              'circle-stroke-opacity-transition': INSTANT,
+            },
           },
-        },
-        {
-          id: 'track-heads',
-          type: 'symbol',
-          filter: only('head'),
-          layout: {
-            'icon-image': look.arrow,
-            'icon-rotate': ['get', 'bearing'],
-            'icon-size': byZoom(
-              ['case', ['get', 'minor'], 0.24, 0.32],
-              ['case', ['get', 'minor'], 0.38, 0.5],
-            ),
-            'icon-allow-overlap': true,
-            'icon-ignore-placement': true,
+          {
+            id: 'track-heads',
+            type: 'symbol',
+            filter: only('head'),
+            layout: {
+              'icon-image': theme.arrow,
+              'icon-rotate': ['get', 'bearing'],
+              'icon-size': byZoom(
+                ['case', ['get', 'minor'], 0.24, 0.32],
+                ['case', ['get', 'minor'], 0.38, 0.5],
+              ),
+              'icon-allow-overlap': true,
+              'icon-ignore-placement': true,
+            },
+            paint: { 'icon-opacity': opacity, 'icon-opacity-transition': INSTANT },
           },
-          paint: { 'icon-opacity': opacity, 'icon-opacity-transition': INSTANT },
-        },
-      ],
-    },
-    {
-      id: 'track-labels',
-      source: tracks.labels,
-      layers: [
-        {
-          id: 'track-labels',
-          type: 'symbol',
-          filter: HAS_ROOM,
-          layout: {
-            'text-field': ['get', 'text'],
-            'text-font': look.font,
-            'text-size': byZoom(10.5, 13),
-            'text-anchor': ['get', 'anchor'],
-            'text-radial-offset': 0.55,
-            'text-padding': 2,
-            'symbol-sort-key': ['get', 'order'],
+        ],
+      },
+      {
+        id: 'track-labels',
+        source: tracks.labels,
+        layers: [
+          {
+            id: 'track-labels',
+            type: 'symbol',
+            filter: HAS_ROOM,
+            layout: {
+              'text-field': ['get', 'text'],
+              'text-font': theme.font,
+              'text-size': byZoom(10.5, 13),
+              'text-anchor': ['get', 'anchor'],
+              'text-radial-offset': 0.55,
+              'text-padding': 2,
+              'symbol-sort-key': ['get', 'order'],
+            },
+            paint: {
+              ...textPaint(theme),
+              'text-opacity': opacity,
+              'text-opacity-transition': INSTANT,
+            },
           },
-          paint: {
-            ...textPaint(look),
-            'text-opacity': opacity,
-            'text-opacity-transition': INSTANT,
-          },
-        },
-      ],
-    },
-  ];
-});
+        ],
+      },
+    ];
+  },
+);

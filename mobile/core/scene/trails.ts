@@ -8,7 +8,7 @@ import {
 import type { Feature } from 'geojson';
 import { weakMapMemoize } from 'reselect';
 
-import { ALL_TRACKS_ZOOM, type Standing } from './crowding.ts';
+import { ALL_TRACKS_ZOOM, type Prominence } from './crowding.ts';
 import {
   byZoom,
   HAS_ROOM,
@@ -17,7 +17,7 @@ import {
   ROUND,
   sourceOf,
   type Group,
-  type Look,
+  type MapTheme,
   type SceneSource,
 } from './group.ts';
 
@@ -40,7 +40,7 @@ function smooth(path: readonly Point[]): Point[] {
 /** The path by which each cell came, for each observed frame, oldest first. */
 export const trailsOf = weakMapMemoize(
   (
-    standings: ReadonlyMap<string, Standing>,
+    prominences: ReadonlyMap<string, Prominence>,
     selectedId: string | null,
     ...frames: (readonly StormCell[] | null)[]
   ): SceneSource => {
@@ -58,7 +58,7 @@ export const trailsOf = weakMapMemoize(
         const fromZoom =
           id === selectedId
             ? 0
-            : (standings.get(id)?.fromZoom ?? (intensity > 2 ? 0 : ALL_TRACKS_ZOOM));
+            : (prominences.get(id)?.fromZoom ?? (intensity > 2 ? 0 : ALL_TRACKS_ZOOM));
         if (path.length > 1) features.push(lineFeature(smooth(path), { id, fromZoom, index }));
       }
     });
@@ -67,13 +67,13 @@ export const trailsOf = weakMapMemoize(
 );
 
 const trailLayer = weakMapMemoize(
-  (look: Look, index: number, shown: boolean): Group['layers'][number] => ({
+  (theme: MapTheme, index: number, shown: boolean): Group['layers'][number] => ({
     id: `trail-${index}`,
     type: 'line',
     filter: ['all', ['==', ['get', 'index'], index], HAS_ROOM],
     layout: ROUND,
     paint: {
-      'line-color': look.ink,
+      'line-color': theme.ink,
       'line-width': byZoom(1.7, 3),
       'line-dasharray': [0.1, 2],
       'line-opacity': shown ? 0.7 : 0,
@@ -83,12 +83,12 @@ const trailLayer = weakMapMemoize(
 );
 
 export const trailsGroup = weakMapMemoize(
-  (source: SceneSource, look: Look, shownIndex: number): Group => ({
+  (source: SceneSource, theme: MapTheme, shownIndex: number): Group => ({
     id: 'trails',
     source,
-    below: look.weatherBelow,
+    below: theme.weatherBelow,
     layers: Array.from({ length: HORIZON_SLOTS + 1 }, (_, index) =>
-      trailLayer(look, index, index === shownIndex),
+      trailLayer(theme, index, index === shownIndex),
     ),
   }),
 );

@@ -2,7 +2,7 @@ import { ANDROID_CHANNEL } from '@storm-alert/domain';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { i18n } from '../language.ts';
+import { i18n } from '../device/language.ts';
 
 /** Pause, buzz, pause, buzz… in milliseconds. */
 const vibrationPattern = [0, 500, 200, 500, 200, 900];

@@ -4,9 +4,9 @@ import * as Speech from 'expo-speech';
 
 import { LOCALE_TAG } from '../../core/i18n/locales.ts';
 import { voiceLine } from '../../core/push/voiceLine.ts';
-import { isInForeground } from '../foreground.ts';
-import { serverNowMs } from '../radar/serverClock.ts';
-import { useStored } from '../stored.ts';
+import { serverNowMs } from '../clock.ts';
+import { useStored } from '../device/stored.ts';
+import { isInForeground } from '../platform/foreground.ts';
 
 /** What the open app adds to the system's own banner, sound and vibration. */
 export function announce(alert: Alert, moment: 'received' | 'opened'): void {

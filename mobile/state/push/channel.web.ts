@@ -6,10 +6,10 @@ import type { PushChannel } from '../../core/push/pushChannel.ts';
 import { withDeviceQueued } from '../../core/stored/edits.ts';
 import { syncStateOf } from '../../core/stored/outbox.ts';
 import { DEVICE } from '../../core/stored/schema.ts';
-import { isOnline } from '../connection.ts';
-import { useStored } from '../stored.ts';
-import { commit, deviceApi } from '../sync.ts';
-import { randomUUID } from '../uuid';
+import { useStored } from '../device/stored.ts';
+import { commit, deviceApi } from '../device/sync.ts';
+import { isOnline } from '../platform/connection.ts';
+import { randomUUID } from '../platform/uuid';
 
 const WATCH_EVERY_MS = 3000;
 const ANNOUNCED_KEY = 'storm-alert.announced';

@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
 import { withDeviceQueued } from '../../core/stored/edits.ts';
-import { useStored } from '../stored.ts';
-import { commit } from '../sync.ts';
+import { useStored } from '../device/stored.ts';
+import { commit } from '../device/sync.ts';
 import { pushChannel } from './channel';
 
 const useTokenRefused = create<boolean>(() => false);

@@ -1,20 +1,19 @@
 import type { FramesReply } from '@storm-alert/domain';
 import { useEffect, useState } from 'react';
 
-import { filesOf } from '../../core/radar/fetchParts.ts';
+import { filesOf } from '../../core/radar/fetchFrame.ts';
 import { loadRun } from '../../core/radar/loadRun.ts';
 import { RETRY_MS } from '../../core/radar/polling.ts';
 import { hasFailed, isSettled, runOf, type Frame, type Run } from '../../core/radar/run.ts';
 import { canAdopt } from '../../core/timeline/timeline.ts';
-import { useOnline } from '../connection.ts';
-import { useInForeground } from '../foreground.ts';
+import { useClockTicks } from '../clock.ts';
+import { useOnline } from '../platform/connection.ts';
+import { useInForeground } from '../platform/foreground.ts';
 import { frameFiles } from './frameFiles';
 import { keepListing, restoreListing } from './keptListing.ts';
-import { readClock } from './serverClock.ts';
 import { dispatch, useTimeline } from './timelineStore.ts';
 import { usePolledListing } from './useListing.ts';
 
-const CLOCK_TICK_MS = 5_000;
 /** New pictures are mounted out of sight this long before they show, for the map to decode them. */
 const DECODE_MS = 400;
 
@@ -56,12 +55,7 @@ export function RadarSync(): null {
     restoreListing().then(setKept, console.warn);
   }, []);
 
-  useEffect(() => {
-    if (!foreground) return;
-    readClock();
-    const timer = setInterval(readClock, CLOCK_TICK_MS);
-    return () => clearInterval(timer);
-  }, [foreground]);
+  useClockTicks();
 
   const adoptable = useTimeline(canAdopt);
   useEffect(() => {

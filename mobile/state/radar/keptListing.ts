@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { framesReplySchema, type FramesReply } from '@storm-alert/domain';
 import { z } from 'zod';
 
-import { setClockOffset, useClockOffset } from './serverClock.ts';
+import { setClockOffset, useClockOffset } from '../clock.ts';
 
 const KEY = 'storm-alert.radar';
 const keptSchema = z.object({ listing: framesReplySchema, clockOffsetMs: z.number() });

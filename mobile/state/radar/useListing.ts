@@ -3,7 +3,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { request } from '../../core/api/request.ts';
 import { pollDelayMs, RETRY_MS } from '../../core/radar/polling.ts';
-import { serverNowMs, setClockOffset } from './serverClock.ts';
+import { serverNowMs, setClockOffset } from '../clock.ts';
 
 const listingQuery = queryOptions({
   queryKey: ['frames'],

@@ -2,8 +2,8 @@ import type { Target } from '@storm-alert/domain';
 import { useMemo } from 'react';
 
 import { placeOutlook, type Outlook } from '../../core/radar/outlook.ts';
-import { useOnline } from '../connection.ts';
-import { useSettings } from '../settings.ts';
+import { useSettings } from '../device/settings.ts';
+import { useOnline } from '../platform/connection.ts';
 import { useTimeline } from './timelineStore.ts';
 import { useListingStatus } from './useListing.ts';
 import { useRadar } from './useRadar.ts';
@@ -13,7 +13,7 @@ const NO_RADAR: Outlook = { kind: 'noRadar', threat: null };
 const NO_POSITION: Outlook = { kind: 'noPosition', threat: null };
 
 /** What to say while there are no cells to go by. */
-export function useBlindOutlook(): Outlook {
+export function useRadarlessOutlook(): Outlook {
   const online = useOnline();
   const status = useListingStatus();
   const loading = useTimeline(({ run, incoming }) => {
@@ -24,14 +24,14 @@ export function useBlindOutlook(): Outlook {
 }
 
 export function useOutlook(target: Target | null): Outlook {
-  const { sweeps, latestMs } = useRadar();
+  const { courses, latestMs } = useRadar();
   const unobserved = useTimeline(({ run }) => run?.listing.unobserved);
-  const blind = useBlindOutlook();
+  const radarless = useRadarlessOutlook();
   const { minIntensity } = useSettings();
   const { lat, lon, radiusKm } = target ?? {};
   return useMemo(() => {
     if (lat === undefined || lon === undefined || radiusKm === undefined) return NO_POSITION;
-    if (!sweeps || latestMs === null) return blind;
-    return placeOutlook({ sweeps, latestMs, unobserved }, { lat, lon, radiusKm }, minIntensity);
-  }, [sweeps, latestMs, unobserved, blind, lat, lon, radiusKm, minIntensity]);
+    if (!courses || latestMs === null) return radarless;
+    return placeOutlook({ courses, latestMs, unobserved }, { lat, lon, radiusKm }, minIntensity);
+  }, [courses, latestMs, unobserved, radarless, lat, lon, radiusKm, minIntensity]);
 }

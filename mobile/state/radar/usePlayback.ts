@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 
 import { dwellMs } from '../../core/timeline/timeline.ts';
-import { useInForeground } from '../foreground.ts';
+import { useInForeground } from '../platform/foreground.ts';
 import { dispatch, useTimeline } from './timelineStore.ts';
 
 const pause = (): void => dispatch({ type: 'pause' });

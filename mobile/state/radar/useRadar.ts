@@ -1,7 +1,7 @@
-import type { Credit, FeedMode, Freshness, Sweep } from '@storm-alert/domain';
+import type { Credit, FeedMode, Freshness, Course } from '@storm-alert/domain';
 import { useShallow } from 'zustand/react/shallow';
 
-import { sweepsOf } from '../../core/radar/outlook.ts';
+import { coursesOf } from '../../core/radar/outlook.ts';
 import { ready } from '../../core/radar/run.ts';
 import { freshnessIn, type Timeline } from '../../core/timeline/timeline.ts';
 import { useTimeline } from './timelineStore.ts';
@@ -11,7 +11,7 @@ export interface Radar {
   freshness: Freshness | null;
   latestMs: number | null;
   /** The latest cells; null when they are missing or outdated. */
-  sweeps: Sweep[] | null;
+  courses: Course[] | null;
   credits: Credit[];
   mode: FeedMode | null;
 }
@@ -25,7 +25,7 @@ function radarIn(timeline: Timeline): Radar {
   return {
     freshness,
     latestMs: run?.latest.timeMs ?? null,
-    sweeps: cells && sweepsOf(cells),
+    courses: cells && coursesOf(cells),
     credits: run?.listing.credits ?? NO_CREDITS,
     mode: run?.listing.mode ?? null,
   };

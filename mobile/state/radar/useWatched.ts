@@ -1,9 +1,9 @@
 import { isInCoverage, type Target } from '@storm-alert/domain';
 import { useMemo } from 'react';
 
-import { useUserPosition } from '../location.ts';
-import { usePlaces } from '../places.ts';
-import { useSettings } from '../settings.ts';
+import { usePlaces } from '../device/places.ts';
+import { useSettings } from '../device/settings.ts';
+import { useUserPosition } from '../position/location.ts';
 
 /** A saved place, or the current position, which has no name. */
 export interface Watched extends Target {

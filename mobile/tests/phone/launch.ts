@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { renderRouter, screen } from 'expo-router/testing-library';
 
 import { freshState } from '../../core/stored/schema.ts';
-import { useLocationAccess } from '../../state/locationAccess.ts';
-import { queryClient } from '../../state/ServerData.tsx';
-import { STATE_KEY, useStorageStatus } from '../../state/stored.ts';
+import { STATE_KEY, useStorageStatus } from '../../state/device/stored.ts';
+import { queryClient } from '../../state/platform/ServerData.tsx';
+import { useLocationAccess } from '../../state/position/locationAccess.ts';
 
 export const PATIENT = { timeout: 60_000 };
 

@@ -2,7 +2,7 @@ import * as Location from 'expo-location';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import * as TaskManager from 'expo-task-manager';
 
-import '../../state/positionTask';
+import '../../state/position/positionTask';
 import { coldStorage, installed, launch, onDisk, PATIENT, recordWrites } from './launch.ts';
 
 const [TASK, runTask] = TaskManager.defineTask.mock.calls[0];

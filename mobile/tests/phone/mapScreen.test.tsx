@@ -6,15 +6,15 @@ import {
   setAccessToken,
   setTelemetryEnabled,
 } from '@rnmapbox/maps';
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { selectionAsync } from 'expo-haptics';
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 
 import { freshState } from '../../core/stored/schema.ts';
 import { emptyTimeline } from '../../core/timeline/timeline.ts';
+import { STATE_KEY } from '../../state/device/stored.ts';
+import { queryClient } from '../../state/platform/ServerData.tsx';
 import { choose } from '../../state/radar/mapChoices.ts';
 import { useTimeline } from '../../state/radar/timelineStore.ts';
-import { queryClient } from '../../state/ServerData.tsx';
-import { STATE_KEY } from '../../state/stored.ts';
 import { at, listingAt, roundCell, TURIN } from '../support/runs.ts';
 
 jest.mock('expo-haptics', () => ({

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
-import { credential } from '../../state/identity.ts';
-import { openStoredState, STATE_KEY, useStored } from '../../state/stored.ts';
+import { credential } from '../../state/device/identity.ts';
+import { openStoredState, STATE_KEY, useStored } from '../../state/device/stored.ts';
 import firstRelease from '../fixtures/storedState.v1.json';
 import { coldStorage, installed, launch, onDisk, PATIENT, recordWrites } from './launch.ts';
 

@@ -46,7 +46,7 @@ export const after = (timeline, ...events) => events.reduce(reduce, timeline);
 
 export const timelineOf = (run) => after(emptyTimeline(run.latest.timeMs), { type: 'loaded', run });
 
-export const LOOK = {
+export const THEME = {
   ink: '#000',
   halo: '#fff',
   accent: '#00f',
@@ -57,7 +57,7 @@ export const LOOK = {
 
 const NONE = [];
 export const SCENE_INPUT = {
-  look: LOOK,
+  theme: THEME,
   pins: NONE,
   targets: NONE,
   stations: NONE,

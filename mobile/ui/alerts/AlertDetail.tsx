@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isNotKept, useAlert, useAlertHistory } from '../../state/alerts.ts';
-import { useServerNow } from '../../state/radar/useServerNow.ts';
-import { Card } from '../Card.tsx';
+import { useServerNow } from '../../state/clock.ts';
+import { isNotKept, useAlert, useAlertHistory } from '../../state/push/alerts.ts';
+import { Card } from '../kit/Card.tsx';
+import { MapFrame } from '../kit/MapFrame.tsx';
+import { Notice } from '../kit/Notice.tsx';
+import { StackPage } from '../kit/Page.tsx';
+import { PillButton } from '../kit/PillButton.tsx';
+import { ButtonRow } from '../kit/Row.tsx';
 import { PlaceMap } from '../map/PlaceMap.tsx';
-import { MapFrame } from '../MapFrame.tsx';
-import { Notice } from '../Notice.tsx';
-import { StackPage } from '../Page.tsx';
-import { Pill } from '../Pill.tsx';
-import { TapRow } from '../Row.tsx';
 import { AlertFacts, AlertHeadline } from './AlertFacts.tsx';
 import { AlertRow } from './AlertRow.tsx';
 import { Unanswered } from './Unanswered.tsx';
@@ -23,7 +23,7 @@ export function AlertDetail({ id }: { id: string }): ReactElement {
   const { alert, detail } = useAlert(id);
   const others = useAlertHistory().data?.filter((other) => other.id !== id) ?? [];
   const title = alert ? (alert.placeName ?? t('position.name')) : t('alert.title');
-  const footer = <Pill label={t('alert.liveMap')} onPress={() => router.dismissTo('/')} />;
+  const footer = <PillButton label={t('alert.liveMap')} onPress={() => router.dismissTo('/')} />;
   return (
     <StackPage title={title} footer={footer}>
       {alert && <AlertHeadline alert={alert} nowMs={nowMs} />}
@@ -32,7 +32,7 @@ export function AlertDetail({ id }: { id: string }): ReactElement {
           <PlaceMap testID="alert-map" place={detail.data.place} cell={detail.data.cell} />
         </MapFrame>
       ) : isNotKept(detail.error) ? (
-        <Notice quiet glyph="information-circle-outline" message={t('alert.missing')} />
+        <Notice quiet icon="information-circle-outline" message={t('alert.missing')} />
       ) : (
         <Unanswered query={detail} message={t(alert ? 'alert.noMap' : 'alert.unreachable')} />
       )}
@@ -43,7 +43,7 @@ export function AlertDetail({ id }: { id: string }): ReactElement {
             <AlertRow key={other.id} alert={other} nowMs={nowMs} />
           ))}
           {others.length > LISTED_ALERTS && (
-            <TapRow label={t('alert.all')} onPress={() => router.push('/history')} />
+            <ButtonRow label={t('alert.all')} onPress={() => router.push('/history')} />
           )}
         </Card>
       )}

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { dayAndTime } from '../../core/i18n/locales.ts';
 import { hasExpired } from '../../core/push/voiceLine.ts';
-import { useLanguage } from '../../state/language.ts';
-import { Card } from '../Card.tsx';
-import { LevelBadge } from '../LevelBadge.tsx';
-import { Notice } from '../Notice.tsx';
-import { Row } from '../Row.tsx';
-import { ThreatCard } from '../ThreatCard.tsx';
+import { useLanguage } from '../../state/device/language.ts';
+import { Card } from '../kit/Card.tsx';
+import { LevelBadge } from '../kit/LevelBadge.tsx';
+import { Notice } from '../kit/Notice.tsx';
+import { Row } from '../kit/Row.tsx';
+import { OutlookCard } from '../outlook/OutlookCard.tsx';
 
 export function AlertHeadline({ alert, nowMs }: { alert: Alert; nowMs: number }): ReactElement {
   const { t } = useTranslation();
@@ -17,12 +17,12 @@ export function AlertHeadline({ alert, nowMs }: { alert: Alert; nowMs: number })
   return (
     <>
       {hasExpired(alert, nowMs) ? (
-        <Notice glyph="time-outline" message={t('alert.expired')} />
+        <Notice icon="time-outline" message={t('alert.expired')} />
       ) : (
-        <ThreatCard large level={alert.intensity} headline={title} detail={body} />
+        <OutlookCard where="page" threat level={alert.intensity} headline={title} detail={body} />
       )}
       {alert.state === 'suppressed_night' && (
-        <Notice quiet glyph="moon-outline" message={t('alert.suppressed')} />
+        <Notice quiet icon="moon-outline" message={t('alert.suppressed')} />
       )}
     </>
   );

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAlertHistory } from '../../state/alerts.ts';
-import { useServerNow } from '../../state/radar/useServerNow.ts';
-import { Card } from '../Card.tsx';
-import { Intro } from '../Intro.tsx';
-import { StackPage } from '../Page.tsx';
+import { useServerNow } from '../../state/clock.ts';
+import { useAlertHistory } from '../../state/push/alerts.ts';
+import { Card } from '../kit/Card.tsx';
+import { Intro } from '../kit/Intro.tsx';
+import { StackPage } from '../kit/Page.tsx';
 import { AlertRow } from './AlertRow.tsx';
 import { Unanswered } from './Unanswered.tsx';
 
@@ -17,7 +17,7 @@ export function AlertHistory(): ReactElement {
   return (
     <StackPage title={t('alert.history')}>
       <Unanswered query={history} message={t('alert.oldHistory')} />
-      {history.data?.length === 0 && <Intro glyph="notifications-outline" body={t('alert.none')} />}
+      {history.data?.length === 0 && <Intro icon="notifications-outline" body={t('alert.none')} />}
       {alerts.length > 0 && (
         <Card>
           {alerts.map((alert) => (

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { dayAndTime } from '../../core/i18n/locales.ts';
 import { hasExpired } from '../../core/push/voiceLine.ts';
-import { useLanguage } from '../../state/language.ts';
-import { LevelBadge } from '../LevelBadge.tsx';
-import { TapRow } from '../Row.tsx';
+import { useLanguage } from '../../state/device/language.ts';
+import { LevelBadge } from '../kit/LevelBadge.tsx';
+import { ButtonRow } from '../kit/Row.tsx';
 
 export function openAlert({ id }: Alert): void {
   router.push({ pathname: '/alert/[id]', params: { id } });
@@ -21,7 +21,7 @@ export function AlertRow({ alert, nowMs }: { alert: Alert; nowMs: number }): Rea
       ? t('alert.suppressed')
       : t(hasExpired(alert, nowMs) ? 'alert.state.expired' : 'alert.state.sent');
   return (
-    <TapRow
+    <ButtonRow
       icon={<LevelBadge level={alert.intensity} />}
       label={alert.placeName ?? t('position.name')}
       hint={`${STORM_NAME[language][alert.intensity]}\n${dayAndTime(alert.issuedAt, language)} · ${fate}`}

@@ -3,11 +3,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { rememberAlert } from '../../state/alerts.ts';
-import { useLanguage } from '../../state/language.ts';
+import { useLanguage } from '../../state/device/language.ts';
+import { rememberAlert } from '../../state/push/alerts.ts';
 import { announce } from '../../state/push/announce.ts';
 import { pushChannel } from '../../state/push/channel';
-import { showToast } from '../Toast.tsx';
+import { showToast } from '../kit/Toast.tsx';
 import { openAlert } from './AlertRow.tsx';
 
 /** Announces each alert that arrives, and shows the one whose notification is tapped. */

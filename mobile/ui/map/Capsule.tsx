@@ -1,21 +1,20 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { corner, depth, gap, themedStyles } from '../../theme/index.ts';
-import { Copy } from '../Copy.tsx';
-import { Glyph, type GlyphName } from '../Glyph.tsx';
-import { MAP_TEXT_SCALE } from './metrics.ts';
+import { corner, depth, gap, themedStyles, MAP_TEXT_SCALE } from '../../theme/index.ts';
+import { AppText } from '../kit/AppText.tsx';
+import { Icon, type IconName } from '../kit/Icon.tsx';
 
 interface Props {
   text: string;
   spoken?: string;
-  glyph?: GlyphName;
+  icon?: IconName;
   warning?: boolean;
   testID?: string;
 }
 
 /** A line of status floating on the map. */
-export function Capsule({ text, spoken, glyph, warning, testID }: Props): ReactElement {
+export function Capsule({ text, spoken, icon, warning, testID }: Props): ReactElement {
   const styles = useStyles();
   const tone = warning ? 'onWarning' : 'heading';
   return (
@@ -26,10 +25,10 @@ export function Capsule({ text, spoken, glyph, warning, testID }: Props): ReactE
       aria-label={spoken}
       style={[styles.capsule, warning && styles.warning]}
     >
-      {glyph && <Glyph name={glyph} size={16} tone={tone} />}
-      <Copy kind="label" tone={tone} maxFontSizeMultiplier={MAP_TEXT_SCALE} style={styles.text}>
+      {icon && <Icon name={icon} size={16} tone={tone} />}
+      <AppText kind="label" tone={tone} maxFontSizeMultiplier={MAP_TEXT_SCALE} style={styles.text}>
         {text}
-      </Copy>
+      </AppText>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { INTENSITIES, INTENSITY_COLOUR, RAIN_BANDS, UNOBSERVED_VEIL } from '@storm-alert/domain';
+import { INTENSITIES, INTENSITY_COLOUR, RAIN_BANDS, UNOBSERVED_SHADE } from '@storm-alert/domain';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native';
 
 import { useRadar } from '../../state/radar/useRadar.ts';
 import { corner, depth, face, gap, themedStyles } from '../../theme/index.ts';
-import { Copy } from '../Copy.tsx';
+import { AppText } from '../kit/AppText.tsx';
 
 const SHADES = [
   { word: 'rain', bands: RAIN_BANDS },
@@ -14,12 +14,12 @@ const SHADES = [
     word: `level${level}` as const,
     bands: [{ colour: INTENSITY_COLOUR[level], opacity: 1 }],
   })),
-  { word: 'unobserved', bands: [UNOBSERVED_VEIL] },
+  { word: 'unobserved', bands: [UNOBSERVED_SHADE] },
 ] as const;
 
 /** The palette with a word for each shade, and whose data it is. A tap opens "About data". */
 export const Legend = memo(function Legend(): ReactElement {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation();
   const styles = useStyles();
   const names = useRadar()
     .credits.map(({ name }) => name)
@@ -39,15 +39,20 @@ export const Legend = memo(function Legend(): ReactElement {
                 <View key={colour} style={[styles.band, { backgroundColor: colour, opacity }]} />
               ))}
             </View>
-            <Copy tone="heading" numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.word}>
+            <AppText
+              tone="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+              style={styles.word}
+            >
               {t(`legend.${word}`)}
-            </Copy>
+            </AppText>
           </View>
         ))}
       </View>
-      <Copy tone="secondary" numberOfLines={1} allowFontScaling={false} style={styles.credits}>
+      <AppText tone="secondary" numberOfLines={1} allowFontScaling={false} style={styles.credits}>
         {names ? t('credits', { names }) : ' '}
-      </Copy>
+      </AppText>
     </Pressable>
   );
 });

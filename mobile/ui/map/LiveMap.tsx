@@ -17,15 +17,15 @@ import { mapScene } from '../../core/scene/scene.ts';
 import { STATIONS_ZOOM } from '../../core/scene/stations.ts';
 import { centredView, fittedView, revealingView, type MapView } from '../../core/scene/view.ts';
 import { shownFrame } from '../../core/timeline/timeline.ts';
-import { useUserPosition } from '../../state/location.ts';
-import { usePlaces } from '../../state/places.ts';
+import { usePlaces } from '../../state/device/places.ts';
+import { useUserPosition } from '../../state/position/location.ts';
 import { choose, useMapChoices } from '../../state/radar/mapChoices.ts';
 import { dispatch, useTimeline } from '../../state/radar/timelineStore.ts';
 import { useStations } from '../../state/radar/useStations.ts';
 import { useWatched } from '../../state/radar/useWatched.ts';
 import { gap } from '../../theme/index.ts';
-import { MapSurface } from './MapSurface';
-import type { SurfaceHandle } from './surfaceTypes.ts';
+import { MapSurface } from './surface/MapSurface';
+import type { SurfaceHandle } from './surface/surfaceTypes.ts';
 
 /** Near enough to read a place's ring, and wide enough to see what is coming. */
 const PLACE_ZOOM = 8;
@@ -45,7 +45,7 @@ interface Props {
 
 /** The map surface, tied to the timeline, the places and the selection. */
 export function LiveMap({ ref, ...frame }: Props): ReactElement {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation();
   const window = { ...frame, side: gap.sm };
   const [firstView] = useState(() => fittedView(COVERAGE_BOUNDS, window));
   const view = useRef(firstView);
@@ -106,10 +106,10 @@ export function LiveMap({ ref, ...frame }: Props): ReactElement {
       firstView={firstView}
       coveredBottom={frame.bottom}
       userDot={userDot}
-      draw={(look) =>
+      draw={(theme) =>
         mapScene({
           timeline,
-          look,
+          theme,
           pins,
           targets,
           stations,

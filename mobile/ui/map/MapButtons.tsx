@@ -4,57 +4,56 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { locateUser } from '../../state/location.ts';
+import { openSystemSettings } from '../../state/platform/systemSettings.ts';
+import { locateUser } from '../../state/position/location.ts';
 import { choose, useMapChoices } from '../../state/radar/mapChoices.ts';
 import { HERE_ID } from '../../state/radar/useWatched.ts';
-import { openSystemSettings } from '../../state/systemSettings.ts';
-import { corner, depth, gap, themedStyles } from '../../theme/index.ts';
-import { Copy } from '../Copy.tsx';
-import { Glyph, type GlyphName } from '../Glyph.tsx';
-import { Tap } from '../Tap.tsx';
-import { showToast } from '../Toast.tsx';
-import { MAP_TEXT_SCALE } from './metrics.ts';
+import { corner, depth, gap, themedStyles, MAP_TEXT_SCALE } from '../../theme/index.ts';
+import { AppText } from '../kit/AppText.tsx';
+import { Icon, type IconName } from '../kit/Icon.tsx';
+import { showToast } from '../kit/Toast.tsx';
+import { TouchTarget } from '../kit/TouchTarget.tsx';
 
 interface LayerRowProps {
   choice: 'radarOn' | 'temperaturesOn';
-  glyph: GlyphName;
+  icon: IconName;
   label: string;
   hint?: string;
 }
 
-function LayerRow({ choice, glyph, label, hint }: LayerRowProps): ReactElement {
+function LayerRow({ choice, icon, label, hint }: LayerRowProps): ReactElement {
   const styles = useStyles();
   const on = useMapChoices((choices) => choices[choice]);
   return (
-    <Tap
+    <TouchTarget
       role="switch"
       aria-checked={on}
       aria-label={label}
       onPress={() => choose({ [choice]: !on })}
       style={styles.row}
     >
-      <Glyph name={glyph} size={20} tone="secondary" />
+      <Icon name={icon} size={20} tone="secondary" />
       <View style={styles.rowText}>
-        <Copy kind="row" maxFontSizeMultiplier={MAP_TEXT_SCALE}>
+        <AppText kind="row" maxFontSizeMultiplier={MAP_TEXT_SCALE}>
           {label}
-        </Copy>
+        </AppText>
         {hint && (
-          <Copy kind="caption" maxFontSizeMultiplier={MAP_TEXT_SCALE}>
+          <AppText kind="caption" maxFontSizeMultiplier={MAP_TEXT_SCALE}>
             {hint}
-          </Copy>
+          </AppText>
         )}
       </View>
-      <Glyph
+      <Icon
         name={on ? 'checkmark-circle' : 'ellipse-outline'}
         size={24}
         tone={on ? 'accentText' : 'secondary'}
       />
-    </Tap>
+    </TouchTarget>
   );
 }
 
 function LocateButton({ onLocated }: { onLocated: (point: Point) => void }): ReactElement {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation();
   const styles = useStyles();
   const [busy, setBusy] = useState(false);
   const locate = async (): Promise<void> => {
@@ -64,7 +63,7 @@ function LocateButton({ onLocated }: { onLocated: (point: Point) => void }): Rea
     if (found === 'denied') {
       showToast(
         t('locate.denied'),
-        openSystemSettings && { label: t('locate.settings'), onPress: openSystemSettings },
+        openSystemSettings && { label: t('tabs.settings'), onPress: openSystemSettings },
       );
     } else if (found === 'unavailable' || !isInCoverage(found)) {
       showToast(t(found === 'unavailable' ? 'locate.unavailable' : 'locate.outside'));
@@ -74,9 +73,14 @@ function LocateButton({ onLocated }: { onLocated: (point: Point) => void }): Rea
     }
   };
   return (
-    <Tap aria-label={t('locate.title')} aria-busy={busy} onPress={locate} style={styles.floating}>
-      {busy ? <ActivityIndicator size={18} /> : <Glyph name="navigate-outline" />}
-    </Tap>
+    <TouchTarget
+      aria-label={t('locate.title')}
+      aria-busy={busy}
+      onPress={locate}
+      style={styles.floating}
+    >
+      {busy ? <ActivityIndicator size={18} /> : <Icon name="navigate-outline" />}
+    </TouchTarget>
   );
 }
 
@@ -88,7 +92,7 @@ export function MapButtons({
   top: number;
   onLocated: (point: Point) => void;
 }): ReactElement {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation();
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   return (
@@ -102,20 +106,20 @@ export function MapButtons({
         />
       )}
       <View style={[styles.column, { top }]}>
-        <Tap
+        <TouchTarget
           aria-label={t('layers.title')}
           aria-expanded={open}
           onPress={() => setOpen(!open)}
           style={styles.floating}
         >
-          <Glyph name={open ? 'layers' : 'layers-outline'} tone={open ? 'accentText' : 'heading'} />
-        </Tap>
+          <Icon name={open ? 'layers' : 'layers-outline'} tone={open ? 'accentText' : 'heading'} />
+        </TouchTarget>
         {open ? (
           <View style={[styles.floating, styles.menu]}>
-            <LayerRow choice="radarOn" glyph="rainy-outline" label={t('layers.radar')} />
+            <LayerRow choice="radarOn" icon="rainy-outline" label={t('layers.radar')} />
             <LayerRow
               choice="temperaturesOn"
-              glyph="thermometer-outline"
+              icon="thermometer-outline"
               label={t('layers.temperatures')}
               hint={t('layers.temperaturesHint')}
             />

@@ -5,13 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMapChoices } from '../../state/radar/mapChoices.ts';
 import { usePlayback } from '../../state/radar/usePlayback.ts';
 import { gap, themedStyles, TOUCH_SIZE } from '../../theme/index.ts';
-import { CellSheet } from './CellSheet.tsx';
+import { CellSheet } from './cell/CellSheet.tsx';
 import { Legend } from './Legend.tsx';
 import { LiveMap, type LiveMapHandle } from './LiveMap.tsx';
 import { MapButtons } from './MapButtons.tsx';
-import { OutlookPanel } from './OutlookPanel.tsx';
+import { OutlookPanel } from './panel/OutlookPanel.tsx';
 import { StatusHeader } from './StatusHeader.tsx';
-import { TimeControls } from './TimeControls.tsx';
+import { TimeControls } from './time/TimeControls.tsx';
 import { useSize } from './useSize.ts';
 
 /** The sheet leaves the rest of the map for the cell that it describes. */

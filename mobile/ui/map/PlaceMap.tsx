@@ -12,12 +12,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { weakMapMemoize } from 'reselect';
 
-import type { Look } from '../../core/scene/group.ts';
+import type { MapTheme } from '../../core/scene/group.ts';
 import { placeScene } from '../../core/scene/scene.ts';
 import { fittedView } from '../../core/scene/view.ts';
 import { gap } from '../../theme/index.ts';
-import { MapSurface } from './MapSurface';
-import type { SurfaceHandle } from './surfaceTypes.ts';
+import { MapSurface } from './surface/MapSurface';
+import type { SurfaceHandle } from './surface/surfaceTypes.ts';
 import { useSize } from './useSize.ts';
 
 interface Props {
@@ -48,7 +48,7 @@ function boundsAround(place: Target, cell: StormCell | undefined): Bounds {
 
 /** A small map of one place, for picking it or for showing the cell that threatened it. */
 export function PlaceMap({ testID, place, cell, onPick }: Props): ReactElement {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation();
   const [size, onLayout] = useSize();
   const surface = useRef<SurfaceHandle>(null);
   const picked = useRef<Point>(null);
@@ -60,7 +60,7 @@ export function PlaceMap({ testID, place, cell, onPick }: Props): ReactElement {
   const draw = useMemo(() => {
     const target =
       lat === undefined || lon === undefined || !radiusKm ? null : { lat, lon, radiusKm };
-    return weakMapMemoize((look: Look) => placeScene(look, target, cell, t('still')));
+    return weakMapMemoize((theme: MapTheme) => placeScene(theme, target, cell, t('still')));
   }, [lat, lon, radiusKm, cell, t]);
 
   // The map goes to a place chosen elsewhere, but stays put under the finger that picked one.

@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { hasFailed } from '../../core/radar/run.ts';
-import { useOnline } from '../../state/connection.ts';
-import { useLanguage } from '../../state/language.ts';
+import { useLanguage } from '../../state/device/language.ts';
+import { useOnline } from '../../state/platform/connection.ts';
 import { useTimeline } from '../../state/radar/timelineStore.ts';
 import { useListingStatus } from '../../state/radar/useListing.ts';
 import { useRadar } from '../../state/radar/useRadar.ts';
 import { gap, TOUCH_SIZE } from '../../theme/index.ts';
-import { showToast } from '../Toast.tsx';
+import { showToast } from '../kit/Toast.tsx';
 import { Capsule } from './Capsule.tsx';
 
 /** One toast for each spell of failures. Offline, the banner has said it already. */
 function useFailureToast(reachable: boolean): void {
-  const message = useTranslation('map').t('tilesFailed');
+  const message = useTranslation().t('tilesFailed');
   const failing = useTimeline(({ run, incoming }) =>
     [run, incoming].some((held) => held?.frames.some(hasFailed)),
   );
@@ -25,7 +25,7 @@ function useFailureToast(reachable: boolean): void {
 }
 
 function Notices(): ReactElement {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation();
   const language = useLanguage();
   const online = useOnline();
   const status = useListingStatus();
@@ -34,11 +34,11 @@ function Notices(): ReactElement {
 
   if (latestMs === null) {
     if (!online)
-      return <Capsule warning glyph="cloud-offline-outline" text={t('header.offlineEmpty')} />;
+      return <Capsule warning icon="cloud-offline-outline" text={t('header.offlineEmpty')} />;
     if (status === 'unreachable')
-      return <Capsule warning glyph="cloud-offline-outline" text={t('header.unreachableEmpty')} />;
+      return <Capsule warning icon="cloud-offline-outline" text={t('header.unreachableEmpty')} />;
     if (status === 'empty')
-      return <Capsule warning glyph="warning-outline" text={t('header.empty')} />;
+      return <Capsule warning icon="warning-outline" text={t('header.empty')} />;
     return <Capsule text={t('header.waiting')} />;
   }
 
@@ -53,23 +53,23 @@ function Notices(): ReactElement {
       <Capsule
         testID="updated"
         warning={late}
-        glyph={late ? 'time-outline' : undefined}
+        icon={late ? 'time-outline' : undefined}
         text={t('header.updated', { time })}
         spoken={late ? t('header.late', { time }) : undefined}
       />
       {(!online || status === 'unreachable') && (
         <Capsule
           warning
-          glyph="cloud-offline-outline"
+          icon="cloud-offline-outline"
           text={t(online ? 'header.unreachable' : 'header.offline', { time })}
         />
       )}
       {freshness === 'outdated' && (
-        <Capsule warning glyph="warning-outline" text={t('header.outdated')} />
+        <Capsule warning icon="warning-outline" text={t('header.outdated')} />
       )}
-      {mode === 'stand-in' && <Capsule glyph="flask-outline" text={t('header.simulated')} />}
+      {mode === 'stand-in' && <Capsule icon="flask-outline" text={t('header.simulated')} />}
       {mode === 'replay' && (
-        <Capsule glyph="film-outline" text={t('header.replay', { date: date() })} />
+        <Capsule icon="film-outline" text={t('header.replay', { date: date() })} />
       )}
     </>
   );

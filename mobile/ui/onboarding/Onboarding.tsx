@@ -2,19 +2,19 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
+import { changeSettings, finishOnboarding } from '../../state/device/settings.ts';
 import {
   askAlways,
   askWhileUsing,
   canBecomeAlways,
   isAllowed,
-} from '../../state/locationAccess.ts';
+} from '../../state/position/locationAccess.ts';
 import { askForNotifications } from '../../state/push/access.ts';
-import { changeSettings, finishOnboarding } from '../../state/settings.ts';
-import { Copy } from '../Copy.tsx';
-import type { GlyphName } from '../Glyph.tsx';
-import { Intro } from '../Intro.tsx';
-import { Page } from '../Page.tsx';
-import { Pill } from '../Pill.tsx';
+import { AppText } from '../kit/AppText.tsx';
+import type { IconName } from '../kit/Icon.tsx';
+import { Intro } from '../kit/Intro.tsx';
+import { Page } from '../kit/Page.tsx';
+import { PillButton } from '../kit/PillButton.tsx';
 import { LanguageChoice } from '../settings/LanguageChoice.tsx';
 
 type Stage = 'language' | 'notifications' | 'whileUsing' | 'always';
@@ -22,7 +22,7 @@ type Next = Stage | 'done';
 
 interface StageRules {
   step: number;
-  glyph: GlyphName;
+  icon: IconName;
   /** Where declining leads. */
   next: Next;
   /** Raises the system's prompt, and may choose another next stage. */
@@ -32,16 +32,16 @@ interface StageRules {
 const STEPS = 3;
 
 const STAGES: Record<Stage, StageRules> = {
-  language: { step: 1, glyph: 'thunderstorm-outline', next: 'notifications' },
+  language: { step: 1, icon: 'thunderstorm-outline', next: 'notifications' },
   notifications: {
     step: 2,
-    glyph: 'notifications-outline',
+    icon: 'notifications-outline',
     next: 'whileUsing',
     ask: () => askForNotifications().then(() => undefined),
   },
   whileUsing: {
     step: 3,
-    glyph: 'navigate-outline',
+    icon: 'navigate-outline',
     next: 'done',
     async ask() {
       const access = await askWhileUsing();
@@ -51,7 +51,7 @@ const STAGES: Record<Stage, StageRules> = {
   },
   always: {
     step: 3,
-    glyph: 'walk-outline',
+    icon: 'walk-outline',
     next: 'done',
     ask: () => askAlways().then(() => undefined),
   },
@@ -60,7 +60,7 @@ const STAGES: Record<Stage, StageRules> = {
 export function Onboarding(): ReactElement {
   const { t } = useTranslation('app', { keyPrefix: 'onboarding' });
   const [stage, setStage] = useState<Stage>('language');
-  const { step, glyph, next, ask } = STAGES[stage];
+  const { step, icon, next, ask } = STAGES[stage];
 
   function moveTo(target: Next): void {
     if (target === 'done') finishOnboarding();
@@ -76,19 +76,19 @@ export function Onboarding(): ReactElement {
   }
 
   const header = (
-    <Copy kind="group" style={styles.step}>
+    <AppText kind="group" style={styles.step}>
       {t('step', { step, steps: STEPS })}
-    </Copy>
+    </AppText>
   );
   const footer = (
     <>
-      {ask && <Pill kind="quiet" label={t('skip')} onPress={() => moveTo(next)} />}
-      <Pill testID="onboarding-next" label={t('next')} onPress={accept} />
+      {ask && <PillButton kind="quiet" label={t('skip')} onPress={() => moveTo(next)} />}
+      <PillButton testID="onboarding-next" label={t('next')} onPress={accept} />
     </>
   );
   return (
     <Page header={header} footer={footer}>
-      <Intro glyph={glyph} title={t(`${stage}.title`)} body={t(`${stage}.body`)} />
+      <Intro icon={icon} title={t(`${stage}.title`)} body={t(`${stage}.body`)} />
       {stage === 'language' && <LanguageChoice />}
     </Page>
   );

@@ -2,24 +2,27 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { reportStatus } from '../../core/position/reportStatus.ts';
-import { switchCurrentPosition, useFollowsInBackground } from '../../state/currentPosition.ts';
-import { useUserPosition } from '../../state/location.ts';
+import { usePhoneNow } from '../../state/clock.ts';
+import { changeSettings, useSettings } from '../../state/device/settings.ts';
+import { useStored } from '../../state/device/stored.ts';
+import { useDeviceSyncState } from '../../state/device/sync.ts';
+import { openSystemSettings } from '../../state/platform/systemSettings.ts';
+import {
+  switchCurrentPosition,
+  useFollowsInBackground,
+} from '../../state/position/currentPosition.ts';
+import { useUserPosition } from '../../state/position/location.ts';
 import {
   askAlways,
   askWhileUsing,
   canBecomeAlways,
   useLocationAccess,
-} from '../../state/locationAccess.ts';
-import { usePhoneNow } from '../../state/phoneClock.ts';
-import { changeSettings, useSettings } from '../../state/settings.ts';
-import { useStored } from '../../state/stored.ts';
-import { useDeviceSyncState } from '../../state/sync.ts';
-import { openSystemSettings } from '../../state/systemSettings.ts';
-import { Card, CardBody } from '../Card.tsx';
-import { Notice } from '../Notice.tsx';
-import { Row } from '../Row.tsx';
-import { Toggle } from '../Toggle.tsx';
-import { useSettingsWayOut } from '../Warnings.tsx';
+} from '../../state/position/locationAccess.ts';
+import { Card, CardBody } from '../kit/Card.tsx';
+import { Notice } from '../kit/Notice.tsx';
+import { Row } from '../kit/Row.tsx';
+import { Toggle } from '../kit/Toggle.tsx';
+import { useSettingsWayOut } from '../shell/Warnings.tsx';
 import { RadiusPicker } from './RadiusPicker.tsx';
 import { SyncMark } from './SyncMark.tsx';
 import { ThreatStatus } from './ThreatStatus.tsx';
@@ -59,7 +62,7 @@ function FollowWarning(): ReactElement | null {
   return (
     <Notice
       quiet
-      glyph="information-circle-outline"
+      icon="information-circle-outline"
       message={t('position.lastKnown')}
       action={canBecomeAlways(access) ? action : undefined}
     />
@@ -90,7 +93,7 @@ export function CurrentPosition(): ReactElement {
         {denied && (
           <Notice
             quiet
-            glyph="information-circle-outline"
+            icon="information-circle-outline"
             message={t('position.denied')}
             {...wayOut}
           />

@@ -3,7 +3,7 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Confirm } from '../Confirm.tsx';
+import { Confirm } from '../kit/Confirm.tsx';
 
 /** Asks before the page is left with unsaved changes, by any button or gesture. */
 export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactElement | null {

@@ -4,12 +4,12 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PointError } from '../../core/places/placeForm.ts';
-import { useLanguage } from '../../state/language.ts';
-import { Card, CardBody } from '../Card.tsx';
-import { Copy } from '../Copy.tsx';
-import { FieldError } from '../Field.tsx';
+import { useLanguage } from '../../state/device/language.ts';
+import { AppText } from '../kit/AppText.tsx';
+import { Card, CardBody } from '../kit/Card.tsx';
+import { FieldError } from '../kit/Field.tsx';
+import { MapFrame } from '../kit/MapFrame.tsx';
 import { PlaceMap } from '../map/PlaceMap.tsx';
-import { MapFrame } from '../MapFrame.tsx';
 import { TownSearch } from './TownSearch.tsx';
 
 interface Props {
@@ -36,9 +36,9 @@ export function LocationField({ point, radiusKm, error, onChange }: Props): Reac
         {error ? (
           <FieldError>{t(`form.pointError.${error}`)}</FieldError>
         ) : (
-          <Copy kind="caption">
+          <AppText kind="caption">
             {point ? `${point.lat.toFixed(4)}°, ${point.lon.toFixed(4)}°` : t('form.pickHint')}
-          </Copy>
+          </AppText>
         )}
       </CardBody>
     </Card>

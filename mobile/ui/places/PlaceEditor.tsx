@@ -2,11 +2,11 @@ import { MAX_PLACES, type Point } from '@storm-alert/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePlaces } from '../../state/places.ts';
-import { Intro } from '../Intro.tsx';
-import { StackPage } from '../Page.tsx';
+import { usePlaces } from '../../state/device/places.ts';
+import { randomUUID } from '../../state/platform/uuid';
+import { Intro } from '../kit/Intro.tsx';
+import { StackPage } from '../kit/Page.tsx';
 import { PlaceForm } from './PlaceForm.tsx';
-import { randomUUID } from '../../state/uuid';
 
 /** The form for a saved place or a new one, or the reason why there can be none. */
 export function PlaceEditor({ id, start }: { id?: string; start: Point | null }): ReactElement {
@@ -19,9 +19,9 @@ export function PlaceEditor({ id, start }: { id?: string; start: Point | null })
   if (editing) return <PlaceForm id={editing.id} editing={editing} start={null} />;
   if (!id && others.length < MAX_PLACES) return <PlaceForm id={newId} start={start} />;
   return (
-    <StackPage title={t(id ? 'form.editTitle' : 'form.addTitle')}>
+    <StackPage title={t(id ? 'form.editTitle' : 'places.add')}>
       <Intro
-        glyph="location-outline"
+        icon="location-outline"
         body={id ? t('form.gone') : t('places.full', { max: MAX_PLACES })}
       />
     </StackPage>

@@ -12,14 +12,14 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import { placeFormSchema, type PlaceDraft, type PointError } from '../../core/places/placeForm.ts';
-import { savePlace } from '../../state/places.ts';
-import { Card, CardBody } from '../Card.tsx';
-import { Copy } from '../Copy.tsx';
-import { Field, FieldError } from '../Field.tsx';
-import { StackPage } from '../Page.tsx';
-import { Pill } from '../Pill.tsx';
-import { Row } from '../Row.tsx';
-import { Toggle } from '../Toggle.tsx';
+import { savePlace } from '../../state/device/places.ts';
+import { AppText } from '../kit/AppText.tsx';
+import { Card, CardBody } from '../kit/Card.tsx';
+import { Field, FieldError } from '../kit/Field.tsx';
+import { StackPage } from '../kit/Page.tsx';
+import { PillButton } from '../kit/PillButton.tsx';
+import { Row } from '../kit/Row.tsx';
+import { Toggle } from '../kit/Toggle.tsx';
 import { DiscardGuard } from './DiscardGuard.tsx';
 import { LocationField } from './LocationField.tsx';
 import { RadiusPicker } from './RadiusPicker.tsx';
@@ -80,8 +80,8 @@ export function PlaceForm(props: Props): ReactElement {
 
   return (
     <StackPage
-      title={t(props.editing ? 'form.editTitle' : 'form.addTitle')}
-      footer={<Pill label={t('form.save')} onPress={save} />}
+      title={t(props.editing ? 'form.editTitle' : 'places.add')}
+      footer={<PillButton label={t('form.save')} onPress={save} />}
       scrollRef={scroll}
     >
       <LocationField
@@ -92,7 +92,7 @@ export function PlaceForm(props: Props): ReactElement {
       />
       <Card>
         <CardBody>
-          <Copy kind="row">{t('form.name')}</Copy>
+          <AppText kind="row">{t('form.name')}</AppText>
           {/* Above the field, where the keyboard cannot cover it. */}
           {errors.name && (
             <FieldError>{t('form.nameError', { max: MAX_PLACE_NAME_LENGTH })}</FieldError>
@@ -102,12 +102,12 @@ export function PlaceForm(props: Props): ReactElement {
             label={t('form.name')}
             value={name.value}
             onChangeText={name.onChange}
-            invalid={Boolean(errors.name)}
+            error={Boolean(errors.name)}
             returnKeyType="done"
           />
         </CardBody>
         <CardBody>
-          <Copy kind="row">{t('form.radius')}</Copy>
+          <AppText kind="row">{t('form.radius')}</AppText>
           <RadiusPicker label={t('form.radius')} value={radius.value} onChange={radius.onChange} />
         </CardBody>
         <Row label={t('form.alerts')}>

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { usePlaces } from '../../state/places.ts';
+import { usePlaces } from '../../state/device/places.ts';
 import { gap } from '../../theme/index.ts';
-import { Card, CardBody } from '../Card.tsx';
-import { IconButton } from '../IconButton.tsx';
-import { Copy } from '../Copy.tsx';
-import { TabPage } from '../Page.tsx';
-import { Pill } from '../Pill.tsx';
-import { DeliveryWarnings, EditWarnings } from '../Warnings.tsx';
+import { AppText } from '../kit/AppText.tsx';
+import { Card, CardBody } from '../kit/Card.tsx';
+import { IconButton } from '../kit/IconButton.tsx';
+import { TabPage } from '../kit/Page.tsx';
+import { PillButton } from '../kit/PillButton.tsx';
+import { DeliveryWarnings, EditWarnings } from '../shell/Warnings.tsx';
 import { CurrentPosition } from './CurrentPosition.tsx';
 import { PlaceRow } from './PlaceRow.tsx';
 
@@ -23,12 +23,12 @@ export function PlaceList(): ReactElement {
     <>
       <IconButton
         raised
-        glyph="time-outline"
+        icon="time-outline"
         label={t('alert.history')}
         onPress={() => router.push('/history')}
       />
       {places.length > 0 && (
-        <IconButton raised glyph="add" label={t('places.add')} onPress={openForm} />
+        <IconButton raised icon="add" label={t('places.add')} onPress={openForm} />
       )}
     </>
   );
@@ -43,8 +43,8 @@ export function PlaceList(): ReactElement {
         ))}
         {places.length === 0 && (
           <CardBody>
-            <Copy style={styles.prompt}>{t('places.empty')}</Copy>
-            <Pill glyph="add" label={t('places.add')} onPress={openForm} />
+            <AppText style={styles.prompt}>{t('places.empty')}</AppText>
+            <PillButton icon="add" label={t('places.add')} onPress={openForm} />
           </CardBody>
         )}
       </Card>

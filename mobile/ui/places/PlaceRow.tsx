@@ -4,13 +4,13 @@ import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { deletePlace, savePlace } from '../../state/places.ts';
-import { sync } from '../../state/sync.ts';
+import { deletePlace, savePlace } from '../../state/device/places.ts';
+import { sync } from '../../state/device/sync.ts';
 import { corner, gap, themedStyles } from '../../theme/index.ts';
-import { Confirm } from '../Confirm.tsx';
-import { Copy } from '../Copy.tsx';
-import { IconButton } from '../IconButton.tsx';
-import { Toggle } from '../Toggle.tsx';
+import { AppText } from '../kit/AppText.tsx';
+import { Confirm } from '../kit/Confirm.tsx';
+import { IconButton } from '../kit/IconButton.tsx';
+import { Toggle } from '../kit/Toggle.tsx';
 import { SyncMark } from './SyncMark.tsx';
 import { ThreatStatus } from './ThreatStatus.tsx';
 
@@ -23,9 +23,9 @@ export const PlaceRow = memo(function PlaceRow(place: Place): ReactElement {
   return (
     <View testID="place-row" style={styles.row}>
       <View style={styles.line}>
-        <Copy kind="value" style={styles.name}>
+        <AppText kind="value" style={styles.name}>
           {name}
-        </Copy>
+        </AppText>
         <Toggle
           label={t('places.alertsFor', { name })}
           on={alertsOn}
@@ -35,22 +35,22 @@ export const PlaceRow = memo(function PlaceRow(place: Place): ReactElement {
       <ThreatStatus lat={lat} lon={lon} radiusKm={radiusKm} />
       <View style={styles.foot}>
         <View style={styles.facts}>
-          <Copy kind="label" tone="accentText" style={styles.chip}>
+          <AppText kind="label" tone="accentText" style={styles.chip}>
             {t('common.km', { km: radiusKm })}
-          </Copy>
+          </AppText>
           <SyncMark state={syncState} />
-          {!alertsOn && <Copy kind="caption">{t('places.alertsOff')}</Copy>}
+          {!alertsOn && <AppText kind="caption">{t('places.alertsOff')}</AppText>}
         </View>
         {syncState === 'failed' && (
-          <IconButton glyph="refresh" label={t('common.retry')} onPress={sync} />
+          <IconButton icon="refresh" label={t('common.retry')} onPress={sync} />
         )}
         <IconButton
-          glyph="create-outline"
+          icon="create-outline"
           label={t('places.edit', { name })}
           onPress={() => router.push({ pathname: '/place', params: { id } })}
         />
         <IconButton
-          glyph="trash-outline"
+          icon="trash-outline"
           label={t('places.remove', { name })}
           onPress={() => setDeleting(true)}
         />

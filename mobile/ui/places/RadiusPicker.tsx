@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { corner, themedStyles } from '../../theme/index.ts';
-import { Copy } from '../Copy.tsx';
-import { Tap } from '../Tap.tsx';
+import { AppText } from '../kit/AppText.tsx';
+import { TouchTarget } from '../kit/TouchTarget.tsx';
 
 interface Props {
   label: string;
@@ -19,17 +19,17 @@ export function RadiusPicker({ label, value, onChange }: Props): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {RADII_KM.map((km) => (
-        <Tap
+        <TouchTarget
           key={km}
           role="radio"
           aria-checked={km === value}
           onPress={() => onChange(km)}
           style={[styles.segment, km === value && styles.chosen]}
         >
-          <Copy kind="label" tone={km === value ? 'onAccent' : 'secondary'}>
+          <AppText kind="label" tone={km === value ? 'onAccent' : 'secondary'}>
             {t('common.km', { km })}
-          </Copy>
-        </Tap>
+          </AppText>
+        </TouchTarget>
       ))}
     </View>
   );

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SyncState } from '../../core/stored/outbox.ts';
 import { gap } from '../../theme/index.ts';
-import { Copy } from '../Copy.tsx';
-import { Glyph } from '../Glyph.tsx';
+import { AppText } from '../kit/AppText.tsx';
+import { Icon } from '../kit/Icon.tsx';
 
-const GLYPHS = {
+const ICONS = {
   synced: 'cloud-done-outline',
   pending: 'time-outline',
   failed: 'alert-circle',
@@ -18,10 +18,10 @@ export function SyncMark({ state }: { state: SyncState }): ReactElement {
   const tone = state === 'failed' ? 'danger' : 'secondary';
   return (
     <View style={styles.mark}>
-      <Glyph name={GLYPHS[state]} size={15} tone={tone} />
-      <Copy kind="caption" tone={tone}>
+      <Icon name={ICONS[state]} size={15} tone={tone} />
+      <AppText kind="caption" tone={tone}>
         {t(`sync.${state}`)}
-      </Copy>
+      </AppText>
     </View>
   );
 }

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { searchTowns } from '../../core/places/townSearch.ts';
-import { useLanguage } from '../../state/language.ts';
+import { useLanguage } from '../../state/device/language.ts';
 import { gap } from '../../theme/index.ts';
-import { Copy } from '../Copy.tsx';
-import { Field } from '../Field.tsx';
-import { IconButton } from '../IconButton.tsx';
-import { Tap } from '../Tap.tsx';
+import { AppText } from '../kit/AppText.tsx';
+import { Field } from '../kit/Field.tsx';
+import { TouchTarget } from '../kit/TouchTarget.tsx';
 
 const SHOWN_TOWNS = 6;
 
@@ -28,7 +27,7 @@ export function TownSearch({ onChoose }: { onChoose: (town: Town) => void }): Re
   return (
     <>
       <Field
-        glyph="search"
+        icon="search"
         label={t('form.search')}
         placeholder={t('form.search')}
         value={query}
@@ -36,23 +35,30 @@ export function TownSearch({ onChoose }: { onChoose: (town: Town) => void }): Re
         onSubmitEditing={() => towns[0] && choose(towns[0])}
         autoCorrect={false}
         returnKeyType="search"
-      >
-        {query !== '' && (
-          <IconButton glyph="close" label={t('form.clearSearch')} onPress={() => setQuery('')} />
-        )}
-      </Field>
+        action={
+          query === ''
+            ? undefined
+            : { icon: 'close', label: t('form.clearSearch'), onPress: () => setQuery('') }
+        }
+      />
       {towns.length > 0 && (
         <View>
           {towns.map((town) => (
-            <Tap key={`${town.lat},${town.lon}`} onPress={() => choose(town)} style={styles.town}>
-              <Copy kind="row">
-                {townName(town, language)} <Copy tone="secondary">({town.province})</Copy>
-              </Copy>
-            </Tap>
+            <TouchTarget
+              key={`${town.lat},${town.lon}`}
+              onPress={() => choose(town)}
+              style={styles.town}
+            >
+              <AppText kind="row">
+                {townName(town, language)} <AppText tone="secondary">({town.province})</AppText>
+              </AppText>
+            </TouchTarget>
           ))}
         </View>
       )}
-      {towns.length === 0 && query.trim() !== '' && <Copy kind="caption">{t('form.noTown')}</Copy>}
+      {towns.length === 0 && query.trim() !== '' && (
+        <AppText kind="caption">{t('form.noTown')}</AppText>
+      )}
     </>
   );
 }

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRadar } from '../../state/radar/useRadar.ts';
-import { Card } from '../Card.tsx';
-import { Glyph } from '../Glyph.tsx';
-import { Notice } from '../Notice.tsx';
-import { StackPage } from '../Page.tsx';
-import { Row, TapRow } from '../Row.tsx';
+import { Card } from '../kit/Card.tsx';
+import { Icon } from '../kit/Icon.tsx';
+import { Notice } from '../kit/Notice.tsx';
+import { StackPage } from '../kit/Page.tsx';
+import { Row, ButtonRow } from '../kit/Row.tsx';
 
 const LIMITS = [
   ['lightning', 'flash-outline'],
@@ -35,9 +35,15 @@ export function AboutData(): ReactElement {
         {mode === null && <Row label={t('noSources')} />}
         {credits.map(({ name, licence, url }) =>
           url.startsWith('https://') ? (
-            <TapRow key={name} role="link" label={name} hint={licence} onPress={() => openURL(url)}>
-              <Glyph name="open-outline" size={18} tone="secondary" />
-            </TapRow>
+            <ButtonRow
+              key={name}
+              role="link"
+              label={name}
+              hint={licence}
+              onPress={() => openURL(url)}
+            >
+              <Icon name="open-outline" size={18} tone="secondary" />
+            </ButtonRow>
           ) : (
             <Row key={name} label={name} hint={licence} />
           ),

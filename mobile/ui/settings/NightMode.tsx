@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { changeSettings, useSettings } from '../../state/settings.ts';
-import { Card } from '../Card.tsx';
-import { Row } from '../Row.tsx';
-import { Toggle } from '../Toggle.tsx';
+import { changeSettings, useSettings } from '../../state/device/settings.ts';
+import { Card } from '../kit/Card.tsx';
+import { Row } from '../kit/Row.tsx';
+import { Toggle } from '../kit/Toggle.tsx';
 import { TimeField } from './TimeField';
 
 export function NightMode(): ReactElement {

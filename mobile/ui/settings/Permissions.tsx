@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { askWhileUsing, useLocationAccess } from '../../state/locationAccess.ts';
+import { openSystemSettings } from '../../state/platform/systemSettings.ts';
+import { askWhileUsing, useLocationAccess } from '../../state/position/locationAccess.ts';
 import { askForNotifications, useNotificationAccess } from '../../state/push/access.ts';
-import { openSystemSettings } from '../../state/systemSettings.ts';
-import { Card } from '../Card.tsx';
-import type { GlyphName } from '../Glyph.tsx';
-import { Row, TapRow } from '../Row.tsx';
+import { Card } from '../kit/Card.tsx';
+import type { IconName } from '../kit/Icon.tsx';
+import { Row, ButtonRow } from '../kit/Row.tsx';
 
 interface Props {
-  icon: GlyphName;
+  icon: IconName;
   subject: 'notifications' | 'location';
   access: 'granted' | 'always' | 'whileUsing' | 'denied' | 'unasked' | null;
   ask: () => unknown;
@@ -19,7 +19,7 @@ interface Props {
 function PermissionRow({ icon, subject, access, ask }: Props): ReactElement {
   const { t } = useTranslation('app', { keyPrefix: 'settings.permissions' });
   const words = { icon, label: t(subject), hint: access ? t(access) : '–' };
-  return access === 'unasked' ? <TapRow {...words} onPress={ask} /> : <Row {...words} />;
+  return access === 'unasked' ? <ButtonRow {...words} onPress={ask} /> : <Row {...words} />;
 }
 
 export function Permissions(): ReactElement {
@@ -40,7 +40,7 @@ export function Permissions(): ReactElement {
         ask={askWhileUsing}
       />
       {openSystemSettings ? (
-        <TapRow {...system} onPress={openSystemSettings} />
+        <ButtonRow {...system} onPress={openSystemSettings} />
       ) : (
         <Row {...system} hint={t('common.browserSettings')} />
       )}

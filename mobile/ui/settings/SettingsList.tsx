@@ -3,18 +3,18 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { changeSettings, useSettings } from '../../state/settings.ts';
-import { Card } from '../Card.tsx';
-import { Choices } from '../Choices.tsx';
-import { LevelBadge } from '../LevelBadge.tsx';
-import { TabPage } from '../Page.tsx';
-import { Row, TapRow } from '../Row.tsx';
-import { EditWarnings } from '../Warnings.tsx';
+import { changeSettings, useSettings } from '../../state/device/settings.ts';
+import { Card } from '../kit/Card.tsx';
+import { Choices } from '../kit/Choices.tsx';
+import { LevelBadge } from '../kit/LevelBadge.tsx';
+import { TabPage } from '../kit/Page.tsx';
+import { Row, ButtonRow } from '../kit/Row.tsx';
+import { EditWarnings } from '../shell/Warnings.tsx';
 import { LanguageChoice } from './LanguageChoice.tsx';
 import { NightMode } from './NightMode.tsx';
 import { Permissions } from './Permissions.tsx';
 
-const DELIVERY_GLYPHS = {
+const DELIVERY_ICONS = {
   silent: 'chatbox-outline',
   vibrate: 'pulse-outline',
   sound: 'volume-high-outline',
@@ -31,7 +31,7 @@ export function SettingsList(): ReactElement {
         label={t('delivery.title')}
         options={DELIVERY_MODES.map((value) => ({
           value,
-          icon: DELIVERY_GLYPHS[value],
+          icon: DELIVERY_ICONS[value],
           label: t(`delivery.${value}.name`),
           hint: t(`delivery.${value}.hint`),
         }))}
@@ -58,7 +58,7 @@ export function SettingsList(): ReactElement {
           label={t('settings.coverage.title')}
           hint={t('settings.coverage.body')}
         />
-        <TapRow
+        <ButtonRow
           icon="information-circle-outline"
           label={t('about.title')}
           onPress={() => router.push('/about')}

@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { LOCALE_TAG } from '../../core/i18n/locales.ts';
-import { useLanguage } from '../../state/language.ts';
+import { useLanguage } from '../../state/device/language.ts';
 import { corner, gap, themedStyles } from '../../theme/index.ts';
-import { Copy } from '../Copy.tsx';
-import { Tap } from '../Tap.tsx';
+import { AppText } from '../kit/AppText.tsx';
+import { TouchTarget } from '../kit/TouchTarget.tsx';
 
 export interface TimeFieldProps {
   label: string;
@@ -39,15 +39,15 @@ export function TimeField({ label, value, onChange }: TimeFieldProps): ReactElem
     );
   }
   return (
-    <Tap
+    <TouchTarget
       aria-label={`${label} ${value}`}
       onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: true })}
       style={styles.pill}
     >
-      <Copy kind="label" tone="accentText">
+      <AppText kind="label" tone="accentText">
         {value}
-      </Copy>
-    </Tap>
+      </AppText>
+    </TouchTarget>
   );
 }
 

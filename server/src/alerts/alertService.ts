@@ -1,19 +1,18 @@
 import { setImmediate as yieldTurn } from 'node:timers/promises';
 
-import { freshnessOf, HOUR_MS, MINUTE_MS, type DeviceBody } from '@storm-alert/domain';
+import { freshnessOf, MINUTE_MS, type DeviceBody } from '@storm-alert/domain';
 
 import { wallClock } from '../clock.ts';
-import type { Published } from '../ingest/published.ts';
-import { latestOf, type Run } from '../ingest/run.ts';
+import type { ServerTime } from '../clock.ts';
 import { messageOf, type Log } from '../log.ts';
 import type { Senders } from '../push/sender.ts';
-import type { ServerTime } from '../serverTime.ts';
-import { purge } from '../store/purge.ts';
+import type { Published } from '../runs/published.ts';
+import { latestOf, type Run } from '../runs/run.ts';
 import type { Db } from '../store/tables.ts';
 import { checkFrame } from './check.ts';
 import { dispatchBatch } from './dispatch.ts';
 
-interface Parts {
+interface Deps {
   db: Db;
   published: Pick<Published, 'latestCells'>;
   senders: Senders;
@@ -25,15 +24,14 @@ interface Parts {
 export class AlertService {
   /** Aborted, and replaced, whenever there are new alerts to send. */
   private news = new AbortController();
-  private purgedMs = -Infinity;
   /** Why the last check failed, if it did. */
   error: string | null = null;
 
-  constructor(private readonly parts: Parts) {}
+  constructor(private readonly deps: Deps) {}
 
   /** Resolves to the number of alerts stored, without waiting for any to be sent. Never rejects. */
   async check(run: Run): Promise<number> {
-    const { db, published, time, log } = this.parts;
+    const { db, published, time, log } = this.deps;
     const moment = {
       frameMs: latestOf(run).timeMs,
       ancestry: run.ancestry,
@@ -45,10 +43,6 @@ export class AlertService {
       const issued = await checkFrame(db, await published.latestCells(run), moment, () =>
         this.wake(),
       );
-      if (moment.nowMs - this.purgedMs >= HOUR_MS) {
-        await purge(db, moment);
-        this.purgedMs = moment.nowMs;
-      }
       this.error = null;
       return issued;
     } catch (error) {
@@ -60,12 +54,12 @@ export class AlertService {
 
   /** Sends until the signal aborts. Each platform has its own lane, so a slow one delays no other. */
   async serve(signal: AbortSignal): Promise<void> {
-    const { senders, log } = this.parts;
+    const { senders, log } = this.deps;
     const lanes = (Object.keys(senders) as DeviceBody['platform'][]).map(async (platform) => {
       while (!signal.aborted) {
         const { signal: news } = this.news;
         const busy = await dispatchBatch({
-          ...this.parts,
+          ...this.deps,
           platform,
           sender: senders[platform],
         }).catch((error) => {

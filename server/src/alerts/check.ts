@@ -3,11 +3,12 @@ import { setImmediate as yieldTurn } from 'node:timers/promises';
 import {
   ALERT_INTENSITIES,
   etaMinutesOf,
-  sweepOf,
+  courseOf,
   type StormCell,
-  type Sweep,
+  type Course,
 } from '@storm-alert/domain';
 
+import { saveAlertCells } from '../store/newAlerts.ts';
 import type { Db } from '../store/tables.ts';
 import { activeTargetsAfter } from '../store/targets.ts';
 import { issueAlerts, type Match, type Moment } from './issue.ts';
@@ -16,16 +17,20 @@ import { matchTargets, PAGE_SIZE } from './match.ts';
 const BATCH = 200;
 
 /** Lower is more urgent: the sooner ETA, then the stronger cell, then the sooner minute. */
-function urgencyOf({ cell }: Sweep, contact: number): number {
+function urgencyOf({ cell }: Course, contact: number): number {
   return (etaMinutesOf(contact) * 4 + (4 - cell.intensity)) * 61 + Math.floor(contact);
 }
 
-async function matchesByUrgency(db: Db, sweeps: readonly Sweep[], nowMs: number): Promise<Match[]> {
+async function matchesByUrgency(
+  db: Db,
+  courses: readonly Course[],
+  nowMs: number,
+): Promise<Match[]> {
   const ranks: Match[][] = [];
   let page = await activeTargetsAfter(db, 0, PAGE_SIZE, nowMs);
   while (page.length > 0) {
-    matchTargets(page, sweeps, ({ serial }, sweep, contact) =>
-      (ranks[urgencyOf(sweep, contact)] ??= []).push({ serial, sweep }),
+    matchTargets(page, courses, ({ serial }, course, contact) =>
+      (ranks[urgencyOf(course, contact)] ??= []).push({ serial, course }),
     );
     await yieldTurn();
     page = await activeTargetsAfter(db, page.at(-1)!.serial, PAGE_SIZE, nowMs);
@@ -40,25 +45,15 @@ export async function checkFrame(
   moment: Moment,
   onStored: () => void,
 ): Promise<number> {
-  const sweeps = cells
+  const courses = cells
     .filter(({ intensity }) => intensity >= ALERT_INTENSITIES[0])
-    .map((cell) => sweepOf(cell));
-  const matches = sweeps.length > 0 ? await matchesByUrgency(db, sweeps, moment.nowMs) : [];
+    .map((cell) => courseOf(cell));
+  const matches = courses.length > 0 ? await matchesByUrgency(db, courses, moment.nowMs) : [];
   if (matches.length === 0) return 0;
 
   const matched = new Set<StormCell>();
-  for (const { sweep } of matches) matched.add(sweep.cell);
-  await db
-    .insertInto('alertCells')
-    .values(
-      [...matched].map((cell) => ({
-        frameMs: moment.frameMs,
-        cellId: cell.id,
-        json: JSON.stringify(cell),
-      })),
-    )
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  for (const { course } of matches) matched.add(course.cell);
+  await saveAlertCells(db, moment.frameMs, [...matched]);
 
   let issued = 0;
   for (let from = 0; from < matches.length; from += BATCH) {

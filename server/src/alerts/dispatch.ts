@@ -2,16 +2,14 @@ import { hash } from 'node:crypto';
 
 import { notificationText, type DeviceBody } from '@storm-alert/domain';
 
+import type { ServerTime } from '../clock.ts';
 import { messageOf, type Log } from '../log.ts';
 import { PUSH_LIFETIME_MS, type Sender } from '../push/sender.ts';
-import type { ServerTime } from '../serverTime.ts';
+import { saveOutcome, waitingAlerts, type WaitingAlert } from '../store/alertQueue.ts';
 import { alertOf } from '../store/alerts.ts';
-import type { AlertRow, Db, DeviceRow, Outcome } from '../store/tables.ts';
+import type { Db, Outcome } from '../store/tables.ts';
 
 const BATCH = 200;
-
-type Waiting = AlertRow &
-  Pick<DeviceRow, 'pushToken' | 'language' | 'timeZone'> & { alertsOn: number | null };
 
 export interface Lane {
   db: Db;
@@ -21,7 +19,7 @@ export interface Lane {
   log: Log;
 }
 
-async function send({ sender, time: { nowMs } }: Lane, row: Waiting): Promise<Outcome> {
+async function send({ sender, time: { nowMs } }: Lane, row: WaitingAlert): Promise<Outcome> {
   if (!row.alertsOn) return 'withdrawn';
   if (row.pushToken === null) return 'no_token';
   if (nowMs - row.issuedMs > PUSH_LIFETIME_MS) return 'too_late';
@@ -40,21 +38,7 @@ async function send({ sender, time: { nowMs } }: Lane, row: Waiting): Promise<Ou
  */
 export async function dispatchBatch(lane: Lane): Promise<boolean> {
   const { db, platform, log } = lane;
-  const rows: Waiting[] = await db
-    .selectFrom('alerts')
-    .innerJoin('devices', 'devices.id', 'alerts.deviceId')
-    .leftJoin('targets', (join) =>
-      join
-        .onRef('targets.id', '=', 'alerts.targetId')
-        .onRef('targets.deviceId', '=', 'alerts.deviceId'),
-    )
-    .selectAll('alerts')
-    .select(['pushToken', 'language', 'timeZone', 'alertsOn'])
-    .where('alerts.platform', '=', platform)
-    .where('outcome', 'is', null)
-    .orderBy('alerts.serial')
-    .limit(BATCH)
-    .execute();
+  const rows = await waitingAlerts(db, platform, BATCH);
   if (rows.length === 0) return false;
 
   const faults = new Map<string, number>();
@@ -73,26 +57,7 @@ export async function dispatchBatch(lane: Lane): Promise<boolean> {
 
   for (const outcome of new Set(outcomes)) {
     const these = rows.filter((_, index) => outcomes[index] === outcome);
-    await db
-      .updateTable('alerts')
-      .set({ outcome })
-      .where(
-        'serial',
-        'in',
-        these.map(({ serial }) => serial),
-      )
-      .execute();
-    if (outcome === 'dead_token') {
-      await db
-        .updateTable('devices')
-        .set({ pushToken: null })
-        .where(
-          'pushToken',
-          'in',
-          these.map(({ pushToken }) => pushToken),
-        )
-        .execute();
-    }
+    await saveOutcome(db, these, outcome);
   }
   return true;
 }

@@ -5,18 +5,18 @@ import {
   contactTimeMs,
   distanceKm,
   etaMinutesOf,
-  HOUR_MS,
   type AlertIntensity,
-  type Sweep,
+  type Course,
 } from '@storm-alert/domain';
 
 import type { Ancestry } from '../nowcast/ancestry.ts';
+import { recentAlerts, saveAlerts, targetsWithDevices } from '../store/newAlerts.ts';
 import type { AlertRow, Db } from '../store/tables.ts';
-import { decide, isNight, type PastAlert } from './rules.ts';
+import { decide, isNight } from './rules.ts';
 
 export interface Match {
   serial: number;
-  sweep: Sweep;
+  course: Course;
 }
 
 export interface Moment {
@@ -24,23 +24,6 @@ export interface Moment {
   ancestry: Ancestry;
   nowMs: number;
   wallMs: number;
-}
-
-async function recentAlerts(
-  db: Db,
-  deviceIds: string[],
-  { frameMs }: Moment,
-): Promise<Map<string, PastAlert[]>> {
-  const byDevice = new Map(deviceIds.map((id): [string, PastAlert[]] => [id, []]));
-  const rows = await db
-    .selectFrom('alerts')
-    .select(['deviceId', 'targetId', 'cellId', 'intensity', 'frameMs', 'outcome', 'delivery'])
-    .where('deviceId', 'in', deviceIds)
-    .where('frameMs', '>', frameMs - HOUR_MS)
-    .where('frameMs', '<=', frameMs)
-    .execute();
-  for (const row of rows) byDevice.get(row.deviceId)!.push(row);
-  return byDevice;
 }
 
 /**
@@ -53,50 +36,25 @@ export async function issueAlerts(
   moment: Moment,
 ): Promise<number> {
   const { frameMs, ancestry, nowMs, wallMs } = moment;
-  const found = await db
-    .selectFrom('targets')
-    .innerJoin('devices', 'devices.id', 'targets.deviceId')
-    .select([
-      'serial',
-      'targets.id',
-      'deviceId',
-      'name',
-      'lat',
-      'lon',
-      'radiusKm',
-      'alertsOn',
-      'targets.minIntensity',
-    ])
-    .select([
-      'platform',
-      'deliveryMode',
-      'nightMode',
-      'nightStart',
-      'nightEnd',
-      'timeZone',
-      'clockOffsetMs',
-    ])
-    .where(
-      'serial',
-      'in',
-      matches.map(({ serial }) => serial),
-    )
-    .execute();
+  const found = await targetsWithDevices(
+    db,
+    matches.map(({ serial }) => serial),
+  );
   if (found.length === 0) return 0;
   const targets = new Map(found.map((target) => [target.serial, target]));
   const history = await recentAlerts(
     db,
     found.map(({ deviceId }) => deviceId),
-    moment,
+    frameMs,
   );
 
   const alerts: Omit<AlertRow, 'serial'>[] = [];
-  for (const { serial, sweep } of matches) {
+  for (const { serial, course } of matches) {
     const target = targets.get(serial);
-    const { id: cellId, intensity } = sweep.cell;
+    const { id: cellId, intensity } = course.cell;
     if (!target?.alertsOn || intensity < target.minIntensity) continue;
     const { id: targetId, deviceId, lat, lon, radiusKm, deliveryMode } = target;
-    const contact = contactMinutes(sweep, lat, lon, radiusKm);
+    const contact = contactMinutes(course, lat, lon, radiusKm);
     if (contact === Infinity) continue;
     const past = history.get(deviceId)!;
     const verdict = decide(
@@ -124,8 +82,8 @@ export async function issueAlerts(
       frameMs,
       intensity: intensity as AlertIntensity,
       etaMinutes: etaMinutesOf(contact),
-      contactMs: contactTimeMs(sweep.cell, contact),
-      distanceKm: Math.round(10 * distanceKm(sweep, lat, lon)) / 10,
+      contactMs: contactTimeMs(course.cell, contact),
+      distanceKm: Math.round(10 * distanceKm(course, lat, lon)) / 10,
       issuedMs: nowMs,
       platform: target.platform,
       ...(verdict === 'suppressed'
@@ -135,11 +93,5 @@ export async function issueAlerts(
     alerts.push(alert);
     past.push(alert);
   }
-  if (alerts.length === 0) return 0;
-  const stored = await db
-    .insertInto('alerts')
-    .values(alerts)
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  return Number(stored.numInsertedOrUpdatedRows);
+  return saveAlerts(db, alerts);
 }

@@ -3,7 +3,7 @@ import {
   KM_PER_DEGREE,
   kmPerDegreeLon,
   RADII_KM,
-  type Sweep,
+  type Course,
 } from '@storm-alert/domain';
 import KDBush from 'kdbush';
 
@@ -18,8 +18,8 @@ const WIDEST_KM = Math.max(...RADII_KM) + 0.001;
 /** Calls back for each target and each cell that meets its minimum and will reach its radius. */
 export function matchTargets(
   targets: readonly TargetPoint[],
-  sweeps: readonly Sweep[],
-  onMatch: (target: TargetPoint, sweep: Sweep, contact: number) => void,
+  courses: readonly Course[],
+  onMatch: (target: TargetPoint, course: Course, contact: number) => void,
 ): void {
   const index = new KDBush(targets.length);
   for (const { lon, lat } of targets) index.add(lon, lat);
@@ -29,9 +29,9 @@ export function matchTargets(
     Infinity,
   );
 
-  for (const sweep of sweeps) {
-    if (sweep.cell.intensity < lowest) continue;
-    const [west, south, east, north] = sweep.bounds;
+  for (const course of courses) {
+    if (course.cell.intensity < lowest) continue;
+    const [west, south, east, north] = course.bounds;
     const latMargin = WIDEST_KM / KM_PER_DEGREE;
     const lonMargin = WIDEST_KM / kmPerDegreeLon(north + latMargin);
     for (const at of index.range(
@@ -41,9 +41,9 @@ export function matchTargets(
       north + latMargin,
     )) {
       const target = targets[at]!;
-      if (sweep.cell.intensity < target.minIntensity) continue;
-      const contact = contactMinutes(sweep, target.lat, target.lon, target.radiusKm);
-      if (contact < Infinity) onMatch(target, sweep, contact);
+      if (course.cell.intensity < target.minIntensity) continue;
+      const contact = contactMinutes(course, target.lat, target.lon, target.radiusKm);
+      if (contact < Infinity) onMatch(target, course, contact);
     }
   }
 }

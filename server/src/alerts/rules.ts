@@ -1,12 +1,8 @@
 import { clockTime, type DeliveryMode, type Intensity } from '@storm-alert/domain';
 
 import type { Ancestor } from '../nowcast/ancestry.ts';
-import type { AlertRow, DeviceRow } from '../store/tables.ts';
-
-export type PastAlert = Pick<
-  AlertRow,
-  'targetId' | 'cellId' | 'intensity' | 'frameMs' | 'outcome' | 'delivery'
->;
+import type { PastAlert } from '../store/newAlerts.ts';
+import type { DeviceRow } from '../store/tables.ts';
 
 type NightSettings = Pick<
   DeviceRow,

@@ -8,11 +8,11 @@ import type {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import type { AlertService } from '../alerts/alertService.ts';
+import type { ServerTime } from '../clock.ts';
 import type { FeedChoice } from '../feeds/feed.ts';
-import type { Published } from '../ingest/published.ts';
 import type { Log } from '../log.ts';
 import type { Senders } from '../push/sender.ts';
-import type { ServerTime } from '../serverTime.ts';
+import type { Published } from '../runs/published.ts';
 import type { Settings } from '../settings.ts';
 import type { Db } from '../store/tables.ts';
 
@@ -24,7 +24,7 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
-export interface ApiParts {
+export interface ApiDeps {
   db: Db;
   choice: FeedChoice;
   settings: Settings;

@@ -14,7 +14,7 @@ import {
 } from 'fastify-type-provider-zod';
 
 import { version } from '../../../package.json';
-import type { Api, ApiParts } from './api.ts';
+import type { Api, ApiDeps } from './api.ts';
 import { deviceRoutes } from './deviceRoutes.ts';
 import { BODY_LIMIT_BYTES, errorHandler, Refused } from './errors.ts';
 import { healthRoute } from './healthRoute.ts';
@@ -46,8 +46,8 @@ async function serveApp(api: Api, root: string): Promise<void> {
   });
 }
 
-export async function createApi(parts: ApiParts): Promise<Api> {
-  const { settings, log } = parts;
+export async function createApi(deps: ApiDeps): Promise<Api> {
+  const { settings, log } = deps;
   const api = fastify({
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -88,7 +88,7 @@ export async function createApi(parts: ApiParts): Promise<Api> {
   });
 
   for (const routes of [radarRoutes, deviceRoutes, healthRoute])
-    await api.register(async (scope) => routes(scope as Api, parts));
+    await api.register(async (scope) => routes(scope as Api, deps));
   api.get('/openapi.json', { schema: { hide: true } }, async () => api.swagger());
   await serveApp(api, resolve(settings.STORM_ALERT_WEB_DIR ?? join(import.meta.dirname, 'web')));
   return api;

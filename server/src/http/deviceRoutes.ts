@@ -17,7 +17,7 @@ import { z } from 'zod';
 import { findAlert, listAlerts } from '../store/alerts.ts';
 import { saveDevice } from '../store/devices.ts';
 import { currentTargetId, deleteTarget, savePlace, savePosition } from '../store/targets.ts';
-import type { Api, ApiParts } from './api.ts';
+import type { Api, ApiDeps } from './api.ts';
 import { credentialOf, idSchema, requireDevice, unknownDevice } from './auth.ts';
 import { Refused } from './errors.ts';
 
@@ -43,7 +43,7 @@ function zoneNamed(timeZone: string): string {
 }
 
 /** The routes that act for one device, proven by its secret. */
-export function deviceRoutes(api: Api, { db, time }: ApiParts): void {
+export function deviceRoutes(api: Api, { db, time }: ApiDeps): void {
   // Counted by id and secret together, so that nobody can use up another's allowance.
   const allowance = api.createRateLimit({
     max: DEVICE_REQUESTS_PER_MINUTE,

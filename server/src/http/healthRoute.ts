@@ -1,13 +1,13 @@
 import { freshnessOf, toIso } from '@storm-alert/domain';
 
-import { latestOf } from '../ingest/run.ts';
 import { pushWarning } from '../push/createSenders.ts';
-import type { Api, ApiParts } from './api.ts';
+import { latestOf } from '../runs/run.ts';
+import type { Api, ApiDeps } from './api.ts';
 
 /** 503 whenever people would not be warned: no recent radar, or a store that takes no alerts. */
 export function healthRoute(
   api: Api,
-  { published, alerts, senders, time, started }: ApiParts,
+  { published, alerts, senders, time, started }: ApiDeps,
 ): void {
   api.get('/health', async (_, reply) => {
     await started;

@@ -17,10 +17,10 @@ import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
 import { creditsOf, nextFrameAfterMs } from '../feeds/about.ts';
-import { latestOf, type FrameRecord } from '../ingest/run.ts';
 import { GRID_BOUNDS } from '../radar/grid.ts';
+import { latestOf, type FrameRecord } from '../runs/run.ts';
 import { renderTile, TILE_ZOOMS, touchesGrid, type TileAddress } from '../tiles/renderTile.ts';
-import type { Api, ApiParts } from './api.ts';
+import type { Api, ApiDeps } from './api.ts';
 import { Refused } from './errors.ts';
 
 const RETRY_MS = 30_000;
@@ -51,7 +51,7 @@ function listed(kind: RadarFrame['kind'], records: FrameRecord[] = []): RadarFra
 }
 
 /** The public routes. They are the same for everyone, so a CDN may answer them. */
-export function radarRoutes(api: Api, { published, choice, time, started }: ApiParts): void {
+export function radarRoutes(api: Api, { published, choice, time, started }: ApiDeps): void {
   const otherTiles = new LRUCache<string, Buffer, TileAddress & { field: string }>({
     maxSize: 16 * 2 ** 20,
     sizeCalculation: (png) => png.length,

@@ -1,8 +1,9 @@
+import { z } from 'zod';
+
 /** A cell that another split from or absorbed. Its alerts from frames before `untilMs` carry over. */
-export interface Ancestor {
-  cellId: string;
-  untilMs: number;
-}
+export const ancestorSchema = z.object({ cellId: z.string(), untilMs: z.number() });
+export type Ancestor = z.infer<typeof ancestorSchema>;
 
 /** By cell id: every ancestor of the last hour, grandparents included. Cells with none are absent. */
-export type Ancestry = Record<string, Ancestor[]>;
+export const ancestrySchema = z.record(z.string(), z.array(ancestorSchema));
+export type Ancestry = z.infer<typeof ancestrySchema>;

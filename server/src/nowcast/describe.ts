@@ -12,7 +12,7 @@ import {
 
 import { latOf, lonOf, pixelKm } from '../radar/grid.ts';
 import { outlineOf } from './outline.ts';
-import type { Look, Tracked } from './trackerState.ts';
+import type { Sighting, Tracked } from './trackerState.ts';
 
 /** Slower than this is within the noise of the motion, and is reported as standing still. */
 const STILL_KMH = 2;
@@ -21,15 +21,15 @@ const TREND_DB = 2.5;
 /** One step of the radar's own scale. Holding a cell that has really weakened adds false alarms. */
 const HYSTERESIS_DB = 0.5;
 
-function trendOf(looks: readonly Look[]): StormCell['trend'] {
-  if (looks.length === 1) return 'new';
-  const [first, last] = [looks[0]!, looks.at(-1)!];
+function trendOf(sightings: readonly Sighting[]): StormCell['trend'] {
+  if (sightings.length === 1) return 'new';
+  const [first, last] = [sightings[0]!, sightings.at(-1)!];
   const changeDb = last.maxDbz - first.maxDbz + 5 * Math.log10(last.areaKm2 / first.areaKm2);
   return Math.abs(changeDb) < TREND_DB ? 'steady' : changeDb > 0 ? 'growing' : 'weakening';
 }
 
-export function describe({ id, looks, pixels, col, row, east, south }: Tracked): StormCell {
-  const [now, before] = [looks.at(-1)!, looks.at(-2)];
+export function describe({ id, sightings, pixels, col, row, east, south }: Tracked): StormCell {
+  const [now, before] = [sightings.at(-1)!, sightings.at(-2)];
   // A level rises at once, but falls a frame late while the peak is still at its threshold.
   const held =
     before &&
@@ -55,7 +55,7 @@ export function describe({ id, looks, pixels, col, row, east, south }: Tracked):
     polygon: outlineOf(pixels),
     intensity: held ? before.level : now.level,
     maxDbz: now.maxDbz,
-    trend: trendOf(looks),
+    trend: trendOf(sightings),
     directionDeg: moving
       ? Math.round(Math.atan2(east, -south) / RADIANS_PER_DEGREE + 360) % 360
       : 0,

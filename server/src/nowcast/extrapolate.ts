@@ -1,6 +1,6 @@
 import { HORIZON_SLOTS, SLOT_MINUTES } from '@storm-alert/domain';
 
-import { NOT_OBSERVED, type Field } from '../radar/field.ts';
+import { UNOBSERVED, type Field } from '../radar/field.ts';
 import { GRID } from '../radar/grid.ts';
 import { speedAt, type Motion } from './motionField.ts';
 
@@ -15,8 +15,11 @@ const CORNER_Y = Float32Array.from({ length: ACROSS * DOWN }, (_, i) =>
   Math.min(height, Math.floor(i / ACROSS) * BLOCK_PX),
 );
 
-/** Adding 1 wraps "not observed" round to 0, below "no echo", so that the larger rank always wins. */
-function shifted(codes: Uint8Array, by: number): Uint8Array {
+/**
+ * Adds to each byte, modulo 256. Adding 1 turns a field's codes into ranks: unobserved (255) becomes
+ * 0, no echo 1 and any echo more, so `carry` can keep the highest. Adding 255 turns them back.
+ */
+function rotated(codes: Uint8Array, by: number): Uint8Array {
   const result = new Uint8Array(codes.length);
   for (let i = 0; i < codes.length; i++) result[i] = codes[i]! + by;
   return result;
@@ -30,8 +33,9 @@ function cornersAfter(start: Float32Array, speeds: Float32Array, minutes: number
 }
 
 /**
- * Carries each block forward to where its corners go, stretched to meet its neighbours so that
- * nothing tears. Where blocks overlap the stronger echo wins, so cores survive; where none arrives,
+ * Moves the picture in blocks of 4 × 4 pixels. Each is stretched over the box that its four moved
+ * corners span, so no gap opens between neighbours.
+ * Where blocks overlap the stronger echo wins, so cores survive; where none arrives,
  * the air came from unobserved ground and stays unobserved.
  */
 function carry(ranks: Uint8Array, xs: Int32Array, ys: Int32Array): Uint8Array {
@@ -62,9 +66,9 @@ function carry(ranks: Uint8Array, xs: Int32Array, ys: Int32Array): Uint8Array {
   return carried;
 }
 
-/** The 12 forecast frames. Each is taken from the observation itself, so nothing smears. */
+/** The 12 forecast frames. Each is moved from the observation, not from the frame before, so errors do not add up. */
 export function extrapolate(latest: Field, motion: Motion): Field[] {
-  const ranks = shifted(latest, 256 - NOT_OBSERVED);
+  const ranks = rotated(latest, 256 - UNOBSERVED);
   const [east, south] = [motion.east, motion.south].map((component) =>
     CORNER_X.map((x, i) =>
       speedAt(component, Math.min(x, width - 1), Math.min(CORNER_Y[i]!, height - 1)),
@@ -72,9 +76,9 @@ export function extrapolate(latest: Field, motion: Motion): Field[] {
   );
   return Array.from({ length: HORIZON_SLOTS }, (_, slot) => {
     const minutes = (slot + 1) * SLOT_MINUTES;
-    return shifted(
+    return rotated(
       carry(ranks, cornersAfter(CORNER_X, east!, minutes), cornersAfter(CORNER_Y, south!, minutes)),
-      NOT_OBSERVED,
+      UNOBSERVED,
     );
   });
 }

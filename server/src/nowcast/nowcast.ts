@@ -28,7 +28,7 @@ export function analyse(history: readonly Observation[], tracker: TrackerState |
         .filter(({ ancestors }) => ancestors.length > 0)
         .map(({ id, ancestors }) => [id, ancestors]),
     ),
-    tracker: { version: 1, cells: [...seen, ...missing] },
+    tracker: { version: 2, cells: [...seen, ...missing] },
     motion,
   };
 }

@@ -1,4 +1,4 @@
-import { encodeDbz, NOT_OBSERVED, type Field } from '../radar/field.ts';
+import { encodeDbz, UNOBSERVED, type Field } from '../radar/field.ts';
 import { GRID } from '../radar/grid.ts';
 
 /** Weaker echo is mostly stratiform, and often drifts differently from the storms in it. */
@@ -48,7 +48,7 @@ export function pyramidOf(field: Field): Level[] {
   if (known) return known;
   const full = new Float32Array(GRID.size);
   for (let i = 0; i < GRID.size; i++)
-    full[i] = field[i] === NOT_OBSERVED ? NaN : Math.max(0, field[i]! - FLOOR_CODE) / 2;
+    full[i] = field[i] === UNOBSERVED ? NaN : Math.max(0, field[i]! - FLOOR_CODE) / 2;
   let level: Level = { scale: 1, width: GRID.width, height: GRID.height, values: full };
   const levels: Level[] = [];
   for (let step = 0; step < HALVINGS; step++) {

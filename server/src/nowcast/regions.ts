@@ -1,6 +1,6 @@
-import { INTENSITIES, INTENSITY_DBZ, type Intensity } from '@storm-alert/domain';
+import { INTENSITY_DBZ, intensityOf, type Intensity } from '@storm-alert/domain';
 
-import { decodeDbz, encodeDbz, NOT_OBSERVED, type Field } from '../radar/field.ts';
+import { decodeDbz, encodeDbz, UNOBSERVED, type Field } from '../radar/field.ts';
 import { GRID, pixelKm } from '../radar/grid.ts';
 
 const { width, height } = GRID;
@@ -132,7 +132,7 @@ export function findRegions(field: Field): Region[] {
   const seeds: number[] = [];
   for (let row = 1; row < height - 1; row++) {
     for (let i = row * width + 1; i < (row + 1) * width - 1; i++) {
-      if (field[i]! < EDGE_CODE || field[i] === NOT_OBSERVED) continue;
+      if (field[i]! < EDGE_CODE || field[i] === UNOBSERVED) continue;
       echo[i] = field[i]!;
       seeds.push(i);
     }
@@ -151,7 +151,7 @@ export function findRegions(field: Field): Region[] {
       const heldDbz = decodeDbz(
         codes.at(-Math.ceil(LEAST_CORE_KM2 / pixelKm(seed / width) ** 2)) ?? 0,
       );
-      const level = INTENSITIES.findLast((candidate) => heldDbz >= INTENSITY_DBZ[candidate]);
+      const level = intensityOf(heldDbz);
       // Too small a core for this level; it may yet be the peak of a weaker cell.
       if (!level || level < coreLevel) continue;
       for (const i of pixels) claimed[i] = 1;

@@ -15,7 +15,7 @@ const LEAST_OVERLAP = 0.2;
 const NEAR_PX = 6;
 /** Of two relatives, the one whose peak is this much closer counts double. */
 const HALVING_DB = 5;
-const LOOKS_KEPT = 4;
+const SIGHTINGS_KEPT = 4;
 
 interface Link {
   old: Tracked;
@@ -39,7 +39,7 @@ function linksOf(
   centres.finish();
 
   return known.flatMap((old) => {
-    const last = old.looks.at(-1)!;
+    const last = old.sightings.at(-1)!;
     const minutes = (timeMs - last.timeMs) / MINUTE_MS;
     // The present motion knows the step just made; a cell that it does not cover keeps its own.
     const [east, south] = [
@@ -107,7 +107,8 @@ export function follow(
   timeMs: number,
 ): { seen: Tracked[]; missing: Tracked[] } {
   const known = previous.filter(
-    ({ looks }) => looks.at(-1)!.timeMs < timeMs && timeMs - looks.at(-1)!.timeMs <= MEMORY_MS,
+    ({ sightings }) =>
+      sightings.at(-1)!.timeMs < timeMs && timeMs - sightings.at(-1)!.timeMs <= MEMORY_MS,
   );
   const continues = new Map<number, Tracked>();
   const continued = new Set<Tracked>();
@@ -128,7 +129,9 @@ export function follow(
     const id = old?.id ?? `${(timeMs / SLOT_MS).toString(36)}-${index.toString(36)}`;
     return {
       id,
-      looks: [...(old?.looks ?? []), { timeMs, maxDbz, areaKm2, level }].slice(-LOOKS_KEPT),
+      sightings: [...(old?.sightings ?? []), { timeMs, maxDbz, areaKm2, level }].slice(
+        -SIGHTINGS_KEPT,
+      ),
       pixels,
       col,
       row,

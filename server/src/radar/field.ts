@@ -1,12 +1,12 @@
-/** Reflectivity on the grid, north row first. A byte is `NO_ECHO`, `NOT_OBSERVED` or coded dBZ. */
+/** Reflectivity on the grid, north row first. A byte is `NO_ECHO`, `UNOBSERVED` or coded dBZ. */
 export type Field = Uint8Array;
 
 export const NO_ECHO = 0;
-export const NOT_OBSERVED = 255;
+export const UNOBSERVED = 255;
 
 /** Half-dBZ steps from −31.5 to 95. A value that no weather gives is a marker for missing data. */
 export function encodeDbz(dbz: number): number {
-  return dbz > -90 && dbz <= 95 ? Math.max(1, Math.round((dbz + 32) * 2)) : NOT_OBSERVED;
+  return dbz > -90 && dbz <= 95 ? Math.max(1, Math.round((dbz + 32) * 2)) : UNOBSERVED;
 }
 
 export function decodeDbz(code: number): number {
@@ -20,5 +20,5 @@ export interface Observation {
 }
 
 export function isEcho(code: number): boolean {
-  return code !== NO_ECHO && code !== NOT_OBSERVED;
+  return code !== NO_ECHO && code !== UNOBSERVED;
 }

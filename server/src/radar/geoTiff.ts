@@ -1,11 +1,11 @@
 import { fromArrayBuffer, type GeoTIFFImage } from 'geotiff';
 
-import { encodeDbz, NO_ECHO, NOT_OBSERVED, type Field } from './field.ts';
+import { encodeDbz, NO_ECHO, UNOBSERVED, type Field } from './field.ts';
 import { checkPixelCount } from './limits.ts';
 import { placementOf, resample, type RasterLayout } from './placement.ts';
 
 const DPC_NO_ECHO = -9998;
-const OPERA_NOT_OBSERVED = -9999000;
+const OPERA_UNOBSERVED = -9999000;
 const FLOATING_POINT = 3;
 const PIXEL_IS_POINT = 2;
 
@@ -56,10 +56,10 @@ export async function decodeGeoTiff(bytes: ArrayBuffer): Promise<Field> {
   });
   const noData = image.getGDALNoData();
   // Only OPERA writes "no echo" as NaN. From anyone else it may as well mean "not observed".
-  const nanCode = noData === OPERA_NOT_OBSERVED ? NO_ECHO : NOT_OBSERVED;
+  const nanCode = noData === OPERA_UNOBSERVED ? NO_ECHO : UNOBSERVED;
   return resample(placement, values, (value) => {
     if (Number.isNaN(value)) return nanCode;
-    if (value === noData) return NOT_OBSERVED;
+    if (value === noData) return UNOBSERVED;
     return value === DPC_NO_ECHO ? NO_ECHO : encodeDbz(value);
   });
 }

@@ -1,4 +1,4 @@
-import { NOT_OBSERVED, type Field } from './field.ts';
+import { UNOBSERVED, type Field } from './field.ts';
 import { colOf, GRID, latOf } from './grid.ts';
 
 /** France's eastern border as latitude and longitude, to within about 10 km. */
@@ -25,7 +25,7 @@ function borderCol(row: number): number {
 }
 
 const higher = (a: number, b: number): number =>
-  a === NOT_OBSERVED || (b !== NOT_OBSERVED && b > a) ? b : a;
+  a === UNOBSERVED || (b !== UNOBSERVED && b > a) ? b : a;
 
 /**
  * The national composite first; the regional volumes, whose clutter is unknown, where it has no
@@ -41,9 +41,9 @@ export function mosaic(
     const border = borderCol(row);
     for (let col = 0; col < GRID.width; col++) {
       const i = row * GRID.width + col;
-      let code = national?.[i] ?? NOT_OBSERVED;
-      if (code === NOT_OBSERVED) for (const volume of volumes) code = higher(code, volume[i]!);
-      field[i] = opera && (code === NOT_OBSERVED || col < border) ? higher(code, opera[i]!) : code;
+      let code = national?.[i] ?? UNOBSERVED;
+      if (code === UNOBSERVED) for (const volume of volumes) code = higher(code, volume[i]!);
+      field[i] = opera && (code === UNOBSERVED || col < border) ? higher(code, opera[i]!) : code;
     }
   }
   return field;

@@ -1,13 +1,13 @@
 import type { File } from 'h5wasm/node';
 import proj4 from 'proj4';
 
-import { NOT_OBSERVED, type Field } from './field.ts';
+import { UNOBSERVED, type Field } from './field.ts';
 import { attribute, numberIn, reflectivityLayers } from './odimFile.ts';
 import { placementOf, resample } from './placement.ts';
 
 export function readComposite(file: File): Field {
   // A composite's grid takes in ground that no radar reaches.
-  const { data, rows, columns, codeOf } = reflectivityLayers(file, NOT_OBSERVED)[0]!;
+  const { data, rows, columns, codeOf } = reflectivityLayers(file, UNOBSERVED)[0]!;
   const projection = attribute(file, 'projdef', 'where');
   if (!projection) throw new Error('it lacks /where/projdef');
   const where = (name: string): number => numberIn(file, name, 'where');

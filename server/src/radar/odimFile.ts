@@ -1,6 +1,6 @@
 import h5wasm, { Dataset, Group, type File } from 'h5wasm/node';
 
-import { encodeDbz, NO_ECHO, NOT_OBSERVED } from './field.ts';
+import { encodeDbz, NO_ECHO, UNOBSERVED } from './field.ts';
 import { checkPixelCount } from './limits.ts';
 
 /** Horizontal reflectivity: cleaned first, then raw. */
@@ -90,7 +90,7 @@ export function reflectivityLayers(file: File, ambiguousCode: number): OdimLayer
         raw === undetect
           ? undetectCode
           : raw === nodata
-            ? NOT_OBSERVED
+            ? UNOBSERVED
             : encodeDbz(raw * gain + offset);
       return [{ dataset, data, rows, columns, codeOf }];
     });

@@ -1,7 +1,7 @@
 import { haversineKm, KM_PER_DEGREE, RADIANS_PER_DEGREE, type Point } from '@storm-alert/domain';
 import type { File } from 'h5wasm/node';
 
-import { NO_ECHO, NOT_OBSERVED, type Field } from './field.ts';
+import { NO_ECHO, UNOBSERVED, type Field } from './field.ts';
 import { GRID, latOf, lonOf } from './grid.ts';
 import { checkPixelCount } from './limits.ts';
 import { attribute, numberIn, reflectivityLayers } from './odimFile.ts';
@@ -65,16 +65,16 @@ export function columnMaximum({ site, sweeps }: Volume, point: Point): number {
     if (!(bin >= 0 && bin < bins)) continue;
     const code =
       codes[(Math.floor(((azimuth - firstRayDeg + 720) / 360) * rays) % rays) * bins + bin]!;
-    if (code !== NOT_OBSERVED && code > strongest) strongest = code;
+    if (code !== UNOBSERVED && code > strongest) strongest = code;
   }
-  return strongest < 0 ? NOT_OBSERVED : strongest;
+  return strongest < 0 ? UNOBSERVED : strongest;
 }
 
 export function volumeField(volume: Volume): Field {
   const rangeKm = Math.max(
     ...volume.sweeps.map(({ firstBinKm, bins, binKm }) => firstBinKm + bins * binKm),
   );
-  const field = new Uint8Array(GRID.size).fill(NOT_OBSERVED);
+  const field = new Uint8Array(GRID.size).fill(UNOBSERVED);
   for (let row = 0; row < GRID.height; row++) {
     const lat = latOf(row + 0.5);
     if (Math.abs(lat - volume.site.lat) * KM_PER_DEGREE > rangeKm) continue;
@@ -82,7 +82,7 @@ export function volumeField(volume: Volume): Field {
       field[row * GRID.width + col] = columnMaximum(volume, { lat, lon: lonOf(col + 0.5) });
     }
   }
-  if (field.every((code) => code === NOT_OBSERVED))
+  if (field.every((code) => code === UNOBSERVED))
     throw new Error('its radar does not reach the area');
   return field;
 }

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import proj4 from 'proj4';
 
-import { NOT_OBSERVED, type Field } from './field.ts';
+import { UNOBSERVED, type Field } from './field.ts';
 import { GRID, latOf, lonOf } from './grid.ts';
 import { checkPixelCount } from './limits.ts';
 
@@ -89,7 +89,7 @@ export function resample(
   values: ArrayLike<number>,
   codeOf: (value: number) => number,
 ): Field {
-  const field = new Uint8Array(GRID.size).fill(NOT_OBSERVED);
+  const field = new Uint8Array(GRID.size).fill(UNOBSERVED);
   for (let i = 0; i < GRID.size; i++) {
     if (sourceIndex[i]! >= 0) field[i] = codeOf(values[sourceIndex[i]!]!);
   }

@@ -4,10 +4,10 @@ export function timeInName(name: string): number | undefined {
     /(?<!\d)(?<day>\d\d)-(?<month>\d\d)-(?<year>\d{4})-(?<hour>\d\d)-(?<minute>\d\d)/;
   const yearFirst =
     /(?<!\d)(?<year>(?:19|20)\d\d)-?(?<month>\d\d)-?(?<day>\d\d)[T_ -]?(?<hour>\d\d)[:.-]?(?<minute>\d\d)/i;
-  const parts = (dayFirst.exec(name) ?? yearFirst.exec(name))?.groups;
-  if (!parts) return undefined;
+  const digits = (dayFirst.exec(name) ?? yearFirst.exec(name))?.groups;
+  if (!digits) return undefined;
   return (
-    Date.parse(`${parts.year}-${parts.month}-${parts.day}T${parts.hour}:${parts.minute}Z`) ||
+    Date.parse(`${digits.year}-${digits.month}-${digits.day}T${digits.hour}:${digits.minute}Z`) ||
     undefined
   );
 }

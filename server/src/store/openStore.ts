@@ -1,17 +1,6 @@
 import { messageOf } from '../log.ts';
 import { migrate } from './migrations/index.ts';
-import type { Db } from './tables.ts';
-
-export interface Lock {
-  lost: AbortSignal;
-  release(): void | Promise<void>;
-}
-
-export interface Store {
-  db: Db;
-  /** The right to ingest and alert, or undefined while another server has it. */
-  tryLock(): Promise<Lock | undefined>;
-}
+import type { Store } from './store.ts';
 
 export type StoreAddress = { folder: string } | { databaseUrl: string };
 

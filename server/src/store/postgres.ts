@@ -1,7 +1,7 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 
-import type { Lock, Store } from './openStore.ts';
+import type { Lock, Store } from './store.ts';
 import type { Tables } from './tables.ts';
 
 const INGEST_LOCK = 0x53746f72;

@@ -1,17 +1,8 @@
-import { partsOf, type Publication, type Run } from '../ingest/run.ts';
 import type { Db } from './tables.ts';
 
-export async function loadRunsAfter(
-  db: Db,
-  after: number,
-): Promise<{ serial: number; run: Run }[]> {
-  const rows = await db
-    .selectFrom('runs')
-    .selectAll()
-    .where('serial', '>', after)
-    .orderBy('serial')
-    .execute();
-  return rows.map(({ serial, json }) => ({ serial, run: JSON.parse(json) as Run }));
+/** Oldest first. The JSON is the reader's to validate. */
+export function loadRunsAfter(db: Db, after: number): Promise<{ serial: number; json: string }[]> {
+  return db.selectFrom('runs').selectAll().where('serial', '>', after).orderBy('serial').execute();
 }
 
 export async function loadPart(db: Db, key: string): Promise<Uint8Array | undefined> {
@@ -19,8 +10,24 @@ export async function loadPart(db: Db, key: string): Promise<Uint8Array | undefi
     ?.bytes;
 }
 
-/** Stores a run whole, keeps the one before it, and drops the rest. Resolves to its serial. */
-export function saveRun(db: Db, { run, parts }: Publication): Promise<number> {
+export function loadParts(db: Db): Promise<{ key: string; bytes: Uint8Array }[]> {
+  return db.selectFrom('parts').selectAll().execute();
+}
+
+export async function deletePart(db: Db, key: string): Promise<void> {
+  await db.deleteFrom('parts').where('key', '=', key).execute();
+}
+
+/**
+ * Stores a run whole, keeps the one before it, and drops the rest. Resolves to its serial.
+ * `keysIn` names the parts that a stored run needs.
+ */
+export function saveRun(
+  db: Db,
+  json: string,
+  parts: ReadonlyMap<string, Uint8Array>,
+  keysIn: (json: string) => string[],
+): Promise<number> {
   return db.transaction().execute(async (trx) => {
     const previous = (await loadRunsAfter(trx, 0)).at(-1);
     await trx
@@ -29,7 +36,7 @@ export function saveRun(db: Db, { run, parts }: Publication): Promise<number> {
       .execute();
     await trx
       .deleteFrom('parts')
-      .where('key', 'not in', [...partsOf(run), ...(previous ? partsOf(previous.run) : [])])
+      .where('key', 'not in', [...parts.keys(), ...(previous ? keysIn(previous.json) : [])])
       .execute();
     const stored = new Set(
       (await trx.selectFrom('parts').select('key').execute()).map(({ key }) => key),
@@ -42,11 +49,7 @@ export function saveRun(db: Db, { run, parts }: Publication): Promise<number> {
           .execute();
     }
     return (
-      await trx
-        .insertInto('runs')
-        .values({ json: JSON.stringify(run) })
-        .returning('serial')
-        .executeTakeFirstOrThrow()
+      await trx.insertInto('runs').values({ json }).returning('serial').executeTakeFirstOrThrow()
     ).serial;
   });
 }

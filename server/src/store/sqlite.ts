@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect, type DialectAdapter } from 'kysely';
 
-import type { Lock, Store } from './openStore.ts';
+import type { Lock, Store } from './store.ts';
 import type { Tables } from './tables.ts';
 
 export const DATABASE_FILE = 'storm-alert.db';

@@ -98,3 +98,4 @@ export interface Tables {
 export type Db = Kysely<Tables>;
 export type DeviceRow = Selectable<Devices>;
 export type AlertRow = Selectable<Alerts>;
+export type TargetRow = Selectable<Targets>;

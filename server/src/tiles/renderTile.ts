@@ -1,6 +1,6 @@
-import { FRAME_TILE, RADAR_BANDS, UNOBSERVED_VEIL } from '@storm-alert/domain';
+import { FRAME_TILE, RADAR_BANDS, UNOBSERVED_SHADE } from '@storm-alert/domain';
 
-import { decodeDbz, NO_ECHO, NOT_OBSERVED, type Field } from '../radar/field.ts';
+import { decodeDbz, NO_ECHO, UNOBSERVED, type Field } from '../radar/field.ts';
 import { GRID } from '../radar/grid.ts';
 import { palettePng, rowBytes } from './png.ts';
 
@@ -13,11 +13,11 @@ export interface TileAddress {
 }
 
 const { sizePx } = FRAME_TILE;
-const PALETTE = [{ colour: '#000000', opacity: 0 }, ...RADAR_BANDS, UNOBSERVED_VEIL];
-const VEIL = PALETTE.length - 1;
+const PALETTE = [{ colour: '#000000', opacity: 0 }, ...RADAR_BANDS, UNOBSERVED_SHADE];
+const GREY = PALETTE.length - 1;
 const SHADE_OF_CODE = Uint8Array.from({ length: 256 }, (_, code) =>
-  code === NOT_OBSERVED
-    ? VEIL
+  code === UNOBSERVED
+    ? GREY
     : code === NO_ECHO
       ? 0
       : 1 + RADAR_BANDS.findLastIndex(({ fromDbz }) => decodeDbz(code) >= fromDbz),
@@ -41,14 +41,14 @@ export function touchesGrid({ z, x, y }: TileAddress): boolean {
 export function renderTile(field: Field, { z, x, y }: TileAddress): Promise<Buffer> {
   const cols = samples(x, z, GRID.left, GRID.width);
   const stride = rowBytes(sizePx);
-  const rows = new Uint8Array(stride * sizePx).fill(VEIL * 0x11);
+  const rows = new Uint8Array(stride * sizePx).fill(GREY * 0x11);
   samples(y, z, GRID.top, GRID.height).forEach((row, line) => {
     rows[line * stride] = 0;
     if (row < 0) return;
     const start = row * GRID.width;
     for (let px = 0; px < sizePx; px += 2) {
-      const high = cols[px]! < 0 ? VEIL : SHADE_OF_CODE[field[start + cols[px]!]!]!;
-      const low = cols[px + 1]! < 0 ? VEIL : SHADE_OF_CODE[field[start + cols[px + 1]!]!]!;
+      const high = cols[px]! < 0 ? GREY : SHADE_OF_CODE[field[start + cols[px]!]!]!;
+      const low = cols[px + 1]! < 0 ? GREY : SHADE_OF_CODE[field[start + cols[px + 1]!]!]!;
       rows[line * stride + 1 + px / 2] = (high << 4) | low;
     }
   });

@@ -7,7 +7,7 @@ import {
   isInCoverage,
   MINUTE_MS,
   SLOT_MINUTES,
-  sweepOf,
+  courseOf,
   TRACK_MINUTES,
   type Point,
   type StormCell,
@@ -15,7 +15,7 @@ import {
 
 import { extrapolate } from '../nowcast/extrapolate.ts';
 import { analyse, type Analysis } from '../nowcast/nowcast.ts';
-import { encodeDbz, NOT_OBSERVED, type Field, type Observation } from '../radar/field.ts';
+import { encodeDbz, UNOBSERVED, type Field, type Observation } from '../radar/field.ts';
 import { Tally } from './tally.ts';
 import { IN_AREA, pixelsWithin, RADIUS_KM, scoredPlaces, stormMask } from './truth.ts';
 
@@ -54,8 +54,8 @@ const centroidOf = (cell: StormCell): Point => ({ lat: cell.centroidLat, lon: ce
 
 function tallyPixels(tally: Tally, forecast: Field, observed: Field): void {
   for (let i = 0; i < observed.length; i++) {
-    if (!IN_AREA[i] || observed[i] === NOT_OBSERVED) continue;
-    tally.add(forecast[i]! >= RAIN_CODE && forecast[i] !== NOT_OBSERVED, observed[i]! >= RAIN_CODE);
+    if (!IN_AREA[i] || observed[i] === UNOBSERVED) continue;
+    tally.add(forecast[i]! >= RAIN_CODE && forecast[i] !== UNOBSERVED, observed[i]! >= RAIN_CODE);
   }
 }
 
@@ -130,16 +130,16 @@ export function scoreEvent(
     if (index < FRAMES_BEFORE_ISSUE || timeMs + HOUR_MS > frames.at(-1)!.timeMs) return;
     scores.issues++;
     const { cells, motion } = analyses[index]!;
-    const sweeps = cells
+    const courses = cells
       .filter(({ intensity }) => intensity >= ALERT_LEVEL)
-      .map((cell) => sweepOf(cell));
+      .map((cell) => courseOf(cell));
     places.forEach(({ lat, lon }, place) => {
       if (stormNear[place]![index]) return;
       const arrival = frames.find(
         (later, at) => at > index && later.timeMs <= timeMs + HOUR_MS && stormNear[place]![at],
       );
       const contact = Math.min(
-        ...sweeps.map((sweep) => contactMinutes(sweep, lat, lon, RADIUS_KM)),
+        ...courses.map((course) => contactMinutes(course, lat, lon, RADIUS_KM)),
       );
       scores.alerts.product.add(contact < Infinity, !!arrival);
       scores.alerts.persistence.add(contact === 0, !!arrival);

@@ -1,6 +1,6 @@
 import { INTENSITY_DBZ, KM_PER_DEGREE, kmPerDegreeLon, type Point } from '@storm-alert/domain';
 
-import { encodeDbz, NOT_OBSERVED, type Field } from '../radar/field.ts';
+import { encodeDbz, UNOBSERVED, type Field } from '../radar/field.ts';
 import { colOf, GRID, pixelKm, rowOf } from '../radar/grid.ts';
 
 export const AREA = { west: 6.3, south: 43.2, east: 10.6, north: 46.6 };
@@ -37,7 +37,7 @@ export function scoredPlaces(fields: readonly Field[]): Point[] {
       places.push({ lat, lon });
   }
   const alwaysSeen = IN_AREA.map((inArea, i) =>
-    Number(inArea && fields.every((field) => field[i] !== NOT_OBSERVED)),
+    Number(inArea && fields.every((field) => field[i] !== UNOBSERVED)),
   );
   return places.filter((place) => {
     const disc = pixelsWithin(place, RADIUS_KM);
@@ -49,7 +49,7 @@ export function scoredPlaces(fields: readonly Field[]): Point[] {
 export function stormMask(field: Field): Uint8Array {
   const strong = encodeDbz(INTENSITY_DBZ[3]);
   const unvisited = field.map((code, i) =>
-    Number(IN_AREA[i] && code >= strong && code !== NOT_OBSERVED),
+    Number(IN_AREA[i] && code >= strong && code !== UNOBSERVED),
   );
   const mask = new Uint8Array(GRID.size);
   for (let seed = unvisited.indexOf(1); seed >= 0; seed = unvisited.indexOf(1, seed)) {

@@ -1,4 +1,4 @@
-import { contactMinutes, offsetByKm, sweepOf } from '@storm-alert/domain';
+import { contactMinutes, offsetByKm, courseOf } from '@storm-alert/domain';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
@@ -63,20 +63,20 @@ it('matches through the index exactly as by trying every pair', () => {
       fc.array(cell, { maxLength: 8 }),
       fc.array(target, { maxLength: 300, size: 'max' }),
       (cells, rows) => {
-        const sweeps = cells.map((options, id) => sweepOf(roundCell({ ...options, id })));
+        const courses = cells.map((options, id) => courseOf(roundCell({ ...options, id })));
         const targets = rows.map((row, serial) => ({ ...row, ...row.point, serial }));
         const indexed = [];
-        matchTargets(targets, sweeps, ({ serial }, { cell: { id } }) =>
+        matchTargets(targets, courses, ({ serial }, { cell: { id } }) =>
           indexed.push(`${serial} ${id}`),
         );
         const everyPair = targets.flatMap(({ serial, lat, lon, radiusKm, minIntensity }) =>
-          sweeps
+          courses
             .filter(
-              (sweep) =>
-                sweep.cell.intensity >= minIntensity &&
-                contactMinutes(sweep, lat, lon, radiusKm) < Infinity,
+              (course) =>
+                course.cell.intensity >= minIntensity &&
+                contactMinutes(course, lat, lon, radiusKm) < Infinity,
             )
-            .map((sweep) => `${serial} ${sweep.cell.id}`),
+            .map((course) => `${serial} ${course.cell.id}`),
         );
         expect(indexed.sort()).toEqual(everyPair.sort());
         matched += indexed.length;

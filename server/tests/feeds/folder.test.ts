@@ -59,37 +59,40 @@ describe('a folder', () => {
   });
 });
 
-describe.skipIf(!hasRealRadar)('played frame by frame, recorded radar', () => {
-  async function play(event, until, places) {
-    const setUp = await serveHere();
-    const devices = [];
-    for (const place of places) devices.push(await deviceWith(setUp, [place]));
-    await setUp.stop();
-    const untilMs = Date.parse(until);
-    const server = await serveHere({
-      address: setUp.address,
-      choice: {
-        mode: 'replay',
-        folder: `${REAL_RADAR}/events/${event}`,
-        untilMs,
-        paceSeconds: 0.001,
-      },
-    });
-    await server.checked(untilMs);
-    await server.allSent();
-    return devices.map((device) => server.pushesTo(device).map(({ alert }) => alert));
-  }
+describe.skipIf(!hasRealRadar)(
+  'played frame by frame, recorded radar (needs ../shared/radar)',
+  () => {
+    async function play(event, until, places) {
+      const setUp = await serveHere();
+      const devices = [];
+      for (const place of places) devices.push(await deviceWith(setUp, [place]));
+      await setUp.stop();
+      const untilMs = Date.parse(until);
+      const server = await serveHere({
+        address: setUp.address,
+        choice: {
+          mode: 'replay',
+          folder: `${REAL_RADAR}/events/${event}`,
+          untilMs,
+          paceSeconds: 0.001,
+        },
+      });
+      await server.checked(untilMs);
+      await server.allSent();
+      return devices.map((device) => server.pushesTo(device).map(({ alert }) => alert));
+    }
 
-  it('warns Biella before the storm gets there, once for each cell, and not Genoa', async () => {
-    const [biella, genoa] = await play('mch-20160711', '2016-07-11T21:45Z', [
-      { lat: 45.566, lon: 8.054 },
-      { lat: 44.4048, lon: 8.9444 },
-    ]);
-    expect(new Set(biella.map(({ cellId }) => cellId)).size).toBe(biella.length);
-    expect(biella[0].etaMinutes).toBeGreaterThanOrEqual(30);
-    expect(genoa).toEqual([]);
-  });
-});
+    it('warns Biella before the storm gets there, once for each cell, and not Genoa', async () => {
+      const [biella, genoa] = await play('mch-20160711', '2016-07-11T21:45Z', [
+        { lat: 45.566, lon: 8.054 },
+        { lat: 44.4048, lon: 8.9444 },
+      ]);
+      expect(new Set(biella.map(({ cellId }) => cellId)).size).toBe(biella.length);
+      expect(biella[0].etaMinutes).toBeGreaterThanOrEqual(30);
+      expect(genoa).toEqual([]);
+    });
+  },
+);
 
 describe('the stand-in', () => {
   it('has an hour of history and stations from its first reply', async () => {

@@ -18,13 +18,14 @@ import { ROOT } from '../../../scripts/expo.ts';
 import { wallClock } from '../../src/clock.ts';
 import { createDownload } from '../../src/feeds/live/download.ts';
 import { watchSources } from '../../src/feeds/live/sources.ts';
-import { paintStorms, stormDbz } from '../../src/feeds/standIn/paint.ts';
+import { stormDbz } from '../../src/feeds/standIn/paint.ts';
 import { encodeDbz, NO_ECHO } from '../../src/radar/field.ts';
 import { readSettings } from '../../src/settings.ts';
 import { serveAgencies } from '../support/agencies.ts';
 import { deviceWith, getJson } from '../support/client.ts';
 import { serveHere, START_MS } from '../support/inProcess.ts';
 import { manualClock } from '../support/manualClock.ts';
+import { paintStorms } from '../support/paintStorms.ts';
 import { geoTiffOf, writeVolume } from '../support/radarFiles.ts';
 import { hasRealRadar, REAL_RADAR } from '../support/realRadar.ts';
 import { recordingLog, scratchFolder } from '../support/scratch.ts';
@@ -333,7 +334,7 @@ it('keeps each nearby station’s newest plausible reading', async () => {
   ]);
 });
 
-describe.skipIf(!hasRealRadar)('with recorded replies', () => {
+describe.skipIf(!hasRealRadar)('with recorded replies (needs ../shared/radar)', () => {
   const recorded = (path) => readFileSync(`${REAL_RADAR}/${path}`);
 
   it('reads both national layouts and OPERA', async () => {
@@ -375,7 +376,7 @@ it('check-feeds prints each feed’s newest time, delay and peak, or its fault',
   const [code, output] = await new Promise((resolve) =>
     execFile(
       process.execPath,
-      ['--import', 'tsx', 'server/src/feeds/checkFeeds.ts'],
+      ['--import', 'tsx', 'server/src/cli/checkFeeds.ts'],
       { cwd: ROOT, env },
       (error, stdout) => resolve([error?.code, stdout]),
     ),

@@ -7,18 +7,18 @@ import {
   isInside,
   mercator,
   offsetByKm,
-  UNOBSERVED_VEIL,
+  UNOBSERVED_SHADE,
 } from '@storm-alert/domain';
 import { PNG } from 'pngjs';
 import { expect, it } from 'vitest';
 
 import { TURIN } from '../../../domain/tests/cells.ts';
 import { wallClock } from '../../src/clock.ts';
-import { paintStorms } from '../../src/feeds/standIn/paint.ts';
-import { NOT_OBSERVED } from '../../src/radar/field.ts';
+import { UNOBSERVED } from '../../src/radar/field.ts';
 import { colOf, GRID } from '../../src/radar/grid.ts';
 import { getJson } from '../support/client.ts';
 import { serveHere, START_MS } from '../support/inProcess.ts';
+import { paintStorms } from '../support/paintStorms.ts';
 import { writeFieldFrame } from '../support/radarFiles.ts';
 import { onEachStore } from '../support/stores.ts';
 
@@ -40,7 +40,7 @@ it('draws storm, dry and unobserved ground differently at every zoom, and outlin
   await writeFieldFrame(
     server.folder,
     START_MS,
-    paintStorms(stormAt(0)).map((code, i) => (i % GRID.width < colOf(6.5) ? NOT_OBSERVED : code)),
+    paintStorms(stormAt(0)).map((code, i) => (i % GRID.width < colOf(6.5) ? UNOBSERVED : code)),
   );
   await server.checked(START_MS);
   const { frames, unobserved } = framesReplySchema.parse(await getJson(`${server.url}/frames`));
@@ -52,8 +52,8 @@ it('draws storm, dry and unobserved ground differently at every zoom, and outlin
     expect(colours).toEqual([
       INTENSITY_COLOUR[3],
       'clear',
-      UNOBSERVED_VEIL.colour,
-      UNOBSERVED_VEIL.colour,
+      UNOBSERVED_SHADE.colour,
+      UNOBSERVED_SHADE.colour,
     ]);
   }
   expect(

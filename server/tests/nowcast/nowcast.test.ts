@@ -4,7 +4,7 @@ import {
   MINUTE_MS,
   offsetByKm,
   stormCellSchema,
-  sweepOf,
+  courseOf,
 } from '@storm-alert/domain';
 import { booleanClockwise, kinks } from '@turf/turf';
 import fc from 'fast-check';
@@ -12,13 +12,14 @@ import { describe, expect, it } from 'vitest';
 
 import { NOON, TURIN } from '../../../domain/tests/cells.ts';
 import { noise } from '../../src/feeds/standIn/noise.ts';
-import { paintAround, paintStorms } from '../../src/feeds/standIn/paint.ts';
+import { paintAround } from '../../src/feeds/standIn/paint.ts';
 import { standInField } from '../../src/feeds/standIn/weather.ts';
 import { extrapolate } from '../../src/nowcast/extrapolate.ts';
 import { analyse } from '../../src/nowcast/nowcast.ts';
-import { trackerStateSchema } from '../../src/nowcast/trackerState.ts';
-import { decodeDbz, encodeDbz, isEcho, NO_ECHO, NOT_OBSERVED } from '../../src/radar/field.ts';
+import { storedTrackerSchema } from '../../src/nowcast/trackerState.ts';
+import { decodeDbz, encodeDbz, isEcho, NO_ECHO, UNOBSERVED } from '../../src/radar/field.ts';
 import { colOf, GRID, rowOf } from '../../src/radar/grid.ts';
+import { paintStorms } from '../support/paintStorms.ts';
 import { codeAt } from '../support/radarFiles.ts';
 
 const storm = (eastKm, northKm = 0, more = {}) => ({
@@ -46,7 +47,7 @@ function replay(times, skyAt) {
   let tracker = null;
   return frames.map((frame, index) => {
     const analysis = analyse(frames.slice(0, index + 1), tracker);
-    tracker = trackerStateSchema.parse(JSON.parse(JSON.stringify(analysis.tracker)));
+    tracker = storedTrackerSchema.parse(JSON.parse(JSON.stringify(analysis.tracker)));
     return { ...analysis, ...frame };
   });
 }
@@ -188,7 +189,7 @@ describe('a cell', () => {
     ]);
     const sheet = sky(90, (east, north) => 38 + 2.5 * noise(east / 25, north / 25));
     expect(sheet.length).toBeGreaterThan(1);
-    expect(Math.max(...sheet.map((cell) => sweepOf(cell).extentKm))).toBeLessThan(40);
+    expect(Math.max(...sheet.map((cell) => courseOf(cell).extentKm))).toBeLessThan(40);
   });
 
   it('rises at once, and does not flicker at a threshold', () => {
@@ -256,19 +257,19 @@ describe('a forecast frame', () => {
     const edge = Math.floor(colOf(offsetByKm(TURIN, -60, 0).lon));
     const { field, motion } = replay([-10, -5, 0], (minutes) =>
       paintStorms([moving(minutes, 60, 90)]).map((code, i) =>
-        i % GRID.width < edge ? NOT_OBSERVED : code,
+        i % GRID.width < edge ? UNOBSERVED : code,
       ),
     ).at(-1);
     const last = extrapolate(field, motion).at(-1);
     expect([-50, -10, 10].map((km) => codeAt(last, offsetByKm(TURIN, km, 30)))).toEqual([
-      NOT_OBSERVED,
-      NOT_OBSERVED,
+      UNOBSERVED,
+      UNOBSERVED,
       NO_ECHO,
     ]);
     expect(
       last.filter(
         (code, i) =>
-          code === NOT_OBSERVED &&
+          code === UNOBSERVED &&
           i % GRID.width > edge + 90 &&
           i > 9 * GRID.width &&
           i < GRID.size - 9 * GRID.width,

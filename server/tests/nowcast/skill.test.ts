@@ -23,7 +23,7 @@ const REFERENCE = {
   },
 };
 
-describe.skipIf(!hasRealRadar)('on recorded radar', () => {
+describe.skipIf(!hasRealRadar)('on recorded radar (needs ../shared/radar)', () => {
   it(
     'catches more storms than pysteps, and forecasts pixels no worse',
     { timeout: 600_000 },

@@ -1,6 +1,5 @@
-import { execFileSync } from 'node:child_process';
 import { generateKeyPairSync, randomUUID, verify } from 'node:crypto';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { createSecureServer } from 'node:http2';
 import { join } from 'node:path';
@@ -12,7 +11,7 @@ import { apnsSender } from '../../src/push/apns.ts';
 import { createSenders, pushWarning } from '../../src/push/createSenders.ts';
 import { fcmSender } from '../../src/push/fcm.ts';
 import { readSettings } from '../../src/settings.ts';
-import { listen } from '../support/loopback.ts';
+import { listen, loopbackCertificate } from '../support/loopback.ts';
 import { scratchFolder } from '../support/scratch.ts';
 
 const PEM = {
@@ -36,27 +35,19 @@ const payload = (delivery = 'sound') => ({
 
 describe('APNs', () => {
   async function loopback(status = 200, reason = undefined) {
-    const [key, cert] = ['key', 'cert'].map((name) => join(scratchFolder(), name));
-    const request =
-      'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -days 1 -subj /CN=localhost -addext subjectAltName=IP:127.0.0.1';
-    execFileSync('openssl', [...request.split(' '), '-keyout', key, '-out', cert], {
-      stdio: 'ignore',
-    });
+    const { key, cert } = await loopbackCertificate();
     const seen = [];
     const port = await listen(
-      createSecureServer(
-        { key: readFileSync(key), cert: readFileSync(cert) },
-        async (incoming, response) => {
-          seen.push({ headers: incoming.headers, body: JSON.parse(await text(incoming)) });
-          response.writeHead(status).end(reason && JSON.stringify({ reason }));
-        },
-      ),
+      createSecureServer({ key, cert }, async (incoming, response) => {
+        seen.push({ headers: incoming.headers, body: JSON.parse(await text(incoming)) });
+        response.writeHead(status).end(reason && JSON.stringify({ reason }));
+      }),
     );
     const sender = apnsSender('app.stormalert', {
       token: { key: APPLE_KEY.privateKey, keyId: 'KEY', teamId: 'TEAM' },
       address: `127.0.0.1:${port}`,
       port,
-      ca: [readFileSync(cert)],
+      ca: [cert],
     });
     onTestFinished(sender.close);
     return { sender, seen };

@@ -6,15 +6,15 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { NOON, TURIN } from '../../../domain/tests/cells.ts';
-import { paintStorms } from '../../src/feeds/standIn/paint.ts';
 import { standInField } from '../../src/feeds/standIn/weather.ts';
-import { encodeDbz, NO_ECHO, NOT_OBSERVED } from '../../src/radar/field.ts';
+import { encodeDbz, NO_ECHO, UNOBSERVED } from '../../src/radar/field.ts';
 import { GRID } from '../../src/radar/grid.ts';
 import { MAX_FILE_BYTES } from '../../src/radar/limits.ts';
 import { mosaic } from '../../src/radar/mosaic.ts';
 import { placementOf } from '../../src/radar/placement.ts';
 import { readRadarFile } from '../../src/radar/readRadarFile.ts';
 import { timeInName } from '../../src/radar/stamp.ts';
+import { paintStorms } from '../support/paintStorms.ts';
 import { codeAt, geoTiffOf, writeFieldFrame, writeVolume } from '../support/radarFiles.ts';
 import { scratchFolder } from '../support/scratch.ts';
 
@@ -40,7 +40,7 @@ it('shows no clear sky where a composite has one value for no echo and no data',
     what: { nodata: 0, undetect: 0 },
   });
   const read = (await readRadarFile(path)).field;
-  expect(codeAt(read, { lat: 44, lon: 10 })).toBe(NOT_OBSERVED);
+  expect(codeAt(read, { lat: 44, lon: 10 })).toBe(UNOBSERVED);
   expect(codeAt(read, TURIN)).toBe(codeAt(field, TURIN));
 });
 
@@ -50,9 +50,9 @@ it('leaves ground beyond a GeoTIFF, and its missing pixels, not observed', async
     const { field } = await readBytes(TIFF_NAME, geoTiffOf(flat(code), box));
     return [TURIN, { lat: 43.7, lon: 7.26 }].map((point) => codeAt(field, point));
   };
-  expect(await codes(NO_ECHO)).toEqual([NO_ECHO, NOT_OBSERVED]);
-  expect(await codes(encodeDbz(47.5))).toEqual([encodeDbz(47.5), NOT_OBSERVED]);
-  expect(await codes(NOT_OBSERVED)).toEqual([NOT_OBSERVED, NOT_OBSERVED]);
+  expect(await codes(NO_ECHO)).toEqual([NO_ECHO, UNOBSERVED]);
+  expect(await codes(encodeDbz(47.5))).toEqual([encodeDbz(47.5), UNOBSERVED]);
+  expect(await codes(UNOBSERVED)).toEqual([UNOBSERVED, UNOBSERVED]);
 });
 
 it('places a volume’s strongest sweep around its site', async () => {
@@ -66,7 +66,7 @@ it('places a volume’s strongest sweep around its site', async () => {
       [20, 40],
       [110, 0],
     ].map((offset) => codeAt(field, offsetByKm(TURIN, ...offset))),
-  ).toEqual([encodeDbz(50), NO_ECHO, NOT_OBSERVED]);
+  ).toEqual([encodeDbz(50), NO_ECHO, UNOBSERVED]);
 });
 
 it.each([
@@ -168,10 +168,10 @@ it('takes the national composite, then volumes, then OPERA; and over France the 
     [TURIN, { lat: 43.7, lon: 7.26 }].map((point) => codeAt(mosaic(...sources), point));
   expect(at(flat(100), [flat(150)], flat(120))).toEqual([100, 120]);
   expect(at(flat(100), [], flat(NO_ECHO))).toEqual([100, 100]);
-  expect(at(flat(NOT_OBSERVED), [flat(90), flat(110), flat(NOT_OBSERVED)], undefined)).toEqual([
+  expect(at(flat(UNOBSERVED), [flat(90), flat(110), flat(UNOBSERVED)], undefined)).toEqual([
     110, 110,
   ]);
   expect(at(undefined, [flat(NO_ECHO)], flat(120))).toEqual([NO_ECHO, 120]);
   expect(at(undefined, [], flat(120))).toEqual([120, 120]);
-  expect(at(undefined, [], undefined)).toEqual([NOT_OBSERVED, NOT_OBSERVED]);
+  expect(at(undefined, [], undefined)).toEqual([UNOBSERVED, UNOBSERVED]);
 });

@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { offsetByKm } from '@storm-alert/domain';
 import { describe, expect, it } from 'vitest';
 
-import { decodeDbz, isEcho, NO_ECHO, NOT_OBSERVED } from '../../src/radar/field.ts';
+import { decodeDbz, isEcho, NO_ECHO, UNOBSERVED } from '../../src/radar/field.ts';
 import { withOdimFile } from '../../src/radar/odimFile.ts';
 import { columnMaximum, readVolume } from '../../src/radar/odimVolume.ts';
 import { readRadarFile } from '../../src/radar/readRadarFile.ts';
@@ -16,7 +16,7 @@ const peakOf = (codes) => decodeDbz(codes.filter(isEcho).reduce((a, b) => Math.m
 const peakInArea = ({ field }) => peakOf(field.filter((_, i) => IN_AREA[i]));
 const expected = () => JSON.parse(readFileSync(`${REAL_RADAR}/formats/expected.json`, 'utf8'));
 
-describe.skipIf(!hasRealRadar)('recorded radar', () => {
+describe.skipIf(!hasRealRadar)('recorded radar (needs ../shared/radar)', () => {
   it.each([
     ['dpc-20250416', 56],
     ['mch-20160711', 55.5],
@@ -38,7 +38,7 @@ describe.skipIf(!hasRealRadar)('recorded radar', () => {
       Date.parse('2025-03-15T13:00Z'),
       51.5,
     ]);
-    expect(codeAt(field, { lat: 43.12, lon: 5.93 })).toBe(NOT_OBSERVED);
+    expect(codeAt(field, { lat: 43.12, lon: 5.93 })).toBe(UNOBSERVED);
   });
 
   it('gives OPERA’s listed values, within the one resampling', async () => {

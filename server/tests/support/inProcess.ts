@@ -3,7 +3,7 @@ import { expect, onTestFinished } from 'vitest';
 
 import { wallClock } from '../../src/clock.ts';
 import { createFeed } from '../../src/feeds/createFeed.ts';
-import { ingestHere } from '../../src/ingest/ingest.ts';
+import { ingestHere } from '../../src/leader/ingest.ts';
 import { recordingSender } from '../../src/push/recording.ts';
 import { startServer } from '../../src/server.ts';
 import { readSettings } from '../../src/settings.ts';
@@ -37,7 +37,7 @@ export async function serveHere({
     store,
     log,
     senders: { ios: recording, android: recording, web: recording, ...senders },
-    ingest: ingestHere(choice.mode, createFeed(choice, { settings, log, clock })),
+    ingest: ingestHere(choice.mode, createFeed(choice, { settings, log, clock }), log),
     wallNow: clock.now,
   });
   let stopped;

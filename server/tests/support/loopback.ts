@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 
+import { generate } from 'selfsigned';
 import { onTestFinished } from 'vitest';
 
 /** Starts an HTTP or HTTP/2 server on a free loopback port until the test ends. */
@@ -10,4 +11,13 @@ export async function listen(server) {
     server.closeAllConnections?.();
   });
   return server.address().port;
+}
+
+export async function loopbackCertificate() {
+  const { private: key, cert } = await generate([{ name: 'commonName', value: 'localhost' }], {
+    keyType: 'ec',
+    algorithm: 'sha256',
+    extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
+  });
+  return { key, cert };
 }

@@ -6,9 +6,9 @@ import { writeArrayBuffer } from 'geotiff';
 import h5wasm from 'h5wasm/node';
 
 import { compactTime } from '../../src/feeds/live/radarSource.ts';
-import { paintStorms } from '../../src/feeds/standIn/paint.ts';
-import { decodeDbz, NO_ECHO, NOT_OBSERVED } from '../../src/radar/field.ts';
+import { decodeDbz, NO_ECHO, UNOBSERVED } from '../../src/radar/field.ts';
 import { colOf, GRID, latOf, lonOf, rowOf } from '../../src/radar/grid.ts';
+import { paintStorms } from './paintStorms.ts';
 
 const SPHERE_M = 6378137;
 const PIXEL_M = (SPHERE_M * Math.PI * (lonOf(1) - lonOf(0))) / 180;
@@ -99,7 +99,7 @@ export function geoTiffOf(field, [west, south, east, north] = [4.4, 42.1, 11.2, 
       lon: west + ((i % width) + 0.5) * step,
       lat: north - (Math.floor(i / width) + 0.5) * step,
     });
-    return code === NOT_OBSERVED ? -9999 : code === NO_ECHO ? -9998 : decodeDbz(code);
+    return code === UNOBSERVED ? -9999 : code === NO_ECHO ? -9998 : decodeDbz(code);
   });
   const layout = {
     width,

@@ -4,6 +4,3 @@ import { join } from 'node:path';
 /** Recorded radar, which is kept beside the repository. */
 export const REAL_RADAR = join(import.meta.dirname, '../../../../shared/radar');
 export const hasRealRadar = existsSync(REAL_RADAR);
-
-if (!hasRealRadar)
-  console.warn('There is no recorded radar in ../shared/radar, so what needs it is skipped.');

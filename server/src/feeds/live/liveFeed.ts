@@ -48,7 +48,7 @@ export function liveFeed(context: FeedContext): Feed {
     const report = (): void =>
       sink.status([...radars, ...watches.stations].map(({ health }) => health.status));
     let deliveredMs = [...heldMs];
-    let blind = false;
+    let allFailing = false;
 
     async function deliver(depth: number): Promise<void> {
       const nowMs = clock.now();
@@ -66,9 +66,9 @@ export function liveFeed(context: FeedContext): Feed {
         ...fresh.map(({ timeMs }) => timeMs),
       ];
       if (fresh.length > 0) await sink.radar(fresh.reverse());
-      const wasBlind = blind;
-      blind = radars.every(({ health }) => health.status.lastError !== null);
-      if (blind && !wasBlind)
+      const wereAllFailing = allFailing;
+      allFailing = radars.every(({ health }) => health.status.lastError !== null);
+      if (allFailing && !wereAllFailing)
         log.warn(
           'No radar feed can be reached, for the reasons above. Trying again. To see the app without them, start with --feed stand-in.',
         );

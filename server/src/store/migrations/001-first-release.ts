@@ -1,90 +1,104 @@
-import {
-  sql,
-  type ColumnDefinitionBuilder,
-  type CreateTableBuilder,
-  type Kysely,
-  type Migration,
-} from 'kysely';
+import { sql, type ColumnBuilderCallback, type Kysely, type Migration } from 'kysely';
 
-import type { Dialect } from './index.ts';
+import type { Dialect } from '../store.ts';
 
-const TYPES = { text: 'text', integer: 'integer', real: 'double precision' } as const;
-type Columns = Partial<Record<keyof typeof TYPES | `${keyof typeof TYPES}?`, string[]>>;
-
-/** Columns by type. A type that ends in "?" allows null. */
-function withColumns(
-  table: CreateTableBuilder<string>,
-  columns: Columns,
-): CreateTableBuilder<string> {
-  return Object.entries(columns).reduce(
-    (built, [kind, names]) =>
-      names.reduce(
-        (so, name) =>
-          so.addColumn(name, TYPES[kind.replace('?', '') as keyof typeof TYPES], (column) =>
-            kind.endsWith('?') ? column : column.notNull(),
-          ),
-        built,
-      ),
-    table,
-  );
-}
+const key: ColumnBuilderCallback = (column) => column.primaryKey();
+const required: ColumnBuilderCallback = (column) => column.notNull();
+const owner: ColumnBuilderCallback = (column) =>
+  column.notNull().references('devices.id').onDelete('cascade');
 
 export function firstRelease(dialect: Dialect): Migration {
-  const postgres = dialect === 'postgres';
-  const key = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.primaryKey();
-  const owner = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
-    column.notNull().references('devices.id').onDelete('cascade');
+  const serial = dialect === 'postgres' ? 'bigserial' : 'integer';
+  const bytes = dialect === 'postgres' ? 'bytea' : 'blob';
 
-  async function up(db: Kysely<unknown>): Promise<void> {
-    const table = (name: string): CreateTableBuilder<string> => db.schema.createTable(name);
-    const numbered = (name: string): CreateTableBuilder<string> =>
-      table(name).addColumn('serial', postgres ? 'bigserial' : 'integer', key);
-    const statements = [
-      withColumns(numbered('runs'), { text: ['json'] }),
-      table('parts')
-        .addColumn('key', 'text', key)
-        .addColumn('bytes', postgres ? 'bytea' : 'blob', (column) => column.notNull()),
-      withColumns(table('notes').addColumn('name', 'text', key), { text: ['json'] }),
-      withColumns(table('devices').addColumn('id', 'text', key), {
-        text: [
-          'secretHash',
-          'platform',
-          'language',
-          'deliveryMode',
-          'nightStart',
-          'nightEnd',
-          'timeZone',
-        ],
-        'text?': ['pushToken'],
-        integer: ['nightMode', 'minIntensity', 'currentPosEnabled', 'currentPosRadiusKm'],
-        real: ['clockOffsetMs', 'heardMs'],
-      }).addUniqueConstraint('devicesToken', ['pushToken'] as never),
-      withColumns(numbered('targets').addColumn('deviceId', 'text', owner), {
-        text: ['id'],
-        'text?': ['name', 'createdAt', 'updatedAt'],
-        integer: ['radiusKm', 'alertsOn', 'minIntensity'],
-        real: ['lat', 'lon'],
-        'real?': ['reportedMs'],
-      }).addUniqueConstraint('targetsId', ['id'] as never),
-      db.schema.createIndex('targetsOfDevice').on('targets').column('deviceId'),
-      withColumns(numbered('alerts').addColumn('deviceId', 'text', owner), {
-        text: ['id', 'targetId', 'cellId', 'delivery', 'platform'],
-        'text?': ['placeName', 'outcome'],
-        integer: ['radiusKm', 'intensity', 'etaMinutes'],
-        real: ['lat', 'lon', 'distanceKm', 'frameMs', 'contactMs', 'issuedMs'],
-      }).addUniqueConstraint('alertsOnce', ['deviceId', 'frameMs', 'targetId', 'cellId'] as never),
-      db.schema.createIndex('alertsByAge').on('alerts').column('issuedMs'),
-      db.schema
-        .createIndex('alertsWaiting')
-        .on('alerts')
-        .columns(['platform', 'serial'])
-        .where(sql.ref('outcome'), 'is', null),
-      withColumns(table('alertCells'), {
-        real: ['frameMs'],
-        text: ['cellId', 'json'],
-      }).addPrimaryKeyConstraint('alertCellsKey', ['frameMs', 'cellId'] as never),
-    ];
-    for (const statement of statements) await statement.execute();
+  async function up({ schema }: Kysely<unknown>): Promise<void> {
+    await schema
+      .createTable('runs')
+      .addColumn('serial', serial, key)
+      .addColumn('json', 'text', required)
+      .execute();
+    await schema
+      .createTable('parts')
+      .addColumn('key', 'text', key)
+      .addColumn('bytes', bytes, required)
+      .execute();
+    await schema
+      .createTable('notes')
+      .addColumn('name', 'text', key)
+      .addColumn('json', 'text', required)
+      .execute();
+    await schema
+      .createTable('devices')
+      .addColumn('id', 'text', key)
+      .addColumn('secretHash', 'text', required)
+      .addColumn('platform', 'text', required)
+      .addColumn('language', 'text', required)
+      .addColumn('deliveryMode', 'text', required)
+      .addColumn('nightStart', 'text', required)
+      .addColumn('nightEnd', 'text', required)
+      .addColumn('timeZone', 'text', required)
+      .addColumn('pushToken', 'text')
+      .addColumn('nightMode', 'integer', required)
+      .addColumn('minIntensity', 'integer', required)
+      .addColumn('currentPosEnabled', 'integer', required)
+      .addColumn('currentPosRadiusKm', 'integer', required)
+      .addColumn('clockOffsetMs', 'double precision', required)
+      .addColumn('heardMs', 'double precision', required)
+      .addUniqueConstraint('devicesToken', ['pushToken'])
+      .execute();
+    await schema
+      .createTable('targets')
+      .addColumn('serial', serial, key)
+      .addColumn('deviceId', 'text', owner)
+      .addColumn('id', 'text', required)
+      .addColumn('name', 'text')
+      .addColumn('createdAt', 'text')
+      .addColumn('updatedAt', 'text')
+      .addColumn('radiusKm', 'integer', required)
+      .addColumn('alertsOn', 'integer', required)
+      .addColumn('minIntensity', 'integer', required)
+      .addColumn('lat', 'double precision', required)
+      .addColumn('lon', 'double precision', required)
+      .addColumn('reportedMs', 'double precision')
+      .addUniqueConstraint('targetsId', ['id'])
+      .execute();
+    await schema.createIndex('targetsOfDevice').on('targets').column('deviceId').execute();
+    await schema
+      .createTable('alerts')
+      .addColumn('serial', serial, key)
+      .addColumn('deviceId', 'text', owner)
+      .addColumn('id', 'text', required)
+      .addColumn('targetId', 'text', required)
+      .addColumn('cellId', 'text', required)
+      .addColumn('delivery', 'text', required)
+      .addColumn('platform', 'text', required)
+      .addColumn('placeName', 'text')
+      .addColumn('outcome', 'text')
+      .addColumn('radiusKm', 'integer', required)
+      .addColumn('intensity', 'integer', required)
+      .addColumn('etaMinutes', 'integer', required)
+      .addColumn('lat', 'double precision', required)
+      .addColumn('lon', 'double precision', required)
+      .addColumn('distanceKm', 'double precision', required)
+      .addColumn('frameMs', 'double precision', required)
+      .addColumn('contactMs', 'double precision', required)
+      .addColumn('issuedMs', 'double precision', required)
+      .addUniqueConstraint('alertsOnce', ['deviceId', 'frameMs', 'targetId', 'cellId'])
+      .execute();
+    await schema.createIndex('alertsByAge').on('alerts').column('issuedMs').execute();
+    await schema
+      .createIndex('alertsWaiting')
+      .on('alerts')
+      .columns(['platform', 'serial'])
+      .where(sql.ref('outcome'), 'is', null)
+      .execute();
+    await schema
+      .createTable('alertCells')
+      .addColumn('frameMs', 'double precision', required)
+      .addColumn('cellId', 'text', required)
+      .addColumn('json', 'text', required)
+      .addPrimaryKeyConstraint('alertCellsKey', ['frameMs', 'cellId'])
+      .execute();
   }
   return { up };
 }

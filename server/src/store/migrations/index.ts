@@ -1,8 +1,7 @@
 import { Migrator, type Kysely, type MigrationProvider } from 'kysely';
 
+import type { Dialect } from '../store.ts';
 import { firstRelease } from './001-first-release.ts';
-
-export type Dialect = 'sqlite' | 'postgres';
 
 /** A released migration never changes: a new shape gets the next number. */
 export async function migrate<T>(db: Kysely<T>, dialect: Dialect): Promise<void> {

@@ -1,0 +1,30 @@
+import { randomUUID } from '../platform/uuid';
+import { vault } from '../platform/vault';
+
+const KEY = 'storm-alert.credential';
+
+let loading: Promise<string> | undefined;
+
+async function loadOrCreate(): Promise<string> {
+  const kept = await vault.getItem(KEY);
+  if (kept !== null) return kept;
+  const secret = (randomUUID() + randomUUID()).replaceAll('-', '');
+  const created = `${randomUUID()}.${secret}`;
+  await vault.setItem(KEY, created);
+  return created;
+}
+
+/** `<deviceId>.<secret>`, made on first use. */
+export function credential(): Promise<string> {
+  loading ??= loadOrCreate().catch((error: unknown) => {
+    loading = undefined;
+    throw error;
+  });
+  return loading;
+}
+
+/** The iOS keychain outlives an uninstall, and the old id would bring alerts for unlisted places. */
+export async function discardCredential(): Promise<void> {
+  await vault.removeItem(KEY);
+  loading = undefined;
+}

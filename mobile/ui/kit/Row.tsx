@@ -1,0 +1,73 @@
+import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { gap } from '../../theme/index.ts';
+import { AppText } from './AppText.tsx';
+import { Icon, type IconName } from './Icon.tsx';
+import { TouchTarget } from './TouchTarget.tsx';
+
+interface Props extends PropsWithChildren {
+  icon?: IconName | ReactElement;
+  label: string;
+  hint?: string;
+  value?: string;
+}
+
+function RowContent({ icon, label, hint, value, children }: Props): ReactElement {
+  return (
+    <>
+      {typeof icon === 'string' ? <Icon name={icon} size={20} tone="secondary" /> : icon}
+      <View style={styles.words}>
+        <AppText kind="row">{label}</AppText>
+        {hint && <AppText kind="caption">{hint}</AppText>}
+      </View>
+      {value && (
+        <AppText kind="label" tone="secondary" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {children}
+    </>
+  );
+}
+
+/** Icon, label, hint, and then a value or a control. */
+export function Row(props: Props): ReactElement {
+  return (
+    <View style={styles.row}>
+      <RowContent {...props} />
+    </View>
+  );
+}
+
+type TouchProps = Pick<ComponentProps<typeof TouchTarget>, 'onPress' | 'role' | 'aria-checked'>;
+
+/** A row that is one button. It ends in a chevron unless given something else. */
+export function ButtonRow({
+  icon,
+  label,
+  hint,
+  value,
+  children,
+  ...touch
+}: Props & TouchProps): ReactElement {
+  return (
+    <TouchTarget {...touch} style={styles.row}>
+      <RowContent {...{ icon, label, hint, value }}>
+        {children ?? <Icon name="chevron-forward" size={18} tone="secondary" />}
+      </RowContent>
+    </TouchTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    paddingHorizontal: gap.gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.md,
+  },
+  words: { flex: 1, paddingVertical: gap.md, gap: 2 },
+  value: { maxWidth: '60%', textAlign: 'right' },
+});

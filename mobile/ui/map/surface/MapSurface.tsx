@@ -1,0 +1,118 @@
+import { Camera, Images, MapView, MarkerView } from '@rnmapbox/maps';
+import type { Point } from '@storm-alert/domain';
+import type { Feature, Point as GeoPoint } from 'geojson';
+import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { MAX_ZOOM, MIN_ZOOM, PAN_BOUNDS } from '../../../core/scene/view.ts';
+import { gap } from '../../../theme/index.ts';
+import { AppText } from '../../kit/AppText.tsx';
+import { MapboxGroup } from './MapboxGroup.tsx';
+import { MAP_IMAGES, MOVE_MS, type SurfaceProps } from './surfaceTypes.ts';
+import { useMapboxBase, useMapboxStarted } from './useMapboxBase.ts';
+import { UserDot } from './UserDot.tsx';
+
+const [WEST, SOUTH, EAST, NORTH] = PAN_BOUNDS;
+const MAX_BOUNDS = { ne: [EAST, NORTH], sw: [WEST, SOUTH] };
+
+function pointOf({ geometry }: Feature<GeoPoint>): Point {
+  return { lon: geometry.coordinates[0]!, lat: geometry.coordinates[1]! };
+}
+
+function MapboxSurface({
+  ref,
+  token,
+  userDot,
+  coveredBottom = 0,
+  ...props
+}: SurfaceProps & { token: string }): ReactElement | null {
+  const started = useMapboxStarted(token);
+  const [base, onStyleFailed] = useMapboxBase(token);
+  const camera = useRef<Camera>(null);
+  const loadedKey = useRef<string>(null);
+  // A new base style mounts a new map, which opens where the last one was.
+  const [view, setView] = useState(props.firstView);
+  const animationDuration = useReducedMotion() ? 0 : MOVE_MS;
+
+  useImperativeHandle(ref, () => ({
+    moveTo: ({ lat, lon, zoom }) =>
+      camera.current?.setCamera({
+        centerCoordinate: [lon, lat],
+        zoomLevel: zoom,
+        animationDuration,
+      }),
+  }));
+
+  if (!started) return null;
+  const bottom = coveredBottom + gap.xs;
+  return (
+    <MapView
+      key={base.key}
+      {...base.style}
+      testID={props.testID}
+      aria-label={props.label}
+      style={StyleSheet.absoluteFill}
+      projection="mercator"
+      rotateEnabled={false}
+      pitchEnabled={false}
+      scaleBarEnabled={false}
+      logoPosition={{ bottom, left: gap.float }}
+      attributionPosition={{ bottom, right: gap.float }}
+      onPress={(feature) => props.onTap?.(pointOf(feature))}
+      onLongPress={(feature) => props.onHold?.(pointOf(feature))}
+      onDidFinishLoadingStyle={() => (loadedKey.current = base.key)}
+      onMapLoadingError={() => loadedKey.current !== base.key && onStyleFailed()}
+      onCameraChanged={({ properties: { center, zoom } }) =>
+        props.onView?.({ lon: center[0]!, lat: center[1]!, zoom })
+      }
+      onMapIdle={({ properties: { center, zoom } }) =>
+        setView({ lon: center[0]!, lat: center[1]!, zoom })
+      }
+    >
+      <Camera
+        ref={camera}
+        defaultSettings={{ centerCoordinate: [view.lon, view.lat], zoomLevel: view.zoom }}
+        minZoomLevel={MIN_ZOOM}
+        maxZoomLevel={MAX_ZOOM}
+        maxBounds={MAX_BOUNDS}
+      />
+      <Images images={MAP_IMAGES} />
+      {props.draw(base.theme).map((group) => (
+        <MapboxGroup key={group.id} group={group} />
+      ))}
+      {userDot && (
+        <MarkerView coordinate={[userDot.lon, userDot.lat]} allowOverlap>
+          <UserDot />
+        </MarkerView>
+      )}
+    </MapView>
+  );
+}
+
+/** Draws a scene with Mapbox or, in a build without a token, says what to set. */
+export function MapSurface(props: SurfaceProps): ReactElement {
+  const { t } = useTranslation();
+  const token = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
+  if (token) return <MapboxSurface {...props} token={token} />;
+  return (
+    <View testID={props.testID} style={[styles.missing, { paddingBottom: props.coveredBottom }]}>
+      <AppText kind="row">{t('token.title')}</AppText>
+      <AppText style={styles.centred}>
+        {t('token.advice', { setting: 'EXPO_PUBLIC_MAPBOX_TOKEN' })}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  missing: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: gap.sm,
+    padding: gap.xxl,
+  },
+  centred: { textAlign: 'center' },
+});

@@ -1,0 +1,88 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import type { Point } from '@storm-alert/domain';
+import { Asset } from 'expo-asset';
+import * as maplibre from 'maplibre-gl';
+
+import { MAX_ZOOM, MIN_ZOOM, PAN_BOUNDS, type MapView } from '../../../core/scene/view.ts';
+import { MAP_IMAGES } from './surfaceTypes.ts';
+
+const HOLD_MS = 550;
+
+// Metro cannot bundle the worker, so the web build copies it beside the page.
+maplibre.setWorkerUrl('/maplibre-gl-worker.mjs');
+
+export interface MapEvents {
+  onReady(): void;
+  onView(view: MapView): void;
+  onTap(point: Point): void;
+  onHold(point: Point): void;
+}
+
+/** A press that stays put, or a right click, is a hold; the click that ends a hold is no tap. */
+function watchPresses(map: maplibre.Map, events: MapEvents): void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let held = false;
+  const cancel = (): void => clearTimeout(timer);
+  const hold = ({ lat, lng }: maplibre.LngLat): void => {
+    cancel();
+    if (!held) events.onHold({ lat, lon: lng });
+    held = true;
+  };
+  for (const start of ['mousedown', 'touchstart'] as const) {
+    map.on(start, ({ lngLat }) => {
+      cancel();
+      held = false;
+      timer = setTimeout(() => hold(lngLat), HOLD_MS);
+    });
+  }
+  for (const end of [
+    'mouseup',
+    'mouseout',
+    'touchend',
+    'touchcancel',
+    'movestart',
+    'remove',
+  ] as const)
+    map.on(end, cancel);
+  map.on('contextmenu', ({ lngLat }) => hold(lngLat));
+  map.on('click', ({ lngLat }) => {
+    if (!held) events.onTap({ lat: lngLat.lat, lon: lngLat.lng });
+  });
+}
+
+export function openMapLibre(
+  container: HTMLElement,
+  options: { style: maplibre.StyleSpecification; view: MapView; label: string },
+  events: MapEvents,
+): maplibre.Map {
+  const { style, view, label } = options;
+  const map = new maplibre.Map({
+    container,
+    style,
+    center: view,
+    zoom: view.zoom,
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    maxBounds: PAN_BOUNDS,
+    maxPitch: 0,
+    dragRotate: false,
+    attributionControl: false,
+    locale: { 'Map.Title': label },
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  map.setMissingStyleImageResolver(async (name) => {
+    const { data } = await map.loadImage(
+      Asset.fromModule(MAP_IMAGES[name as keyof typeof MAP_IMAGES]).uri,
+    );
+    if (!map.hasImage(name)) map.addImage(name, data);
+  });
+  void map.once('style.load', events.onReady);
+  map.on('moveend', () =>
+    events.onView({ lat: map.getCenter().lat, lon: map.getCenter().lng, zoom: map.getZoom() }),
+  );
+  watchPresses(map, events);
+  // Browser tests and the console reach the map through its element.
+  Object.assign(container, { map });
+  return map;
+}

@@ -1,0 +1,74 @@
+import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+
+import { BUNDLED_WEATHER_BELOW, bundledStyle } from '../../../core/scene/bundledStyle.ts';
+import type { MapTheme } from '../../../core/scene/group.ts';
+import {
+  fetchWeatherBelow,
+  MAPBOX_FONT,
+  MAPBOX_GLYPHS,
+  MAPBOX_STYLE,
+} from '../../../core/scene/mapboxStyle.ts';
+import { useLanguage } from '../../../state/device/language.ts';
+import { useOnline } from '../../../state/platform/connection.ts';
+import { useScheme } from '../../../theme/index.ts';
+import { MAP_COLOURS } from '../../../theme/mapColours.ts';
+
+interface Base {
+  /** Changes with the style, so that the scene is mounted afresh on each. */
+  key: string;
+  theme: MapTheme;
+  style: { styleURL: string; localizeLabels: { locale: string } } | { styleJSON: string };
+}
+
+/** Android throws if a map, or the telemetry call, comes before the token. */
+export function useMapboxStarted(token: string): boolean {
+  return useQuery({
+    queryKey: ['mapbox', 'started'],
+    async queryFn() {
+      await setAccessToken(token);
+      setTelemetryEnabled(false);
+      return true;
+    },
+    networkMode: 'always',
+    staleTime: Infinity,
+  }).isSuccess;
+}
+
+/** Mapbox's style once it is known to load, and otherwise the bundled map. */
+export function useMapboxBase(token: string): [base: Base, onStyleFailed: () => void] {
+  const scheme = useScheme();
+  const language = useLanguage();
+  const online = useOnline();
+  const [failedWhile, setFailedWhile] = useState<{ online: boolean } | null>(null);
+  const { data: mapboxBelow } = useQuery({
+    queryKey: ['mapbox', MAPBOX_STYLE[scheme]],
+    queryFn: () => fetchWeatherBelow(MAPBOX_STYLE[scheme], token),
+    meta: { keep: true },
+    gcTime: Infinity,
+    staleTime: ({ state }) => (state.data ? Infinity : 0),
+  });
+  // A style that failed offline gets another try once there is a network.
+  const below = failedWhile && (failedWhile.online || !online) ? undefined : mapboxBelow;
+
+  const base = useMemo((): Base => {
+    const { ground, marks } = MAP_COLOURS[scheme];
+    return {
+      key: `${scheme}-${language}-${below}`,
+      theme: { ...marks, font: MAPBOX_FONT, weatherBelow: below ?? BUNDLED_WEATHER_BELOW },
+      style: below
+        ? {
+            styleURL: `mapbox://styles/${MAPBOX_STYLE[scheme]}`,
+            localizeLabels: { locale: language },
+          }
+        : {
+            styleJSON: JSON.stringify({
+              ...bundledStyle(ground, MAPBOX_FONT, language),
+              glyphs: MAPBOX_GLYPHS,
+            }),
+          },
+    };
+  }, [scheme, language, below]);
+  return [base, () => setFailedWhile({ online })];
+}

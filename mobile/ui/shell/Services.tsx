@@ -1,0 +1,13 @@
+import { useServerLink } from '../../state/device/serverLink.ts';
+import { useBackgroundPosition } from '../../state/position/currentPosition.ts';
+import { useForegroundPosition } from '../../state/position/location.ts';
+import { useAlertArrivals } from '../alerts/useAlertArrivals.ts';
+
+/** What runs under every screen once onboarding is over. */
+export function Services(): null {
+  useServerLink();
+  useForegroundPosition();
+  useBackgroundPosition();
+  useAlertArrivals();
+  return null;
+}

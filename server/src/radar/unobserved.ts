@@ -1,0 +1,34 @@
+import { roundDegrees, type Polygon } from '@storm-alert/domain';
+import { contours } from 'd3-contour';
+import simplify from 'simplify-js';
+
+import { UNOBSERVED, type Field } from './field.ts';
+import { GRID, latOf, lonOf } from './grid.ts';
+
+/** Blocks of about 3.5 km. A smaller hole cannot hide a storm, and is left out. */
+const BLOCK_PX = 4;
+const ACROSS = Math.ceil(GRID.width / BLOCK_PX);
+const DOWN = Math.ceil(GRID.height / BLOCK_PX);
+
+/** Coarse outlines of the ground that a frame does not see. */
+export function unobservedOf(field: Field): Polygon[] {
+  const counts = new Array<number>(ACROSS * DOWN).fill(0);
+  for (let i = field.indexOf(UNOBSERVED); i >= 0 && i < GRID.size; i++) {
+    if (field[i] === UNOBSERVED)
+      counts[
+        Math.floor(i / GRID.width / BLOCK_PX) * ACROSS + Math.floor((i % GRID.width) / BLOCK_PX)
+      ]!++;
+  }
+  const outline = (ring: number[][]): Polygon['coordinates'][number] =>
+    simplify(
+      ring.map(([x, y]) => ({ x: x!, y: y! })),
+      0.4,
+      true,
+    ).map(({ x, y }) => [roundDegrees(lonOf(x * BLOCK_PX)), roundDegrees(latOf(y * BLOCK_PX))]);
+  return contours()
+    .size([ACROSS, DOWN])
+    .contour(counts, BLOCK_PX ** 2 / 2 - 0.5)
+    .coordinates.map((rings) => rings.map(outline))
+    .filter(([outer]) => outer!.length >= 4)
+    .map((rings) => ({ type: 'Polygon', coordinates: rings.filter((ring) => ring.length >= 4) }));
+}

@@ -1,0 +1,146 @@
+import {
+  cellsReplySchema,
+  type FeedMode,
+  type StationTemp,
+  type StormCell,
+} from '@storm-alert/domain';
+import { LRUCache } from 'lru-cache';
+
+import type { SourceStatus } from '../feeds/feed.ts';
+import { messageOf, type Log } from '../log.ts';
+import { loadNote, saveNote } from '../store/notes.ts';
+import { loadPart, loadRunsAfter, saveRun } from '../store/runs.ts';
+import type { Store } from '../store/store.ts';
+import {
+  jsonOf,
+  latestOf,
+  partsOf,
+  runSchema,
+  type FrameRecord,
+  type Publication,
+  type Run,
+} from './run.ts';
+import { loadStored, readJson, type Stored } from './stored.ts';
+
+/** Two runs take about 5 MB on a wet day. */
+const CACHE_BYTES = 12 * 2 ** 20;
+
+function keysIn(json: string): string[] {
+  const run = readJson(runSchema, json);
+  return run ? partsOf(run) : [];
+}
+
+interface Notes {
+  stations: StationTemp[];
+  feeds: SourceStatus[];
+  lastCycleMs: number;
+}
+
+/**
+ * What is being served: the latest run and the one before it. The store has the master copy, but
+ * what this server made itself is served even if the store cannot take it.
+ */
+export class Published {
+  private runs: Run[] = [];
+  private serial = 0;
+  private refreshing: Promise<void> | undefined;
+  private leading = false;
+  private readonly notes: Partial<Notes> = {};
+  private readonly parts = new LRUCache<string, Uint8Array>({
+    maxSize: CACHE_BYTES,
+    sizeCalculation: (bytes) => bytes.length,
+    fetchMethod: (key) => loadPart(this.store.db, key),
+  });
+  /** Why the last run could not be stored, if it could not. */
+  storeError: string | null = null;
+
+  constructor(
+    private readonly store: Store,
+    private readonly mode: FeedMode,
+    private readonly log: Log,
+    private readonly onRun: (latestMs: number) => Promise<void>,
+  ) {}
+
+  /** A standby asks the store each time, so that it never lists less than the leader does. */
+  async current(): Promise<Run | undefined> {
+    if (!this.leading)
+      await (this.refreshing ??= this.refresh().finally(() => (this.refreshing = undefined)));
+    return this.runs.at(-1);
+  }
+
+  /** The previous run's tiles stay readable, for phones that are still loading them. */
+  async frameWithTile(tile: string): Promise<FrameRecord | undefined> {
+    const find = (): FrameRecord | undefined =>
+      this.runs
+        .flatMap(({ observed, forecast }) => [...observed, ...forecast])
+        .find((frame) => frame.tile === tile);
+    return find() ?? this.current().then(find);
+  }
+
+  part(key: string): Promise<Uint8Array> {
+    return this.parts.forceFetch(key);
+  }
+
+  async latestCells(run: Run): Promise<StormCell[]> {
+    return cellsReplySchema.parse(jsonOf(await this.part(latestOf(run).cells))).cells;
+  }
+
+  /** Takes the lead, and returns what there is to carry on from. */
+  async resume(): Promise<Stored | undefined> {
+    await this.refresh();
+    this.leading = true;
+    const stored = await loadStored(this.store.db, this.mode);
+    if (stored && !stored.run) this.runs = [];
+    return stored;
+  }
+
+  standBy(): void {
+    this.leading = false;
+  }
+
+  async publish(publication: Publication, cycleMs: number): Promise<void> {
+    try {
+      this.serial = await saveRun(
+        this.store.db,
+        JSON.stringify(publication.run),
+        publication.parts,
+        keysIn,
+      );
+      this.storeError = null;
+    } catch (error) {
+      this.storeError = messageOf(error);
+      this.log.warn(`The radar is served but could not be stored: ${this.storeError}`);
+    }
+    for (const [key, bytes] of publication.parts) this.parts.set(key, bytes);
+    await this.adopt(publication.run);
+    await this.note('lastCycleMs', cycleMs);
+  }
+
+  /** Notes are rewritten within minutes, so one that cannot be stored is only missed by standbys. */
+  async note<K extends keyof Notes>(name: K, value: Notes[K]): Promise<void> {
+    this.notes[name] = value;
+    await saveNote(this.store.db, `${this.mode} ${name}`, value).catch(() => undefined);
+  }
+
+  async noted<K extends keyof Notes>(name: K): Promise<Notes[K] | undefined> {
+    return (
+      (this.leading ? (this.notes[name] as Notes[K] | undefined) : undefined) ??
+      loadNote<Notes[K]>(this.store.db, `${this.mode} ${name}`)
+    );
+  }
+
+  private async refresh(): Promise<void> {
+    for (const { serial, json } of await loadRunsAfter(this.store.db, this.serial)) {
+      if (serial <= this.serial) continue;
+      this.serial = serial;
+      const run = readJson(runSchema, json);
+      // A live server never shows what a replay or the stand-in left in its store.
+      if (run?.mode === this.mode) await this.adopt(run);
+    }
+  }
+
+  private adopt(run: Run): Promise<void> {
+    this.runs = [...this.runs.slice(-1), run];
+    return this.onRun(latestOf(run).timeMs);
+  }
+}

@@ -1,0 +1,61 @@
+import { inflateSync } from 'node:zlib';
+
+import type { FeedMode } from '@storm-alert/domain';
+import { z } from 'zod';
+
+import type { Observation } from '../radar/field.ts';
+import { deletePart, loadParts, loadRunsAfter } from '../store/runs.ts';
+import type { Db } from '../store/tables.ts';
+import { framePartsOf, frameRecordSchema, keyOf, runSchema, type Run } from './run.ts';
+
+/** What a new leader finds in the store. */
+export interface Stored {
+  /** Undefined if it is damaged or of an unknown version. */
+  run: Run | undefined;
+  /** Those that are intact. */
+  parts: Map<string, Uint8Array>;
+  /** The observed frames that are intact, from which all the rest can be made again. */
+  frames: FieldRecord[];
+}
+
+const fieldRecordSchema = frameRecordSchema.pick({ timeMs: true, field: true });
+type FieldRecord = z.infer<typeof fieldRecordSchema>;
+
+/** Every version of a run has these. */
+const remainsSchema = z.object({ mode: z.string(), observed: z.array(fieldRecordSchema) });
+
+/** Undefined if the text is not JSON of that shape. */
+export function readJson<T>(schema: z.ZodType<T>, text: string): T | undefined {
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
+}
+
+export function observationsOf({ frames, parts }: Stored): Observation[] {
+  return frames.map(({ timeMs, field }) => ({ timeMs, field: inflateSync(parts.get(field)!) }));
+}
+
+/** The newest run of this mode, checked. A damaged part is deleted, so that it can be stored anew. */
+export async function loadStored(db: Db, mode: FeedMode): Promise<Stored | undefined> {
+  const rows = (await loadRunsAfter(db, 0)).map(({ json }) => ({
+    json,
+    remains: readJson(remainsSchema, json),
+  }));
+  const newest = rows.findLast(({ remains }) => !remains || remains.mode === mode);
+  if (!newest) return undefined;
+
+  const parts = new Map<string, Uint8Array>();
+  for (const { key, bytes } of await loadParts(db)) {
+    if (keyOf(bytes) === key) parts.set(key, bytes);
+    else await deletePart(db, key);
+  }
+  const run = readJson(runSchema, newest.json);
+  const observed = rows.findLast(({ remains }) => remains?.mode === mode)?.remains?.observed ?? [];
+  return {
+    run: run && framePartsOf(run).every((key) => parts.has(key)) ? run : undefined,
+    parts,
+    frames: observed.filter(({ field }) => parts.has(field)),
+  };
+}
