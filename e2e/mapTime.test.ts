@@ -53,7 +53,7 @@ it('acceptance 8: the slider at +30 shows that forecast frame and its cells', as
 });
 
 it.skipIf(!hasRealRadar)(
-  'shows the real storm north of Turin heading east-north-east (needs the recorded radar) (needs ../shared/radar)',
+  'shows the real storm north of Turin heading east-north-east (needs ../shared/radar)',
   async () => {
     const page = await openMap(
       await serve(['--feed', `${REAL_RADAR}/events/mch-20160711`, '--until', '2016-07-11T21:20Z']),

@@ -1,0 +1,45 @@
+import type { en } from './en.ts';
+
+export const it: typeof en = {
+  map: 'Mappa dei temporali',
+  header: {
+    updated: 'Aggiornato alle {{time}}',
+    late: 'Aggiornato alle {{time}}, in ritardo',
+    offline: 'Offline – dati delle {{time}}',
+    unreachable: 'Server non raggiungibile – dati delle {{time}}',
+    outdated: 'Nessun dato radar recente: niente previsione',
+    simulated: 'Temporali simulati',
+    replay: 'Replica del {{date}}',
+    waiting: 'Caricamento del radar…',
+    offlineEmpty: 'Offline – connettiti per caricare il radar',
+    unreachableEmpty: 'Server non raggiungibile – nuovo tentativo in corso',
+    empty: 'Ancora nessun dato radar – nuovo tentativo in corso',
+  },
+  tilesFailed: 'Alcune immagini radar non sono arrivate. Restano grigie mentre riproviamo.',
+  layers: {
+    title: 'Livelli',
+    radar: 'Radar',
+    temperatures: 'Temperature',
+    temperaturesHint: 'Ingrandisci per vederle',
+    close: 'Chiudi il menu',
+  },
+  locate: {
+    title: 'Trova la mia posizione',
+    denied: 'La posizione non è consentita, quindi la mappa non può mostrare dove sei.',
+    unavailable: 'La tua posizione non è disponibile in questo momento.',
+    outside: 'Sei fuori dalla copertura radar.',
+  },
+  time: {
+    slider: 'Ora',
+    play: 'Avvia',
+    pause: 'Pausa',
+    toNow: 'Adesso',
+    toNowLabel: 'Torna ad adesso',
+    observed: 'Osservato',
+    forecast: 'Previsto',
+    loading: 'In arrivo…',
+    failed: 'Non caricato',
+    noForecast: 'Nessuna previsione',
+    present: 'adesso',
+  },
+};
