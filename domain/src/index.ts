@@ -1,4 +1,5 @@
 export * from './alert.ts';
+export * from './chance.ts';
 export * from './coverage.ts';
 export * from './freshness.ts';
 export * from './geo.ts';
