@@ -3,6 +3,20 @@ import { z } from 'zod';
 import { ALERT_INTENSITIES, RADII_KM, type DeliveryMode } from './subscription.ts';
 import { instantSchema, pointSchema, stormCellSchema } from './weather.ts';
 
+/** What became of an alert. Only `delivered` was handed to Apple or Google. */
+export const ALERT_OUTCOMES = [
+  'waiting',
+  'delivered',
+  'recorded',
+  'failed',
+  'dead_token',
+  'no_token',
+  'suppressed',
+  'withdrawn',
+  'too_late',
+] as const;
+export type AlertOutcome = (typeof ALERT_OUTCOMES)[number];
+
 export const alertSchema = z.object({
   id: z.uuid(),
   deviceId: z.uuid(),
@@ -20,6 +34,9 @@ export const alertSchema = z.object({
   delivery: z
     .enum(['silent', 'vibrate', 'sound', 'voice'])
     .describe('How it was announced, after the night and one-sound rules'),
+  outcome: z.enum(ALERT_OUTCOMES).optional().describe('What became of its push'),
+  quiet: z.boolean().optional().describe('Not news for its target, so it does not interrupt'),
+  test: z.boolean().optional().describe('Asked for by the user, and about no storm'),
 });
 export type Alert = z.infer<typeof alertSchema>;
 
@@ -27,8 +44,11 @@ export const alertsReplySchema = z.object({ alerts: z.array(alertSchema) });
 
 /** An alert with the place and the cell as they were when it was issued. */
 export const alertDetailSchema = alertSchema.extend({
-  place: pointSchema.extend({ name: z.string().nullable(), radiusKm: z.literal(RADII_KM) }),
-  cell: stormCellSchema,
+  place: pointSchema
+    .extend({ name: z.string().nullable(), radiusKm: z.literal(RADII_KM) })
+    .nullable()
+    .describe('Null once the spot has been erased, and for a test'),
+  cell: stormCellSchema.nullable().describe('Null when it is not kept, and for a test'),
 });
 export type AlertDetail = z.infer<typeof alertDetailSchema>;
 
@@ -39,6 +59,9 @@ export const ANDROID_CHANNEL: Readonly<Record<DeliveryMode, string>> = {
   sound: 'storm-sound-v1',
   voice: 'storm-sound-v1',
 };
+
+/** For alerts that are not news. It makes no sound and shows no banner. */
+export const ANDROID_QUIET_CHANNEL = 'storm-quiet-v1';
 
 /** iOS has no vibration-only push, so that mode names this bundled sound file of silence. */
 export const IOS_VIBRATE_SOUND = 'silence.wav';

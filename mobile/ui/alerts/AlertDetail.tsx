@@ -28,9 +28,12 @@ export function AlertDetail({ id }: { id: string }): ReactElement {
     <StackPage title={title} footer={footer}>
       {alert && <AlertHeadline alert={alert} nowMs={nowMs} />}
       {detail.data ? (
-        <MapFrame>
-          <PlaceMap testID="alert-map" place={detail.data.place} cell={detail.data.cell} />
-        </MapFrame>
+        detail.data.place &&
+        detail.data.cell && (
+          <MapFrame>
+            <PlaceMap testID="alert-map" place={detail.data.place} cell={detail.data.cell} />
+          </MapFrame>
+        )
       ) : isNotKept(detail.error) ? (
         <Notice quiet icon="information-circle-outline" message={t('alert.missing')} />
       ) : (
