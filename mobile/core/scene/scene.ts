@@ -1,4 +1,4 @@
-import type { StationTemp, StormCell, Target } from '@storm-alert/domain';
+import type { Bounds, StationTemp, StormCell, Target } from '@storm-alert/domain';
 
 import { ready } from '../radar/run.ts';
 import { freshnessIn, shownFrame, stopsOf, type Timeline } from '../timeline/timeline.ts';
@@ -17,6 +17,12 @@ export interface SceneInput {
   pins: readonly Pin[];
   /** The saved places and the current position: what has a ring, and what storms matter to. */
   targets: readonly Target[];
+  /** The place that the panel speaks of. */
+  chosen?: Target | null;
+  /** The part of the map that no control covers, as it was when the camera last came to rest. */
+  viewport?: { bounds: Bounds; zoom: number };
+  /** An instant as the time of day. */
+  clock?: (timeMs: number) => string;
   stations: readonly StationTemp[];
   selectedId: string | null;
   radarOn: boolean;
