@@ -43,6 +43,48 @@ const zones = [
   ...zonesOf('server/src', SERVER_LAYERS),
 ];
 
+const NOT_IN_HERMES = 'Hermes lacks this: it passes the tests and throws on a phone.';
+
+/** As of Hermes 250829098, which React Native 0.86 ships. Expo fills none of these in. */
+const HERMES_LACKS = {
+  statics: {
+    Object: ['groupBy'],
+    Map: ['groupBy'],
+    Array: ['fromAsync'],
+    Promise: ['withResolvers', 'try'],
+    Intl: [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+    ],
+  },
+  methods:
+    'toSorted|isWellFormed|toWellFormed|union|intersection|difference|symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom',
+  iteratorMethods: 'map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find',
+};
+
+const hermesRules = {
+  'no-restricted-globals': ['error', { name: 'Iterator', message: NOT_IN_HERMES }],
+  'no-restricted-properties': [
+    'error',
+    ...Object.entries(HERMES_LACKS.statics).flatMap(([object, properties]) =>
+      properties.map((property) => ({ object, property, message: NOT_IN_HERMES })),
+    ),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    ...[
+      // zod has a `union` and an `intersection` of its own.
+      `CallExpression > MemberExpression.callee[property.name=/^(${HERMES_LACKS.methods})$/][object.name!='z']`,
+      `MemberExpression[property.name=/^(${HERMES_LACKS.iteratorMethods})$/][object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object']`,
+    ].map((selector) => ({ selector, message: NOT_IN_HERMES })),
+  ],
+};
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.cache', '**/.expo', 'mobile/{public,android,ios}']),
   expo,
@@ -79,6 +121,7 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  { files: ['domain/src/**', 'mobile/{app,ui,state,core,theme}/**'], rules: hermesRules },
   {
     files: ['{domain,server}/src/**'],
     rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
