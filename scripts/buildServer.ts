@@ -1,22 +1,31 @@
-import { join } from 'node:path';
+import { mkdirSync, readdirSync, rmSync } from 'node:fs';
+import { basename, join } from 'node:path';
 
 import { build } from 'esbuild';
 
 import { dependencies } from '../package.json';
 import { ROOT } from './expo.ts';
 
-/** The command and its ingest thread, with every library inside but the package's dependencies. */
+const SOURCE = join(ROOT, 'server/src');
+
+/** The command and every `…Main.ts`, with all libraries inside but the package's dependencies. */
 export async function buildServer(outdir: string): Promise<void> {
+  mkdirSync(outdir, { recursive: true });
+  // Chunks are named by their contents, so those of earlier builds would pile up.
+  for (const name of readdirSync(outdir)) if (name.endsWith('.js')) rmSync(join(outdir, name));
   await build({
     absWorkingDir: ROOT,
-    entryPoints: {
-      'storm-alert': join(ROOT, 'server/src/cli/main.ts'),
-      ingest: join(ROOT, 'server/src/leader/threadMain.ts'),
-    },
+    entryPoints: [
+      { in: join(SOURCE, 'cli/main.ts'), out: 'storm-alert' },
+      ...readdirSync(SOURCE, { recursive: true, encoding: 'utf8' })
+        .filter((file) => file.endsWith('Main.ts'))
+        .map((file) => ({ in: join(SOURCE, file), out: basename(file, '.ts') })),
+    ],
     outdir,
     bundle: true,
     splitting: true,
-    chunkNames: 'chunks/[name]-[hash]',
+    // Beside the entries, so that `entries.ts` finds them from whichever chunk holds it.
+    chunkNames: '[name]-[hash]',
     platform: 'node',
     format: 'esm',
     target: 'node20',

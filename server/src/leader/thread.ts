@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
 
 import type { StationTemp } from '@storm-alert/domain';
 
+import { startThread } from '../entries.ts';
 import type { FeedChoice, SourceStatus } from '../feeds/feed.ts';
 import { messageOf, type Log } from '../log.ts';
 import type { Publication } from '../runs/run.ts';
@@ -29,10 +29,7 @@ const HEAP = { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 256 };
 export function ingestInThread(choice: FeedChoice, settings: Settings, log: Log): Ingest {
   return async (stored, host, signal) => {
     const workerData: ThreadData = { choice, settings, stored };
-    const worker = new Worker(new URL('ingest.js', import.meta.url), {
-      workerData,
-      resourceLimits: HEAP,
-    });
+    const worker = startThread('leader/threadMain.ts', { workerData, resourceLimits: HEAP });
     let publishing: Promise<unknown> | undefined;
     worker.on('message', (message: ThreadMessage) => {
       if (message.type === 'publish') {
