@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import '../state/device/language.ts';
 import { openStoredState, useStorageStatus, useStored } from '../state/device/stored.ts';
 import { ServerData } from '../state/platform/ServerData.tsx';
+import { useKeptChoices } from '../state/radar/keptChoices.ts';
 import { RadarSync } from '../state/radar/RadarSync.tsx';
 import { FONT_FILES } from '../theme/index.ts';
 import { ToastHost } from '../ui/kit/Toast.tsx';
@@ -41,8 +42,9 @@ function Screens(): ReactElement {
 export default function RootLayout(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const phase = useStorageStatus((status) => status.phase);
+  const choicesRead = useKeptChoices();
   // The system's own font will do: an alert must not wait on a typeface.
-  const ready = (fontsLoaded || fontError !== null) && phase !== 'closed';
+  const ready = (fontsLoaded || fontError !== null) && phase !== 'closed' && choicesRead;
 
   useEffect(() => void openStoredState(), []);
   useEffect(() => {

@@ -51,13 +51,22 @@ export function centredView(point: Point, zoom: number, window: Window): MapView
   return viewAt({ x, y: y + (window.bottom - window.top) / 2 }, zoom);
 }
 
-export function fittedView(bounds: Bounds, window: Window): MapView {
+/** The ground that no control covers. */
+export function uncoveredBounds(view: MapView, window: Window): Bounds {
+  const { x, y } = worldPixel(view, view.zoom);
+  const [halfWidth, halfHeight] = [window.width / 2, window.height / 2];
+  const northWest = viewAt({ x: x - halfWidth, y: y - halfHeight + window.top }, view.zoom);
+  const southEast = viewAt({ x: x + halfWidth, y: y + halfHeight - window.bottom }, view.zoom);
+  return [northWest.lon, southEast.lat, southEast.lon, northWest.lat];
+}
+
+export function fittedView(bounds: Bounds, window: Window, maxZoom = MAX_ZOOM): MapView {
   const [from, to] = boxOf(bounds, 0);
   const scale = Math.min(
     (window.width - 2 * window.side) / (to.x - from.x),
     Math.max(1, window.height - window.top - window.bottom) / (to.y - from.y),
   );
-  const zoom = Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, Math.log2(scale)));
+  const zoom = Math.max(MIN_ZOOM, Math.min(maxZoom, Math.log2(scale)));
   return centredView(viewAt({ x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 }, 0), zoom, window);
 }
 

@@ -1,22 +1,43 @@
+import type { Point } from '@storm-alert/domain';
 import { create } from 'zustand';
 
-/** What the reader has chosen on the Map. Each launch starts with everything showing. */
+import type { MapView } from '../../core/scene/view.ts';
+
+/** What the camera keeps in sight. The reader's own move ends it. */
+export type Aim =
+  | { kind: 'selection' }
+  | { kind: 'point'; point: Point }
+  | { kind: 'subject'; watchedId?: string | null; cellId?: string | null };
+
+/** What the reader has chosen on the Map. */
 export interface MapChoices {
   radarOn: boolean;
   temperaturesOn: boolean;
   stripOpen: boolean;
+  legendOpen: boolean;
   cellId: string | null;
   watchedId: string | null;
+  /** Where the camera last came to rest. */
+  view: MapView | null;
+  aim: Aim | null;
 }
 
 export const useMapChoices = create<MapChoices>(() => ({
   radarOn: true,
   temperaturesOn: true,
   stripOpen: true,
+  legendOpen: false,
   cellId: null,
   watchedId: null,
+  view: null,
+  aim: null,
 }));
 
+/** Selecting a cell aims the camera at it, and closing its sheet lets the camera go. */
 export function choose(changes: Partial<MapChoices>): void {
-  useMapChoices.setState(changes);
+  const { cellId } = changes;
+  useMapChoices.setState({
+    ...(cellId !== undefined && { aim: cellId ? { kind: 'selection' } : null }),
+    ...changes,
+  });
 }

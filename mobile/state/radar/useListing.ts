@@ -4,6 +4,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { request } from '../../core/api/request.ts';
 import { pollDelayMs, RETRY_MS } from '../../core/radar/polling.ts';
 import { serverNowMs, setClockOffset } from '../clock.ts';
+import { queryClient } from '../platform/ServerData.tsx';
 
 const listingQuery = queryOptions({
   queryKey: ['frames'],
@@ -24,6 +25,11 @@ export function usePolledListing(): FramesReply | undefined {
         ? pollDelayMs(Date.parse(data.nextExpectedAt), serverNowMs())
         : RETRY_MS,
   }).data;
+}
+
+/** Asks for `/frames` at once, as when an alert shows that there is newer radar. */
+export function refreshRadar(): void {
+  void queryClient.refetchQueries({ queryKey: listingQuery.queryKey });
 }
 
 export function useListingStatus(): 'waiting' | 'unreachable' | 'empty' | 'listed' {

@@ -1,4 +1,4 @@
-import { isInCoverage, type Point } from '@storm-alert/domain';
+import { isInCoverage } from '@storm-alert/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -7,7 +7,6 @@ import { ActivityIndicator } from 'react-native-paper';
 import { openSystemSettings } from '../../state/platform/systemSettings.ts';
 import { locateUser } from '../../state/position/location.ts';
 import { choose, useMapChoices } from '../../state/radar/mapChoices.ts';
-import { HERE_ID } from '../../state/radar/useWatched.ts';
 import { corner, depth, gap, themedStyles, MAP_TEXT_SCALE } from '../../theme/index.ts';
 import { AppText } from '../kit/AppText.tsx';
 import { Icon, type IconName } from '../kit/Icon.tsx';
@@ -52,7 +51,7 @@ function LayerRow({ choice, icon, label, hint }: LayerRowProps): ReactElement {
   );
 }
 
-function LocateButton({ onLocated }: { onLocated: (point: Point) => void }): ReactElement {
+function LocateButton(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [busy, setBusy] = useState(false);
@@ -68,8 +67,8 @@ function LocateButton({ onLocated }: { onLocated: (point: Point) => void }): Rea
     } else if (found === 'unavailable' || !isInCoverage(found)) {
       showToast(t(found === 'unavailable' ? 'locate.unavailable' : 'locate.outside'));
     } else {
-      choose({ watchedId: HERE_ID });
-      onLocated(found);
+      // With no choice made, the panel speaks of here unless another place is more urgent.
+      choose({ watchedId: null, aim: { kind: 'point', point: found } });
     }
   };
   return (
@@ -85,13 +84,7 @@ function LocateButton({ onLocated }: { onLocated: (point: Point) => void }): Rea
 }
 
 /** The layer menu and "locate me", in the map's top corner. */
-export function MapButtons({
-  top,
-  onLocated,
-}: {
-  top: number;
-  onLocated: (point: Point) => void;
-}): ReactElement {
+export function MapButtons({ top }: { top: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [open, setOpen] = useState(false);
@@ -125,7 +118,7 @@ export function MapButtons({
             />
           </View>
         ) : (
-          <LocateButton onLocated={onLocated} />
+          <LocateButton />
         )}
       </View>
     </>

@@ -1,13 +1,13 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useMapChoices } from '../../state/radar/mapChoices.ts';
+import { choose, useMapChoices } from '../../state/radar/mapChoices.ts';
 import { usePlayback } from '../../state/radar/usePlayback.ts';
 import { gap, themedStyles, TOUCH_SIZE } from '../../theme/index.ts';
 import { CellSheet } from './cell/CellSheet.tsx';
 import { Legend } from './Legend.tsx';
-import { LiveMap, type LiveMapHandle } from './LiveMap.tsx';
+import { LiveMap } from './LiveMap.tsx';
 import { MapButtons } from './MapButtons.tsx';
 import { OutlookPanel } from './panel/OutlookPanel.tsx';
 import { StatusHeader } from './StatusHeader.tsx';
@@ -25,7 +25,6 @@ function Playback(): null {
 export function MapScreen(): ReactElement {
   const styles = useStyles();
   const top = useSafeAreaInsets().top + gap.float;
-  const map = useRef<LiveMapHandle>(null);
   const [stage, onStageLayout] = useSize();
   const [foot, onFootLayout] = useSize();
   const [sheetHeight, setSheetHeight] = useState(0);
@@ -35,14 +34,14 @@ export function MapScreen(): ReactElement {
   return (
     <View style={styles.screen}>
       <View style={styles.stage} onLayout={onStageLayout}>
-        {stage && foot && <LiveMap ref={map} {...stage} top={top + TOUCH_SIZE} bottom={bottom} />}
+        {stage && foot && <LiveMap {...stage} top={top + TOUCH_SIZE} bottom={bottom} />}
         <View style={styles.foot} onLayout={onFootLayout} aria-hidden={sheetOpen}>
           <Legend />
-          <OutlookPanel onChoose={(point) => map.current?.show(point)} />
+          <OutlookPanel onChoose={(point) => choose({ aim: { kind: 'point', point } })} />
         </View>
         <StatusHeader top={top} />
         {stage && <CellSheet maxHeight={stage.height * SHEET_SHARE} onHeight={setSheetHeight} />}
-        <MapButtons top={top} onLocated={(point) => map.current?.show(point)} />
+        <MapButtons top={top} />
       </View>
       <TimeControls />
       <Playback />

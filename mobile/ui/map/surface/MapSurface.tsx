@@ -1,7 +1,7 @@
-import { Camera, Images, MapView, MarkerView } from '@rnmapbox/maps';
+import { Camera, Images, MapView, MarkerView, type MapState } from '@rnmapbox/maps';
 import type { Point } from '@storm-alert/domain';
 import type { Feature, Point as GeoPoint } from 'geojson';
-import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -10,12 +10,16 @@ import { MAX_ZOOM, MIN_ZOOM, PAN_BOUNDS } from '../../../core/scene/view.ts';
 import { gap } from '../../../theme/index.ts';
 import { AppText } from '../../kit/AppText.tsx';
 import { MapboxGroup } from './MapboxGroup.tsx';
-import { MAP_IMAGES, MOVE_MS, type SurfaceProps } from './surfaceTypes.ts';
+import { MAP_IMAGES } from './mapImages.ts';
+import { MOVE_MS, type SurfaceProps } from './surfaceTypes.ts';
 import { useMapboxBase, useMapboxStarted } from './useMapboxBase.ts';
 import { UserDot } from './UserDot.tsx';
 
 const [WEST, SOUTH, EAST, NORTH] = PAN_BOUNDS;
 const MAX_BOUNDS = { ne: [EAST, NORTH], sw: [WEST, SOUTH] };
+const ATTRIBUTION_WIDTH = 32;
+/** The map's own idle event waits for its tiles, and comes again after every step of the loop. */
+const REST_MS = 150;
 
 function pointOf({ geometry }: Feature<GeoPoint>): Point {
   return { lon: geometry.coordinates[0]!, lat: geometry.coordinates[1]! };
@@ -29,21 +33,36 @@ function MapboxSurface({
   ...props
 }: SurfaceProps & { token: string }): ReactElement | null {
   const started = useMapboxStarted(token);
-  const [base, onStyleFailed] = useMapboxBase(token);
+  const { base, onStyleLoaded, onStyleFailed } = useMapboxBase(token, started);
   const camera = useRef<Camera>(null);
-  const loadedKey = useRef<string>(null);
-  // A new base style mounts a new map, which opens where the last one was.
+  // A new base style mounts a new map, which opens where the last one was or was going.
   const [view, setView] = useState(props.firstView);
+  const current = useRef(props.firstView);
+  const resting = useRef<ReturnType<typeof setTimeout>>(undefined);
   const animationDuration = useReducedMotion() ? 0 : MOVE_MS;
 
   useImperativeHandle(ref, () => ({
-    moveTo: ({ lat, lon, zoom }) =>
+    viewNow: () => current.current,
+    moveTo(next) {
+      setView(next);
       camera.current?.setCamera({
-        centerCoordinate: [lon, lat],
-        zoomLevel: zoom,
+        centerCoordinate: [next.lon, next.lat],
+        zoomLevel: next.zoom,
         animationDuration,
-      }),
+      });
+    },
   }));
+
+  const onCameraChanged = ({ properties: { center, zoom }, gestures }: MapState): void => {
+    current.current = { lon: center[0]!, lat: center[1]!, zoom };
+    if (gestures.isGestureActive) props.onUserMove?.();
+    clearTimeout(resting.current);
+    resting.current = setTimeout(() => {
+      setView(current.current);
+      props.onView?.(current.current);
+    }, REST_MS);
+  };
+  useEffect(() => () => clearTimeout(resting.current), []);
 
   if (!started) return null;
   const bottom = coveredBottom + gap.xs;
@@ -58,18 +77,15 @@ function MapboxSurface({
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
-      logoPosition={{ bottom, left: gap.float }}
+      // Without it, a page that scrolls on Android takes over every pan.
+      requestDisallowInterceptTouchEvent
+      logoPosition={{ bottom, right: gap.float + ATTRIBUTION_WIDTH }}
       attributionPosition={{ bottom, right: gap.float }}
       onPress={(feature) => props.onTap?.(pointOf(feature))}
       onLongPress={(feature) => props.onHold?.(pointOf(feature))}
-      onDidFinishLoadingStyle={() => (loadedKey.current = base.key)}
-      onMapLoadingError={() => loadedKey.current !== base.key && onStyleFailed()}
-      onCameraChanged={({ properties: { center, zoom } }) =>
-        props.onView?.({ lon: center[0]!, lat: center[1]!, zoom })
-      }
-      onMapIdle={({ properties: { center, zoom } }) =>
-        setView({ lon: center[0]!, lat: center[1]!, zoom })
-      }
+      onDidFinishLoadingStyle={onStyleLoaded}
+      onMapLoadingError={onStyleFailed}
+      onCameraChanged={onCameraChanged}
     >
       <Camera
         ref={camera}
@@ -83,7 +99,7 @@ function MapboxSurface({
         <MapboxGroup key={group.id} group={group} />
       ))}
       {userDot && (
-        <MarkerView coordinate={[userDot.lon, userDot.lat]} allowOverlap>
+        <MarkerView coordinate={[userDot.lon, userDot.lat]} allowOverlap pointerEvents="none">
           <UserDot />
         </MarkerView>
       )}

@@ -1,4 +1,4 @@
-import type { Point } from '@storm-alert/domain';
+import type { Language, Point } from '@storm-alert/domain';
 import { Marker, type Map as MapLibre } from 'maplibre-gl';
 import {
   useEffect,
@@ -8,6 +8,7 @@ import {
   useRef,
   useState,
   type ReactElement,
+  type RefObject,
 } from 'react';
 import { createPortal } from 'react-dom';
 
@@ -15,10 +16,10 @@ import { BUNDLED_WEATHER_BELOW, bundledStyle } from '../../../core/scene/bundled
 import type { MapTheme, Scene } from '../../../core/scene/group.ts';
 import type { MapView } from '../../../core/scene/view.ts';
 import { useLanguage } from '../../../state/device/language.ts';
-import { face, useScheme } from '../../../theme/index.ts';
+import { face, useScheme, type Scheme } from '../../../theme/index.ts';
 import { MAP_COLOURS } from '../../../theme/mapColours.ts';
 import { applyScene } from './applyScene.ts';
-import { openMapLibre } from './openMapLibre.ts';
+import { openMapLibre, viewOf } from './openMapLibre.ts';
 import { MOVE_MS, type SurfaceProps } from './surfaceTypes.ts';
 import { UserDot } from './UserDot.tsx';
 
@@ -29,23 +30,11 @@ const THEMES = {
   dark: { ...MAP_COLOURS.dark.marks, ...ON_BUNDLED },
 } satisfies Record<string, MapTheme>;
 
-interface Opened {
-  map: MapLibre;
-  theme: MapTheme;
-}
-
-function Drawing({
-  opened: { map, theme },
-  draw,
-}: {
-  opened: Opened;
-  draw: SurfaceProps['draw'];
-}): null {
-  const drawn = useRef(new WeakMap<MapLibre, Scene>());
-  const scene = draw(theme);
+function Drawing({ map, scene }: { map: MapLibre; scene: Scene }): null {
+  const drawn = useRef<Scene>([]);
   useLayoutEffect(() => {
-    applyScene(map, scene, drawn.current.get(map) ?? []);
-    drawn.current.set(map, scene);
+    applyScene(map, scene, drawn.current);
+    drawn.current = scene;
   }, [map, scene]);
   return null;
 }
@@ -59,48 +48,60 @@ function DotMarker({ map, lat, lon }: Point & { map: MapLibre }): ReactElement {
   return createPortal(<UserDot />, element);
 }
 
-/** Draws a scene with MapLibre, because Mapbox's React Native package has no layers on the web. */
-export function MapSurface({ ref, testID, draw, userDot, ...props }: SurfaceProps): ReactElement {
-  const scheme = useScheme();
-  const language = useLanguage();
+interface StyledProps extends SurfaceProps {
+  scheme: Scheme;
+  language: Language;
+  viewRef: RefObject<MapView>;
+}
+
+/** One map in one style. It is removed together with all that draws on it. */
+function StyledMap({ ref, viewRef, scheme, language, ...props }: StyledProps): ReactElement {
   const container = useRef<HTMLDivElement>(null);
-  const view = useRef(props.firstView);
-  const [opened, setOpened] = useState<Opened | null>(null);
+  const opened = useRef<MapLibre>(null);
+  const [map, setMap] = useState<MapLibre | null>(null);
+  const theme = THEMES[scheme];
 
   const onTap = useEffectEvent((point: Point) => props.onTap?.(point));
   const onHold = useEffectEvent((point: Point) => props.onHold?.(point));
-  const onView = useEffectEvent((next: MapView) => {
-    view.current = next;
-    props.onView?.(next);
+  const onUserMove = useEffectEvent(() => props.onUserMove?.());
+  const onView = useEffectEvent((view: MapView) => {
+    viewRef.current = view;
+    props.onView?.(view);
   });
-
-  const { label } = props;
-  useLayoutEffect(() => {
-    const theme = THEMES[scheme];
+  const open = useEffectEvent((): MapLibre => {
     const style = bundledStyle(MAP_COLOURS[scheme].ground, theme.font, language);
-    const map = openMapLibre(
+    const opening = openMapLibre(
       container.current!,
-      { style, view: view.current, label },
-      { onReady: () => setOpened({ map, theme }), onView, onTap, onHold },
+      { style, view: viewRef.current },
+      { onReady: () => setMap(opening), onView, onUserMove, onTap, onHold },
     );
-    return () => {
-      setOpened(null);
-      map.remove();
-    };
-  }, [scheme, language, label]);
+    return opening;
+  });
+  useLayoutEffect(() => {
+    const opening = (opened.current = open());
+    return () => opening.remove();
+  }, []);
+  useEffect(() => map?.getCanvas().setAttribute('aria-label', props.label), [map, props.label]);
 
   useImperativeHandle(ref, () => ({
-    moveTo(next) {
-      view.current = next;
-      opened?.map.easeTo({ center: next, zoom: next.zoom, duration: MOVE_MS });
-    },
+    viewNow: () => viewOf(opened.current!),
+    moveTo: (view) => opened.current?.easeTo({ center: view, zoom: view.zoom, duration: MOVE_MS }),
   }));
 
   return (
     <>
-      <div ref={container} data-testid={testID} style={FILL} />
-      {opened && <Drawing opened={opened} draw={draw} />}
-      {opened && userDot && <DotMarker map={opened.map} {...userDot} />}
+      <div ref={container} data-testid={props.testID} style={FILL} />
+      {map && <Drawing map={map} scene={props.draw(theme)} />}
+      {map && props.userDot && <DotMarker map={map} {...props.userDot} />}
     </>
   );
+}
+
+/** Draws a scene with MapLibre, because Mapbox's React Native package has no layers on the web. */
+export function MapSurface(props: SurfaceProps): ReactElement {
+  const scheme = useScheme();
+  const language = useLanguage();
+  // A new style mounts a new map, which opens where the last one was.
+  const viewRef = useRef(props.firstView);
+  return <StyledMap key={`${scheme}-${language}`} {...props} {...{ scheme, language, viewRef }} />;
 }

@@ -4,7 +4,7 @@ import { Asset } from 'expo-asset';
 import * as maplibre from 'maplibre-gl';
 
 import { MAX_ZOOM, MIN_ZOOM, PAN_BOUNDS, type MapView } from '../../../core/scene/view.ts';
-import { MAP_IMAGES } from './surfaceTypes.ts';
+import { MAP_IMAGES } from './mapImages.ts';
 
 const HOLD_MS = 550;
 
@@ -14,24 +14,26 @@ maplibre.setWorkerUrl('/maplibre-gl-worker.mjs');
 export interface MapEvents {
   onReady(): void;
   onView(view: MapView): void;
+  onUserMove(): void;
   onTap(point: Point): void;
   onHold(point: Point): void;
 }
 
-/** A press that stays put, or a right click, is a hold; the click that ends a hold is no tap. */
+/** A press that stays put, or a right click, is a hold; the lift that ends a hold is no tap. */
 function watchPresses(map: maplibre.Map, events: MapEvents): void {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let held = false;
+  let press: 'elsewhere' | 'begun' | 'held' = 'elsewhere';
   const cancel = (): void => clearTimeout(timer);
   const hold = ({ lat, lng }: maplibre.LngLat): void => {
     cancel();
-    if (!held) events.onHold({ lat, lon: lng });
-    held = true;
+    if (press !== 'begun') return;
+    press = 'held';
+    events.onHold({ lat, lon: lng });
   };
   for (const start of ['mousedown', 'touchstart'] as const) {
     map.on(start, ({ lngLat }) => {
       cancel();
-      held = false;
+      press = 'begun';
       timer = setTimeout(() => hold(lngLat), HOLD_MS);
     });
   }
@@ -44,18 +46,27 @@ function watchPresses(map: maplibre.Map, events: MapEvents): void {
     'remove',
   ] as const)
     map.on(end, cancel);
+  // The browser would turn the lift into a click on whatever the hold has opened.
+  map.on('touchend', ({ originalEvent }) => {
+    if (press === 'held' && originalEvent.cancelable) originalEvent.preventDefault();
+  });
   map.on('contextmenu', ({ lngLat }) => hold(lngLat));
   map.on('click', ({ lngLat }) => {
-    if (!held) events.onTap({ lat: lngLat.lat, lon: lngLat.lng });
+    if (press === 'begun') events.onTap({ lat: lngLat.lat, lon: lngLat.lng });
   });
+}
+
+export function viewOf(map: maplibre.Map): MapView {
+  const { lat, lng } = map.getCenter();
+  return { lat, lon: lng, zoom: map.getZoom() };
 }
 
 export function openMapLibre(
   container: HTMLElement,
-  options: { style: maplibre.StyleSpecification; view: MapView; label: string },
+  options: { style: maplibre.StyleSpecification; view: MapView },
   events: MapEvents,
 ): maplibre.Map {
-  const { style, view, label } = options;
+  const { style, view } = options;
   const map = new maplibre.Map({
     container,
     style,
@@ -67,7 +78,6 @@ export function openMapLibre(
     maxPitch: 0,
     dragRotate: false,
     attributionControl: false,
-    locale: { 'Map.Title': label },
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
@@ -78,9 +88,11 @@ export function openMapLibre(
     if (!map.hasImage(name)) map.addImage(name, data);
   });
   void map.once('style.load', events.onReady);
-  map.on('moveend', () =>
-    events.onView({ lat: map.getCenter().lat, lon: map.getCenter().lng, zoom: map.getZoom() }),
-  );
+  // A pan that takes over from our own move has no start of its own.
+  map.on('move', ({ originalEvent }) => {
+    if (originalEvent) events.onUserMove();
+  });
+  map.on('moveend', () => events.onView(viewOf(map)));
   watchPresses(map, events);
   // Browser tests and the console reach the map through its element.
   Object.assign(container, { map });

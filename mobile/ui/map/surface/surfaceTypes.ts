@@ -1,16 +1,14 @@
 import type { Point } from '@storm-alert/domain';
 import type { Ref } from 'react';
 
-import arrowDark from '../../../assets/arrow-dark.png';
-import arrowLight from '../../../assets/arrow-light.png';
-import pin from '../../../assets/pin.png';
 import type { MapTheme, Scene } from '../../../core/scene/group.ts';
 import type { MapView } from '../../../core/scene/view.ts';
 
-export const MAP_IMAGES = { pin, 'arrow-light': arrowLight, 'arrow-dark': arrowDark };
 export const MOVE_MS = 400;
 
 export interface SurfaceHandle {
+  /** Where the camera is, even in mid-move. */
+  viewNow(): MapView;
   moveTo(view: MapView): void;
 }
 
@@ -24,7 +22,10 @@ export interface SurfaceProps {
   userDot?: Point | null;
   /** How far up from the foot the base map's own logo and attribution must sit to be seen. */
   coveredBottom?: number;
+  /** The camera has come to rest somewhere new. */
   onView?: (view: MapView) => void;
+  /** The reader has begun to pan or zoom. */
+  onUserMove?: () => void;
   onTap?: (point: Point) => void;
   onHold?: (point: Point) => void;
 }

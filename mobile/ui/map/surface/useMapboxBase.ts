@@ -1,6 +1,7 @@
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useState } from 'react';
 
 import { BUNDLED_WEATHER_BELOW, bundledStyle } from '../../../core/scene/bundledStyle.ts';
 import type { MapTheme } from '../../../core/scene/group.ts';
@@ -12,8 +13,12 @@ import {
 } from '../../../core/scene/mapboxStyle.ts';
 import { useLanguage } from '../../../state/device/language.ts';
 import { useOnline } from '../../../state/platform/connection.ts';
+import { useInForeground } from '../../../state/platform/foreground.ts';
 import { useScheme } from '../../../theme/index.ts';
 import { MAP_COLOURS } from '../../../theme/mapColours.ts';
+
+/** Android reports no error for a style that fails, so one that takes longer counts as failed. */
+const STYLE_TIMEOUT_MS = 6000;
 
 interface Base {
   /** Changes with the style, so that the scene is mounted afresh on each. */
@@ -36,8 +41,14 @@ export function useMapboxStarted(token: string): boolean {
   }).isSuccess;
 }
 
+interface BaseChoice {
+  base: Base;
+  onStyleLoaded: () => void;
+  onStyleFailed: () => void;
+}
+
 /** Mapbox's style once it is known to load, and otherwise the bundled map. */
-export function useMapboxBase(token: string): [base: Base, onStyleFailed: () => void] {
+export function useMapboxBase(token: string, mounted: boolean): BaseChoice {
   const scheme = useScheme();
   const language = useLanguage();
   const online = useOnline();
@@ -70,5 +81,22 @@ export function useMapboxBase(token: string): [base: Base, onStyleFailed: () => 
           },
     };
   }, [scheme, language, below]);
-  return [base, () => setFailedWhile({ online })];
+
+  const [loaded, setLoaded] = useState<Base | null>(null);
+  const awaited = mounted && !!below && loaded !== base;
+  // A map that is out of sight may put off loading, which is no fault.
+  const [foreground, focused] = [useInForeground(), useIsFocused()];
+  const inSight = foreground && focused;
+  useEffect(() => {
+    if (!awaited || !inSight) return;
+    const timer = setTimeout(() => setFailedWhile({ online }), STYLE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [awaited, base, inSight, online]);
+
+  return {
+    base,
+    onStyleLoaded: () => setLoaded(base),
+    // Once the style has loaded, an error is a single tile's.
+    onStyleFailed: () => awaited && setFailedWhile({ online }),
+  };
 }

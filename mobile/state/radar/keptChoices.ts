@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect, useState } from 'react';
+import { z } from 'zod';
+import { shallow } from 'zustand/shallow';
+
+import { choose, useMapChoices, type MapChoices } from './mapChoices.ts';
+
+const KEY = 'storm-alert.map';
+
+// The radar's switch is left out: a Map that opened without radar would pass for a clear sky.
+const keptSchema = z.object({
+  view: z.object({ lat: z.number(), lon: z.number(), zoom: z.number() }).nullable(),
+  temperaturesOn: z.boolean(),
+  stripOpen: z.boolean(),
+});
+
+function keptOf({ view, temperaturesOn, stripOpen }: MapChoices): z.infer<typeof keptSchema> {
+  return { view, temperaturesOn, stripOpen };
+}
+
+async function restore(): Promise<void> {
+  const text = await AsyncStorage.getItem(KEY);
+  if (text !== null) choose(keptSchema.parse(JSON.parse(text)));
+}
+
+function keep(choices: MapChoices, before: MapChoices): void {
+  if (shallow(keptOf(choices), keptOf(before))) return;
+  AsyncStorage.setItem(KEY, JSON.stringify(keptOf(choices))).catch(console.warn);
+}
+
+/** Carries the Map's choices across launches. False until the last launch's have been read. */
+export function useKeptChoices(): boolean {
+  const [restored, setRestored] = useState(false);
+  useEffect(() => {
+    void restore()
+      .catch(console.warn)
+      .then(() => setRestored(true));
+    return useMapChoices.subscribe(keep);
+  }, []);
+  return restored;
+}
+
+/** The view tells where someone lives, so it goes with the rest of their data. */
+export function forgetMapChoices(): void {
+  useMapChoices.setState(useMapChoices.getInitialState());
+}
