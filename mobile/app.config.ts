@@ -1,8 +1,14 @@
 import type { ExpoConfig } from 'expo/config';
 
 import prompts from './core/i18n/permissionPrompts.json';
+import { version } from './package.json';
 
 const APP_ID = process.env.STORM_ALERT_APP_ID ?? 'app.stormalert';
+/** Each store wants a higher one with every upload. */
+const BUILD = process.env.STORM_ALERT_BUILD ?? '1';
+if (!/^[1-9]\d{0,8}$/.test(BUILD))
+  throw new Error(`STORM_ALERT_BUILD must be a whole number from 1, not "${BUILD}"`);
+
 const NAVY = '#0C2547';
 
 const locales = Object.fromEntries(
@@ -18,10 +24,20 @@ const locales = Object.fromEntries(
   ]),
 );
 
+/** What the server keeps: places and the position, the device's id and token, and place names. */
+const NSPrivacyCollectedDataTypes = ['PreciseLocation', 'DeviceID', 'OtherUserContent'].map(
+  (type) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+    NSPrivacyCollectedDataTypeLinked: true,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+  }),
+);
+
 const config: ExpoConfig = {
   name: 'Storm Alert',
   slug: 'storm-alert',
-  version: '0.1.0',
+  version,
   scheme: 'stormalert',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -29,12 +45,15 @@ const config: ExpoConfig = {
   locales,
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: BUILD,
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
+    privacyManifests: { NSPrivacyTracking: false, NSPrivacyCollectedDataTypes },
   },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD),
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // A backup would restore the places without the keystore's secret that owns them.
@@ -44,11 +63,16 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     'expo-router',
+    // Built with Xcode 27, an app without scenes crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withBackgroundStart.ts',
+    './plugins/withFreshTaps.ts',
     '@rnmapbox/maps',
     'expo-localization',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
