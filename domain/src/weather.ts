@@ -27,6 +27,10 @@ export const radarFrameSchema = z.object({
   kind: z.enum(['observed', 'forecast']),
   tileUrlTemplate: z.string(),
   bounds: boundsSchema,
+  smooth: z
+    .object({ rainUrl: z.string(), contoursUrl: z.string() })
+    .optional()
+    .describe('The same frame for close zooms: a PNG of its rain over `bounds`, and its contours'),
 });
 export type RadarFrame = z.infer<typeof radarFrameSchema>;
 
