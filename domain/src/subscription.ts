@@ -54,6 +54,7 @@ export const deviceBodySchema = deviceSettingsSchema.extend({
   platform: z.enum(['ios', 'android', 'web']),
   timeZone: z.string().min(1).max(64),
   clientTime: instantSchema,
+  quietChannel: z.boolean().optional().describe('Whether the app has the quiet Android channel'),
 });
 export type DeviceBody = z.infer<typeof deviceBodySchema>;
 
@@ -79,6 +80,16 @@ export const placeSchema = placeBodySchema.extend({
   syncState: z.enum(['synced', 'pending', 'failed']),
 });
 export type Place = z.infer<typeof placeSchema>;
+
+export const placesReplySchema = z.object({
+  places: z.array(placeBodySchema.extend({ id: z.uuid() })),
+});
+export type PlacesReply = z.infer<typeof placesReplySchema>;
+
+export const testAlertReplySchema = z.object({
+  outcome: z.enum(['delivered', 'recorded', 'failed', 'dead_token', 'no_token']),
+});
+export type TestAlertReply = z.infer<typeof testAlertReplySchema>;
 
 export const apiErrorSchema = z.object({ code: z.string(), message: z.string() });
 export type ApiError = z.infer<typeof apiErrorSchema>;

@@ -20,6 +20,9 @@ const settingsSchema = z.strictObject({
   STORM_ALERT_WEB_DIR: z.string().optional(),
   STORM_ALERT_TRUST_PROXY: z.string().optional(),
   STORM_ALERT_REQUESTS_PER_MINUTE: count(12_000),
+  STORM_ALERT_NEW_DEVICES_PER_HOUR: count(120),
+  STORM_ALERT_OPERATOR_NAME: z.string().optional(),
+  STORM_ALERT_OPERATOR_CONTACT: z.string().optional(),
 
   STORM_ALERT_DPC_URL: address('https://radar-api.protezionecivile.it'),
   STORM_ALERT_DPC_ORIGIN: address('https://radar.protezionecivile.it'),

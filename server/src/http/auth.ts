@@ -5,10 +5,15 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { findDevice } from '../store/devices.ts';
-import type { Db } from '../store/tables.ts';
+import type { Db, DeviceRow } from '../store/tables.ts';
 import { Refused } from './errors.ts';
 
 export const idSchema = z.uuid().toLowerCase();
+
+export const idParams = z.object({ id: idSchema });
+
+/** Marks a route in the OpenAPI document as one that needs the device's secret. */
+export const security = [{ device: [] }];
 
 const BEARER = new RegExp(`^Bearer ([^.]+)\\.(\\S{${MIN_SECRET_LENGTH},256})$`, 'i');
 
@@ -34,7 +39,16 @@ export function credentialOf({ headers }: FastifyRequest): Credential {
   return { id, secretHash: hash('sha256', secret) };
 }
 
-export async function requireDevice(db: Db, request: FastifyRequest): Promise<void> {
+/** Undefined for an id that is not registered. A wrong secret is refused. */
+export async function deviceOf(db: Db, request: FastifyRequest): Promise<DeviceRow | undefined> {
   const { id, secretHash } = credentialOf(request);
-  if ((await findDevice(db, id))?.secretHash !== secretHash) throw unknownDevice();
+  const device = await findDevice(db, id);
+  if (device && device.secretHash !== secretHash) throw unknownDevice();
+  return device;
+}
+
+export async function requireDevice(db: Db, request: FastifyRequest): Promise<DeviceRow> {
+  const device = await deviceOf(db, request);
+  if (!device) throw unknownDevice();
+  return device;
 }

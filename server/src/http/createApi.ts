@@ -6,7 +6,7 @@ import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import serveFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
-import fastify from 'fastify';
+import fastify, { type FastifyRequest } from 'fastify';
 import {
   jsonSchemaTransform,
   validatorCompiler,
@@ -14,14 +14,21 @@ import {
 } from 'fastify-type-provider-zod';
 
 import { version } from '../../../package.json';
+import { alertRoutes } from './alertRoutes.ts';
 import type { Api, ApiDeps } from './api.ts';
 import { deviceRoutes } from './deviceRoutes.ts';
 import { BODY_LIMIT_BYTES, errorHandler, Refused } from './errors.ts';
 import { healthRoute } from './healthRoute.ts';
+import { CLIENTS_COUNTED, limitOf } from './limits.ts';
+import { placeRoutes } from './placeRoutes.ts';
+import { privacyRoute } from './privacyRoute.ts';
 import { radarRoutes } from './radarRoutes.ts';
 
 const REQUEST_TIMEOUT_MS = 20_000;
-const CLIENTS_COUNTED = 100_000;
+const DEVICE_REQUESTS_PER_MINUTE = 600;
+
+const asksForPage = ({ method, headers }: FastifyRequest): boolean =>
+  method === 'GET' && (headers.accept ?? '').includes('text/html');
 
 /** The browser build. Its routes are not files, so a page that is not found is the app's to draw. */
 async function serveApp(api: Api, root: string): Promise<void> {
@@ -40,10 +47,29 @@ async function serveApp(api: Api, root: string): Promise<void> {
     });
   }
   api.setNotFoundHandler((request, reply) => {
-    if (built && request.method === 'GET' && request.headers.accept?.includes('text/html'))
-      return reply.sendFile('index.html');
+    if (built && asksForPage(request)) return reply.sendFile('index.html');
     throw new Refused(404, { code: 'not_found', message: 'No such route' });
   });
+}
+
+/** The routes that act for one device, proven by its secret. */
+function privateRoutes(api: Api, deps: ApiDeps): void {
+  api.addHook('onRequest', (request, reply, done) => {
+    // `/places` is also a page of the browser build.
+    if (asksForPage(request) && !request.headers.authorization) return reply.callNotFound();
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  api.addHook(
+    'onRequest',
+    limitOf(api, {
+      max: DEVICE_REQUESTS_PER_MINUTE,
+      what: 'requests',
+      period: '1 minute',
+      from: 'device',
+    }),
+  );
+  for (const routes of [deviceRoutes, placeRoutes, alertRoutes]) routes(api, deps);
 }
 
 export async function createApi(deps: ApiDeps): Promise<Api> {
@@ -87,7 +113,7 @@ export async function createApi(deps: ApiDeps): Promise<Api> {
     transform: jsonSchemaTransform,
   });
 
-  for (const routes of [radarRoutes, deviceRoutes, healthRoute])
+  for (const routes of [radarRoutes, privateRoutes, healthRoute, privacyRoute])
     await api.register(async (scope) => routes(scope as Api, deps));
   api.get('/openapi.json', { schema: { hide: true } }, async () => api.swagger());
   await serveApp(api, resolve(settings.STORM_ALERT_WEB_DIR ?? join(import.meta.dirname, 'web')));

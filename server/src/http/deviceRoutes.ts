@@ -1,30 +1,12 @@
-import {
-  alertDetailSchema,
-  alertsReplySchema,
-  deviceBodySchema,
-  deviceSettingsSchema,
-  isInCoverage,
-  MAX_PLACES,
-  OUTSIDE_COVERAGE,
-  placeBodySchema,
-  placeSchema,
-  pointSchema,
-} from '@storm-alert/domain';
-import type { FastifyRequest } from 'fastify';
+import { deviceBodySchema, deviceSettingsSchema } from '@storm-alert/domain';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
-import { findAlert, listAlerts } from '../store/alerts.ts';
-import { saveDevice } from '../store/devices.ts';
-import { currentTargetId, deleteTarget, savePlace, savePosition } from '../store/targets.ts';
+import { deleteDevice, saveDevice } from '../store/devices.ts';
 import type { Api, ApiDeps } from './api.ts';
-import { credentialOf, idSchema, requireDevice, unknownDevice } from './auth.ts';
+import { credentialOf, deviceOf, security, unknownDevice } from './auth.ts';
 import { Refused } from './errors.ts';
-
-const DEVICE_REQUESTS_PER_MINUTE = 600;
-
-const params = z.object({ id: idSchema });
-const security = [{ device: [] }];
+import { limitOf } from './limits.ts';
 
 const knownZones = new LRUCache<string, string>({
   max: 1000,
@@ -42,24 +24,13 @@ function zoneNamed(timeZone: string): string {
   }
 }
 
-/** The routes that act for one device, proven by its secret. */
-export function deviceRoutes(api: Api, { db, time }: ApiDeps): void {
-  // Counted by id and secret together, so that nobody can use up another's allowance.
-  const allowance = api.createRateLimit({
-    max: DEVICE_REQUESTS_PER_MINUTE,
-    keyGenerator: (request) => Object.values(credentialOf(request)).join(),
+export function deviceRoutes(api: Api, { db, settings: limits, time }: ApiDeps): void {
+  const countNewDevice = limitOf(api, {
+    max: limits.STORM_ALERT_NEW_DEVICES_PER_HOUR,
+    what: 'new devices',
+    period: '1 hour',
+    from: 'address',
   });
-  api.addHook('onRequest', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
-    const limit = await allowance(request);
-    if (limit.isAllowed || !limit.isExceeded) return;
-    reply.header('retry-after', limit.ttlInSeconds);
-    throw new Refused(429, {
-      code: 'rate_limited',
-      message: `More than ${DEVICE_REQUESTS_PER_MINUTE} requests a minute from this device`,
-    });
-  });
-  const onRequest = (request: FastifyRequest): Promise<void> => requireDevice(db, request);
 
   api.post(
     '/devices',
@@ -70,90 +41,34 @@ export function deviceRoutes(api: Api, { db, time }: ApiDeps): void {
         response: { 200: deviceSettingsSchema.extend({ deviceId: z.uuid() }) },
       },
     },
-    async (request) => {
+    async (request, reply) => {
       const credential = credentialOf(request);
-      const { deviceId = credential.id, clientTime, ...settings } = request.body;
+      const { deviceId = credential.id, clientTime, quietChannel, ...settings } = request.body;
       if (deviceId.toLowerCase() !== credential.id)
         throw new Refused(403, {
           code: 'wrong_device',
           message: 'deviceId: not the one in the Authorization header',
         });
+      const timeZone = zoneNamed(settings.timeZone);
+      if (!(await deviceOf(db, request))) await countNewDevice(request, reply);
       const saved = await saveDevice(db, {
         ...settings,
         ...credential,
         nightMode: settings.nightMode ? 1 : 0,
         currentPosEnabled: settings.currentPosEnabled ? 1 : 0,
-        timeZone: zoneNamed(settings.timeZone),
+        timeZone,
         clockOffsetMs: Date.parse(clientTime) - time.wallMs,
         heardMs: time.wallMs,
       });
       if (!saved) throw unknownDevice();
-      return { ...settings, deviceId: credential.id };
+      return { ...settings, quietChannel, deviceId: credential.id };
     },
   );
 
-  api.put(
-    '/places/:id',
-    {
-      onRequest,
-      schema: {
-        security,
-        params,
-        body: placeBodySchema,
-        response: { 200: placeSchema.extend({ deviceId: z.uuid() }) },
-      },
-    },
-    async (request) => {
-      if (!isInCoverage(request.body)) throw new Refused(422, OUTSIDE_COVERAGE);
-      const place = { ...request.body, id: request.params.id, deviceId: credentialOf(request).id };
-      const result = await savePlace(db, place, time.wallMs);
-      if (result === 'full')
-        throw new Refused(422, {
-          code: 'too_many_places',
-          message: `A device can have ${MAX_PLACES} places at most`,
-        });
-      if (result === 'taken')
-        throw new Refused(409, { code: 'id_taken', message: 'id: belongs to another device' });
-      return { ...place, syncState: 'synced' as const };
-    },
-  );
-
-  api.delete('/places/:id', { onRequest, schema: { security, params } }, async (request, reply) => {
-    await deleteTarget(db, credentialOf(request).id, request.params.id);
+  // Safe to repeat, so that a phone whose reply was lost can ask again.
+  api.delete('/devices', { schema: { security } }, async (request, reply) => {
+    const device = await deviceOf(db, request);
+    if (device) await deleteDevice(db, device.id);
     return reply.code(204).send();
   });
-
-  api.post(
-    '/position',
-    { onRequest, schema: { security, body: pointSchema } },
-    async (request, reply) => {
-      const { id } = credentialOf(request);
-      if (!isInCoverage(request.body)) {
-        // Alerts must not go on following a position that the phone has left.
-        await deleteTarget(db, id, currentTargetId(id));
-        throw new Refused(422, OUTSIDE_COVERAGE);
-      }
-      await savePosition(db, id, request.body, time);
-      return reply.code(204).send();
-    },
-  );
-
-  api.get(
-    '/alerts',
-    { onRequest, schema: { security, response: { 200: alertsReplySchema } } },
-    async (request) => ({
-      alerts: await listAlerts(db, credentialOf(request).id, time.nowMs),
-    }),
-  );
-
-  api.get(
-    '/alerts/:id',
-    { onRequest, schema: { security, params, response: { 200: alertDetailSchema } } },
-    async (request) => {
-      const alert = await findAlert(db, credentialOf(request).id, request.params.id, time.nowMs);
-      if (!alert)
-        throw new Refused(404, { code: 'not_found', message: 'id: this device has no such alert' });
-      return alert;
-    },
-  );
 }

@@ -45,3 +45,16 @@ export function saveDevice(db: Db, device: DeviceRow): Promise<boolean> {
     return true;
   });
 }
+
+/** Its places, position and alerts go with it. */
+export async function deleteDevice(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('devices').where('id', '=', id).execute();
+}
+
+export async function forgetTokens(db: Db, tokens: string[]): Promise<void> {
+  await db
+    .updateTable('devices')
+    .set({ pushToken: null })
+    .where('pushToken', 'in', tokens)
+    .execute();
+}

@@ -1,4 +1,11 @@
-import { MAX_PLACES, POSITION_LIFETIME_MS, type PlaceBody, type Point } from '@storm-alert/domain';
+import {
+  MAX_PLACES,
+  POSITION_LIFETIME_MS,
+  type PlaceBody,
+  type PlacesReply,
+  type Point,
+} from '@storm-alert/domain';
+import type { NotNull } from 'kysely';
 
 import type { Db, DeviceRow } from './tables.ts';
 
@@ -51,6 +58,18 @@ export function savePlace(
       .executeTakeFirst();
     return saved ? 'saved' : 'taken';
   });
+}
+
+export async function listPlaces(db: Db, deviceId: string): Promise<PlacesReply['places']> {
+  const rows = await db
+    .selectFrom('targets')
+    .select(['id', 'name', 'lat', 'lon', 'radiusKm', 'alertsOn', 'createdAt', 'updatedAt'])
+    .where('deviceId', '=', deviceId)
+    .where('id', '<>', currentTargetId(deviceId))
+    .$narrowType<{ name: NotNull; createdAt: NotNull; updatedAt: NotNull }>()
+    .orderBy('createdAt')
+    .execute();
+  return rows.map((row) => ({ ...row, alertsOn: row.alertsOn === 1 }));
 }
 
 export async function deleteTarget(db: Db, deviceId: string, id: string): Promise<void> {

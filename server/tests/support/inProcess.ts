@@ -26,7 +26,7 @@ export async function serveHere({
   const [log, recording, settings, store] = [
     recordingLog(),
     recordingSender(),
-    readSettings(env),
+    readSettings({ STORM_ALERT_NEW_DEVICES_PER_HOUR: '1e9', ...env }),
     await openStore(address),
   ];
   const server = await startServer({

@@ -30,7 +30,12 @@ export async function spawnCommand(args, env = {}, wrapper = []) {
   ));
   const [program, ...rest] = [...wrapper, process.execPath, join(BUILD, 'storm-alert.js'), ...args];
   const child = spawn(program, rest, {
-    env: { PATH: process.env.PATH, STORM_ALERT_WEB_DIR: process.env.STORM_ALERT_WEB_DIR, ...env },
+    env: {
+      PATH: process.env.PATH,
+      STORM_ALERT_NEW_DEVICES_PER_HOUR: '1e9',
+      STORM_ALERT_WEB_DIR: process.env.STORM_ALERT_WEB_DIR,
+      ...env,
+    },
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr])

@@ -1,0 +1,40 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+
+import type { Api } from './api.ts';
+import { credentialOf } from './auth.ts';
+import { Refused } from './errors.ts';
+
+export const CLIENTS_COUNTED = 100_000;
+
+interface Limit {
+  max: number;
+  what: string;
+  period: '1 minute' | '10 minutes' | '1 hour';
+  from: 'device' | 'address';
+}
+
+/** By id and secret together, so that nobody can use up another's allowance. */
+const byDevice = {
+  keyGenerator: (request: FastifyRequest) => Object.values(credentialOf(request)).join(),
+};
+
+/** Gives a function that counts a request, and refuses it once the allowance is spent. */
+export function limitOf(
+  api: Api,
+  { max, what, period, from }: Limit,
+): (request: FastifyRequest, reply: FastifyReply) => Promise<void> {
+  const count = api.createRateLimit({
+    max,
+    timeWindow: period,
+    ...(from === 'device' && byDevice),
+  });
+  return async (request, reply) => {
+    const limit = await count(request);
+    if (limit.isAllowed || !limit.isExceeded) return;
+    reply.header('retry-after', limit.ttlInSeconds);
+    throw new Refused(429, {
+      code: 'rate_limited',
+      message: `More than ${max} ${what} in ${period} from this ${from}`,
+    });
+  };
+}
