@@ -37,6 +37,11 @@ export const alertSchema = z.object({
   outcome: z.enum(ALERT_OUTCOMES).optional().describe('What became of its push'),
   quiet: z.boolean().optional().describe('Not news for its target, so it does not interrupt'),
   test: z.boolean().optional().describe('Asked for by the user, and about no storm'),
+  erased: z
+    .boolean()
+    .optional()
+    .describe('Its spot is erased. The name, cell, ETA, contact time and distance are then filler'),
+  frameTime: instantSchema.optional().describe('The observation that raised it'),
 });
 export type Alert = z.infer<typeof alertSchema>;
 

@@ -1,9 +1,11 @@
-import { isInCoverage, type Target } from '@storm-alert/domain';
+import { isInCoverage, mainThreat, type Target } from '@storm-alert/domain';
 import { useMemo } from 'react';
 
 import { usePlaces } from '../device/places.ts';
 import { useSettings } from '../device/settings.ts';
 import { useUserPosition } from '../position/location.ts';
+import { useMapChoices } from './mapChoices.ts';
+import { useRadar } from './useRadar.ts';
 
 /** A saved place, or the current position, which has no name. */
 export interface Watched extends Target {
@@ -27,4 +29,16 @@ export function useWatched(): Watched[] {
       lat === undefined || lon === undefined ? null : { id: HERE_ID, lat, lon, radiusKm };
     return here && isInCoverage(here) ? [here, ...places] : places;
   }, [places, lat, lon, radiusKm]);
+}
+
+/** The reader's choice or, until there is one, a place that is threatened, or else the first. */
+export function useChosenPlace(): Watched | undefined {
+  const watched = useWatched();
+  const watchedId = useMapChoices((choices) => choices.watchedId);
+  const { courses } = useRadar();
+  return useMemo(() => {
+    const threatened = (place: Watched): boolean =>
+      (mainThreat(courses ?? [], place, 2)?.cell.intensity ?? 0) >= 2;
+    return watched.find(({ id }) => id === watchedId) ?? watched.find(threatened) ?? watched[0];
+  }, [watched, watchedId, courses]);
 }
