@@ -1,11 +1,14 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
+import { request } from '../core/api/request.ts';
 import { filesOf } from '../core/radar/fetchFrame.ts';
 import { loadRun } from '../core/radar/loadRun.ts';
-import { hasFailed, isSettled, runOf } from '../core/radar/run.ts';
+import { hasFailed, isSettled, isWhole, runOf } from '../core/radar/run.ts';
 import { at, listingAt, roundCell } from './support/runs.ts';
 
 const PNG = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0xae, 0x42, 0x60, 0x82);
+
+const refuse = () => Promise.reject(new Error('The database is closed'));
 
 let disk, requests, broken;
 
@@ -31,15 +34,8 @@ beforeEach(() => {
 });
 afterEach(() => vi.unstubAllGlobals());
 
-async function load(listing, known = []) {
-  let last;
-  await loadRun(runOf(listing, known), {
-    files,
-    onProgress: (run) => (last = run),
-    signal: new AbortController().signal,
-  });
-  return last;
-}
+const load = (listing, known = [], kept = files) =>
+  loadRun(runOf(listing, known), { files: kept, download: request });
 
 it('loads the newest frame first, and forecasts cells without asking for them', async () => {
   const run = await load(listingAt());
@@ -78,6 +74,44 @@ it.each([
   [requests, broken] = [[], () => undefined];
   expect((await load(listingAt(), first.frames)).frames.some(hasFailed)).toBe(false);
   expect(requests).toEqual(['/tiles/o-20/5/16/11.png']);
+});
+
+it.each([
+  ['is full', { write: () => Promise.reject(new Error('No space left on device')) }],
+  ['cannot be opened', { write: refuse, uriOf: refuse, readText: refuse }],
+])('shows all that it downloads when the storage %s', async (_, faults) => {
+  const run = await load(listingAt(), [], { ...files, ...faults });
+  expect(run.frames.filter(isWhole)).toHaveLength(25);
+  expect(run.latest.picture.uri).toBe('/tiles/o0/5/16/11.png');
+});
+
+it('downloads again the cells whose file is damaged', async () => {
+  const { latest } = await load(listingAt());
+  disk.set(`${latest.key}.json`, '{"cells":[');
+  requests = [];
+  expect(isWhole((await load(listingAt())).latest)).toBe(true);
+  expect(requests).toEqual(['/cells?time=2026-07-11T12:00:00.000Z']);
+});
+
+it('loads, keeps and fails a picture together with its contours', async () => {
+  const listing = listingAt();
+  listing.frames = listing.frames.map((frame, index) => ({
+    ...frame,
+    smooth: { rainUrl: `/radar/${index}/rain.png`, contoursUrl: `/radar/${index}/contours.json` },
+  }));
+  const contours = { levels: [[[[70000, 450000, 100, 0, 0, 100]]]], unobserved: [] };
+  broken = (url) =>
+    url.endsWith('.json')
+      ? Response.json(contours, { status: url.includes('/3/') ? 503 : 200 })
+      : undefined;
+  const run = await load(listing);
+  expect(run.frames.filter(hasFailed)).toEqual([run.frames[3]]);
+  expect(run.latest.picture.smooth.contours).toEqual(contours);
+
+  await files.keepOnly(filesOf(run.frames));
+  requests = [];
+  await load(listing);
+  expect(requests).toEqual(['/radar/3/contours.json']);
 });
 
 it('holds 25 frames after 24 hours', async () => {

@@ -16,9 +16,15 @@ export class Refusal extends Error {
   }
 }
 
+export function urlOf(address: string): string {
+  return address.startsWith('/') ? SERVER_URL + address : address;
+}
+
 export async function request(address: string, init: RequestInit = {}): Promise<Response> {
-  const url = address.startsWith('/') ? SERVER_URL + address : address;
-  const response = await fetch(url, { ...init, signal: AbortSignal.timeout(TIMEOUT_MS) });
+  const response = await fetch(urlOf(address), {
+    ...init,
+    signal: init.signal ?? AbortSignal.timeout(TIMEOUT_MS),
+  });
   if (response.ok) return response;
   const reason = apiErrorSchema.safeParse(await response.json().catch(() => null)).data;
   throw new Refusal(

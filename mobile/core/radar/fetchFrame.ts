@@ -1,35 +1,76 @@
-import { cellsReplySchema, toIso, type StormCell } from '@storm-alert/domain';
+import { cellsReplySchema, contoursSchema, toIso, type StormCell } from '@storm-alert/domain';
+import type { ZodType } from 'zod';
 
-import { request } from '../api/request.ts';
+import { urlOf } from '../api/request.ts';
+import type { Picture } from '../scene/picture.ts';
 import type { FrameFiles } from './frameFiles.ts';
-import { fileNameOf, type Frame } from './run.ts';
+import { fileNameOf, pictureUrlOf, type Frame } from './run.ts';
 
 /** The checksum of IEND, with which every whole PNG file ends. */
 const PNG_ENDING = [0xae, 0x42, 0x60, 0x82];
 
+/** The files are only a copy: what cannot be read is downloaded, and shows whether or not it is kept. */
+export interface FrameSource {
+  files: FrameFiles;
+  download: (address: string) => Promise<Response>;
+}
+
+const absent = (): null => null;
 const cellsFileOf = (frame: Frame): string => `${frame.key}.json`;
 
 export function filesOf(frames: readonly Frame[]): Set<string> {
-  return new Set(frames.flatMap((frame) => [fileNameOf(frame.tileUrl), cellsFileOf(frame)]));
+  return new Set(
+    frames.flatMap((frame) => [
+      cellsFileOf(frame),
+      fileNameOf(pictureUrlOf(frame.listed)),
+      ...(frame.listed.smooth ? [fileNameOf(frame.listed.smooth.contoursUrl)] : []),
+    ]),
+  );
 }
 
-export async function fetchPicture(tileUrl: string, files: FrameFiles): Promise<{ uri: string }> {
-  const name = fileNameOf(tileUrl);
-  const kept = await files.uriOf(name);
-  if (kept) return { uri: kept };
-  const bytes = new Uint8Array(await (await request(tileUrl)).arrayBuffer());
+async function fetchPng(address: string, { files, download }: FrameSource): Promise<string> {
+  const name = fileNameOf(address);
+  const kept = await files.uriOf(name).catch(absent);
+  if (kept) return kept;
+  const bytes = new Uint8Array(await (await download(address)).arrayBuffer());
   // A map draws nothing for a broken picture, which would pass for a clear sky.
   if (!PNG_ENDING.every((byte, i) => bytes[bytes.length - PNG_ENDING.length + i] === byte)) {
-    throw new Error(`${tileUrl} is not a whole PNG file`);
+    throw new Error(`${address} is not a whole PNG file`);
   }
-  await files.write(name, bytes);
-  return { uri: (await files.uriOf(name))! };
+  await files.write(name, bytes).catch(absent);
+  // With no file the map fetches the picture itself. Android's takes no `data:` address.
+  return (await files.uriOf(name).catch(absent)) ?? urlOf(address);
 }
 
-export async function fetchCells(frame: Frame, files: FrameFiles): Promise<StormCell[]> {
-  const kept = await files.readText(cellsFileOf(frame));
-  const text = kept ?? (await (await request(`/cells?time=${toIso(frame.timeMs)}`)).text());
-  const { cells } = cellsReplySchema.parse(JSON.parse(text));
-  if (kept === null) await files.write(cellsFileOf(frame), text);
-  return cells;
+async function fetchJson<T>(
+  address: string,
+  name: string,
+  schema: ZodType<T>,
+  { files, download }: FrameSource,
+): Promise<T> {
+  const parse = (text: string): T => schema.parse(JSON.parse(text));
+  const kept = await files
+    .readText(name)
+    .then((text) => (text === null ? null : parse(text)))
+    .catch(absent);
+  if (kept) return kept;
+  const text = await (await download(address)).text();
+  const value = parse(text);
+  await files.write(name, text).catch(absent);
+  return value;
+}
+
+/** Both parts or neither: rain without its contours would hide the storms. */
+export async function fetchPicture({ listed }: Frame, source: FrameSource): Promise<Picture> {
+  const { smooth, bounds } = listed;
+  const [uri, contours] = await Promise.all([
+    fetchPng(pictureUrlOf(listed), source),
+    smooth && fetchJson(smooth.contoursUrl, fileNameOf(smooth.contoursUrl), contoursSchema, source),
+  ]);
+  return contours ? { uri, smooth: { bounds, contours } } : { uri };
+}
+
+export async function fetchCells(frame: Frame, source: FrameSource): Promise<StormCell[]> {
+  const address = `/cells?time=${toIso(frame.timeMs)}`;
+  return (await fetchJson(address, cellsFileOf(frame), cellsReplySchema, source)).cells;
 }

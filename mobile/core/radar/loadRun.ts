@@ -1,16 +1,22 @@
-import { MINUTE_MS, moveCell } from '@storm-alert/domain';
 import pLimit from 'p-limit';
 
-import { fetchCells, fetchPicture } from './fetchFrame.ts';
-import type { FrameFiles } from './frameFiles.ts';
-import { ready, type Frame, type Loadable, type Run } from './run.ts';
+import type { Picture } from '../scene/picture.ts';
+import { fetchCells, fetchPicture, type FrameSource } from './fetchFrame.ts';
+import {
+  mapFrames,
+  pictureUrlOf,
+  ready,
+  withForecastCells,
+  type Frame,
+  type Loadable,
+  type Run,
+} from './run.ts';
 
 const PARALLEL_FRAMES = 4;
 
-interface Loading {
-  files: FrameFiles;
-  onProgress: (run: Run) => void;
-  signal: AbortSignal;
+interface Loading extends FrameSource {
+  onProgress?: (run: Run) => void;
+  signal?: AbortSignal;
 }
 
 function attempt<T extends object>(
@@ -21,42 +27,42 @@ function attempt<T extends object>(
 }
 
 /** Loads what a run lacks, the latest frame first and then outwards from it. */
-export async function loadRun(start: Run, { files, onProgress, signal }: Loading): Promise<void> {
-  let run = start;
+export async function loadRun(
+  start: Run,
+  { onProgress, signal, ...source }: Loading,
+): Promise<Run> {
+  let run = withForecastCells(start);
   // Frames of a dry sky share one address.
-  const pictures = new Map<string, Promise<{ uri: string }>>();
+  const pictures = new Map<string, Promise<Picture>>();
 
-  function pictureOf({ tileUrl }: Frame): Promise<{ uri: string }> {
-    if (!pictures.has(tileUrl)) pictures.set(tileUrl, fetchPicture(tileUrl, files));
-    return pictures.get(tileUrl)!;
-  }
-
-  async function cellsOf(frame: Frame): Promise<Frame['cells']> {
-    if (frame.kind === 'observed') return attempt(frame.cells, () => fetchCells(frame, files));
-    const minutes = (frame.timeMs - run.latest.timeMs) / MINUTE_MS;
-    const latest = ready(run.latest.cells);
-    return ready(frame.cells) ?? latest?.map((cell) => moveCell(cell, minutes)) ?? 'failed';
+  function pictureOf(frame: Frame): Promise<Picture> {
+    const url = pictureUrlOf(frame.listed);
+    if (!pictures.has(url)) pictures.set(url, fetchPicture(frame, source));
+    return pictures.get(url)!;
   }
 
   async function load(frame: Frame): Promise<void> {
-    if (signal.aborted) return;
+    if (signal?.aborted) return;
     const [picture, cells] = await Promise.all([
       attempt(frame.picture, () => pictureOf(frame)),
-      cellsOf(frame),
+      frame.kind === 'observed'
+        ? attempt(frame.cells, () => fetchCells(frame, source))
+        : frame.cells,
     ]);
-    if (signal.aborted || (picture === frame.picture && cells === frame.cells)) return;
-    const loaded = { ...frame, picture, cells };
-    const swap = (other: Frame): Frame => (other === frame ? loaded : other);
-    run = { ...run, frames: run.frames.map(swap), latest: swap(run.latest) };
-    onProgress(run);
+    if (signal?.aborted || (picture === frame.picture && cells === frame.cells)) return;
+    run = withForecastCells(
+      mapFrames(run, (other) => (other === frame ? { ...frame, picture, cells } : other)),
+    );
+    onProgress?.(run);
   }
 
-  onProgress(run);
-  await load(start.latest);
+  onProgress?.(run);
+  await load(run.latest);
   const remoteness = (frame: Frame): number => Math.abs(frame.timeMs - start.latest.timeMs);
-  const others = start.frames.filter((frame) => frame !== start.latest);
+  const others = run.frames.filter((frame) => frame !== run.latest);
   const limit = pLimit(PARALLEL_FRAMES);
   await Promise.all(
     others.sort((a, b) => remoteness(a) - remoteness(b)).map((frame) => limit(load, frame)),
   );
+  return run;
 }

@@ -1,4 +1,13 @@
-import { frameTileUrl, type FramesReply, type StormCell } from '@storm-alert/domain';
+import {
+  frameTileUrl,
+  MINUTE_MS,
+  moveCell,
+  type FramesReply,
+  type RadarFrame,
+  type StormCell,
+} from '@storm-alert/domain';
+
+import type { Picture } from '../scene/picture.ts';
 
 /** Something that is fetched. `ready` tells a value from the two other states. */
 export type Loadable<T extends object> = T | 'loading' | 'failed';
@@ -8,13 +17,17 @@ export function ready<T extends object>(value: Loadable<T>): T | null {
 }
 
 export interface Frame {
-  /** Names the frame's contents: equal keys have equal pictures and cells. */
+  /** Names the frame's picture and its layers on the map. */
   key: string;
   timeMs: number;
+  /** The observation that the picture was made from. */
+  basisMs: number;
   kind: 'observed' | 'forecast';
-  tileUrl: string;
-  picture: Loadable<{ uri: string }>;
+  listed: RadarFrame;
+  picture: Loadable<Picture>;
   cells: Loadable<StormCell[]>;
+  /** The picture is an earlier run's, and holds the place of one that has not loaded. */
+  standIn?: true;
 }
 
 /** One observation with its past hour and its forecast, as far as they have loaded. */
@@ -25,23 +38,42 @@ export interface Run {
   latest: Frame;
 }
 
-export function fileNameOf(tileUrl: string): string {
-  return tileUrl.replace(/[^\w.]+/g, '-').slice(-120);
+export function pictureUrlOf({ smooth, tileUrlTemplate }: RadarFrame): string {
+  return smooth?.rainUrl ?? frameTileUrl(tileUrlTemplate);
+}
+
+export function fileNameOf(url: string): string {
+  return url.replace(/[^\w.]+/g, '-').slice(-120);
 }
 
 /** The listing's frames, taken from `known` where they are there. Null if nothing is observed. */
 export function runOf(listing: FramesReply, known: readonly Frame[]): Run | null {
   const observed = listing.frames.findLast((frame) => frame.kind === 'observed');
   if (!observed) return null;
-  const frames = listing.frames.map(({ time, kind, tileUrlTemplate }): Frame => {
-    const timeMs = Date.parse(time);
-    const tileUrl = frameTileUrl(tileUrlTemplate);
-    const basis = kind === 'forecast' ? Date.parse(observed.time) : kind;
-    const key = `${timeMs}-${basis}-${fileNameOf(tileUrl)}`;
-    const fresh: Frame = { key, timeMs, kind, tileUrl, picture: 'loading', cells: 'loading' };
-    return known.find((frame) => frame.key === key) ?? fresh;
+  const frames = listing.frames.map((listed): Frame => {
+    const { kind } = listed;
+    const timeMs = Date.parse(listed.time);
+    const basisMs = kind === 'forecast' ? Date.parse(observed.time) : timeMs;
+    const key = `${timeMs}-${kind === 'forecast' ? basisMs : kind}-${fileNameOf(pictureUrlOf(listed))}`;
+    const same = known.find((frame) => frame.key === key && !frame.standIn);
+    return same ?? { key, timeMs, basisMs, kind, listed, picture: 'loading', cells: 'loading' };
   });
   return { listing, frames, latest: frames[listing.frames.indexOf(observed)]! };
+}
+
+export function mapFrames(run: Run, change: (frame: Frame) => Frame): Run {
+  const frames = run.frames.map(change);
+  return { ...run, frames, latest: frames[run.frames.indexOf(run.latest)]! };
+}
+
+/** A forecast's cells are the latest observation's, moved along their tracks. */
+export function withForecastCells(run: Run): Run {
+  const { timeMs, cells } = run.latest;
+  return mapFrames(run, (frame) => {
+    if (frame.kind === 'observed' || ready(frame.cells) || frame.cells === cells) return frame;
+    const minutes = (frame.timeMs - timeMs) / MINUTE_MS;
+    return { ...frame, cells: ready(cells)?.map((cell) => moveCell(cell, minutes)) ?? cells };
+  });
 }
 
 export function isSettled(frame: Frame): boolean {
@@ -50,4 +82,8 @@ export function isSettled(frame: Frame): boolean {
 
 export function hasFailed(frame: Frame): boolean {
   return frame.picture === 'failed' || frame.cells === 'failed';
+}
+
+export function isWhole(frame: Frame): boolean {
+  return isSettled(frame) && !hasFailed(frame);
 }

@@ -1,32 +1,50 @@
-import { freshnessOf, MINUTE_MS, SLOT_MS, type Freshness } from '@storm-alert/domain';
+import { freshnessOf, MINUTE_MS, type Freshness } from '@storm-alert/domain';
 
-import { isSettled, ready, type Frame, type Run } from '../radar/run.ts';
+import { canSucceed, takesNothingFrom, withStandIns } from '../radar/handover.ts';
+import { isSettled, isWhole, type Frame, type Run } from '../radar/run.ts';
 
 export const FRAME_MS = 500;
 export const LAST_FRAME_MS = 1500;
+/** After this long away from the Map, it opens on the present. */
+const AWAY_MS = 10 * MINUTE_MS;
+/** A drag that stops moving holds a refresh back for no longer, in case its end is never told. */
+const HOLD_MS = 15_000;
 
 /** The one owner of time: everything on the Map derives from this. */
 export interface Timeline {
   run: Run | null;
-  /** A newer run, which loads out of sight until it can replace `run` whole. */
+  /** The newest run, for as long as any of it waits out of sight. */
   incoming: Run | null;
   /** Null while following the latest observation. */
   pinnedMs: number | null;
   playing: boolean;
-  dragging: boolean;
+  /** When a finger last moved on the slider. Null once it has lifted. */
+  heldMs: number | null;
+  /** When the reader left the Map. Null while it is in sight. */
+  leftMs: number | null;
   /** By the server's clock. */
   nowMs: number;
 }
 
 export type TimelineEvent =
   | { type: 'loaded'; run: Run }
-  | { type: 'clock'; nowMs: number }
+  /** `decoded` is the incoming run as it was long enough ago for the map to have its pictures. */
+  | { type: 'adopt'; decoded?: Run | null }
+  | { type: 'clock' | 'leave' | 'return'; nowMs: number }
   | { type: 'seek'; minutes: number }
   | { type: 'step'; by: 1 | -1 }
-  | { type: 'adopt' | 'grab' | 'release' | 'play' | 'pause' | 'tick' };
+  | { type: 'grab' | 'release' | 'play' | 'pause' | 'tick' };
 
 export function emptyTimeline(nowMs: number): Timeline {
-  return { run: null, incoming: null, pinnedMs: null, playing: false, dragging: false, nowMs };
+  return {
+    run: null,
+    incoming: null,
+    pinnedMs: null,
+    playing: false,
+    heldMs: null,
+    leftMs: null,
+    nowMs,
+  };
 }
 
 export function freshnessIn({ run, nowMs }: Timeline): Freshness | null {
@@ -50,15 +68,18 @@ export function minutesOf(run: Run, timeMs: number): number {
   return (timeMs - run.latest.timeMs) / MINUTE_MS;
 }
 
-/** How long the shown frame stays up in the loop. */
-export function dwellMs(timeline: Timeline): number {
-  return shownFrame(timeline) === stopsOf(timeline).at(-1) ? LAST_FRAME_MS : FRAME_MS;
+export function isHeld({ heldMs, nowMs }: Timeline): boolean {
+  return heldMs !== null && nowMs - heldMs < HOLD_MS;
 }
 
-/** A routine refresh waits until it is whole. After a longer absence its newest frame is enough. */
-export function canAdopt({ run, incoming, dragging }: Timeline): boolean {
-  if (!run || !incoming || dragging || !ready(incoming.latest.cells)) return false;
-  return incoming.latest.timeMs - run.latest.timeMs !== SLOT_MS || incoming.frames.every(isSettled);
+/** The loop leaves out what has not loaded, so that it neither stalls nor flashes grey. */
+function loopOf(timeline: Timeline): Frame[] {
+  return stopsOf(timeline).filter(isWhole);
+}
+
+/** How long the shown frame stays up in the loop. */
+export function dwellMs(timeline: Timeline): number {
+  return shownFrame(timeline) === loopOf(timeline).at(-1) ? LAST_FRAME_MS : FRAME_MS;
 }
 
 /** Of two equally near, the one on the side of `side`. */
@@ -72,47 +93,96 @@ function nearest(stops: readonly Frame[], timeMs: number, side: Frame): Frame {
   );
 }
 
-function show(timeline: Timeline, frame: Frame | undefined): Timeline {
+function show(timeline: Timeline, frame: Frame | null | undefined): Timeline {
   if (!frame) return timeline;
-  return { ...timeline, pinnedMs: frame === timeline.run?.latest ? null : frame.timeMs };
+  const pinnedMs = frame === timeline.run?.latest ? null : frame.timeMs;
+  return pinnedMs === timeline.pinnedMs ? timeline : { ...timeline, pinnedMs };
+}
+
+/** Returns to the present when the pinned instant has left the range, or its reader the Map. */
+function withLivePin(timeline: Timeline): Timeline {
+  const { pinnedMs, leftMs, nowMs, playing } = timeline;
+  if (pinnedMs === null) return timeline;
+  const stops = stopsOf(timeline);
+  const inRange = pinnedMs >= stops[0]!.timeMs && pinnedMs <= stops.at(-1)!.timeMs;
+  const forgotten = leftMs !== null && nowMs - leftMs >= AWAY_MS;
+  return forgotten || !(inRange || playing)
+    ? { ...timeline, pinnedMs: null }
+    : show(timeline, shownFrame(timeline));
+}
+
+/** The timeline with as much of `next` as has loaded, or the same one if that has to wait. */
+function adopt(timeline: Timeline, next: Run | null): Timeline {
+  const { run, incoming } = timeline;
+  if (!run || !next || next.latest.key !== incoming?.latest.key) return timeline;
+  if (!canSucceed(run, next) || (isHeld(timeline) && next.latest.key !== run.latest.key))
+    return timeline;
+
+  const merged = withStandIns(run, next);
+  const complete = next === incoming && !merged.frames.some(({ standIn }) => standIn);
+  if (!complete && merged.frames.every((frame, index) => frame === run.frames[index]))
+    return timeline;
+  const adopted = withLivePin({ ...timeline, run: merged, incoming: complete ? null : incoming });
+  const goesBlank = isWhole(shownFrame(timeline)!) && !isSettled(shownFrame(adopted)!);
+  return goesBlank ? timeline : adopted;
+}
+
+export function canAdopt(timeline: Timeline): boolean {
+  return adopt(timeline, timeline.incoming) !== timeline;
+}
+
+function load(timeline: Timeline, next: Run): Timeline {
+  const { run, incoming } = timeline;
+  return !run || (!incoming && takesNothingFrom(run, next))
+    ? withLivePin({ ...timeline, run: next })
+    : { ...timeline, incoming: next };
+}
+
+/** Any move by hand ends the loop, and renews a drag's hold. */
+function byHand(
+  timeline: Timeline,
+  pick: (stops: Frame[], shown: Frame) => Frame | undefined,
+): Timeline {
+  const shown = shownFrame(timeline);
+  if (!shown) return timeline;
+  const heldMs = timeline.heldMs === null ? null : timeline.nowMs;
+  const same = !timeline.playing && heldMs === timeline.heldMs;
+  return show(
+    same ? timeline : { ...timeline, playing: false, heldMs },
+    pick(stopsOf(timeline), shown),
+  );
 }
 
 export function reduce(timeline: Timeline, event: TimelineEvent): Timeline {
-  const { run } = timeline;
-  if (event.type === 'clock') return { ...timeline, nowMs: event.nowMs };
-  if (event.type === 'loaded') {
-    const inPlace = !run || !ready(run.latest.cells) || run.latest.key === event.run.latest.key;
-    return inPlace
-      ? { ...timeline, run: event.run, incoming: null }
-      : { ...timeline, incoming: event.run };
-  }
-
-  const shown = shownFrame(timeline);
-  if (!run || !shown) return timeline;
-  const stops = stopsOf(timeline);
-  const index = stops.indexOf(shown);
-  const paused = { ...timeline, playing: false };
   switch (event.type) {
-    case 'adopt': {
-      if (!canAdopt(timeline)) return timeline;
-      const adopted = { ...timeline, run: timeline.incoming, incoming: null };
-      return show(adopted, shownFrame(adopted)!);
-    }
+    case 'loaded':
+      return load(timeline, event.run);
+    case 'adopt':
+      return adopt(timeline, event.decoded ?? timeline.incoming);
+    case 'clock':
+      return withLivePin({ ...timeline, nowMs: event.nowMs });
+    case 'leave':
+      return { ...timeline, playing: false, heldMs: null, leftMs: timeline.leftMs ?? event.nowMs };
+    case 'return':
+      return { ...withLivePin({ ...timeline, nowMs: event.nowMs }), leftMs: null };
     case 'seek':
-      return show(paused, nearest(stops, run.latest.timeMs + event.minutes * MINUTE_MS, shown));
+      return byHand(timeline, (stops, shown) =>
+        nearest(stops, timeline.run!.latest.timeMs + event.minutes * MINUTE_MS, shown),
+      );
     case 'step':
-      return show(paused, stops[index + event.by]);
+      return byHand(timeline, (stops, shown) => stops[stops.indexOf(shown) + event.by]);
     case 'grab':
-      return { ...paused, dragging: true };
+      return { ...timeline, playing: false, heldMs: timeline.nowMs };
     case 'release':
-      return { ...timeline, dragging: false };
+      return { ...timeline, heldMs: null };
     case 'play':
-      return { ...timeline, playing: stops.length > 1 };
+      return { ...timeline, playing: stopsOf(timeline).length > 1, heldMs: null };
     case 'pause':
-      return timeline.playing ? paused : timeline;
+      return timeline.playing ? { ...timeline, playing: false } : timeline;
     case 'tick': {
-      const next = stops[(index + 1) % stops.length]!;
-      return timeline.playing && isSettled(next) ? show(timeline, next) : timeline;
+      if (!timeline.playing) return timeline;
+      const [loop, shownMs] = [loopOf(timeline), shownFrame(timeline)!.timeMs];
+      return show(timeline, loop.find(({ timeMs }) => timeMs > shownMs) ?? loop[0]);
     }
   }
 }

@@ -1,39 +1,69 @@
-import type { FramesReply } from '@storm-alert/domain';
 import { useEffect, useState } from 'react';
 
+import { request } from '../../core/api/request.ts';
 import { filesOf } from '../../core/radar/fetchFrame.ts';
+import { listingToLoad } from '../../core/radar/handover.ts';
 import { loadRun } from '../../core/radar/loadRun.ts';
 import { RETRY_MS } from '../../core/radar/polling.ts';
-import { hasFailed, isSettled, runOf, type Frame, type Run } from '../../core/radar/run.ts';
+import {
+  hasFailed,
+  isSettled,
+  isWhole,
+  runOf,
+  type Frame,
+  type Run,
+} from '../../core/radar/run.ts';
 import { canAdopt } from '../../core/timeline/timeline.ts';
 import { useClockTicks } from '../clock.ts';
 import { useOnline } from '../platform/connection.ts';
 import { useInForeground } from '../platform/foreground.ts';
 import { frameFiles } from './frameFiles';
-import { keepListing, restoreListing } from './keptListing.ts';
+import { keepRun, restoreRun } from './keptRun.ts';
 import { dispatch, useTimeline } from './timelineStore.ts';
 import { usePolledListing } from './useListing.ts';
 
 /** New pictures are mounted out of sight this long before they show, for the map to decode them. */
 const DECODE_MS = 400;
 
+const onProgress = (run: Run): void => dispatch({ type: 'loaded', run });
+
 function heldFrames(): Frame[] {
   const { run, incoming } = useTimeline.getState();
   return [...(incoming?.frames ?? []), ...(run?.frames ?? [])];
 }
 
-/** Loads the listing's frames, and tries again for as long as any has failed. */
-function useLoading(listing: FramesReply | undefined, foreground: boolean): void {
-  const online = useOnline();
+/** The device's copy comes first, so that it is there whatever becomes of the download. */
+function useRestored(): boolean {
+  const [restored, setRestored] = useState(false);
   useEffect(() => {
-    if (!listing || !foreground) return;
+    void restoreRun()
+      .then((run) => run && onProgress(run), console.warn)
+      .then(() => setRestored(true));
+  }, []);
+  return restored;
+}
+
+/** Loads the newest listing's frames, and tries again for as long as any has failed. */
+function useLoading(): void {
+  const [polled, restored] = [usePolledListing(), useRestored()];
+  const [foreground, online] = [useInForeground(), useOnline()];
+  useEffect(() => {
+    if (!restored || !foreground) return;
     const stop = new AbortController();
+    const { signal } = stop;
     let retry: ReturnType<typeof setTimeout> | undefined;
-    const onProgress = (run: Run): void => dispatch({ type: 'loaded', run });
     const load = async (): Promise<void> => {
-      const run = runOf(listing, heldFrames());
-      if (run) await loadRun(run, { files: frameFiles, onProgress, signal: stop.signal });
-      if (!stop.signal.aborted && online && heldFrames().some(hasFailed))
+      const { run, incoming } = useTimeline.getState();
+      const listing = listingToLoad(polled, incoming ?? run);
+      const start = listing && runOf(listing, heldFrames());
+      if (!start) return;
+      const loaded = await loadRun(start, {
+        files: frameFiles,
+        download: request,
+        onProgress,
+        signal,
+      });
+      if (!signal.aborted && online && loaded.frames.some(hasFailed))
         retry = setTimeout(load, RETRY_MS);
     };
     void load();
@@ -41,38 +71,40 @@ function useLoading(listing: FramesReply | undefined, foreground: boolean): void
       stop.abort();
       clearTimeout(retry);
     };
-  }, [listing, foreground, online]);
+  }, [polled, restored, foreground, online]);
+}
+
+function useAdoption(): void {
+  const adoptable = useTimeline(canAdopt);
+  useEffect(() => {
+    if (!adoptable) return;
+    let decoded = useTimeline.getState().incoming;
+    const timer = setInterval(() => {
+      dispatch({ type: 'adopt', decoded });
+      decoded = useTimeline.getState().incoming;
+    }, DECODE_MS);
+    return () => clearInterval(timer);
+  }, [adoptable]);
+}
+
+/** Older files go only once a run with a whole observation is kept in their place. */
+function useKeeping(): void {
+  const keepable = useTimeline(({ run }) =>
+    run && isWhole(run.latest) && run.frames.every(isSettled) ? run : null,
+  );
+  useEffect(() => {
+    if (!keepable) return;
+    keepRun(keepable)
+      .then(() => frameFiles.keepOnly(filesOf([...keepable.frames, ...heldFrames()])))
+      .catch(console.warn);
+  }, [keepable]);
 }
 
 /** Keeps the timeline fed and the device's copy of it current. Mounted once, at the root. */
 export function RadarSync(): null {
-  const foreground = useInForeground();
-  const [kept, setKept] = useState<FramesReply>();
-  const polled = usePolledListing();
-  useLoading(polled?.frames.length ? polled : kept, foreground);
-
-  useEffect(() => {
-    restoreListing().then(setKept, console.warn);
-  }, []);
-
   useClockTicks();
-
-  const adoptable = useTimeline(canAdopt);
-  useEffect(() => {
-    if (!adoptable) return;
-    const timer = setTimeout(() => dispatch({ type: 'adopt' }), DECODE_MS);
-    return () => clearTimeout(timer);
-  }, [adoptable]);
-
-  const whole = useTimeline(({ run, incoming }) =>
-    !incoming && run?.frames.every(isSettled) ? run.listing : null,
-  );
-  useEffect(() => {
-    if (!whole) return;
-    keepListing(whole)
-      .then(() => frameFiles.keepOnly(filesOf(heldFrames())))
-      .catch(console.warn);
-  }, [whole]);
-
+  useLoading();
+  useAdoption();
+  useKeeping();
   return null;
 }

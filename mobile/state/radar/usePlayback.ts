@@ -1,13 +1,11 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 
 import { dwellMs } from '../../core/timeline/timeline.ts';
-import { useInForeground } from '../platform/foreground.ts';
+import { serverNowMs } from '../clock.ts';
+import { useInSight } from '../platform/inSight.ts';
 import { dispatch, useTimeline } from './timelineStore.ts';
 
-const pause = (): void => dispatch({ type: 'pause' });
-
-/** Runs the loop while it plays, and stops it on leaving the tab or the foreground. */
+/** Runs the loop while it plays, and tells the timeline when the reader leaves and returns. */
 export function usePlayback(): void {
   const dwell = useTimeline((timeline) => (timeline.playing ? dwellMs(timeline) : null));
   useEffect(() => {
@@ -16,9 +14,10 @@ export function usePlayback(): void {
     return () => clearInterval(timer);
   }, [dwell]);
 
-  const foreground = useInForeground();
+  const inSight = useInSight();
   useEffect(() => {
-    if (!foreground) pause();
-  }, [foreground]);
-  useFocusEffect(useCallback(() => pause, []));
+    if (!inSight) return;
+    dispatch({ type: 'return', nowMs: serverNowMs() });
+    return () => dispatch({ type: 'leave', nowMs: serverNowMs() });
+  }, [inSight]);
 }

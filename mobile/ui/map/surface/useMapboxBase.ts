@@ -1,6 +1,5 @@
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 
 import { BUNDLED_WEATHER_BELOW, bundledStyle } from '../../../core/scene/bundledStyle.ts';
@@ -13,7 +12,7 @@ import {
 } from '../../../core/scene/mapboxStyle.ts';
 import { useLanguage } from '../../../state/device/language.ts';
 import { useOnline } from '../../../state/platform/connection.ts';
-import { useInForeground } from '../../../state/platform/foreground.ts';
+import { useInSight } from '../../../state/platform/inSight.ts';
 import { useScheme } from '../../../theme/index.ts';
 import { MAP_COLOURS } from '../../../theme/mapColours.ts';
 
@@ -85,8 +84,7 @@ export function useMapboxBase(token: string, mounted: boolean): BaseChoice {
   const [loaded, setLoaded] = useState<Base | null>(null);
   const awaited = mounted && !!below && loaded !== base;
   // A map that is out of sight may put off loading, which is no fault.
-  const [foreground, focused] = [useInForeground(), useIsFocused()];
-  const inSight = foreground && focused;
+  const inSight = useInSight();
   useEffect(() => {
     if (!awaited || !inSight) return;
     const timer = setTimeout(() => setFailedWhile({ online }), STYLE_TIMEOUT_MS);

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import { STOP_MINUTES } from '../../../core/timeline/axis.ts';
+import { isHeld } from '../../../core/timeline/timeline.ts';
 import { useTimeline } from '../../../state/radar/timelineStore.ts';
 import { corner, depth, themedStyles, TOUCH_SIZE } from '../../../theme/index.ts';
 import { AXIS_INSET } from '../metrics.ts';
@@ -48,7 +49,7 @@ export function TimeSlider({ spoken }: { spoken: string }): ReactElement {
   const styles = useStyles();
   const minutes = useShownMinutes();
   const hasRadar = useTimeline(({ run }) => run !== null);
-  const dragging = useTimeline((timeline) => timeline.dragging);
+  const dragging = useTimeline(isHeld);
   return (
     <View
       accessible

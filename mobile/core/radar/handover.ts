@@ -1,0 +1,60 @@
+import { SLOT_MS, type FramesReply } from '@storm-alert/domain';
+
+import { isWhole, mapFrames, ready, type Frame, type Run } from './run.ts';
+
+/** How far behind the newest radar a picture may be and still hold another's place. */
+const STAND_IN_MS = 2 * SLOT_MS;
+
+/** An empty listing, or one from a server that lags, never turns time back. A replay may. */
+export function listingToLoad(
+  polled: FramesReply | undefined,
+  held: Run | null,
+): FramesReply | null {
+  const observed = polled?.frames.findLast(({ kind }) => kind === 'observed');
+  if (!polled || !observed) return held?.listing ?? null;
+  if (!held) return polled;
+  const heldMs = held.latest.timeMs;
+  const sameClock = polled.mode === held.listing.mode && Date.parse(polled.serverTime) >= heldMs;
+  return sameClock && Date.parse(observed.time) < heldMs ? held.listing : polled;
+}
+
+/** Whether `next` only fills in `shown`, or `shown` has nothing to lose. */
+export function takesNothingFrom(shown: Run, next: Run): boolean {
+  if (!ready(shown.latest.picture) && !ready(shown.latest.cells)) return true;
+  return (
+    next.latest.key === shown.latest.key &&
+    shown.frames.every(({ key }) => next.frames.some((frame) => frame.key === key))
+  );
+}
+
+/** Its observation is in. Cells without their picture count only once the picture on show is old. */
+export function canSucceed(shown: Run, { latest }: Run): boolean {
+  if (latest.picture !== 'failed') return isWhole(latest);
+  const worthKeeping =
+    isWhole(shown.latest) && Math.abs(latest.timeMs - shown.latest.timeMs) <= STAND_IN_MS;
+  return !!ready(latest.cells) && !worthKeeping;
+}
+
+/** `next`, with the picture that `shown` has for the same instant wherever its own is missing. */
+export function withStandIns(shown: Run, next: Run): Run {
+  return mapFrames(next, (frame): Frame => {
+    if (isWhole(frame)) return frame;
+    const earlier = shown.frames.find(
+      (other) =>
+        other.timeMs === frame.timeMs &&
+        other.kind === frame.kind &&
+        isWhole(other) &&
+        frame.basisMs - other.basisMs <= STAND_IN_MS,
+    );
+    if (!earlier) return frame;
+    const cells = ready(frame.cells) ?? earlier.cells;
+    return earlier.standIn && earlier.cells === cells
+      ? earlier
+      : { ...earlier, cells, standIn: true };
+  });
+}
+
+/** The listing that gives the run back from its files, stand-ins included. */
+export function listingOf({ listing, frames }: Run): FramesReply {
+  return { ...listing, frames: frames.map(({ listed }) => listed) };
+}
