@@ -74,7 +74,9 @@ export async function onScreen(page: Page) {
     return {
       radarMs: visible('radar-', 'raster-opacity').map(timeOf),
       cellsMs: cellLayers.map(timeOf),
-      cells: data.flatMap(({ features }) => features),
+      cells: data
+        .flatMap(({ features }) => features)
+        .filter(({ properties }) => (properties.part ?? 'outline') === 'outline'),
     };
   });
 }

@@ -54,7 +54,7 @@ export async function openMap(server, { places = [], before = async () => {}, ..
   await before(page);
   await page.goto(server.url);
   return Object.assign(page, {
-    radarRequests: () => requests.filter((url) => /^\/(tiles|cells)/.test(url)),
+    radarRequests: () => requests.filter((url) => /^\/(tiles|radar|cells)/.test(url)),
     seen: requests,
   });
 }

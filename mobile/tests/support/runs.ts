@@ -1,9 +1,17 @@
-import { FRAME_TILE_BOUNDS, MINUTE_MS, moveCell, toIso } from '@storm-alert/domain';
+import {
+  clockTime,
+  COVERAGE_BOUNDS,
+  FRAME_TILE_BOUNDS,
+  MINUTE_MS,
+  moveCell,
+  toIso,
+} from '@storm-alert/domain';
 
 import { NOON, roundCell } from '../../../domain/tests/cells.ts';
 import { runOf } from '../../core/radar/run.ts';
 import { STOP_MINUTES } from '../../core/timeline/axis.ts';
 import { emptyTimeline, reduce } from '../../core/timeline/timeline.ts';
+import { MAP_COLOURS } from '../../theme/mapColours.ts';
 
 export { NOON, roundCell, TURIN } from '../../../domain/tests/cells.ts';
 
@@ -46,20 +54,16 @@ export const after = (timeline, ...events) => events.reduce(reduce, timeline);
 
 export const timelineOf = (run) => after(emptyTimeline(run.latest.timeMs), { type: 'loaded', run });
 
-export const THEME = {
-  ink: '#000',
-  halo: '#fff',
-  accent: '#00f',
-  font: ['Sans'],
-  arrow: 'arrow-light',
-  weatherBelow: 'borders',
-};
+export const THEME = { ...MAP_COLOURS.light.marks, font: ['Sans'], weatherBelow: 'borders' };
 
 const NONE = [];
 export const SCENE_INPUT = {
   theme: THEME,
   pins: NONE,
   targets: NONE,
+  chosen: null,
+  viewport: { bounds: COVERAGE_BOUNDS, zoom: 7 },
+  clock: clockTime,
   stations: NONE,
   selectedId: null,
   radarOn: true,

@@ -14,7 +14,7 @@ import { useUserPosition } from '../../state/position/location.ts';
 import { choose, useMapChoices } from '../../state/radar/mapChoices.ts';
 import { dispatch, useTimeline } from '../../state/radar/timelineStore.ts';
 import { useStations } from '../../state/radar/useStations.ts';
-import { useWatched } from '../../state/radar/useWatched.ts';
+import { useChosenPlace, useWatched } from '../../state/radar/useWatched.ts';
 import { gap } from '../../theme/index.ts';
 import { MapSurface } from './surface/MapSurface';
 import type { SurfaceHandle } from './surface/surfaceTypes.ts';
@@ -44,6 +44,7 @@ export const LiveMap = memo(function LiveMap(props: Omit<Window, 'side'>): React
   const { radarOn, temperaturesOn, cellId } = useMapChoices();
   const pins = usePlaces();
   const targets = useWatched();
+  const chosen = useChosenPlace() ?? null;
   const userDot = useUserPosition();
   const shown = shownFrame(timeline);
   const cells = (shown && ready(shown.cells)) ?? [];
@@ -82,6 +83,7 @@ export const LiveMap = memo(function LiveMap(props: Omit<Window, 'side'>): React
           theme,
           pins,
           targets,
+          chosen,
           viewport,
           clock: clockTime,
           stations,
