@@ -27,6 +27,10 @@ export const radarFrameSchema = z.object({
   kind: z.enum(['observed', 'forecast']),
   tileUrlTemplate: z.string(),
   bounds: boundsSchema,
+  cellsUrl: z
+    .string()
+    .optional()
+    .describe('An observed frame’s cells. It changes when frames that arrive late revise them'),
   smooth: z
     .object({ rainUrl: z.string(), contoursUrl: z.string() })
     .optional()
