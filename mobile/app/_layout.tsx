@@ -12,11 +12,15 @@ import { useKeptChoices } from '../state/radar/keptChoices.ts';
 import { RadarSync } from '../state/radar/RadarSync.tsx';
 import { FONT_FILES } from '../theme/index.ts';
 import { ToastHost } from '../ui/kit/Toast.tsx';
+import { AppFault, ScreenFault } from '../ui/shell/ScreenFault.tsx';
 import { Services } from '../ui/shell/Services.tsx';
 import { Themed } from '../ui/shell/Themed.tsx';
 import { UnreadableState } from '../ui/shell/UnreadableState.tsx';
 
 void SplashScreen.preventAutoHideAsync();
+
+export const ErrorBoundary = AppFault;
+export const unstable_settings = { screenErrorBoundary: ScreenFault };
 
 function Screens(): ReactElement {
   const onboarded = useStored((state) => state.onboarded);

@@ -14,7 +14,7 @@ export const corner = { field: 10, menu: 12, card: 24, pill: 999 } as const;
 
 /** The least size of anything pressable. */
 export const TOUCH_SIZE = 44;
-export const TAB_BAR_HEIGHT = 56;
+export const TAB_BAR_HEIGHT = 52;
 /** The widest that a column of text and cards gets, on a tablet or in a browser. */
 export const PAGE_WIDTH = 560;
 export const PRESSED_OPACITY = 0.6;

@@ -5,30 +5,46 @@ import { corner, depth, gap, themedStyles, MAP_TEXT_SCALE } from '../../theme/in
 import { AppText } from '../kit/AppText.tsx';
 import { Icon, type IconName } from '../kit/Icon.tsx';
 
-interface Props {
+export interface Status {
   text: string;
   spoken?: string;
+  /** Makes it a warning. */
   icon?: IconName;
-  warning?: boolean;
-  testID?: string;
 }
 
-/** A line of status floating on the map. */
-export function Capsule({ text, spoken, icon, warning, testID }: Props): ReactElement {
+/** A line of status floating on the map, with its small print. */
+export function Capsule({ text, spoken, icon, notes }: Status & { notes: string[] }): ReactElement {
   const styles = useStyles();
-  const tone = warning ? 'onWarning' : 'heading';
   return (
     <View
-      testID={testID}
+      testID="status"
       accessible
       role="status"
-      aria-label={spoken}
-      style={[styles.capsule, warning && styles.warning]}
+      aria-label={[spoken ?? text, ...notes].join('. ')}
+      style={[styles.capsule, icon && styles.warning]}
     >
-      {icon && <Icon name={icon} size={16} tone={tone} />}
-      <AppText kind="label" tone={tone} maxFontSizeMultiplier={MAP_TEXT_SCALE} style={styles.text}>
-        {text}
-      </AppText>
+      {icon && <Icon name={icon} size={18} tone="onWarning" />}
+      <View style={styles.lines}>
+        <AppText
+          testID="updated"
+          kind="label"
+          tone={icon ? 'onWarning' : 'heading'}
+          maxFontSizeMultiplier={MAP_TEXT_SCALE}
+        >
+          {text}
+        </AppText>
+        {notes.map((note) => (
+          <AppText
+            key={note}
+            kind="caption"
+            tone={icon ? 'onWarning' : 'secondary'}
+            maxFontSizeMultiplier={MAP_TEXT_SCALE}
+            style={styles.note}
+          >
+            {note}
+          </AppText>
+        ))}
+      </View>
     </View>
   );
 }
@@ -37,14 +53,16 @@ const useStyles = themedStyles((colours) => ({
   capsule: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: gap.xs + 2,
+    gap: gap.sm,
     maxWidth: '100%',
+    minHeight: 32,
     paddingHorizontal: gap.md,
-    paddingVertical: gap.sm - 1,
+    paddingVertical: gap.xs + 1,
     borderRadius: corner.card - gap.sm,
     backgroundColor: colours.floating,
     boxShadow: depth.control,
   },
   warning: { backgroundColor: colours.warning },
-  text: { flexShrink: 1 },
+  lines: { flexShrink: 1 },
+  note: { lineHeight: 16 },
 }));

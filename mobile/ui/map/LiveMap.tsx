@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { ready } from '../../core/radar/run.ts';
 import { cellUnder, pinUnder } from '../../core/scene/hit.ts';
 import { mapScene } from '../../core/scene/scene.ts';
-import { STATIONS_ZOOM } from '../../core/scene/stations.ts';
 import { uncoveredBounds, type MapView, type Window } from '../../core/scene/view.ts';
 import { shownFrame } from '../../core/timeline/timeline.ts';
 import { usePlaces } from '../../state/device/places.ts';
@@ -41,7 +40,7 @@ export const LiveMap = memo(function LiveMap(props: Omit<Window, 'side'>): React
   const surface = useRef<SurfaceHandle>(null);
 
   const timeline = useTimeline();
-  const { radarOn, temperaturesOn, cellId } = useMapChoices();
+  const { radarOn, cellId } = useMapChoices();
   const pins = usePlaces();
   const targets = useWatched();
   const chosen = useChosenPlace() ?? null;
@@ -58,7 +57,7 @@ export const LiveMap = memo(function LiveMap(props: Omit<Window, 'side'>): React
     () => ({ bounds: uncoveredBounds(view, window), zoom: view.zoom }),
     [view, window],
   );
-  const stations = useStations(temperaturesOn && view.zoom >= STATIONS_ZOOM);
+  const { stations } = useStations();
 
   // A pin is the smaller mark and lies on top, so it wins over a storm under the same finger.
   const onTap = (point: Point): void => {
@@ -66,7 +65,7 @@ export const LiveMap = memo(function LiveMap(props: Omit<Window, 'side'>): React
     const pin = pinUnder(pins, point, zoom);
     const cell = pin ? undefined : cellUnder(cells, point, zoom);
     if (cell) dispatch({ type: 'pause' });
-    choose({ cellId: cell?.id ?? null, ...(pin && { watchedId: pin.id }) });
+    choose({ cellId: cell?.id ?? null, legendOpen: false, ...(pin && { watchedId: pin.id }) });
   };
 
   return (

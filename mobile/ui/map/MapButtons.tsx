@@ -10,7 +10,7 @@ import { choose, useMapChoices } from '../../state/radar/mapChoices.ts';
 import { corner, depth, gap, themedStyles, MAP_TEXT_SCALE } from '../../theme/index.ts';
 import { AppText } from '../kit/AppText.tsx';
 import { Icon, type IconName } from '../kit/Icon.tsx';
-import { showToast } from '../kit/Toast.tsx';
+import { showLocalToast } from '../kit/Toast.tsx';
 import { TouchTarget } from '../kit/TouchTarget.tsx';
 
 interface LayerRowProps {
@@ -60,12 +60,12 @@ function LocateButton(): ReactElement {
     const found = await locateUser();
     setBusy(false);
     if (found === 'denied') {
-      showToast(
+      showLocalToast(
         t('locate.denied'),
         openSystemSettings && { label: t('tabs.settings'), onPress: openSystemSettings },
       );
     } else if (found === 'unavailable' || !isInCoverage(found)) {
-      showToast(t(found === 'unavailable' ? 'locate.unavailable' : 'locate.outside'));
+      showLocalToast(t(found === 'unavailable' ? 'locate.unavailable' : 'locate.outside'));
     } else {
       // With no choice made, the panel speaks of here unless another place is more urgent.
       choose({ watchedId: null, aim: { kind: 'point', point: found } });

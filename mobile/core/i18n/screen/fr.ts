@@ -7,6 +7,8 @@ export const fr: typeof en = {
     late: 'Mis à jour à {{time}}, en retard',
     offline: 'Hors ligne – données de {{time}}',
     unreachable: 'Serveur injoignable – données de {{time}}',
+    dated: '{{clock}} le {{date}}',
+    radarOff: 'Calque radar masqué',
     outdated: 'Pas de radar récent, donc pas de prévision',
     simulated: 'Orages simulés',
     replay: 'Rediffusion du {{date}}',
@@ -15,8 +17,16 @@ export const fr: typeof en = {
     unreachableEmpty: 'Serveur injoignable – nouvel essai en cours',
     empty: 'Pas encore de données radar – nouvel essai en cours',
   },
-  tilesFailed:
-    'Des images radar n’ont pas été chargées. Elles restent grises pendant le nouvel essai.',
+  tilesFailed: 'Des images radar n’ont pas été chargées. Nouvel essai en cours.',
+  temperatures: {
+    current: 'Températures actuelles',
+    failed: 'Températures non chargées',
+    none: 'Pas de températures récentes',
+  },
+  fault: {
+    title: 'Cet écran ne fonctionne plus',
+    body: 'Vos lieux et vos réglages sont conservés, et les alertes ne dépendent pas de cet écran.',
+  },
   layers: {
     title: 'Calques',
     radar: 'Radar',
@@ -38,6 +48,7 @@ export const fr: typeof en = {
     toNowLabel: 'Revenir au moment actuel',
     observed: 'Observé',
     forecast: 'Prévision',
+    earlier: 'Prévision précédente',
     loading: 'Chargement…',
     failed: 'Non chargé',
     noForecast: 'Pas de prévision',

@@ -1,5 +1,5 @@
 import { clockTime } from '@storm-alert/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { offsetLabel } from '../../../core/timeline/axis.ts';
 import { shownFrame } from '../../../core/timeline/timeline.ts';
 import { useMapChoices } from '../../../state/radar/mapChoices.ts';
 import { dispatch, useTimeline } from '../../../state/radar/timelineStore.ts';
-import { corner, gap, themedStyles, TOUCH_SIZE } from '../../../theme/index.ts';
+import { corner, gap, themedStyles } from '../../../theme/index.ts';
 import { AppText } from '../../kit/AppText.tsx';
 import { Icon } from '../../kit/Icon.tsx';
 import { useTabBarRoom } from '../../kit/tabBarRoom.ts';
@@ -19,10 +19,23 @@ import { useShownMinutes } from './useStops.ts';
 
 /** All four parts of the row must fit on one line of a small phone. */
 const ROW_TEXT_SCALE = 1.15;
+/** The slider's band is taller than what it draws, so the row above may reach into it. */
+const OVERLAP = 8;
+const DISC_SIZE = 40;
 
-function stateOf(frame: Frame): Frame['kind'] | 'loading' | 'failed' {
+function stateOf(frame: Frame): Frame['kind'] | 'loading' | 'failed' | 'earlier' {
   if (hasFailed(frame)) return 'failed';
-  return isSettled(frame) ? frame.kind : 'loading';
+  if (!isSettled(frame)) return 'loading';
+  return frame.standIn && frame.kind === 'forecast' ? 'earlier' : frame.kind;
+}
+
+function useInstant(): { clock: string; offset: string; state: string } {
+  const { t } = useTranslation();
+  const frame = useTimeline(shownFrame);
+  const offset = offsetLabel(useShownMinutes());
+  return frame
+    ? { clock: clockTime(frame.timeMs), offset, state: t(`time.${stateOf(frame)}`) }
+    : { clock: '–', offset: '', state: '' };
 }
 
 function PlayButton(): ReactElement {
@@ -37,10 +50,32 @@ function PlayButton(): ReactElement {
       aria-label={t(`time.${action}`)}
       disabled={!hasRadar}
       onPress={() => dispatch({ type: action })}
-      style={styles.play}
     >
-      <Icon name={action} size={20} tone="onAccent" />
+      <View style={[styles.disc, !playing && styles.opticalCentre]}>
+        <Icon name={action} size={20} tone="onAccent" />
+      </View>
     </TouchTarget>
+  );
+}
+
+function Readout(): ReactElement {
+  const styles = useStyles();
+  const { clock, offset, state } = useInstant();
+  const line = { numberOfLines: 1, maxFontSizeMultiplier: ROW_TEXT_SCALE };
+  return (
+    <View style={styles.readout}>
+      <View style={styles.instant}>
+        <AppText testID="time-clock" kind="value" {...line} style={styles.figure}>
+          {clock}
+        </AppText>
+        <AppText testID="time-label" kind="value" tone="accentText" {...line} style={styles.figure}>
+          {offset}
+        </AppText>
+      </View>
+      <AppText testID="time-kind" kind="caption" {...line} style={styles.state}>
+        {state}
+      </AppText>
+    </View>
   );
 }
 
@@ -66,64 +101,53 @@ function NowButton(): ReactElement | null {
   );
 }
 
-const PLAY_BUTTON = <PlayButton />;
-const NOW_BUTTON = <NowButton />;
+function SpokenSlider(): ReactElement {
+  const { clock, offset, state } = useInstant();
+  return <TimeSlider spoken={[offset, clock, state].filter(Boolean).join(', ')} />;
+}
 
 /** Play, the shown instant and the slider. They never fold away, even under the cell sheet. */
-export function TimeControls(): ReactElement {
-  const { t } = useTranslation();
+export const TimeControls = memo(function TimeControls(): ReactElement {
   const styles = useStyles();
-  const clearOfTabs = { paddingBottom: useTabBarRoom() + gap.xs };
+  const clearOfTabs = { paddingBottom: useTabBarRoom() + OVERLAP };
   const underSheet = useMapChoices(({ cellId }) => cellId !== null);
-  const frame = useTimeline(shownFrame);
-  const offset = offsetLabel(useShownMinutes());
-  const clock = frame ? clockTime(frame.timeMs) : '–';
-  const state = frame ? t(`time.${stateOf(frame)}`) : '';
   return (
     <View style={[styles.controls, underSheet && styles.divided, clearOfTabs]}>
       <View style={styles.row}>
-        {PLAY_BUTTON}
-        <View style={styles.instant}>
-          <AppText
-            testID="time-label"
-            kind="value"
-            maxFontSizeMultiplier={ROW_TEXT_SCALE}
-            style={styles.offset}
-          >
-            {frame ? offset : '–'}
-          </AppText>
-          {frame && (
-            <View style={styles.beside}>
-              <AppText testID="time-clock" kind="label" maxFontSizeMultiplier={ROW_TEXT_SCALE}>
-                {clock}
-              </AppText>
-              <AppText
-                testID="time-kind"
-                kind="caption"
-                numberOfLines={1}
-                maxFontSizeMultiplier={ROW_TEXT_SCALE}
-              >
-                {state}
-              </AppText>
-            </View>
-          )}
-        </View>
-        {NOW_BUTTON}
+        <PlayButton />
+        <Readout />
+        <NowButton />
       </View>
-      <TimeSlider spoken={`${offset}, ${clock}, ${state}`} />
+      <SpokenSlider />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colours) => ({
-  controls: { paddingTop: gap.sm, backgroundColor: colours.card },
+  controls: { paddingTop: gap.xs, backgroundColor: colours.card },
   divided: { boxShadow: `0 -1px 0 ${colours.divider}` },
-  row: { flexDirection: 'row', alignItems: 'center', gap: gap.md, paddingHorizontal: gap.gutter },
-  play: { width: TOUCH_SIZE, borderRadius: corner.pill, backgroundColor: colours.accentText },
-  instant: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: gap.sm },
-  // Wide enough for "+60 min", so that what stands beside it does not jiggle.
-  offset: { minWidth: 84, flexShrink: 0 },
-  beside: { flexShrink: 1 },
+  row: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.sm + 2,
+    marginBottom: -OVERLAP,
+    paddingHorizontal: gap.float,
+    pointerEvents: 'box-none',
+  },
+  disc: {
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.pill,
+    backgroundColor: colours.accentText,
+  },
+  opticalCentre: { paddingLeft: 3 },
+  readout: { flex: 1, pointerEvents: 'none' },
+  instant: { flexDirection: 'row', gap: gap.sm + 2 },
+  figure: { lineHeight: 24 },
+  state: { lineHeight: 15 },
   now: {
     paddingHorizontal: gap.float,
     paddingVertical: gap.sm - 1,

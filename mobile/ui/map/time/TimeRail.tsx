@@ -1,25 +1,26 @@
-import { HORIZON_MINUTES, MINUTE_MS } from '@storm-alert/domain';
+import { clockTime, MINUTE_MS } from '@storm-alert/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 
-import { isSettled, type Frame } from '../../../core/radar/run.ts';
-import { shareOf, STOP_MINUTES } from '../../../core/timeline/axis.ts';
+import { isWhole, type Frame } from '../../../core/radar/run.ts';
+import { clockMarks, shareOf, STOP_MINUTES } from '../../../core/timeline/axis.ts';
 import { useServerMinute } from '../../../state/clock.ts';
 import { useRadar } from '../../../state/radar/useRadar.ts';
-import { corner, themedStyles, TOUCH_SIZE } from '../../../theme/index.ts';
+import { corner, face, themedStyles, TOUCH_SIZE } from '../../../theme/index.ts';
 import { AppText } from '../../kit/AppText.tsx';
 import { useAxisFrames } from './useStops.ts';
 
-export const RAIL_CENTRE = 16;
+export const RAIL_CENTRE = TOUCH_SIZE / 2;
 const RAIL_HEIGHT = 6;
+const MARK_WIDTH = 80;
 
-export function atMinutes(minutes: number): ViewStyle {
+function atMinutes(minutes: number): ViewStyle {
   return { left: `${shareOf(minutes) * 100}%` };
 }
 
 const isDrawnSolid = (frame: Frame | undefined): boolean =>
-  frame?.kind === 'observed' && isSettled(frame);
+  frame?.kind === 'observed' && isWhole(frame);
 
 /** The unbroken stretches of loaded observations, as first and last minutes. */
 function observedSpans(frames: readonly (Frame | undefined)[]): [number, number][] {
@@ -32,20 +33,54 @@ function observedSpans(frames: readonly (Frame | undefined)[]): [number, number]
   return spans;
 }
 
-/** Solid where observed, dotted where forecast, bare at a gap; and marks at 0 and at the present. */
-export const TimeRail = memo(function TimeRail(): ReactElement {
-  const { t } = useTranslation();
+function Mark(props: { minutes: number; text: string; present?: boolean }): ReactElement {
   const styles = useStyles();
-  const frames = useAxisFrames();
-  const { latestMs, freshness } = useRadar();
-  const presentMinutes = (useServerMinute() - (latestMs ?? NaN)) / MINUTE_MS;
-  const mark = (minutes: number, text: string, tone: 'secondary' | 'heading'): ReactElement => (
-    <View style={[styles.mark, atMinutes(minutes)]}>
-      <AppText kind="caption" tone={tone} allowFontScaling={false} style={styles.markText}>
+  const { minutes, text, present } = props;
+  return (
+    <View testID={present ? 'present-mark' : undefined} style={[styles.mark, atMinutes(minutes)]}>
+      <View style={present ? styles.pointer : styles.tick} />
+      <AppText
+        kind="caption"
+        tone={present ? 'heading' : 'secondary'}
+        allowFontScaling={false}
+        style={[styles.markText, present && styles.presentText]}
+      >
         {text}
       </AppText>
     </View>
   );
+}
+
+/** The half hours of the clock, and the present, which is some minutes after the latest frame. */
+function Marks(): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { latestMs, freshness } = useRadar();
+  const nowMs = useServerMinute();
+  if (latestMs === null) return null;
+  const outdated = freshness === 'outdated';
+  const present = outdated ? null : Math.max(0, (nowMs - latestMs) / MINUTE_MS);
+  return (
+    <>
+      {clockMarks(latestMs, present).map((minutes) => (
+        <Mark key={minutes} minutes={minutes} text={clockTime(latestMs + minutes * MINUTE_MS)} />
+      ))}
+      {present === null ? (
+        <AppText kind="caption" allowFontScaling={false} style={styles.noForecast}>
+          {t('time.noForecast')}
+        </AppText>
+      ) : (
+        <Mark present minutes={present} text={t('time.present')} />
+      )}
+    </>
+  );
+}
+
+/** Solid where observed, dotted where forecast, faint where not loaded and bare at a gap. */
+export const TimeRail = memo(function TimeRail(): ReactElement {
+  const styles = useStyles();
+  const frames = useAxisFrames();
+  if (!frames.some(Boolean)) return <View style={[styles.solid, styles.empty]} />;
   return (
     <>
       {observedSpans(frames).map(([from, to]) => (
@@ -62,25 +97,12 @@ export const TimeRail = memo(function TimeRail(): ReactElement {
           <View
             key={minutes}
             testID={`stop-${frame.kind}`}
-            style={[styles.dot, atMinutes(minutes), !isSettled(frame) && styles.waiting]}
+            style={[styles.dot, atMinutes(minutes), !isWhole(frame) && styles.waiting]}
           />
         );
       })}
       <View style={[styles.boundary, atMinutes(0)]} />
-      {mark(-HORIZON_MINUTES, `−${HORIZON_MINUTES}`, 'secondary')}
-      {freshness === 'outdated' ? (
-        <AppText kind="caption" allowFontScaling={false} style={styles.noForecast}>
-          {t('time.noForecast')}
-        </AppText>
-      ) : (
-        mark(HORIZON_MINUTES, `+${HORIZON_MINUTES}`, 'secondary')
-      )}
-      {freshness !== 'outdated' && presentMinutes >= 0 && (
-        <>
-          <View testID="present-mark" style={[styles.present, atMinutes(presentMinutes)]} />
-          {mark(presentMinutes, t('time.present'), 'heading')}
-        </>
-      )}
+      <Marks />
     </>
   );
 });
@@ -94,6 +116,7 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: corner.pill,
     backgroundColor: colours.accentFill,
   },
+  empty: { left: 0, right: 0, backgroundColor: colours.divider },
   dot: {
     position: 'absolute',
     top: RAIL_CENTRE - RAIL_HEIGHT / 2,
@@ -104,28 +127,33 @@ const useStyles = themedStyles((colours) => ({
     borderWidth: 1.5,
     borderColor: colours.accentFill,
   },
-  waiting: { opacity: 0.3 },
+  waiting: { borderColor: colours.divider, backgroundColor: colours.divider },
   boundary: {
     position: 'absolute',
-    top: RAIL_CENTRE - 10,
+    top: RAIL_CENTRE - 8,
     width: 2,
-    height: 20,
+    height: 16,
     marginLeft: -1,
     borderRadius: 1,
     backgroundColor: colours.heading,
   },
-  present: {
+  mark: {
     position: 'absolute',
-    top: RAIL_CENTRE + 8,
-    marginLeft: -4,
+    top: RAIL_CENTRE + 7,
+    width: MARK_WIDTH,
+    marginLeft: -MARK_WIDTH / 2,
+    alignItems: 'center',
+  },
+  tick: { width: 1, height: 4, marginBottom: 1, backgroundColor: colours.faint },
+  pointer: {
     borderColor: 'transparent',
     borderLeftWidth: 4,
     borderRightWidth: 4,
-    borderBottomWidth: 6,
+    borderBottomWidth: 5,
     borderBottomColor: colours.heading,
   },
-  mark: { position: 'absolute', top: TOUCH_SIZE - 15, width: 80, marginLeft: -40 },
-  markText: { fontSize: 11, lineHeight: 14, textAlign: 'center' },
+  markText: { fontSize: 11, lineHeight: 13, fontVariant: ['tabular-nums'] },
+  presentText: { fontFamily: face.semibold },
   noForecast: {
     position: 'absolute',
     top: RAIL_CENTRE - 9,

@@ -1,21 +1,23 @@
 import Slider from '@react-native-community/slider';
 import { HORIZON_MINUTES } from '@storm-alert/domain';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { STOP_MINUTES } from '../../../core/timeline/axis.ts';
-import { isHeld } from '../../../core/timeline/timeline.ts';
 import { useTimeline } from '../../../state/radar/timelineStore.ts';
-import { corner, depth, themedStyles, TOUCH_SIZE } from '../../../theme/index.ts';
+import { TOUCH_SIZE } from '../../../theme/index.ts';
 import { AXIS_INSET } from '../metrics.ts';
+import { useSize } from '../useSize.ts';
 import { grab, release, scrub } from './scrub.ts';
-import { atMinutes, RAIL_CENTRE, TimeRail } from './TimeRail.tsx';
+import { Thumb } from './Thumb.tsx';
+import { TimeRail } from './TimeRail.tsx';
 import { useShownMinutes } from './useStops.ts';
 
-const THUMB_SIZE = 22;
 /** How far inside its own box each platform's slider puts its ends. */
 const SLIDER_INSET = Platform.select({ ios: 14, android: 16, default: 10 });
+/** The native view takes no height from us, and is 18 points tall on Android. */
+const STRETCH = 3;
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const STEP_OF: Record<string, 1 | -1> = {
   increment: 1,
@@ -40,16 +42,51 @@ const KEYBOARD = Platform.select({
   web: { tabIndex: 0 as const, onKeyDown: ({ key }: { key: string }) => step(key) },
 });
 
-/**
- * The platform's slider takes the touch but draws nothing. The rail and the thumb are drawn from
- * the timeline, so they cannot disagree with the Map.
- */
+/** The platform's slider, unseen, and stretched to take a touch anywhere on the band. */
+function TouchBand({ minutes, disabled }: { minutes: number; disabled: boolean }): ReactElement {
+  // After a cancelled drag, the browser's slider reports each new value as the finger's.
+  const touching = useRef(false);
+  const end = (): void => {
+    touching.current = false;
+    release();
+  };
+  return (
+    <View testID="time-band" style={styles.band}>
+      <Slider
+        testID="time-slider"
+        aria-hidden
+        disabled={disabled}
+        tapToSeek
+        minimumValue={1}
+        maximumValue={STOP_MINUTES.length}
+        step={1}
+        value={STOP_MINUTES.indexOf(minutes) + 1}
+        onSlidingStart={() => {
+          touching.current = true;
+          grab();
+        }}
+        onValueChange={(stop) => touching.current && seek(stop)}
+        onSlidingComplete={(stop) => {
+          seek(stop);
+          end();
+        }}
+        // The phones' sliders report a cancelled drag as complete.
+        onResponderTerminate={Platform.OS === 'web' ? end : undefined}
+        minimumTrackTintColor="transparent"
+        maximumTrackTintColor="transparent"
+        thumbTintColor="transparent"
+        style={styles.slider}
+      />
+    </View>
+  );
+}
+
+/** The rail and the thumb are drawn from the timeline, so they cannot disagree with the Map. */
 export function TimeSlider({ spoken }: { spoken: string }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const minutes = useShownMinutes();
   const hasRadar = useTimeline(({ run }) => run !== null);
-  const dragging = useTimeline(isHeld);
+  const [axis, onAxisLayout] = useSize();
   return (
     <View
       accessible
@@ -64,50 +101,19 @@ export function TimeSlider({ spoken }: { spoken: string }): ReactElement {
       {...KEYBOARD}
       style={styles.frame}
     >
-      <View aria-hidden style={styles.axis}>
+      <View aria-hidden style={styles.axis} onLayout={onAxisLayout}>
         <TimeRail />
-        {hasRadar && <View style={[styles.thumb, atMinutes(minutes), dragging && styles.held]} />}
+        {hasRadar && axis && <Thumb minutes={minutes} axisWidth={axis.width} />}
       </View>
-      <Slider
-        testID="time-slider"
-        aria-hidden
-        disabled={!hasRadar}
-        tapToSeek
-        minimumValue={1}
-        maximumValue={STOP_MINUTES.length}
-        step={1}
-        value={STOP_MINUTES.indexOf(minutes) + 1}
-        onSlidingStart={grab}
-        onValueChange={seek}
-        onSlidingComplete={(stop) => {
-          seek(stop);
-          release();
-        }}
-        minimumTrackTintColor="transparent"
-        maximumTrackTintColor="transparent"
-        thumbTintColor="transparent"
-        style={styles.slider}
-      />
+      <TouchBand minutes={minutes} disabled={!hasRadar} />
     </View>
   );
 }
 
-const useStyles = themedStyles((colours) => ({
+const styles = StyleSheet.create({
   frame: { height: TOUCH_SIZE, marginHorizontal: AXIS_INSET - SLIDER_INSET, userSelect: 'none' },
   axis: { position: 'absolute', top: 0, bottom: 0, left: SLIDER_INSET, right: SLIDER_INSET },
+  band: { height: TOUCH_SIZE, justifyContent: 'center', overflow: 'hidden' },
   // Not quite 0, below which iOS gives a view no touches.
-  slider: { height: TOUCH_SIZE, opacity: 0.02 },
-  thumb: {
-    position: 'absolute',
-    top: RAIL_CENTRE - THUMB_SIZE / 2,
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    marginLeft: -THUMB_SIZE / 2,
-    borderRadius: corner.pill,
-    borderWidth: 3,
-    borderColor: colours.card,
-    backgroundColor: colours.accentText,
-    boxShadow: depth.control,
-  },
-  held: { transform: [{ scale: 1.25 }] },
-}));
+  slider: { opacity: 0.02, transform: [{ scaleY: STRETCH }] },
+});
