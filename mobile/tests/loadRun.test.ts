@@ -55,6 +55,21 @@ it('fetches only what is new on a refresh', async () => {
   expect(requests).toHaveLength(13 + 1);
 });
 
+it('takes a frame’s revised cells, and forecasts from them, without fetching a picture again', async () => {
+  const revised = (hash) => {
+    const listing = listingAt();
+    listing.frames[12].cellsUrl = `/cells?v=${hash}`;
+    return listing;
+  };
+  broken = (url) =>
+    url.includes('v=') ? Response.json({ cells: [{ ...roundCell(), id: url.at(-1) }] }) : undefined;
+  const { frames } = await load(revised('a'));
+  requests = [];
+  const run = await load(revised('b'), frames);
+  expect(requests).toEqual(['/cells?v=b']);
+  expect([run.latest.cells[0].id, run.frames.at(-1).cells[0].id]).toEqual(['b', 'b']);
+});
+
 it('starts cold and offline with every frame, viewed or not', async () => {
   await load(listingAt());
   broken = () => Promise.reject(new TypeError('offline'));

@@ -71,6 +71,6 @@ export async function fetchPicture({ listed }: Frame, source: FrameSource): Prom
 }
 
 export async function fetchCells(frame: Frame, source: FrameSource): Promise<StormCell[]> {
-  const address = `/cells?time=${toIso(frame.timeMs)}`;
+  const address = frame.listed.cellsUrl ?? `/cells?time=${toIso(frame.timeMs)}`;
   return (await fetchJson(address, cellsFileOf(frame), cellsReplySchema, source)).cells;
 }

@@ -17,7 +17,7 @@ export function ready<T extends object>(value: Loadable<T>): T | null {
 }
 
 export interface Frame {
-  /** Names the frame's picture and its layers on the map. */
+  /** Names the frame's contents, and its layers on the map. */
   key: string;
   timeMs: number;
   /** The observation that the picture was made from. */
@@ -53,8 +53,11 @@ export function runOf(listing: FramesReply, known: readonly Frame[]): Run | null
   const frames = listing.frames.map((listed): Frame => {
     const { kind } = listed;
     const timeMs = Date.parse(listed.time);
-    const basisMs = kind === 'forecast' ? Date.parse(observed.time) : timeMs;
-    const key = `${timeMs}-${kind === 'forecast' ? basisMs : kind}-${fileNameOf(pictureUrlOf(listed))}`;
+    const basis = kind === 'forecast' ? observed : listed;
+    const basisMs = Date.parse(basis.time);
+    // The server may revise a frame's cells when a late frame arrives. Their address ends in a hash.
+    const revision = basis.cellsUrl ? `-${fileNameOf(basis.cellsUrl).slice(-16)}` : '';
+    const key = `${timeMs}-${kind === 'forecast' ? basisMs : kind}-${fileNameOf(pictureUrlOf(listed))}${revision}`;
     const same = known.find((frame) => frame.key === key && !frame.standIn);
     return same ?? { key, timeMs, basisMs, kind, listed, picture: 'loading', cells: 'loading' };
   });
