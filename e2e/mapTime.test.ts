@@ -194,7 +194,7 @@ it('with no replies, turns amber after 10 minutes and drops the forecast after 3
   await waitForPictures(page, 16);
   const amber = () =>
     page
-      .getByTestId('updated')
+      .getByTestId('status')
       .evaluate((capsule) => getComputedStyle(capsule).backgroundColor === 'rgb(233, 161, 59)');
   expect(await amber()).toBe(false);
 

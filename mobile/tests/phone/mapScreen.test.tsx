@@ -2,25 +2,34 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   ImageSource,
   MapView,
+  MarkerView,
   RasterLayer,
   setAccessToken,
   setTelemetryEnabled,
 } from '@rnmapbox/maps';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { selectionAsync } from 'expo-haptics';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 
+import { mapScene } from '../../core/scene/scene.ts';
 import { freshState } from '../../core/stored/schema.ts';
 import { emptyTimeline } from '../../core/timeline/timeline.ts';
 import { STATE_KEY } from '../../state/device/stored.ts';
 import { queryClient } from '../../state/platform/ServerData.tsx';
-import { choose } from '../../state/radar/mapChoices.ts';
+import { forgetMapChoices } from '../../state/radar/keptChoices.ts';
+import { useMapChoices } from '../../state/radar/mapChoices.ts';
 import { useTimeline } from '../../state/radar/timelineStore.ts';
+import { MapSurface } from '../../ui/map/surface/MapSurface';
 import { at, listingAt, roundCell, TURIN } from '../support/runs.ts';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   selectionAsync: jest.fn(),
 }));
+jest.mock('../../core/scene/scene.ts', () => {
+  const actual = jest.requireActual('../../core/scene/scene.ts');
+  return { ...actual, mapScene: jest.fn(actual.mapScene) };
+});
 
 const PNG = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0xae, 0x42, 0x60, 0x82);
 const PATIENT = { timeout: 60_000 };
@@ -50,7 +59,7 @@ beforeEach(async () => {
   global.fetch = async (url) => reply(url);
   queryClient.clear();
   useTimeline.setState(emptyTimeline(at(0)));
-  choose({ cellId: null });
+  forgetMapChoices();
   await AsyncStorage.clear();
   await AsyncStorage.setItem(STATE_KEY, JSON.stringify({ ...freshState('en'), onboarded: true }));
 });
@@ -66,13 +75,14 @@ function layOut() {
   }
 }
 
-async function openMap() {
+async function openMap({ styleLoads = true } = {}) {
   renderRouter('./app');
   await screen.findByText('0 min', {}, PATIENT);
   await waitFor(() => {
     layOut();
     expect(screen.UNSAFE_queryAllByType(RasterLayer)).toHaveLength(25);
   }, PATIENT);
+  if (styleLoads) act(() => mapView().props.onDidFinishLoadingStyle());
 }
 
 const mapView = () => screen.UNSAFE_getByType(MapView);
@@ -96,7 +106,9 @@ it('draws stored pictures on Mapbox, under a layer that its style really has, wi
 
 it('steps by opacity with a haptic tick, from the slider and from a screen reader', async () => {
   await openMap();
-  fireEvent(screen.getByTestId('time-slider', { includeHiddenElements: true }), 'valueChange', 19);
+  const slider = screen.getByTestId('time-slider', { includeHiddenElements: true });
+  fireEvent(slider, 'slidingStart', 13);
+  fireEvent(slider, 'valueChange', 19);
   expect(screen.getByTestId('time-label')).toHaveTextContent('+30 min');
   expect(shownRadarMs()).toEqual([at(30)]);
 
@@ -119,18 +131,74 @@ it('opens the sheet on a tap, and Add Place on a long press', async () => {
   expect(screen).toHavePathnameWithParams('/place?lat=45.07050&lon=7.68680');
 });
 
-it.each(['cannot be fetched', 'fails in the map'])(
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+it.each(['cannot be fetched', 'fails in the map', 'never loads, with no error'])(
   'uses the bundled map when Mapbox’s style %s',
   async (fault) => {
     if (fault === 'cannot be fetched') mapboxLayers = undefined;
-    await openMap();
+    await openMap({ styleLoads: false });
     if (fault === 'fails in the map') act(() => mapView().props.onMapLoadingError());
+    if (fault === 'never loads, with no error') await wait(6000);
     layOut();
     expect(JSON.parse(mapView().props.styleJSON).layers.map(({ id }) => id)).toContain(
       belowOf('coverage'),
     );
   },
 );
+
+it('keeps a style that has loaded, though a tile fails', async () => {
+  await openMap();
+  act(() => mapView().props.onMapLoadingError());
+  await wait(10_000);
+  expect(mapView().props.styleURL).toBe('mapbox://styles/mapbox/light-v11');
+});
+
+it('keeps its pans from a scrolling page, and lets a tap through the user’s dot', () => {
+  const Surface = () => (
+    <QueryClientProvider client={queryClient}>
+      <MapSurface draw={() => []} firstView={{ ...TURIN, zoom: 8 }} userDot={TURIN} />
+    </QueryClientProvider>
+  );
+  renderRouter({ index: Surface });
+  return waitFor(() => {
+    layOut();
+    expect(mapView().props.requestDisallowInterceptTouchEvent).toBe(true);
+    expect(screen.UNSAFE_getByType(MarkerView).props.pointerEvents).toBe('none');
+  });
+});
+
+it('follows the selected cell until the reader moves the map, and remembers where it rests', async () => {
+  await openMap();
+  const moved = (isGestureActive) =>
+    act(() =>
+      mapView().props.onCameraChanged({
+        properties: { center: [9, 45], zoom: 9 },
+        gestures: { isGestureActive },
+      }),
+    );
+  act(() => mapView().props.onPress({ geometry: { coordinates: [TURIN.lon, TURIN.lat] } }));
+  moved(false);
+  expect(useMapChoices.getState().aim).toEqual({ kind: 'selection' });
+  moved(true);
+  await wait(200);
+  expect(useMapChoices.getState()).toMatchObject({ aim: null, view: { lon: 9, lat: 45, zoom: 9 } });
+});
+
+it('contains a screen’s fault, leaves the tabs working, and tries again', async () => {
+  await openMap();
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const real = mapScene.getMockImplementation();
+  mapScene.mockImplementation(() => {
+    throw new Error('A fault in the map');
+  });
+  fireEvent.press(screen.getByTestId('play'));
+  expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Settings')).toBeOnTheScreen();
+  mapScene.mockImplementation(real);
+  fireEvent.press(screen.getByText('Retry'));
+  expect(await screen.findByText('0 min')).toBeOnTheScreen();
+});
 
 it('says what to set when there is no token', async () => {
   delete process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
