@@ -1,7 +1,7 @@
-import { boundsOf, haversineKm, KM_PER_DEGREE, kmPerDegreeLon } from './geo.ts';
+import { boundsOf, haversineKm, KM_PER_DEGREE, kmPerDegreeLon, RADIANS_PER_DEGREE } from './geo.ts';
 import { MINUTE_MS, TRACK_MINUTES } from './time.ts';
 import { waypointsOf, type Waypoint } from './track.ts';
-import type { Bounds, StormCell } from './weather.ts';
+import type { Bounds, Point, StormCell } from './weather.ts';
 
 /** A degree of longitude is up to this much longer at one end of a track than at the other. */
 const SCALE_SLACK = 1.05;
@@ -90,6 +90,22 @@ function signedGapKm(ring: Float64Array, kmEast: number, x: number, y: number): 
     }
   }
   return inside ? -Math.sqrt(least) : Math.sqrt(least);
+}
+
+/** The nearest point of a closed ring, given as degrees from `origin`. The km are negative inside. */
+export function nearestEdge(
+  ring: Float64Array,
+  origin: Point,
+  { lat, lon }: Point,
+): { km: number; bearingDeg: number } {
+  const kmEast = kmPerDegreeLon(lat);
+  const km = signedGapKm(
+    ring,
+    kmEast,
+    (origin.lon - lon) * kmEast,
+    (origin.lat - lat) * KM_PER_DEGREE,
+  );
+  return { km, bearingDeg: Math.atan2(nearest[0]!, nearest[1]!) / RADIANS_PER_DEGREE };
 }
 
 /** Haversine distance from a point to the outline as it is now; 0 inside. */

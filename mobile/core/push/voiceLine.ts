@@ -1,7 +1,6 @@
 import {
   alertSentence,
   isAlertExpired,
-  notificationText,
   type Alert,
   type DeviceSettings,
 } from '@storm-alert/domain';
@@ -17,10 +16,7 @@ export function voiceLine(
   { language, deliveryMode }: DeviceSettings,
   nowMs: number,
 ): string | null {
-  if (hasExpired(alert, nowMs)) return null;
-  if (moment === 'received') {
-    return alert.delivery === 'voice' ? alertSentence(alert, language) : null;
-  }
-  // Opened later, "in about 30 minutes" alone would promise time that has gone.
-  return deliveryMode === 'voice' ? notificationText(alert, { language, nowMs }).body : null;
+  const mode = moment === 'received' ? alert.delivery : deliveryMode;
+  if (mode !== 'voice' || alert.quiet || hasExpired(alert, nowMs)) return null;
+  return alertSentence(alert, { language, nowMs });
 }

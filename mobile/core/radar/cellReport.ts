@@ -1,60 +1,66 @@
 import {
-  distanceKm,
-  courseOf,
-  threatOf,
-  type Place,
+  best,
+  mayBeWithin,
+  passageOf,
+  spanWithin,
+  type Outlook,
+  type Passage,
+  type RoundTrip,
+  type Sky,
   type StormCell,
-  type Threat,
 } from '@storm-alert/domain';
 import { TOWNS, type Town } from '@storm-alert/domain/towns';
 
+import type { Watched } from '../outlook/report.ts';
+import { outlookAt } from './outlook.ts';
 import { ready, type Run } from './run.ts';
 
-/** A town is listed by its centre, so its own extent counts as being hit. */
-const TOWN_RADIUS_KM = 2;
 const TOWNS_LISTED = 5;
 
-const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
-
-export function compassPoint(directionDeg: number): (typeof COMPASS)[number] {
-  return COMPASS[Math.round(directionDeg / 45) % COMPASS.length]!;
-}
-
 export interface Arrival {
-  place: Place;
-  /** Null if the cell will miss it. */
-  threat: Threat | null;
+  place: Watched;
+  passage: Passage;
+  outlook: Outlook;
 }
 
-/** The nearest saved place and, if the cell misses that one, the first on its path. */
-export function arrivalsOf(cell: StormCell, places: readonly Place[]): Arrival[] {
-  const course = courseOf(cell);
-  const [nearest, ...others] = places
-    .map((place) => ({
-      place,
-      threat: threatOf(course, place),
-      km: distanceKm(course, place.lat, place.lon),
-    }))
-    .sort((a, b) => a.km - b.km);
-  if (!nearest) return [];
-  if (nearest.threat) return [nearest];
-  const hit = others.filter(({ threat }) => threat);
-  return [nearest, ...hit.sort((a, b) => a.threat!.contactMs - b.threat!.contactMs).slice(0, 1)];
+/**
+ * The places that a cell's sheet speaks of: the one asked about if the cell concerns it, the
+ * nearest, the nearest saved one and, if the cell enters none of their rings, the first that it does.
+ */
+export function arrivalsOf(
+  sky: Sky,
+  trip: RoundTrip,
+  places: readonly Watched[],
+  askedId: string | undefined,
+): Arrival[] {
+  const all = places.map((place) => ({
+    place,
+    passage: passageOf(sky, trip, place),
+    outlook: outlookAt(sky, place),
+  }));
+  const asked = all.find(
+    ({ place, passage, outlook }) =>
+      place.id === askedId && (passage.inRing || outlook.source?.cell === passage.cell),
+  );
+  const nearness = ({ passage }: Arrival): number => -passage.gap.km;
+  const saved = all.filter(({ place }) => place.name !== undefined);
+  const told = [asked, best(all, nearness), best(saved, nearness)];
+  if (!told.some((arrival) => arrival?.passage.inRing))
+    told.push(best(all, ({ passage }) => -(passage.inRing?.fromMs ?? Infinity)));
+  return [...new Set(told)].filter((arrival) => arrival !== undefined);
 }
 
-/** The largest towns that the cell is over or will cross, in the order in which it gets there. */
-export function townsOnPath(cell: StormCell): { town: Town; contactMs: number }[] {
-  const course = courseOf(cell);
-  const ahead: { town: Town; contactMs: number }[] = [];
+/** The largest towns that the cell covers or will cover, in the order in which it gets there. */
+export function townsOnPath(sky: Sky, trip: RoundTrip): { town: Town; fromMs: number }[] {
+  const ahead: { town: Town; fromMs: number }[] = [];
   const under: typeof ahead = [];
   for (const town of TOWNS) {
-    const threat = threatOf(course, { lat: town.lat, lon: town.lon, radiusKm: TOWN_RADIUS_KM });
-    if (threat)
-      (threat.kind === 'approaching' ? ahead : under).push({ town, contactMs: threat.contactMs });
+    const span = mayBeWithin(trip.ahead.bounds, town, 0) && spanWithin(sky, trip, town, 0);
+    if (span) (span.fromMs > sky.observedMs ? ahead : under).push({ town, fromMs: span.fromMs });
     if (ahead.length === TOWNS_LISTED) break;
   }
   const listed = [...under.slice(0, Math.max(1, TOWNS_LISTED - ahead.length)), ...ahead];
-  return listed.slice(0, TOWNS_LISTED).sort((a, b) => a.contactMs - b.contactMs);
+  return listed.slice(0, TOWNS_LISTED).sort((a, b) => a.fromMs - b.fromMs);
 }
 
 /** The cell as the latest observation that had it saw it. */

@@ -1,19 +1,20 @@
 import type { Alert, AlertDetail } from '@storm-alert/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { create } from 'zustand';
 
 import { isUnknownDevice } from '../../core/api/deviceApi.ts';
 import { Refusal } from '../../core/api/request.ts';
 import { deviceApi } from '../device/sync.ts';
 import { queryClient } from '../platform/ServerData.tsx';
+import { refreshRadar } from '../radar/useListing.ts';
+import { hearAlert, useHeardAlerts } from './heardAlerts.ts';
 
 const HISTORY_KEY = ['alerts'];
 
-/** As their notifications carried them, which is all there is to show without a connection. */
-const usePushedAlerts = create<Partial<Record<string, Alert>>>(() => ({}));
-
+/** An alert means that the server has newer radar than the app may hold. */
 export function rememberAlert(alert: Alert): void {
-  usePushedAlerts.setState({ [alert.id]: alert });
+  hearAlert(alert);
+  if (alert.test) return;
+  refreshRadar();
   void queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
 }
 
@@ -39,8 +40,14 @@ export function useAlert(id: string): {
   alert: Alert | undefined;
   detail: UseQueryResult<AlertDetail>;
 } {
-  const detail = useQuery({ queryKey: ['alert', id], queryFn: () => deviceApi.alert(id), retry });
-  const pushed = usePushedAlerts((alerts) => alerts[id]);
+  const pushed = useHeardAlerts((alerts) => alerts.find((alert) => alert.id === id));
+  const detail = useQuery({
+    queryKey: ['alert', id],
+    queryFn: () => deviceApi.alert(id),
+    retry,
+    // The server keeps no test alert.
+    enabled: !pushed?.test,
+  });
   const listed = useAlertHistory().data?.find((alert) => alert.id === id);
   return { alert: detail.data ?? listed ?? pushed, detail };
 }

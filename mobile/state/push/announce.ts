@@ -14,7 +14,7 @@ export function announce(alert: Alert, moment: 'received' | 'opened'): void {
   const { settings } = useStored.getState();
   const line = voiceLine(alert, moment, settings, serverNowMs());
   if (line !== null) Speech.speak(line, { language: LOCALE_TAG[settings.language] });
-  if (moment === 'received' && alert.delivery === 'vibrate') {
+  if (moment === 'received' && alert.delivery === 'vibrate' && !alert.quiet) {
     void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning);
   }
 }

@@ -1,19 +1,20 @@
-import { isInCoverage, mainThreat, type Target } from '@storm-alert/domain';
+import { isInCoverage } from '@storm-alert/domain';
 import { useMemo } from 'react';
 
+import {
+  chosenOf,
+  HERE_ID,
+  reportOf,
+  type Report,
+  type Watched,
+} from '../../core/outlook/report.ts';
 import { usePlaces } from '../device/places.ts';
 import { useSettings } from '../device/settings.ts';
 import { useUserPosition } from '../position/location.ts';
 import { useMapChoices } from './mapChoices.ts';
-import { useRadar } from './useRadar.ts';
+import { useKnowledge } from './useOutlook.ts';
 
-/** A saved place, or the current position, which has no name. */
-export interface Watched extends Target {
-  id: string;
-  name?: string;
-}
-
-export const HERE_ID = 'here';
+export { HERE_ID, type Watched };
 
 /** About 100 m: finer fixes would only redraw the Map for nothing. */
 const coarse = (degrees: number): number => Math.round(degrees * 1000) / 1000;
@@ -31,14 +32,18 @@ export function useWatched(): Watched[] {
   }, [places, lat, lon, radiusKm]);
 }
 
-/** The reader's choice or, until there is one, a place that is threatened, or else the first. */
-export function useChosenPlace(): Watched | undefined {
+/** What the app says of each watched place, and of the one that the Map is about. */
+export function useReports(): { reports: Report[]; chosen: Report | undefined } {
   const watched = useWatched();
+  const knowledge = useKnowledge();
   const watchedId = useMapChoices((choices) => choices.watchedId);
-  const { courses } = useRadar();
-  return useMemo(() => {
-    const threatened = (place: Watched): boolean =>
-      (mainThreat(courses ?? [], place, 2)?.cell.intensity ?? 0) >= 2;
-    return watched.find(({ id }) => id === watchedId) ?? watched.find(threatened) ?? watched[0];
-  }, [watched, watchedId, courses]);
+  const reports = useMemo(
+    () => watched.map((place) => reportOf(knowledge, place)),
+    [watched, knowledge],
+  );
+  return { reports, chosen: chosenOf(reports, watchedId) };
+}
+
+export function useChosenPlace(): Watched | undefined {
+  return useReports().chosen?.place;
 }

@@ -1,14 +1,15 @@
-import { alertSentence, type Alert } from '@storm-alert/domain';
+import { notificationText, type Alert } from '@storm-alert/domain';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { serverNowMs } from '../../state/clock.ts';
 import { useLanguage } from '../../state/device/language.ts';
 import { rememberAlert } from '../../state/push/alerts.ts';
 import { announce } from '../../state/push/announce.ts';
 import { pushChannel } from '../../state/push/channel';
 import { showToast } from '../kit/Toast.tsx';
-import { openAlert } from './AlertRow.tsx';
+import { openAlert } from './SpellRows.tsx';
 
 /** Announces each alert that arrives, and shows the one whose notification is tapped. */
 export function useAlertArrivals(): void {
@@ -26,8 +27,8 @@ export function useAlertArrivals(): void {
     rememberAlert(alert);
     announce(alert, 'received');
     // A phone draws its own banner over the open app.
-    if (Platform.OS !== 'web') return;
-    showToast(alertSentence(alert, language), {
+    if (Platform.OS !== 'web' || alert.quiet) return;
+    showToast(notificationText(alert, { language, nowMs: serverNowMs() }).title, {
       label: t('alert.open'),
       onPress: () => open(alert),
     });

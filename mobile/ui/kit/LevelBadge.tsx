@@ -1,11 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { INTENSITY_COLOUR, type Intensity } from '@storm-alert/domain';
+import { INTENSITY_COLOUR, STORM_LEVEL, type Intensity } from '@storm-alert/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { corner, NAVY, WHITE } from '../../theme/index.ts';
 
-/** A bolt on a level's colour. It always stands beside the level's name. */
+/** A bolt on a level's colour, or a drop for a shower. It always stands beside the level's name. */
 export function LevelBadge({
   level,
   size = 32,
@@ -16,7 +16,11 @@ export function LevelBadge({
   const disc = { width: size, height: size, backgroundColor: INTENSITY_COLOUR[level] };
   return (
     <View aria-hidden style={[styles.disc, disc]}>
-      <Ionicons name="flash" size={size * 0.55} color={level > 2 ? WHITE : NAVY} />
+      <Ionicons
+        name={level < STORM_LEVEL ? 'water' : 'flash'}
+        size={size * 0.55}
+        color={level > 2 ? WHITE : NAVY}
+      />
     </View>
   );
 }

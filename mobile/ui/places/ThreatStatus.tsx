@@ -1,32 +1,26 @@
 import type { Target } from '@storm-alert/domain';
-import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { useOutlook } from '../../state/radar/useOutlook.ts';
-import { AppText } from '../kit/AppText.tsx';
+import { HERE_ID } from '../../core/outlook/report.ts';
+import { showOnMap } from '../../state/radar/showOnMap.ts';
+import { useReport } from '../../state/radar/useOutlook.ts';
+import { TouchTarget } from '../kit/TouchTarget.tsx';
 import { OutlookCard } from '../outlook/OutlookCard.tsx';
-import { useOutlookText } from '../outlook/outlookText.ts';
 
-export function ThreatStatus({ lat, lon, radiusKm }: Target): ReactElement {
-  const outlook = useOutlook(useMemo(() => ({ lat, lon, radiusKm }), [lat, lon, radiusKm]));
-  const { headline, detail } = useOutlookText(outlook);
-  if (outlook.threat) {
-    return (
-      <OutlookCard
-        where="row"
-        threat
-        level={outlook.threat.cell.intensity}
-        headline={headline}
-        detail={detail}
-      />
-    );
-  }
+const STRETCHED = { alignItems: 'stretch' } as const;
+
+/** A place's outlook, and the way to its Map. Without an id it is the current position's. */
+export function ThreatStatus({ id = HERE_ID, ...target }: Target & { id?: string }): ReactElement {
+  const { t } = useTranslation();
+  const { words } = useReport({ id, ...target });
   return (
-    <View>
-      <AppText kind="label" tone="body">
-        {headline}
-      </AppText>
-      {detail && <AppText kind="caption">{detail}</AppText>}
-    </View>
+    <TouchTarget
+      accessibilityHint={t('alert.liveMap')}
+      onPress={() => showOnMap({ watchedId: id, cellId: words.cellId })}
+      style={STRETCHED}
+    >
+      <OutlookCard words={words} />
+    </TouchTarget>
   );
 }

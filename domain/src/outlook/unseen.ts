@@ -1,0 +1,58 @@
+import { isInCoverage } from '../coverage.ts';
+import { haversineKm, offsetByKm, RADIANS_PER_DEGREE } from '../geo.ts';
+import { HORIZON_MINUTES, MINUTE_MS, SLOT_MINUTES } from '../time.ts';
+import type { Point } from '../weather.ts';
+import { compassPoint, type CompassPoint, type Target } from './gap.ts';
+import { gapToGround } from './ground.ts';
+import type { Sky } from './sky.ts';
+
+/** With no moving cell to show the wind, air may come from any side at a storm's usual speed. */
+const UNKNOWN_DRIFT_KMH = 40;
+const FASTEST_DRIFT_KMH = 120;
+/** A cell this far off has half the say in the wind at a place. */
+const HALF_SAY_KM = 30;
+
+/** When air that the radar has not seen comes within a target's radius, and where from. */
+export interface Unseen {
+  fromMs: number;
+  /** Null when the place itself is not seen. */
+  side: CompassPoint | null;
+}
+
+/** The motion of the cells around a point, in km/h east and north. */
+function driftAt({ cells }: Sky, point: Point): [number, number] | null {
+  let [east, north, says] = [0, 0, 0];
+  for (const { centroidLat, centroidLon, speedKmh, directionDeg } of cells) {
+    if (speedKmh === 0) continue;
+    const awayKm = haversineKm(point, { lat: centroidLat, lon: centroidLon });
+    const say = 1 / (1 + (awayKm / HALF_SAY_KM) ** 2);
+    east += say * speedKmh * Math.sin(directionDeg * RADIANS_PER_DEGREE);
+    north += say * speedKmh * Math.cos(directionDeg * RADIANS_PER_DEGREE);
+    says += say;
+  }
+  return says > 0 ? [east / says, north / says] : null;
+}
+
+/** Null if the radar has seen all the air that will cross the radius within the hour. */
+export function unseenAt(sky: Sky, target: Target): Unseen | null {
+  const { observedMs, unobserved } = sky;
+  const { radiusKm } = target;
+  if (!isInCoverage(target)) return { fromMs: observedMs, side: null };
+  const nearest = gapToGround(unobserved, target, radiusKm + FASTEST_DRIFT_KMH);
+  if (!nearest) return null;
+  if (nearest.km <= radiusKm)
+    return { fromMs: observedMs, side: nearest.km > 0 ? nearest.side : null };
+
+  const drift = driftAt(sky, target);
+  const speedKmh = drift ? Math.hypot(...drift) : UNKNOWN_DRIFT_KMH;
+  for (let minutes = SLOT_MINUTES; minutes <= HORIZON_MINUTES; minutes += SLOT_MINUTES) {
+    const hours = minutes / 60;
+    if (nearest.km > radiusKm + speedKmh * hours) continue;
+    const fromMs = observedMs + (minutes - SLOT_MINUTES) * MINUTE_MS;
+    if (!drift) return { fromMs, side: nearest.side };
+    const upwind = offsetByKm(target, -drift[0] * hours, -drift[1] * hours);
+    if (gapToGround(unobserved, upwind, radiusKm))
+      return { fromMs, side: compassPoint(Math.atan2(-drift[0], -drift[1]) / RADIANS_PER_DEGREE) };
+  }
+  return null;
+}

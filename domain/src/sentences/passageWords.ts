@@ -1,0 +1,90 @@
+import type { Mention, Outlook } from '../outlook/outlook.ts';
+import { mayHit, type Passage } from '../outlook/passage.ts';
+import { MINUTE_MS } from '../time.ts';
+import {
+  countdownTo,
+  endOf,
+  isLikely,
+  lineOf,
+  percentOf,
+  PHRASES,
+  whenOf,
+  whereOf,
+  type Reader,
+} from './reader.ts';
+
+/** A storm that is too near to have a chance of its own is likely if it is due this soon. */
+const SURE_WITHIN_MS = 15 * MINUTE_MS;
+
+type Setting = Pick<Outlook, 'sky' | 'radiusKm'>;
+
+export function motionOf({ approach }: Passage, { language }: Reader): string {
+  const { motion } = PHRASES[language];
+  return approach === 'abreast' || approach === 'leaving' || approach === 'still'
+    ? motion[approach]
+    : motion.closing;
+}
+
+/** Such as "Strong storm 7 km east, moving away". */
+export function positionOf(storm: string, passage: Passage, reader: Reader): string {
+  return `${storm} ${whereOf(passage.gap, reader)}, ${motionOf(passage, reader)}`;
+}
+
+/** Whether it will hit, and when. */
+export function headlineOf(storm: string, mention: Mention, reader: Reader): string {
+  const say = PHRASES[reader.language];
+  const { approach, cell, chance, closestMs, inside } = mention;
+  if (approach === 'overhead') return say.overhead(storm);
+  if (mayHit(mention)) {
+    const sure = chance
+      ? isLikely(chance.value)
+      : inside && closestMs - Date.parse(cell.frameTime) <= SURE_WITHIN_MS;
+    const phrase = !sure ? say.possible : approach === 'over' ? say.likely : say.likelyNear;
+    return phrase(storm, whenOf(closestMs, reader));
+  }
+  if (inside) return positionOf(storm, mention, reader);
+  return approach === 'passing'
+    ? say.mayPass(storm, whereOf(mention.closest, reader))
+    : say.approaching(storm, mention.gap.side);
+}
+
+/** A storm beside the lead, in one line. */
+export function asideOf(storm: string, mention: Mention, setting: Setting, reader: Reader): string {
+  const { chance, inRing, inside } = mention;
+  const words =
+    inside || mayHit(mention)
+      ? headlineOf(storm, mention, reader)
+      : PHRASES[reader.language].possibleWithin(
+          storm,
+          setting.radiusKm,
+          whenOf(inRing!.fromMs, reader),
+        );
+  return lineOf(words, chance && percentOf(chance.value, reader));
+}
+
+/** What the headline leaves out of its way here: when it enters the ring, or how near it comes. */
+export function wayOf(mention: Mention, { radiusKm }: Setting, reader: Reader): string | null {
+  const say = PHRASES[reader.language];
+  const { approach, chance, inRing, inside } = mention;
+  const percent = chance && percentOf(chance.value, reader);
+  if (!inside) {
+    const entry = say.within(radiusKm, countdownTo(inRing!.fromMs, reader));
+    return lineOf(entry, percent && say.chance(percent));
+  }
+  if (approach === 'passing')
+    return say.closest(whereOf(mention.closest, reader), whenOf(mention.closestMs, reader));
+  if (approach !== 'over' && approach !== 'overOrNear') return null;
+  const now = say.nowAt(whereOf(mention.gap, reader));
+  return percent
+    ? lineOf(now, say.chanceWithin(percent, chance.radiusKm))
+    : `${now}, ${say.motion.closing}`;
+}
+
+/** When it is gone: from the place if it covers it, or else from the ring. */
+export function goingOf(passage: Passage, { sky, radiusKm }: Setting, reader: Reader): string {
+  const say = PHRASES[reader.language];
+  const { overPlace, inRing } = passage;
+  return overPlace
+    ? endOf(say.clears, overPlace.untilMs, sky.horizonMs, reader)
+    : endOf(say.leaves(radiusKm), inRing!.untilMs, sky.horizonMs, reader);
+}

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { areaOf, areaWords } from '../../../core/outlook/area.ts';
+import { radarlessWords } from '../../../core/outlook/report.ts';
+import { showOnMap } from '../../../state/radar/showOnMap.ts';
+import { useKnowledge } from '../../../state/radar/useOutlook.ts';
+import { gap, MAP_TEXT_SCALE } from '../../../theme/index.ts';
+import { AppText } from '../../kit/AppText.tsx';
+import { Icon } from '../../kit/Icon.tsx';
+import { TouchTarget } from '../../kit/TouchTarget.tsx';
+import { MoodMark } from '../../outlook/parts.tsx';
+import { BAR_BUTTON, Bulletin } from './Bulletin.tsx';
+
+/** With no place to speak of: the area's strongest storm, and the way to add a place. */
+export function AreaOutlook(): ReactElement {
+  const { t } = useTranslation();
+  const knowledge = useKnowledge();
+  const { sky, reader } = knowledge;
+  const area = useMemo(() => sky && areaOf(sky), [sky]);
+  const words = area ? areaWords(area, reader) : radarlessWords(knowledge);
+  const { cellId } = words;
+  return (
+    <Bulletin words={words} onPress={cellId ? () => showOnMap({ cellId }) : undefined}>
+      <View style={[BAR_BUTTON, styles.name]}>
+        <MoodMark words={words} size={20} />
+        <AppText kind="label" tone="secondary" maxFontSizeMultiplier={MAP_TEXT_SCALE}>
+          {t('area.name')}
+        </AppText>
+      </View>
+      <TouchTarget onPress={() => router.push('/place')} style={[BAR_BUTTON, styles.add]}>
+        <Icon name="add-circle" size={20} tone="accentText" />
+        <AppText kind="label" tone="accentText" maxFontSizeMultiplier={MAP_TEXT_SCALE}>
+          {t('places.add')}
+        </AppText>
+      </TouchTarget>
+    </Bulletin>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { flex: 1, alignItems: 'center', pointerEvents: 'none' },
+  add: { paddingRight: gap.md },
+});
