@@ -10,11 +10,11 @@ const BLOCK_PX = 4;
 const ACROSS = Math.ceil(GRID.width / BLOCK_PX);
 const DOWN = Math.ceil(GRID.height / BLOCK_PX);
 
-/** Coarse outlines of the ground that a frame does not see. */
-export function unobservedOf(field: Field): Polygon[] {
+/** Coarse outlines of the ground whose codes run from `least` to `most`. */
+export function coarseOutlines(field: Field, least: number, most: number): Polygon[] {
   const counts = new Array<number>(ACROSS * DOWN).fill(0);
-  for (let i = field.indexOf(UNOBSERVED); i >= 0 && i < GRID.size; i++) {
-    if (field[i] === UNOBSERVED)
+  for (let i = 0; i < GRID.size; i++) {
+    if (field[i]! >= least && field[i]! <= most)
       counts[
         Math.floor(i / GRID.width / BLOCK_PX) * ACROSS + Math.floor((i % GRID.width) / BLOCK_PX)
       ]!++;
@@ -31,4 +31,9 @@ export function unobservedOf(field: Field): Polygon[] {
     .coordinates.map((rings) => rings.map(outline))
     .filter(([outer]) => outer!.length >= 4)
     .map((rings) => ({ type: 'Polygon', coordinates: rings.filter((ring) => ring.length >= 4) }));
+}
+
+/** Coarse outlines of the ground that a frame does not see. */
+export function unobservedOf(field: Field): Polygon[] {
+  return coarseOutlines(field, UNOBSERVED, UNOBSERVED);
 }
