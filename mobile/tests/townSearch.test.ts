@@ -2,7 +2,7 @@ import { TOWNS } from '@storm-alert/domain/towns';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { searchTowns } from '../core/places/townSearch.ts';
+import { searchTowns, townsNamed } from '../core/places/townSearch.ts';
 
 const names = (query, limit?) => searchTowns(query, limit).map(({ name }) => name);
 
@@ -30,6 +30,11 @@ describe('town search', () => {
     ['cagnes mer', 'Cagnes-sur-Mer'],
     ['Torino (TO)', 'Torino'],
     ['Nice, Alpes-Maritimes', 'Nice'],
+    ['10121 Torino TO, Italia', 'Torino'],
+    ['Genova, Liguria, Italy', 'Genova'],
+    ['06400 Cannes, France', 'Cannes'],
+    ['Ｔｏｒｉｎｏ', 'Torino'],
+    ['Ales\u00adsandria', 'Alessandria'],
     ['Saint-Laurent-du-Var', 'Saint-Laurent-du-Var'],
   ])('reads %j as %s', (query, name) => {
     expect(names(query)[0]).toBe(name);
@@ -56,6 +61,16 @@ describe('town search', () => {
     expect(provinces('castiglione').size).toBeGreaterThan(1);
     expect(provinces('castiglione ge')).toEqual(new Set(['GE']));
     expect(names('castiglione genova')).toEqual(['Castiglione Chiavarese']);
+  });
+
+  it('takes only a whole name for a choice', () => {
+    const named = (query) => townsNamed(query).map(({ name }) => name);
+    expect([named('Rome'), named('tor'), named(''), named('turin')]).toEqual([
+      [],
+      [],
+      [],
+      ['Torino'],
+    ]);
   });
 
   it('lists a town once when several of its names match', () => {

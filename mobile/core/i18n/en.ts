@@ -23,11 +23,11 @@ export const en = {
     },
     whileUsing: {
       title: 'Alerts where you are',
-      body: 'Allow location while using the app to get alerts for your current position. Our server keeps only your latest position.',
+      body: 'Allow location while using the app to get alerts for your current position. It is sent to our server, which erases it after two hours, or when you turn Current position off.',
     },
     always: {
       title: 'Alerts that follow you',
-      body: 'Choose “Always” and alerts move with you while the app is closed. Otherwise they follow your last known position, for up to two hours.',
+      body: 'Storm Alert sends your location to its server to warn you of storms near you, even when the app is closed or not in use. For that, allow location at all times. Otherwise alerts follow your last known position, for up to two hours.',
     },
   },
   places: {
@@ -39,6 +39,9 @@ export const en = {
     remove: 'Delete {{name}}',
     alertsFor: 'Alerts for {{name}}',
     alertsOff: 'Alerts off',
+    near: '{{km}} km from {{town}}',
+    unsaved: 'A place you were working on is not saved yet.',
+    resume: 'Go back to it',
     confirmDelete: {
       title: 'Delete “{{name}}”?',
       body: 'You will get no more alerts for this place.',
@@ -55,6 +58,7 @@ export const en = {
     enable: 'Enable',
     noToken: 'This phone could not register for notifications, so no alert can reach it.',
     offline: 'You are offline. Changes are kept here and take effect once you reconnect.',
+    syncSlow: 'Waiting for the server. Until it answers, alerts do not follow your latest changes.',
     syncFailed: 'Some changes have not reached the server, so alerts do not follow them yet.',
     writeFailed: 'Your latest changes could not be saved on this phone. Free some space.',
     noServer: 'This build has no server address. Set EXPO_PUBLIC_SERVER_URL and build it again.',
@@ -81,7 +85,9 @@ export const en = {
     location: 'Location',
     search: 'Search for a town',
     clearSearch: 'Clear the search',
-    noTown: 'No town of that name in the coverage area. Tap the map instead.',
+    noTown: 'No town of that name in our list. Tap the map instead.',
+    unchosen: 'Choose a town from the list, or clear the search.',
+    covered: 'Radar coverage: {{area}}',
     pickHint: 'Search, or tap the map',
     name: 'Name',
     nameError: 'Enter a name of 1 to {{max}} characters',
@@ -102,6 +108,7 @@ export const en = {
   delivery: {
     title: 'Delivery mode',
     channel: 'Storm alerts: {{mode}}',
+    quietChannel: 'Quiet storm updates',
     silent: { name: 'Display only', hint: 'A banner, without sound' },
     vibrate: { name: 'Vibration', hint: 'A banner and a vibration' },
     sound: { name: 'Sound', hint: 'A banner and the alert sound' },
@@ -137,7 +144,7 @@ export const en = {
     information: 'Information',
     coverage: {
       title: 'Coverage area',
-      body: 'All of Piedmont and Liguria; the provinces of Como, Cremona, Lecco, Lodi, Milan, Monza, Pavia, Varese and Piacenza; Alpes-Maritimes, Var and Monaco.',
+      body: 'Piedmont and Liguria; the provinces of Como, Cremona, Lecco, Lodi, Milan, Monza, Pavia, Varese and Piacenza; Alpes-Maritimes, Var and Monaco.',
     },
   },
   about: {
@@ -164,10 +171,45 @@ export const en = {
     simulated: 'This server shows simulated storms, not real weather.',
     replayed: 'This server replays recorded radar, not today’s weather.',
     geography: 'Maps and towns',
-    privacy: 'Your data',
-    stored: {
+  },
+  testAlert: {
+    name: 'Send a test alert',
+    hint: 'It takes the same route as a real one',
+    sending: 'Sending…',
+    delivered:
+      'Accepted by your phone’s notification service. If nothing appeared, check the system settings.',
+    blocked: 'It was sent, but notifications were off for this app.',
+    recorded:
+      'Not sent: this server is not set up to reach your phone, so real alerts will not either.',
+    browser: 'Not sent: a browser gets no push. It shows real alerts only while this page is open.',
+    failed: 'Not sent: the notification service refused it or did not answer. Try again later.',
+    dead_token:
+      'Not sent: the notification service no longer knows this phone. Restart the app and try again.',
+    no_token: 'Not sent: this phone is not registered for notifications.',
+    limited: 'Not sent: too many tests. Try again in ten minutes.',
+    unreached: 'The server did not confirm the test. Check your connection and try again.',
+  },
+  hibernation: {
+    title: 'Keep alerts on all year',
+    body: 'Android stops the alerts of an app that is not opened for a few months. In the app’s settings, turn off “Pause app activity if unused” or “Manage app if unused”.',
+  },
+  data: {
+    title: 'Your data',
+    kept: {
       name: 'No account',
-      hint: 'The server keeps your places, settings and alerts under a random id, and your latest position only while Current position is on.',
+      hint: 'The server keeps your places and settings under a random id, and your alerts for 7 days. A position is erased, from alerts too, two hours after it was sent or when you turn Current position off. Deleting a place erases its name and spot.',
+    },
+    page: 'Privacy policy',
+    pageFailed: 'The page could not be opened.',
+    erase: {
+      name: 'Delete my data',
+      hint: 'From the server and from this phone',
+      title: 'Delete all your data?',
+      body: 'Your places, position, settings and alerts will be erased, and you will get no more alerts. This cannot be undone.',
+      confirm: 'Delete all',
+      done: 'Your data has been deleted.',
+      failed:
+        'The server did not confirm, so your data is still kept. Check your connection and try again.',
     },
   },
   storage: {

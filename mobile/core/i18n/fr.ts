@@ -25,11 +25,11 @@ export const fr: typeof en = {
     },
     whileUsing: {
       title: 'Des alertes là où vous êtes',
-      body: 'Autorisez la localisation quand l’app est active pour recevoir des alertes là où vous êtes. Notre serveur ne garde que votre dernière position.',
+      body: 'Autorisez la localisation quand l’app est active pour être alerté là où vous êtes. Votre position est envoyée à notre serveur, qui l’efface après deux heures, ou quand vous désactivez Position actuelle.',
     },
     always: {
       title: 'Des alertes qui vous suivent',
-      body: 'Choisissez «\u00A0Toujours\u00A0» et les alertes vous suivront même si l’app est fermée. Sinon, elles suivent votre dernière position connue, deux heures au plus.',
+      body: 'Storm Alert envoie votre position à son serveur pour vous prévenir des orages proches, même quand l’app est fermée ou inutilisée. Pour cela, autorisez toujours la localisation. Sinon, les alertes suivent votre dernière position connue, deux heures au plus.',
     },
   },
   places: {
@@ -41,6 +41,9 @@ export const fr: typeof en = {
     remove: 'Supprimer {{name}}',
     alertsFor: 'Alertes pour {{name}}',
     alertsOff: 'Alertes désactivées',
+    near: '{{town}}, à {{km}} km',
+    unsaved: 'Un lieu que vous aviez commencé n’est pas encore enregistré.',
+    resume: 'Reprendre',
     confirmDelete: {
       title: 'Supprimer «\u00A0{{name}}\u00A0»\u00A0?',
       body: 'Vous ne recevrez plus d’alerte pour ce lieu.',
@@ -50,7 +53,7 @@ export const fr: typeof en = {
   sync: {
     synced: 'Synchronisé',
     pending: 'En attente',
-    failed: 'Non synchronisé',
+    failed: 'Non envoyé',
   },
   warnings: {
     notifications: 'Les alertes sont désactivées – activez les notifications',
@@ -59,6 +62,8 @@ export const fr: typeof en = {
       'Ce téléphone n’a pas pu s’inscrire aux notifications\u00A0: aucune alerte ne peut lui parvenir.',
     offline:
       'Vous êtes hors ligne. Vos modifications sont gardées ici et prendront effet à la reconnexion.',
+    syncSlow:
+      'En attente du serveur. D’ici sa réponse, les alertes ne tiennent pas compte de vos dernières modifications.',
     syncFailed:
       'Des modifications ne sont pas parvenues au serveur\u00A0: les alertes n’en tiennent pas encore compte.',
     writeFailed:
@@ -89,7 +94,9 @@ export const fr: typeof en = {
     location: 'Emplacement',
     search: 'Rechercher une commune',
     clearSearch: 'Effacer la recherche',
-    noTown: 'Aucune commune de ce nom dans la zone couverte. Touchez plutôt la carte.',
+    noTown: 'Aucune commune de ce nom dans notre liste. Touchez plutôt la carte.',
+    unchosen: 'Choisissez une commune dans la liste, ou effacez la recherche.',
+    covered: 'Couverture radar\u00A0: {{area}}',
     pickHint: 'Recherchez, ou touchez la carte',
     name: 'Nom',
     nameError: 'Saisissez un nom de 1 à {{max}} caractères',
@@ -110,6 +117,7 @@ export const fr: typeof en = {
   delivery: {
     title: 'Mode d’alerte',
     channel: 'Alertes d’orage\u00A0: {{mode}}',
+    quietChannel: 'Suivi discret des orages',
     silent: { name: 'Affichage seul', hint: 'Une bannière, sans son' },
     vibrate: { name: 'Vibration', hint: 'Une bannière et une vibration' },
     sound: { name: 'Son', hint: 'Une bannière et le son d’alerte' },
@@ -145,7 +153,7 @@ export const fr: typeof en = {
     information: 'Informations',
     coverage: {
       title: 'Zone couverte',
-      body: 'Tout le Piémont et la Ligurie\u00A0; les provinces de Côme, Crémone, Lecco, Lodi, Milan, Monza, Pavie, Varèse et Plaisance\u00A0; les Alpes-Maritimes, le Var et Monaco.',
+      body: 'Piémont et Ligurie\u00A0; les provinces de Côme, Crémone, Lecco, Lodi, Milan, Monza, Pavie, Varèse et Plaisance\u00A0; les Alpes-Maritimes, le Var et Monaco.',
     },
   },
   about: {
@@ -172,10 +180,47 @@ export const fr: typeof en = {
     simulated: 'Ce serveur montre des orages simulés, pas la météo réelle.',
     replayed: 'Ce serveur rejoue des images radar enregistrées, pas la météo du jour.',
     geography: 'Cartes et communes',
-    privacy: 'Vos données',
-    stored: {
+  },
+  testAlert: {
+    name: 'Envoyer une alerte de test',
+    hint: 'Elle suit le même chemin qu’une vraie',
+    sending: 'Envoi en cours…',
+    delivered:
+      'Acceptée par le service de notifications du téléphone. Si rien n’est apparu, vérifiez les réglages du système.',
+    blocked: 'Elle est partie, mais les notifications de l’app étaient désactivées.',
+    recorded:
+      'Non envoyée\u00A0: ce serveur n’est pas configuré pour joindre votre téléphone, même pour de vraies alertes.',
+    browser:
+      'Non envoyée\u00A0: un navigateur ne reçoit pas de push. Il n’affiche les vraies alertes que si cette page est ouverte.',
+    failed:
+      'Non envoyée\u00A0: le service de notifications l’a refusée ou n’a pas répondu. Réessayez plus tard.',
+    dead_token:
+      'Non envoyée\u00A0: le service de notifications ne connaît plus ce téléphone. Relancez l’app et réessayez.',
+    no_token: 'Non envoyée\u00A0: ce téléphone n’est pas inscrit aux notifications.',
+    limited: 'Non envoyée\u00A0: trop de tests. Réessayez dans dix minutes.',
+    unreached: 'Le serveur n’a pas confirmé le test. Vérifiez votre connexion et réessayez.',
+  },
+  hibernation: {
+    title: 'Des alertes toute l’année',
+    body: 'Android coupe les alertes d’une app qui n’est pas ouverte pendant quelques mois. Dans les réglages de l’app, désactivez l’option qui la met en pause ou la gère si elle est inutilisée.',
+  },
+  data: {
+    title: 'Vos données',
+    kept: {
       name: 'Aucun compte',
-      hint: 'Le serveur garde vos lieux, réglages et alertes sous un identifiant aléatoire, et votre dernière position seulement si Position actuelle est activée.',
+      hint: 'Le serveur garde vos lieux et réglages sous un identifiant aléatoire, et vos alertes pendant 7 jours. Une position est effacée, des alertes aussi, deux heures après son envoi ou quand vous désactivez Position actuelle. Supprimer un lieu efface son nom et ses coordonnées.',
+    },
+    page: 'Politique de confidentialité',
+    pageFailed: 'Impossible d’ouvrir la page.',
+    erase: {
+      name: 'Supprimer mes données',
+      hint: 'Du serveur et de ce téléphone',
+      title: 'Supprimer toutes vos données\u00A0?',
+      body: 'Vos lieux, votre position, vos réglages et vos alertes seront effacés, et vous ne recevrez plus d’alerte. C’est définitif.',
+      confirm: 'Tout supprimer',
+      done: 'Vos données ont été supprimées.',
+      failed:
+        'Le serveur n’a pas confirmé\u00A0: vos données sont conservées. Vérifiez votre connexion et réessayez.',
     },
   },
   storage: {

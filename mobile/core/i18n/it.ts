@@ -25,11 +25,11 @@ export const it: typeof en = {
     },
     whileUsing: {
       title: 'Avvisi dove ti trovi',
-      body: 'Consenti la posizione mentre usi l’app per ricevere avvisi dove ti trovi. Il nostro server conserva solo l’ultima posizione.',
+      body: 'Consenti la posizione mentre usi l’app per ricevere avvisi dove ti trovi. Viene inviata al nostro server, che la cancella dopo due ore o quando disattivi Posizione attuale.',
     },
     always: {
       title: 'Avvisi che ti seguono',
-      body: 'Scegli «Sempre» e gli avvisi ti seguiranno anche ad app chiusa. Altrimenti valgono per l’ultima posizione nota, al massimo per due ore.',
+      body: 'Storm Alert invia la tua posizione al suo server per avvisarti dei temporali vicini, anche quando l’app è chiusa o non in uso. Per questo, consenti sempre la posizione. Altrimenti gli avvisi valgono per l’ultima posizione nota, al massimo per due ore.',
     },
   },
   places: {
@@ -41,6 +41,9 @@ export const it: typeof en = {
     remove: 'Elimina {{name}}',
     alertsFor: 'Avvisi per {{name}}',
     alertsOff: 'Avvisi disattivati',
+    near: 'A {{km}} km da {{town}}',
+    unsaved: 'Un luogo che stavi compilando non è ancora salvato.',
+    resume: 'Riprendi',
     confirmDelete: {
       title: 'Eliminare «{{name}}»?',
       body: 'Non riceverai più avvisi per questo luogo.',
@@ -50,7 +53,7 @@ export const it: typeof en = {
   sync: {
     synced: 'Sincronizzato',
     pending: 'In attesa',
-    failed: 'Non sincronizzato',
+    failed: 'Non inviato',
   },
   warnings: {
     notifications: 'Gli avvisi sono disattivati – attiva le notifiche',
@@ -59,6 +62,8 @@ export const it: typeof en = {
       'Il telefono non è riuscito a registrarsi per le notifiche: nessun avviso può raggiungerlo.',
     offline:
       'Sei offline. Le modifiche restano qui e avranno effetto al ritorno della connessione.',
+    syncSlow:
+      'In attesa del server. Finché non risponde, gli avvisi non tengono conto delle ultime modifiche.',
     syncFailed:
       'Alcune modifiche non sono arrivate al server: gli avvisi non ne tengono ancora conto.',
     writeFailed:
@@ -88,7 +93,9 @@ export const it: typeof en = {
     location: 'Posizione',
     search: 'Cerca un comune',
     clearSearch: 'Cancella la ricerca',
-    noTown: 'Nessun comune con questo nome nell’area coperta. Tocca la mappa.',
+    noTown: 'Nessun comune con questo nome nel nostro elenco. Tocca la mappa.',
+    unchosen: 'Scegli un comune dall’elenco, oppure cancella la ricerca.',
+    covered: 'Copertura radar: {{area}}',
     pickHint: 'Cerca, oppure tocca la mappa',
     name: 'Nome',
     nameError: 'Inserisci un nome da 1 a {{max}} caratteri',
@@ -109,6 +116,7 @@ export const it: typeof en = {
   delivery: {
     title: 'Modalità di avviso',
     channel: 'Avvisi di temporale: {{mode}}',
+    quietChannel: 'Aggiornamenti silenziosi sui temporali',
     silent: { name: 'Solo messaggio', hint: 'Una notifica, senza suono' },
     vibrate: { name: 'Vibrazione', hint: 'Una notifica e una vibrazione' },
     sound: { name: 'Suono', hint: 'Una notifica e il suono di avviso' },
@@ -144,7 +152,7 @@ export const it: typeof en = {
     information: 'Informazioni',
     coverage: {
       title: 'Area coperta',
-      body: 'Tutto il Piemonte e la Liguria; le province di Como, Cremona, Lecco, Lodi, Milano, Monza, Pavia, Varese e Piacenza; Alpi Marittime, Var e Monaco.',
+      body: 'Piemonte e Liguria; le province di Como, Cremona, Lecco, Lodi, Milano, Monza, Pavia, Varese e Piacenza; Alpi Marittime, Var e Monaco.',
     },
   },
   about: {
@@ -171,10 +179,47 @@ export const it: typeof en = {
     simulated: 'Questo server mostra temporali simulati, non il tempo reale.',
     replayed: 'Questo server riproduce radar registrati, non il tempo di oggi.',
     geography: 'Mappe e comuni',
-    privacy: 'I tuoi dati',
-    stored: {
+  },
+  testAlert: {
+    name: 'Invia un avviso di prova',
+    hint: 'Segue lo stesso percorso di uno vero',
+    sending: 'Invio in corso…',
+    delivered:
+      'Accettato dal servizio di notifiche del telefono. Se non è comparso nulla, controlla le impostazioni di sistema.',
+    blocked: 'È stato inviato, ma le notifiche dell’app erano disattivate.',
+    recorded:
+      'Non inviato: questo server non è configurato per raggiungere il tuo telefono, nemmeno con gli avvisi veri.',
+    browser:
+      'Non inviato: un browser non riceve notifiche push. Mostra gli avvisi veri solo con questa pagina aperta.',
+    failed:
+      'Non inviato: il servizio di notifiche l’ha rifiutato o non ha risposto. Riprova più tardi.',
+    dead_token:
+      'Non inviato: il servizio di notifiche non riconosce più questo telefono. Riavvia l’app e riprova.',
+    no_token: 'Non inviato: questo telefono non è registrato per le notifiche.',
+    limited: 'Non inviato: troppe prove. Riprova tra dieci minuti.',
+    unreached: 'Il server non ha confermato la prova. Controlla la connessione e riprova.',
+  },
+  hibernation: {
+    title: 'Avvisi attivi tutto l’anno',
+    body: 'Android blocca gli avvisi di un’app che non viene aperta per qualche mese. Nelle impostazioni dell’app, disattiva l’opzione che la sospende o la gestisce se inutilizzata.',
+  },
+  data: {
+    title: 'I tuoi dati',
+    kept: {
       name: 'Nessun account',
-      hint: 'Il server conserva luoghi, impostazioni e avvisi sotto un codice casuale, e la tua ultima posizione solo finché Posizione attuale è attiva.',
+      hint: 'Il server conserva luoghi e impostazioni sotto un codice casuale, e gli avvisi per 7 giorni. Una posizione viene cancellata, anche dagli avvisi, due ore dopo l’invio o quando disattivi Posizione attuale. Eliminare un luogo ne cancella nome e coordinate.',
+    },
+    page: 'Informativa sulla privacy',
+    pageFailed: 'Impossibile aprire la pagina.',
+    erase: {
+      name: 'Elimina i miei dati',
+      hint: 'Dal server e da questo telefono',
+      title: 'Eliminare tutti i tuoi dati?',
+      body: 'Luoghi, posizione, impostazioni e avvisi saranno cancellati e non riceverai più avvisi. L’operazione non si può annullare.',
+      confirm: 'Elimina tutto',
+      done: 'I tuoi dati sono stati eliminati.',
+      failed:
+        'Il server non ha confermato, quindi i tuoi dati restano. Controlla la connessione e riprova.',
     },
   },
   storage: {

@@ -36,6 +36,11 @@ const PROVINCE_NAMES: Readonly<Record<string, string>> = {
   '83': 'var',
 };
 
+/** What an address adds to a town: a postcode, and at its end a region or a country. */
+const POSTCODE = /\b\d{5}\b/g;
+const WIDER_AREAS =
+  /( (piemonte|piedmont|piemont|liguria|ligurie|lombardia|lombardy|lombardie|emilia romagna|(provence alpes )?cote d azur|italia|italy|italie|france|francia))+$/;
+
 /** One name of a town. */
 interface Entry {
   town: Town;
@@ -56,9 +61,9 @@ type Matcher = (entry: Entry) => boolean;
 /** Lower-case words without accents or punctuation, one space apart. Line breaks are kept. */
 function fold(text: string): string {
   return text
-    .normalize('NFD')
+    .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\u0300-\u036f\u00ad]/g, '')
     .replace(/[^a-z0-9\n]+/g, ' ');
 }
 
@@ -116,17 +121,33 @@ function readingsOf(text: string, provinces: string[]): Matcher[][] {
   return [matchersFor(text), ...narrowed];
 }
 
-/** The towns that a typed text may mean, best match first and then most populous first. */
-export function searchTowns(query: string, limit: number = DEFAULT_LIMIT): Town[] {
-  const text = fold(query).replace(/\s+/g, ' ').trim();
+/** For each way of reading the query, its matchers from best to worst. */
+function readQuery(query: string, provinces: string[]): Matcher[][] {
+  const text = fold(query).replace(POSTCODE, '').replace(/\s+/g, ' ').trim();
   if (!text) return [];
+  // Both, since a name may itself end in its region.
+  return [...new Set([text, text.replace(WIDER_AREAS, '')])].flatMap((reading) =>
+    readingsOf(reading, provinces),
+  );
+}
+
+function findTowns(query: string, ranks: number[], limit: number): Town[] {
   index ??= buildIndex();
-  const readings = readingsOf(text, index.provinces);
-  const bestFirst = readings[0]!.flatMap((_, rank) => readings.map((reading) => reading[rank]!));
+  const readings = readQuery(query, index.provinces);
   const found = new Set<Town>();
-  for (const matches of bestFirst) {
+  for (const matches of ranks.flatMap((rank) => readings.map((reading) => reading[rank]!))) {
     if (found.size >= limit) break;
     index.entries.filter(matches).forEach(({ town }) => found.add(town));
   }
   return [...found].slice(0, limit);
+}
+
+/** The towns that a typed text may mean, best match first and then most populous first. */
+export function searchTowns(query: string, limit: number = DEFAULT_LIMIT): Town[] {
+  return query === '' ? [] : findTowns(query, [0, 1, 2], limit);
+}
+
+/** The towns whose whole name the text is. */
+export function townsNamed(query: string): Town[] {
+  return findTowns(query, [0], Infinity);
 }

@@ -21,5 +21,6 @@ const USUAL_TONE: Record<keyof typeof typeScale, keyof Colours> = {
 
 export function AppText({ kind = 'body', tone, style, ...rest }: Props): ReactElement {
   const color = useColours()[tone ?? USUAL_TONE[kind]];
-  return <Text {...rest} style={[typeScale[kind], { color }, style]} />;
+  // Without a least width, a browser lets one long word push its neighbours off the screen.
+  return <Text {...rest} style={[typeScale[kind], { color, minWidth: 0 }, style]} />;
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { corner, gap, PAGE_WIDTH } from '../../theme/index.ts';
@@ -11,12 +11,16 @@ interface Props {
   title: string;
   body: string;
   confirm: string;
+  cancel?: string;
+  /** Of the confirming button. */
+  kind?: 'danger' | 'quiet';
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-/** Asks before something that cannot be undone. It is shown for as long as it is mounted. */
-export function Confirm({ title, body, confirm, onConfirm, onCancel }: Props): ReactElement {
+/** Asks before a step of consequence. It is shown for as long as it is mounted. */
+export function Confirm(props: Props): ReactElement {
+  const { title, body, confirm, cancel, kind = 'danger', onConfirm, onCancel } = props;
   const { t } = useTranslation();
   return (
     <Portal>
@@ -29,12 +33,14 @@ export function Confirm({ title, body, confirm, onConfirm, onCancel }: Props): R
         testID="confirm"
       >
         <Dialog.Title>{title}</Dialog.Title>
-        <Dialog.Content>
-          <AppText>{body}</AppText>
-        </Dialog.Content>
+        <Dialog.ScrollArea style={styles.body}>
+          <ScrollView>
+            <AppText>{body}</AppText>
+          </ScrollView>
+        </Dialog.ScrollArea>
         <Dialog.Actions style={styles.actions}>
-          <PillButton kind="quiet" label={t('common.cancel')} onPress={onCancel} />
-          <PillButton kind="danger" label={confirm} onPress={onConfirm} />
+          <PillButton kind="quiet" label={cancel ?? t('common.cancel')} onPress={onCancel} />
+          <PillButton kind={kind} label={confirm} onPress={onConfirm} />
         </Dialog.Actions>
       </Dialog>
     </Portal>
@@ -45,9 +51,11 @@ const styles = StyleSheet.create({
   dialog: {
     width: '88%',
     maxWidth: PAGE_WIDTH,
+    maxHeight: '90%',
     marginHorizontal: 0,
     alignSelf: 'center',
     borderRadius: corner.card,
   },
+  body: { flexShrink: 1, marginBottom: gap.gutter, borderTopWidth: 0, borderBottomWidth: 0 },
   actions: { flexWrap: 'wrap', gap: gap.sm, paddingBottom: gap.gutter },
 });

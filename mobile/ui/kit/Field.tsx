@@ -1,8 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { TextInput } from 'react-native-paper';
+import { HelperText, TextInput } from 'react-native-paper';
 
 import { corner, themedStyles, TOUCH_SIZE, typeScale } from '../../theme/index.ts';
-import { AppText } from './AppText.tsx';
 import type { IconName } from './Icon.tsx';
 
 interface Props extends Omit<ComponentProps<typeof TextInput>, 'label'> {
@@ -42,9 +41,9 @@ export function Field({ label, icon, action, ...input }: Props): ReactElement {
 
 export function FieldError({ children }: { children: string }): ReactElement {
   return (
-    <AppText role="alert" kind="label" tone="danger">
+    <HelperText role="alert" type="error" padding="none" style={useStyles().error}>
       {children}
-    </AppText>
+    </HelperText>
   );
 }
 
@@ -54,6 +53,7 @@ const useStyles = themedStyles((colours) => ({
     fontSize: typeScale.body.fontSize,
     backgroundColor: colours.inset,
   },
+  error: { ...typeScale.label, paddingVertical: 0 },
   outline: { borderRadius: corner.field },
   action: { width: TOUCH_SIZE, height: TOUCH_SIZE, borderRadius: corner.pill },
 }));

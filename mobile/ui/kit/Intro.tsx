@@ -1,18 +1,18 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { corner, gap, themedStyles } from '../../theme/index.ts';
 import { AppText } from './AppText.tsx';
 import { Icon, type IconName } from './Icon.tsx';
 
-interface Props {
+interface Props extends PropsWithChildren {
   icon: IconName;
   title?: string;
   body: string;
 }
 
 /** An icon and a few centred words: an onboarding step, or a page with nothing to list. */
-export function Intro({ icon, title, body }: Props): ReactElement {
+export function Intro({ icon, title, body, children }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.intro}>
@@ -25,6 +25,7 @@ export function Intro({ icon, title, body }: Props): ReactElement {
         </AppText>
       )}
       <AppText style={styles.centred}>{body}</AppText>
+      {children}
     </View>
   );
 }

@@ -41,16 +41,21 @@ export function Page({ header, footer, footRoom, scrollRef, children }: FramePro
 
 interface TabProps extends PropsWithChildren {
   title: string;
+  /** Beside the title, or under it where there is no room. */
+  mark?: ReactNode;
   actions?: ReactNode;
 }
 
-export function TabPage({ title, actions, children }: TabProps): ReactElement {
+export function TabPage({ title, mark, actions, children }: TabProps): ReactElement {
   const styles = useStyles();
   const header = (
     <>
-      <AppText role="heading" kind="title" style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.titleAndMark}>
+        <AppText role="heading" kind="title">
+          {title}
+        </AppText>
+        {mark}
+      </View>
       {actions}
     </>
   );
@@ -100,6 +105,14 @@ const useStyles = themedStyles((colours) => ({
     gap: gap.md,
   },
   title: { flex: 1 },
+  titleAndMark: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: gap.sm,
+  },
   content: { flexGrow: 1, paddingTop: gap.sm, gap: gap.lg },
   footer: { paddingTop: gap.md, gap: gap.xs },
 }));

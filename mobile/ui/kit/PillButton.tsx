@@ -5,11 +5,19 @@ import { Button } from 'react-native-paper';
 import { corner, TOUCH_SIZE, useColours } from '../../theme/index.ts';
 import type { IconName } from './Icon.tsx';
 
+const MODES = {
+  main: 'contained',
+  tonal: 'contained-tonal',
+  quiet: 'text',
+  danger: 'text',
+} as const;
+
 interface Props {
   label: string;
   onPress: () => void;
-  kind?: 'main' | 'quiet' | 'danger';
+  kind?: keyof typeof MODES;
   icon?: IconName;
+  accessibilityLabel?: string;
   testID?: string;
 }
 
@@ -17,10 +25,10 @@ export function PillButton({ label, kind = 'main', icon, ...rest }: Props): Reac
   const { danger } = useColours();
   return (
     <Button
-      {...rest}
-      mode={kind === 'main' ? 'contained' : 'text'}
-      icon={icon}
       accessibilityLabel={label}
+      {...rest}
+      mode={MODES[kind]}
+      icon={icon}
       textColor={kind === 'danger' ? danger : undefined}
       style={styles.pill}
       contentStyle={styles.content}

@@ -40,7 +40,10 @@ export function Row(props: Props): ReactElement {
   );
 }
 
-type TouchProps = Pick<ComponentProps<typeof TouchTarget>, 'onPress' | 'role' | 'aria-checked'>;
+type TouchProps = Pick<
+  ComponentProps<typeof TouchTarget>,
+  'onPress' | 'disabled' | 'role' | 'aria-checked' | 'aria-live'
+>;
 
 /** A row that is one button. It ends in a chevron unless given something else. */
 export function ButtonRow({
@@ -57,6 +60,15 @@ export function ButtonRow({
         {children ?? <Icon name="chevron-forward" size={18} tone="secondary" />}
       </RowContent>
     </TouchTarget>
+  );
+}
+
+/** A row that leaves the app for a web page. */
+export function LinkRow(props: Props & Pick<TouchProps, 'onPress'>): ReactElement {
+  return (
+    <ButtonRow {...props} role="link">
+      <Icon name="open-outline" size={18} tone="secondary" />
+    </ButtonRow>
   );
 }
 

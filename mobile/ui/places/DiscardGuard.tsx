@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,10 @@ export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactElement | 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
-  usePreventRemove(unsaved, ({ data }) => setHeld(data.action));
+  // Under another page, the question would seem to be about that one.
+  const inFront = useIsFocused();
+  usePreventRemove(unsaved && inFront, ({ data }) => setHeld(data.action));
+  if (held && !inFront) setHeld(null);
   if (!held) return null;
   return (
     <Confirm

@@ -1,45 +1,44 @@
-import type { Point, RadiusKm } from '@storm-alert/domain';
-import { townName } from '@storm-alert/domain/towns';
+import { isInCoverage, type Point, type RadiusKm } from '@storm-alert/domain';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PointError } from '../../core/places/placeForm.ts';
-import { useLanguage } from '../../state/device/language.ts';
 import { AppText } from '../kit/AppText.tsx';
 import { Card, CardBody } from '../kit/Card.tsx';
 import { FieldError } from '../kit/Field.tsx';
 import { MapFrame } from '../kit/MapFrame.tsx';
 import { PlaceMap } from '../map/PlaceMap.tsx';
-import { TownSearch } from './TownSearch.tsx';
+import { TownSearch, type TownSearchProps } from './TownSearch.tsx';
+import { Whereabouts } from './Whereabouts.tsx';
 
 interface Props {
   point: Point | null;
   radiusKm: RadiusKm;
   error?: PointError;
-  /** With the town's name when the point comes from the search. */
-  onChange: (point: Point, town?: string) => void;
+  search: TownSearchProps;
+  onPick: (point: Point) => void;
 }
 
-export function LocationField({ point, radiusKm, error, onChange }: Props): ReactElement {
+export function LocationField({ point, radiusKm, error, search, onPick }: Props): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const place = useMemo(() => point && { ...point, radiusKm }, [point, radiusKm]);
+  // A long press on the Map can bring a point from anywhere.
+  const fault = point && !isInCoverage(point) ? 'outside' : error;
   return (
     <Card label={t('form.location')}>
       <CardBody>
-        <TownSearch
-          onChoose={(town) => onChange({ lat: town.lat, lon: town.lon }, townName(town, language))}
-        />
+        <TownSearch {...search} />
         <MapFrame>
-          <PlaceMap testID="place-map" place={place} onPick={(picked) => onChange(picked)} />
+          <PlaceMap testID="place-map" place={place} onPick={onPick} />
         </MapFrame>
-        {error ? (
-          <FieldError>{t(`form.pointError.${error}`)}</FieldError>
-        ) : (
+        {fault && <FieldError>{t(`form.pointError.${fault}`)}</FieldError>}
+        {fault === 'outside' && (
           <AppText kind="caption">
-            {point ? `${point.lat.toFixed(4)}°, ${point.lon.toFixed(4)}°` : t('form.pickHint')}
+            {t('form.covered', { area: t('settings.coverage.body') })}
           </AppText>
         )}
+        {!fault && point && <Whereabouts {...point} />}
+        {!fault && !point && <AppText kind="caption">{t('form.pickHint')}</AppText>}
       </CardBody>
     </Card>
   );

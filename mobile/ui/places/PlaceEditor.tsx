@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlaces } from '../../state/device/places.ts';
+import { useWaitingDraft } from '../../state/device/waitingDraft.ts';
 import { randomUUID } from '../../state/platform/uuid';
 import { Intro } from '../kit/Intro.tsx';
 import { StackPage } from '../kit/Page.tsx';
@@ -12,7 +13,8 @@ import { PlaceForm } from './PlaceForm.tsx';
 export function PlaceEditor({ id, start }: { id?: string; start: Point | null }): ReactElement {
   const { t } = useTranslation();
   const places = usePlaces();
-  const [newId] = useState(() => randomUUID());
+  const { waiting } = useWaitingDraft();
+  const [newId] = useState(() => (waiting?.isNew && !start ? waiting.id : randomUUID()));
   const editing = places.find((place) => place.id === id);
   const others = places.filter((place) => place.id !== newId);
 

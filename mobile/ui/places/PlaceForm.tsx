@@ -1,18 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  DEFAULT_RADIUS_KM,
-  MAX_PLACE_NAME_LENGTH,
-  type Place,
-  type Point,
-} from '@storm-alert/domain';
-import { router } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { MAX_PLACE_NAME_LENGTH, type Place, type Point } from '@storm-alert/domain';
+import type { Town } from '@storm-alert/domain/towns';
+import { router, useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
-import { placeFormSchema, type PlaceDraft, type PointError } from '../../core/places/placeForm.ts';
+import {
+  draftOf,
+  newDraft,
+  placeFormSchema,
+  relocated,
+  type PointError,
+} from '../../core/places/placeForm.ts';
+import { useLanguage } from '../../state/device/language.ts';
 import { savePlace } from '../../state/device/places.ts';
+import { setWaitingDraft, useWaitingDraft } from '../../state/device/waitingDraft.ts';
 import { AppText } from '../kit/AppText.tsx';
 import { Card, CardBody } from '../kit/Card.tsx';
 import { Field, FieldError } from '../kit/Field.tsx';
@@ -31,56 +35,76 @@ interface Props {
   start: Point | null;
 }
 
-function draftOf({ editing, start }: Props): PlaceDraft {
-  if (!editing) return { name: '', point: start, radiusKm: DEFAULT_RADIUS_KM, alertsOn: true };
-  const { name, lat, lon, radiusKm, alertsOn } = editing;
-  return { name, point: { lat, lon }, radiusKm, alertsOn };
-}
+const AT_ONCE = { shouldDirty: true, shouldValidate: true };
 
-export function PlaceForm(props: Props): ReactElement {
+export function PlaceForm({ id, editing, start }: Props): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const scroll = useRef<ScrollView>(null);
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const [defaultValues] = useState(() => (editing ? draftOf(editing) : newDraft(start)));
+  const form = useForm({
     resolver: zodResolver(placeFormSchema),
-    defaultValues: draftOf(props),
+    defaultValues,
+    shouldFocusError: false,
   });
+  const { control, handleSubmit, getValues, setValue, formState } = form;
   const { errors, isDirty, isSubmitSuccessful } = formState;
   const { ref: nameInput, ...name } = useController({ control, name: 'name' }).field;
   const point = useController({ control, name: 'point' }).field;
+  const search = useController({ control, name: 'search' }).field;
   const radius = useController({ control, name: 'radiusKm' }).field;
   const alerts = useController({ control, name: 'alertsOn' }).field;
-  const [suggestedName, setSuggestedName] = useState('');
+  const unsaved = isDirty && !isSubmitSuccessful;
 
   useEffect(() => {
     // After the render that lifts the discard guard.
     if (isSubmitSuccessful) router.dismissTo('/places');
   }, [isSubmitSuccessful]);
 
-  function locate(picked: Point, town?: string): void {
-    const atOnce = { shouldDirty: true, shouldValidate: true };
-    setValue('point', picked, atOnce);
-    // A name that the user typed is theirs; one that the search gave follows the search.
-    if (town === undefined || name.value !== suggestedName) return;
-    setSuggestedName(town);
-    setValue('name', town, atOnce);
+  const inFront = useIsFocused();
+  const takeUp = useEffectEvent(() => {
+    const { waiting } = useWaitingDraft.getState();
+    if (waiting?.id !== id) return;
+    form.reset(waiting.draft, { keepDefaultValues: true });
+    setWaitingDraft(null);
+  });
+  const setAside = useEffectEvent(() => {
+    if (unsaved) setWaitingDraft({ id, isNew: !editing, draft: getValues() });
+  });
+  useEffect(() => (inFront ? takeUp() : setAside()), [inFront]);
+
+  function locate(to: Town | Point): void {
+    const draft = relocated(getValues(), to, language);
+    setValue('filledName', draft.filledName);
+    setValue('search', draft.search, AT_ONCE);
+    setValue('point', draft.point, AT_ONCE);
+    if (draft.name !== name.value) setValue('name', draft.name, AT_ONCE);
+  }
+
+  function type(query: string): void {
+    setValue('search', query, { shouldDirty: true });
+    form.clearErrors('search');
   }
 
   function save(): void {
     void handleSubmit(
       (draft) =>
-        savePlace(props.id, {
+        savePlace(id, {
           ...draft.point!,
           name: draft.name,
           radiusKm: draft.radiusKm,
           alertsOn: draft.alertsOn,
         }),
-      (invalid) => invalid.point && scroll.current?.scrollTo({ y: 0 }),
+      (invalid) => {
+        if (invalid.point || invalid.search) scroll.current?.scrollTo({ y: 0 });
+        else form.setFocus('name');
+      },
     )();
   }
 
   return (
     <StackPage
-      title={t(props.editing ? 'form.editTitle' : 'places.add')}
+      title={t(editing ? 'form.editTitle' : 'places.add')}
       footer={<PillButton label={t('form.save')} onPress={save} />}
       scrollRef={scroll}
     >
@@ -88,7 +112,14 @@ export function PlaceForm(props: Props): ReactElement {
         point={point.value}
         radiusKm={radius.value}
         error={errors.point?.message as PointError | undefined}
-        onChange={locate}
+        search={{
+          query: search.value,
+          unchosen: Boolean(errors.search),
+          onType: type,
+          onChoose: locate,
+          onUnchosen: () => void form.trigger('search'),
+        }}
+        onPick={locate}
       />
       <Card>
         <CardBody>
@@ -114,7 +145,7 @@ export function PlaceForm(props: Props): ReactElement {
           <Toggle label={t('form.alerts')} on={alerts.value} onChange={alerts.onChange} />
         </Row>
       </Card>
-      <DiscardGuard unsaved={isDirty && !isSubmitSuccessful} />
+      <DiscardGuard unsaved={unsaved} />
     </StackPage>
   );
 }

@@ -13,6 +13,7 @@ import { IconButton } from '../kit/IconButton.tsx';
 import { Toggle } from '../kit/Toggle.tsx';
 import { SyncMark } from './SyncMark.tsx';
 import { ThreatStatus } from './ThreatStatus.tsx';
+import { Whereabouts } from './Whereabouts.tsx';
 
 /** Takes the place's fields one by one, so that a change to another row leaves this one alone. */
 export const PlaceRow = memo(function PlaceRow(place: Place): ReactElement {
@@ -23,16 +24,19 @@ export const PlaceRow = memo(function PlaceRow(place: Place): ReactElement {
   return (
     <View testID="place-row" style={styles.row}>
       <View style={styles.line}>
-        <AppText kind="value" style={styles.name}>
-          {name}
-        </AppText>
+        <View style={styles.words}>
+          <AppText kind="value" style={styles.name}>
+            {name}
+          </AppText>
+          <Whereabouts lat={lat} lon={lon} />
+        </View>
         <Toggle
           label={t('places.alertsFor', { name })}
           on={alertsOn}
           onChange={(on) => savePlace(id, { name, lat, lon, radiusKm, alertsOn: on })}
         />
       </View>
-      <ThreatStatus lat={lat} lon={lon} radiusKm={radiusKm} />
+      <ThreatStatus id={id} lat={lat} lon={lon} radiusKm={radiusKm} />
       <View style={styles.foot}>
         <View style={styles.facts}>
           <AppText kind="label" tone="accentText" style={styles.chip}>
@@ -47,7 +51,7 @@ export const PlaceRow = memo(function PlaceRow(place: Place): ReactElement {
         <IconButton
           icon="create-outline"
           label={t('places.edit', { name })}
-          onPress={() => router.push({ pathname: '/place', params: { id } })}
+          onPress={() => router.navigate({ pathname: '/place', params: { id } })}
         />
         <IconButton
           icon="trash-outline"
@@ -71,7 +75,8 @@ export const PlaceRow = memo(function PlaceRow(place: Place): ReactElement {
 const useStyles = themedStyles((colours) => ({
   row: { paddingHorizontal: gap.gutter, paddingVertical: gap.sm, gap: gap.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: gap.md },
-  name: { flex: 1, fontSize: 18, lineHeight: 23 },
+  words: { flex: 1, paddingVertical: gap.xs },
+  name: { fontSize: 18, lineHeight: 23 },
   foot: { flexDirection: 'row', alignItems: 'center', marginRight: -gap.sm },
   facts: {
     flex: 1,

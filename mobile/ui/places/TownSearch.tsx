@@ -1,27 +1,44 @@
 import { townName, type Town } from '@storm-alert/domain/towns';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { List } from 'react-native-paper';
 
-import { searchTowns } from '../../core/places/townSearch.ts';
+import { searchTowns, townsNamed } from '../../core/places/townSearch.ts';
 import { useLanguage } from '../../state/device/language.ts';
-import { gap } from '../../theme/index.ts';
+import { TOUCH_SIZE, typeScale } from '../../theme/index.ts';
 import { AppText } from '../kit/AppText.tsx';
-import { Field } from '../kit/Field.tsx';
-import { TouchTarget } from '../kit/TouchTarget.tsx';
+import { Field, FieldError } from '../kit/Field.tsx';
 
 const SHOWN_TOWNS = 6;
+const MAX_QUERY_LENGTH = 100;
 
-export function TownSearch({ onChoose }: { onChoose: (town: Town) => void }): ReactElement {
+export interface TownSearchProps {
+  query: string;
+  /** The user tried to go on without choosing. */
+  unchosen: boolean;
+  onType: (query: string) => void;
+  onChoose: (town: Town) => void;
+  onUnchosen: () => void;
+}
+
+export function TownSearch(props: TownSearchProps): ReactElement {
+  const { query, unchosen, onType } = props;
   const { t } = useTranslation();
   const language = useLanguage();
-  const [query, setQuery] = useState('');
   const towns = useMemo(() => searchTowns(query, SHOWN_TOWNS), [query]);
+  const noneFound = towns.length === 0 && query.trim() !== '';
 
   function choose(town: Town): void {
     Keyboard.dismiss();
-    setQuery('');
-    onChoose(town);
+    props.onChoose(town);
+  }
+
+  /** Only a whole name that one town bears is a choice: "Rome" is not Romentino. */
+  function submit(): void {
+    const named = townsNamed(query);
+    if (named.length === 1) choose(named[0]!);
+    else props.onUnchosen();
   }
 
   return (
@@ -31,38 +48,40 @@ export function TownSearch({ onChoose }: { onChoose: (town: Town) => void }): Re
         label={t('form.search')}
         placeholder={t('form.search')}
         value={query}
-        onChangeText={setQuery}
-        onSubmitEditing={() => towns[0] && choose(towns[0])}
+        maxLength={MAX_QUERY_LENGTH}
+        error={unchosen}
+        onChangeText={onType}
+        onSubmitEditing={submit}
         autoCorrect={false}
         returnKeyType="search"
         action={
           query === ''
             ? undefined
-            : { icon: 'close', label: t('form.clearSearch'), onPress: () => setQuery('') }
+            : { icon: 'close', label: t('form.clearSearch'), onPress: () => onType('') }
         }
       />
+      {unchosen && <FieldError>{t(noneFound ? 'form.noTown' : 'form.unchosen')}</FieldError>}
+      {noneFound && !unchosen && <AppText kind="label">{t('form.noTown')}</AppText>}
       {towns.length > 0 && (
         <View>
           {towns.map((town) => (
-            <TouchTarget
+            <List.Item
               key={`${town.lat},${town.lon}`}
-              onPress={() => choose(town)}
+              role="button"
+              title={`${townName(town, language)} (${town.province})`}
+              titleNumberOfLines={2}
+              titleStyle={typeScale.row}
               style={styles.town}
-            >
-              <AppText kind="row">
-                {townName(town, language)} <AppText tone="secondary">({town.province})</AppText>
-              </AppText>
-            </TouchTarget>
+              onPress={() => choose(town)}
+            />
           ))}
         </View>
       )}
-      {towns.length === 0 && query.trim() !== '' && (
-        <AppText kind="caption">{t('form.noTown')}</AppText>
+      {(noneFound || unchosen) && (
+        <AppText kind="caption">{t('form.covered', { area: t('settings.coverage.body') })}</AppText>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  town: { alignItems: 'flex-start', paddingHorizontal: gap.md },
-});
+const styles = StyleSheet.create({ town: { minHeight: TOUCH_SIZE, justifyContent: 'center' } });

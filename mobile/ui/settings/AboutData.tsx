@@ -1,13 +1,13 @@
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 
 import { useRadar } from '../../state/radar/useRadar.ts';
 import { Card } from '../kit/Card.tsx';
-import { Icon } from '../kit/Icon.tsx';
 import { Notice } from '../kit/Notice.tsx';
 import { StackPage } from '../kit/Page.tsx';
-import { Row, ButtonRow } from '../kit/Row.tsx';
+import { LinkRow, Row } from '../kit/Row.tsx';
+import { usePrivacyPage } from './usePrivacyPage.ts';
 
 const LIMITS = [
   ['lightning', 'flash-outline'],
@@ -21,6 +21,8 @@ const GEOGRAPHY_CREDITS =
 
 export function AboutData(): ReactElement {
   const { t } = useTranslation('app', { keyPrefix: 'about' });
+  const { t: tApp } = useTranslation();
+  const openPrivacyPage = usePrivacyPage();
   const { credits, mode } = useRadar();
   return (
     <StackPage title={t('title')}>
@@ -35,23 +37,20 @@ export function AboutData(): ReactElement {
         {mode === null && <Row label={t('noSources')} />}
         {credits.map(({ name, licence, url }) =>
           url.startsWith('https://') ? (
-            <ButtonRow
-              key={name}
-              role="link"
-              label={name}
-              hint={licence}
-              onPress={() => openURL(url)}
-            >
-              <Icon name="open-outline" size={18} tone="secondary" />
-            </ButtonRow>
+            <LinkRow key={name} label={name} hint={licence} onPress={() => Linking.openURL(url)} />
           ) : (
             <Row key={name} label={name} hint={licence} />
           ),
         )}
         <Row label={t('geography')} hint={GEOGRAPHY_CREDITS} />
       </Card>
-      <Card label={t('privacy')}>
-        <Row icon="lock-closed-outline" label={t('stored.name')} hint={t('stored.hint')} />
+      <Card label={tApp('data.title')}>
+        <Row
+          icon="lock-closed-outline"
+          label={tApp('data.kept.name')}
+          hint={tApp('data.kept.hint')}
+        />
+        <LinkRow icon="document-text-outline" label={tApp('data.page')} onPress={openPrivacyPage} />
       </Card>
     </StackPage>
   );

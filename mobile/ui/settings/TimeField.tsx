@@ -6,9 +6,7 @@ import { Platform } from 'react-native';
 
 import { LOCALE_TAG } from '../../core/i18n/locales.ts';
 import { useLanguage } from '../../state/device/language.ts';
-import { corner, gap, themedStyles } from '../../theme/index.ts';
-import { AppText } from '../kit/AppText.tsx';
-import { TouchTarget } from '../kit/TouchTarget.tsx';
+import { PillButton } from '../kit/PillButton.tsx';
 
 export interface TimeFieldProps {
   label: string;
@@ -21,7 +19,6 @@ export interface TimeFieldProps {
 const PLAIN_DAY = new Date(2001, 0, 15);
 
 export function TimeField({ label, value, onChange }: TimeFieldProps): ReactElement {
-  const styles = useStyles();
   const language = useLanguage();
   const picker = {
     mode: 'time',
@@ -39,22 +36,11 @@ export function TimeField({ label, value, onChange }: TimeFieldProps): ReactElem
     );
   }
   return (
-    <TouchTarget
-      aria-label={`${label} ${value}`}
+    <PillButton
+      kind="tonal"
+      label={value}
+      accessibilityLabel={`${label} ${value}`}
       onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: true })}
-      style={styles.pill}
-    >
-      <AppText kind="label" tone="accentText">
-        {value}
-      </AppText>
-    </TouchTarget>
+    />
   );
 }
-
-const useStyles = themedStyles((colours) => ({
-  pill: {
-    paddingHorizontal: gap.lg,
-    borderRadius: corner.pill,
-    backgroundColor: colours.accentWash,
-  },
-}));
