@@ -103,17 +103,13 @@ test('alerts follow the current position, also after a resume, until it is turne
   await setVisibility(page, 'visible');
   await expect.poll(reported).toMatchObject(TURIN);
   await publish(stormNear(TURIN, 5));
-  await expect
-    .poll(notifications)
-    .toEqual(['Strong thunderstorm within 10 km of your position now.']);
+  await expect.poll(notifications).toEqual(['Strong thunderstorm · Your position']);
 
   await addPlace(page, 'Work', MILAN);
   await page.getByRole('switch', { name: 'Current position' }).click();
   await allSent(page);
   await publish(stormNear(TURIN, 5, 4), stormNear(MILAN, 5));
-  await expect
-    .poll(() => notifications().slice(1))
-    .toEqual(['Strong thunderstorm within 10 km of Work now.']);
+  await expect.poll(() => notifications().slice(1)).toEqual(['Strong thunderstorm · Work']);
 });
 
 test('a server that has lost its data gets the places back and alerts for them', async () => {
@@ -122,7 +118,7 @@ test('a server that has lost its data gets the places back and alerts for them',
 
   const fresh = await serveWeather();
   let restored = false;
-  await page.route(/\/(devices|alerts|places\/.+)$/, async (route) => {
+  await page.route(/\/(devices|alerts|places(\/.+)?)$/, async (route) => {
     const response = await route.fetch({
       url: fresh.url + new URL(route.request().url()).pathname,
     });
@@ -131,6 +127,6 @@ test('a server that has lost its data gets the places back and alerts for them',
   });
   await expect.poll(() => restored).toBe(true);
   await fresh.publish(stormNear(TURIN, 5));
-  await expect.poll(notifications).toEqual(['Strong thunderstorm within 10 km of Home now.']);
+  await expect.poll(notifications).toEqual(['Strong thunderstorm · Home']);
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

@@ -10,6 +10,7 @@ const ROME = { lat: 41.9028, lon: 12.4964 };
 let server, app;
 
 const reports = () => server.log.filter((line) => line === 'position').length;
+const unreachable = () => Promise.reject(new TypeError('Network request failed'));
 const status = () => reportStatus(app.store.getState().lastReport, Date.now());
 
 function fixAfter(delayMs, point) {
@@ -59,7 +60,7 @@ test('nothing is reported while the toggle is off, and at once when it is on aga
 
   app.store.setState((state) => withSettings(state, { currentPosEnabled: true }));
   await fixAfter(0, TURIN);
-  expect(server.log.slice(-2)).toEqual(['register', 'position']);
+  expect(server.log.slice(-3)).toEqual(['register', 'places', 'position']);
 });
 
 test('an old fix is not passed off as the current position', async () => {
@@ -70,7 +71,7 @@ test('an old fix is not passed off as the current position', async () => {
 });
 
 test('a report that fails does not count as known', async () => {
-  server.intercept = () => Promise.reject(new TypeError('Network request failed'));
+  server.intercept = unreachable;
   await fixAfter(2 * HOUR_MS, TURIN);
   expect(status()).toBe('known');
   vi.advanceTimersByTime(1);
@@ -89,4 +90,52 @@ test('a server that has forgotten the device is told of it, and then of the posi
   server.forget();
   await fixAfter(HOUR_MS, TURIN);
   expect(server.position).toEqual(TURIN);
+});
+
+test('a failed report is retried after 5 s, and only the one that arrives starts the throttle', async () => {
+  const moved = offsetByKm(TURIN, 3, 0);
+  server.intercept = unreachable;
+  await fixAfter(6 * MINUTE_MS, moved);
+  server.intercept = () => {};
+  await vi.advanceTimersByTimeAsync(5000);
+  expect(server.position).toEqual(moved);
+
+  await fixAfter(5 * MINUTE_MS - 1, TURIN);
+  expect(server.position).toEqual(moved);
+  await fixAfter(1, TURIN);
+  expect(server.position).toEqual(TURIN);
+});
+
+test('a server that stays down is tried less and less often, however many fixes come', async () => {
+  const triedAtS = [];
+  const startMs = Date.now() + HOUR_MS;
+  server.intercept = () => (triedAtS.push((Date.now() - startMs) / 1000), unreachable());
+  await fixAfter(HOUR_MS, TURIN);
+  for (let second = 0; second < 300; second++) {
+    await vi.advanceTimersByTimeAsync(1000);
+    await fixAfter(0, TURIN);
+  }
+  expect(triedAtS).toEqual([0, 5, 35, 155, 275]);
+});
+
+test('the retries of a position do not keep a failed change from showing, and then send it', async () => {
+  vi.advanceTimersByTime(HOUR_MS);
+  server.intercept = unreachable;
+  await app.commit(withSettings, { currentPosRadiusKm: 20 });
+  await fixAfter(0, TURIN);
+  await vi.advanceTimersByTimeAsync(5 * MINUTE_MS);
+  expect(app.store.getState().outbox).toMatchObject([{ failed: true }]);
+
+  server.intercept = () => {};
+  await vi.advanceTimersByTimeAsync(2 * MINUTE_MS);
+  expect([server.device.currentPosRadiusKm, reports()]).toEqual([20, 2]);
+});
+
+test('no retry follows once the toggle is off', async () => {
+  server.intercept = unreachable;
+  await fixAfter(HOUR_MS, TURIN);
+  server.intercept = () => {};
+  await app.commit(withSettings, { currentPosEnabled: false });
+  await vi.advanceTimersByTimeAsync(5 * MINUTE_MS);
+  expect(reports()).toBe(2);
 });

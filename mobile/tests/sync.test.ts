@@ -33,7 +33,7 @@ test('edits made offline stay pending, outlive the app, and go out in order', as
 
   app = app.restart();
   await app.sync();
-  expect(server.log.filter((line) => line !== 'alerts')).toEqual([
+  expect(server.log.filter((line) => line !== 'places')).toEqual([
     'put Home',
     'register',
     'put Work',

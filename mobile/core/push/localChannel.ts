@@ -30,6 +30,7 @@ export function createLocalChannel(fakeToken: string): LocalChannel {
     onTokenChange: () => () => undefined,
     onReceive: received.subscribe,
     onOpen: opened.subscribe,
+    dismissAll: () => Promise.resolve(),
     receive: received.publish,
     open: opened.publish,
   };

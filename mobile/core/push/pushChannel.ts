@@ -10,4 +10,6 @@ export interface PushChannel {
   onReceive(handler: (alert: Alert) => void): Unsubscribe;
   /** Also called for the tap that started the app, once. */
   onOpen(handler: (alert: Alert) => void): Unsubscribe;
+  /** Takes away the notifications that the system still shows. */
+  dismissAll(): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import type { DeviceSettings } from '@storm-alert/domain';
 
 import { enqueue } from './outbox.ts';
-import { DEVICE, type SavedPlace, type StoredState } from './schema.ts';
+import { DEVICE, NO_REPORT, type SavedPlace, type StoredState } from './schema.ts';
 
 // An edit and its entry in the outbox are one value, so they are stored in one write.
 
@@ -12,7 +12,7 @@ export function withDeviceQueued(state: StoredState): StoredState {
 
 export function withSettings(state: StoredState, changes: Partial<DeviceSettings>): StoredState {
   const settings = { ...state.settings, ...changes };
-  const forgotten = settings.currentPosEnabled ? {} : { lastReport: null, lastAttemptMs: null };
+  const forgotten = settings.currentPosEnabled ? {} : NO_REPORT;
   return withDeviceQueued({ ...state, settings, ...forgotten });
 }
 

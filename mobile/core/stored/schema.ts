@@ -40,6 +40,9 @@ const storedStateSchema = z.object({
 });
 export type StoredState = z.infer<typeof storedStateSchema>;
 
+/** The server holds no position that can be counted on, so the next fix goes at once. */
+export const NO_REPORT = { lastReport: null, lastAttemptMs: null };
+
 export function freshState(language: Language): StoredState {
   return {
     version: 1,
@@ -48,8 +51,7 @@ export function freshState(language: Language): StoredState {
     pushToken: null,
     places: [],
     outbox: [],
-    lastReport: null,
-    lastAttemptMs: null,
+    ...NO_REPORT,
   };
 }
 

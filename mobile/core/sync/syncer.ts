@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { isUnknownDevice, type DeviceApi } from '../api/deviceApi.ts';
 import { Refusal } from '../api/request.ts';
-import { withPlaceId } from '../stored/edits.ts';
+import { withDeviceQueued, withPlaceId } from '../stored/edits.ts';
 import {
   enqueue,
   markAll,
@@ -12,9 +12,10 @@ import {
   syncStateOf,
   withDeviceFirst,
 } from '../stored/outbox.ts';
-import { DEVICE, type Change, type StoredState } from '../stored/schema.ts';
+import { DEVICE, freshState, NO_REPORT, type Change, type StoredState } from '../stored/schema.ts';
+import { differingIds } from './differences.ts';
 
-const RETRY_DELAYS_MS = [5_000, 30_000, 2 * MINUTE_MS];
+export const RETRY_DELAYS_MS = [5_000, 30_000, 2 * MINUTE_MS];
 
 /** Unknown device, timeout and rate limit: the same request may succeed later. */
 const PASSING_STATUSES = [401, 408, 429];
@@ -34,11 +35,19 @@ function isFinal(error: unknown): boolean {
   return error instanceof Refusal && error.status < 500 && !PASSING_STATUSES.includes(error.status);
 }
 
-/**
- * Returns the function that sends the outbox in order, failed changes included, with a fresh set of
- * retries. It resolves when that first pass is over, and never rejects.
- */
-export function createSyncer(context: SyncContext): () => Promise<void> {
+export interface Syncer {
+  /**
+   * Sends the outbox in order, failed changes included, with a fresh set of retries. It resolves
+   * when that first pass is over, and never rejects.
+   */
+  sync(): Promise<void>;
+  /** The same, but the retries go on where they were, so that a failure still comes to show. */
+  syncInPassing(): Promise<void>;
+  /** Erases the device on the server, and then the state. If it rejects, the state is whole. */
+  erase(): Promise<void>;
+}
+
+export function createSyncer(context: SyncContext): Syncer {
   const { store, api, isOnline, newId, describePhone } = context;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let lastPass = Promise.resolve();
@@ -48,23 +57,23 @@ export function createSyncer(context: SyncContext): () => Promise<void> {
     store.setState(({ outbox }) => ({ outbox: change(outbox) }));
   }
 
-  /** Registering would quietly recreate a forgotten device without its places, so ask first. */
-  async function requeuePlacesIfForgotten(): Promise<void> {
+  /** The server may have lost the device, or gone back to a backup. The phone's places are right. */
+  async function compareWithServer(): Promise<void> {
+    const onServer = await api.places();
     const { places, outbox } = store.getState();
-    if (!places.some(({ id }) => syncStateOf(outbox, id) === 'synced')) return;
-    try {
-      await api.alerts();
-    } catch (error) {
-      if (!isUnknownDevice(error)) throw error;
-      updateOutbox((waiting) => places.map(({ id }) => id).reduce(enqueue, waiting));
-    }
+    const lost = differingIds(places, onServer).filter(
+      (id) => syncStateOf(outbox, id) === 'synced',
+    );
+    if (lost.length === 0) return;
+    // Its copy of the position is then no better than its places.
+    store.setState({ outbox: lost.reduce(enqueue, outbox), ...NO_REPORT });
   }
 
   async function send(subject: string): Promise<unknown> {
     if (subject === DEVICE) {
-      await requeuePlacesIfForgotten();
       const { settings, pushToken } = store.getState();
-      return api.register({ ...settings, pushToken, ...describePhone() });
+      await api.register({ ...settings, pushToken, quietChannel: true, ...describePhone() });
+      return compareWithServer();
     }
     const place = store.getState().places.find(({ id }) => id === subject);
     return place ? api.putPlace(subject, placeBodySchema.parse(place)) : api.deletePlace(subject);
@@ -100,13 +109,14 @@ export function createSyncer(context: SyncContext): () => Promise<void> {
 
   async function pass(retriesUsed: number): Promise<void> {
     clearTimeout(retryTimer);
+    retryTimer = undefined;
     if ((await drain()) || !isOnline()) return;
     const delayMs = RETRY_DELAYS_MS[retriesUsed];
     if (delayMs === undefined) return updateOutbox((outbox) => markAll(outbox, true));
     retryTimer = setTimeout(() => (lastPass = lastPass.then(() => pass(retriesUsed + 1))), delayMs);
   }
 
-  return function sync() {
+  function sync(): Promise<void> {
     if (freshPassWaiting) return lastPass;
     freshPassWaiting = true;
     lastPass = lastPass.then(() => {
@@ -115,5 +125,31 @@ export function createSyncer(context: SyncContext): () => Promise<void> {
       return pass(0);
     });
     return lastPass;
-  };
+  }
+
+  function syncInPassing(): Promise<void> {
+    lastPass = lastPass.then(async () => {
+      if (retryTimer !== undefined) return void (await drain());
+      const gaveUp = store.getState().outbox.some(({ failed }) => failed);
+      updateOutbox((outbox) => markAll(outbox, false));
+      return pass(gaveUp ? RETRY_DELAYS_MS.length : 0);
+    });
+    return lastPass;
+  }
+
+  // It takes a turn among the passes, so that none can register the device again behind it.
+  function erase(): Promise<void> {
+    const erasing = lastPass.then(async () => {
+      await api.deleteDevice();
+      store.setState(({ settings }) => freshState(settings.language));
+    });
+    lastPass = erasing.catch(() => {
+      // The request may have arrived and its reply not, which would leave the places unwatched.
+      store.setState(withDeviceQueued);
+      return pass(0);
+    });
+    return erasing;
+  }
+
+  return { sync, syncInPassing, erase };
 }

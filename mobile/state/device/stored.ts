@@ -63,10 +63,13 @@ export async function openStoredState(): Promise<boolean> {
   return reading;
 }
 
-/** Starts as a new install would, after moving the unreadable state to a key of its own. */
+/**
+ * Starts again, after copying the unreadable state to a key of its own. The device stays the same,
+ * so that its old places can be deleted on the server.
+ */
 export async function setAsideStoredState(): Promise<void> {
   const text = await AsyncStorage.getItem(STATE_KEY);
   if (text !== null) await AsyncStorage.setItem(`${STATE_KEY}.unreadable.${Date.now()}`, text);
-  await AsyncStorage.removeItem(STATE_KEY);
+  await AsyncStorage.setItem(STATE_KEY, JSON.stringify(initialState()));
   await openStoredState();
 }

@@ -19,7 +19,7 @@ export const deviceApi = createDeviceApi(credential);
 
 const link = { store: useStored, api: deviceApi, isOnline };
 
-export const sync = createSyncer({
+const syncer = createSyncer({
   ...link,
   newId: randomUUID,
   describePhone: () => ({
@@ -29,7 +29,13 @@ export const sync = createSyncer({
   }),
 });
 
-export const positionReporter = createPositionReporter({ ...link, sync, now: () => Date.now() });
+export const { sync, erase } = syncer;
+
+export const positionReporter = createPositionReporter({
+  ...link,
+  sync: syncer.syncInPassing,
+  now: () => Date.now(),
+});
 
 /** Stores an edit and sends it. */
 export function commit(edit: (state: StoredState) => StoredState): void {
@@ -41,7 +47,10 @@ export function useDeviceSyncState(): SyncState {
   return useStored(({ outbox }) => syncStateOf(outbox, DEVICE));
 }
 
-/** Counts deletions and settings too, which have no row of their own to show it. */
-export function useHasFailedChanges(): boolean {
-  return useStored(({ outbox }) => outbox.some(({ failed }) => failed));
+/** Of all changes together, since a deletion or a setting has no row of its own to show it. */
+export function useOverallSyncState(): SyncState {
+  return useStored(({ outbox }) => {
+    if (outbox.length === 0) return 'synced';
+    return outbox.some(({ failed }) => failed) ? 'failed' : 'pending';
+  });
 }

@@ -4,24 +4,17 @@ import { create } from 'zustand';
 import { useLanguage } from '../device/language.ts';
 import { changeSettings, useSettings } from '../device/settings.ts';
 import { useInForeground } from '../platform/foreground.ts';
-import {
-  askAlways,
-  askWhileUsing,
-  canBecomeAlways,
-  isAllowed,
-  useLocationAccess,
-} from './locationAccess.ts';
+import { askWhileUsing, canBecomeAlways, isAllowed, useLocationAccess } from './locationAccess.ts';
 import { followInBackground } from './positionTask';
 
 /** Whether positions are reported while the app is closed. Null until that is known. */
 export const useFollowsInBackground = create<boolean | null>(() => null);
 
-export async function switchCurrentPosition(on: boolean): Promise<void> {
-  if (!on) return changeSettings({ currentPosEnabled: false });
+/** Turns the toggle on if the user allows it. Resolves to whether "always" is left to ask for. */
+export async function enableCurrentPosition(): Promise<boolean> {
   const access = await askWhileUsing();
-  if (!isAllowed(access)) return;
-  changeSettings({ currentPosEnabled: true });
-  if (canBecomeAlways(access)) await askAlways();
+  changeSettings({ currentPosEnabled: isAllowed(access) });
+  return canBecomeAlways(access);
 }
 
 /** Keeps the background task in step with the toggle and the permission. */

@@ -6,7 +6,9 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { fixOf, type Fix } from '../../core/position/fix.ts';
 import { useSettings } from '../device/settings.ts';
+import { useStored } from '../device/stored.ts';
 import { positionReporter } from '../device/sync.ts';
+import { useOnline } from '../platform/connection.ts';
 import { useInForeground } from '../platform/foreground.ts';
 import { askWhileUsing, isAllowed, useLocationAccess } from './locationAccess.ts';
 
@@ -60,6 +62,8 @@ export function useForegroundPosition(): void {
   const allowed = useLocationAccess(isAllowed);
   const watching = useInForeground() && allowed;
   const { currentPosEnabled } = useSettings();
+  const online = useOnline();
+  const reported = useStored(({ lastReport }) => lastReport !== null);
 
   useEffect(() => {
     if (!watching) return;
@@ -74,7 +78,6 @@ export function useForegroundPosition(): void {
   useEffect(() => {
     if (!watching || !currentPosEnabled) return;
     positionReporter.renew();
-    offerLatestFix();
     const unsubscribe = useLatestFix.subscribe(offerLatestFix);
     // The last fix of a journey may have been throttled, and no other need follow it.
     const timer = setInterval(offerLatestFix, MINUTE_MS);
@@ -83,4 +86,7 @@ export function useForegroundPosition(): void {
       clearInterval(timer);
     };
   }, [watching, currentPosEnabled]);
+
+  // Each of these can make a report due without a new fix.
+  useEffect(offerLatestFix, [currentPosEnabled, online, reported]);
 }

@@ -2,7 +2,8 @@ import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 
-export type LocationAccess = 'always' | 'whileUsing' | 'denied' | 'unasked';
+/** `askable` is Android's for a first refusal and for a lapsed "Only this time" alike. */
+export type LocationAccess = 'always' | 'whileUsing' | 'denied' | 'askable' | 'unasked';
 
 /** Null until the system has been read. */
 export const useLocationAccess = create<LocationAccess | null>(() => null);
@@ -16,8 +17,15 @@ const HAS_BACKGROUND = Platform.OS !== 'web';
 export const canBecomeAlways = (access: LocationAccess | null): boolean =>
   HAS_BACKGROUND && access === 'whileUsing';
 
-async function adopt({ status }: Location.PermissionResponse): Promise<LocationAccess> {
-  let access: LocationAccess = status === 'denied' ? 'denied' : 'unasked';
+/** Whether the system's prompt would show. */
+export const canAsk = (access: LocationAccess | null): boolean =>
+  access === 'unasked' || access === 'askable';
+
+async function adopt(answer: Location.PermissionResponse): Promise<LocationAccess> {
+  const { status, canAskAgain } = answer;
+  // A browser always claims that it can ask again.
+  const refusal = Platform.OS === 'android' && canAskAgain ? 'askable' : 'denied';
+  let access: LocationAccess = status === 'denied' ? refusal : 'unasked';
   if (status === 'granted') {
     const always = HAS_BACKGROUND && (await Location.getBackgroundPermissionsAsync()).granted;
     access = always ? 'always' : 'whileUsing';

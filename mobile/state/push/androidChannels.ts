@@ -1,4 +1,4 @@
-import { ANDROID_CHANNEL } from '@storm-alert/domain';
+import { ANDROID_CHANNEL, ANDROID_QUIET_CHANNEL } from '@storm-alert/domain';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -24,4 +24,9 @@ export async function createAndroidChannels(): Promise<void> {
       ...BEHAVIOUR[mode],
     });
   }
+  await Notifications.setNotificationChannelAsync(ANDROID_QUIET_CHANNEL, {
+    name: i18n.t('delivery.quietChannel'),
+    importance: Notifications.AndroidImportance.LOW,
+    ...BEHAVIOUR.silent,
+  });
 }

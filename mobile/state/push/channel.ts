@@ -10,14 +10,16 @@ function alertIn(notification: Notifications.Notification): Alert | undefined {
 }
 
 Notifications.setNotificationHandler({
-  handleNotification: (notification) =>
-    Promise.resolve({
-      shouldShowBanner: true,
+  async handleNotification(notification) {
+    const { quiet = false, delivery } = alertIn(notification) ?? {};
+    return {
+      shouldShowBanner: !quiet,
       shouldShowList: true,
       shouldSetBadge: false,
-      // On Android false would also remove the banner, so there the channel decides.
-      shouldPlaySound: Platform.OS === 'android' || alertIn(notification)?.delivery !== 'silent',
-    }),
+      // On Android false also removes the banner, so there the channel decides.
+      shouldPlaySound: !quiet && (Platform.OS === 'android' || delivery !== 'silent'),
+    };
+  },
 });
 
 /** APNs on iOS and FCM on Android, with no service in between. */
@@ -60,4 +62,6 @@ export const pushChannel: PushChannel = {
     open(Notifications.getLastNotificationResponse());
     return () => subscription.remove();
   },
+
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 };

@@ -1,4 +1,4 @@
-import { notificationText, type Alert } from '@storm-alert/domain';
+import type { Alert } from '@storm-alert/domain';
 
 import { isUnknownDevice } from '../../core/api/deviceApi.ts';
 import { createLocalChannel } from '../../core/push/localChannel.ts';
@@ -10,30 +10,34 @@ import { useStored } from '../device/stored.ts';
 import { commit, deviceApi } from '../device/sync.ts';
 import { isOnline } from '../platform/connection.ts';
 import { randomUUID } from '../platform/uuid';
+import { notificationFor } from './wording.ts';
 
 const WATCH_EVERY_MS = 3000;
 const ANNOUNCED_KEY = 'storm-alert.announced';
 
 const local = createLocalChannel(`browser-${randomUUID()}`);
 
-function notify(alert: Alert): void {
+async function notify(alert: Alert): Promise<void> {
   if (globalThis.Notification?.permission !== 'granted') return;
-  const { language } = useStored.getState().settings;
-  const { title, body } = notificationText(alert, { language, nowMs: Date.parse(alert.issuedAt) });
-  const silent = alert.delivery === 'silent' || alert.delivery === 'vibrate';
-  new Notification(title, { body, silent, tag: alert.id }).onclick = () => local.open(alert);
+  const { title, body } = await notificationFor(alert);
+  const silent = alert.quiet || alert.delivery === 'silent' || alert.delivery === 'vibrate';
+  // A target's quiet alerts replace each other, and never the one that sounded.
+  const tag = alert.quiet ? `quiet-${alert.placeId ?? 'position'}` : alert.id;
+  new Notification(title, { body, silent, tag }).onclick = () => local.open(alert);
 }
 
 async function announceNewAlerts(): Promise<void> {
   if (!isOnline() || syncStateOf(useStored.getState().outbox, DEVICE) !== 'synced') return;
-  const sent = (await deviceApi.alerts()).filter(({ state }) => state === 'sent');
+  const sent = (await deviceApi.alerts()).filter(
+    ({ state, outcome }) => state === 'sent' && outcome !== 'withdrawn' && outcome !== 'too_late',
+  );
   const announced = localStorage.getItem(ANNOUNCED_KEY)?.split(' ') ?? [];
   localStorage.setItem(ANNOUNCED_KEY, sent.map(({ id }) => id).join(' '));
   const unheard = sent.filter(({ id }) => !announced.includes(id)).reverse();
   // Each replaces the one before on screen, so the one that the server made audible comes last.
   unheard.sort((a, b) => Number(a.delivery !== 'silent') - Number(b.delivery !== 'silent'));
   unheard.forEach(local.receive);
-  unheard.forEach(notify);
+  await Promise.all(unheard.map(notify));
 }
 
 function watch(): void {

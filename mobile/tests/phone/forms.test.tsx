@@ -1,8 +1,10 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { MAX_PLACES } from '@storm-alert/domain';
+import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
-import { placeNamed } from '../support/device.ts';
+import { openAlert } from '../../ui/alerts/SpellRows.tsx';
+import { alertWith, placeNamed } from '../support/device.ts';
 import { installed, launch, onDisk, recordWrites } from './launch.ts';
 
 let writes;
@@ -37,4 +39,25 @@ test('the last free place is saved once under a double tap, and the next is refu
 
   fireEvent.press(screen.getByLabelText('Add place'));
   expect(await screen.findByText(/which is the limit/)).toBeTruthy();
+});
+
+test('a form that an alert covers waits, even when the alert closes it', async () => {
+  await launch(installed(), '/places', 'Add place');
+  fireEvent.press(screen.getByText('Add place'));
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Allotment');
+  fireEvent.press(screen.getByLabelText('Back'));
+  await screen.findByText('Discard your changes?');
+
+  await act(async () => openAlert(alertWith()));
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+  await act(async () => router.dismissTo('/places'));
+  expect(screen).toHavePathname('/places');
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+
+  fireEvent.press(screen.getByText('Go back to it'));
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Allotment');
+  fireEvent.press(screen.getByLabelText('Back'));
+  fireEvent.press(await screen.findByText('Discard'));
+  await waitFor(() => expect(screen).toHavePathname('/places'));
+  expect(screen.queryByText('Go back to it')).toBeNull();
 });

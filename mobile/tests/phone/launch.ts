@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { freshState } from '../../core/stored/schema.ts';
-import { STATE_KEY, useStorageStatus } from '../../state/device/stored.ts';
+import { STATE_KEY, useStorageStatus, useStored } from '../../state/device/stored.ts';
 import { queryClient } from '../../state/platform/ServerData.tsx';
 import { useLocationAccess } from '../../state/position/locationAccess.ts';
 
@@ -13,11 +13,13 @@ export const installed = (settings = {}) => {
   return { ...state, onboarded: true, settings: { ...state.settings, ...settings } };
 };
 
-/** A server that takes every write and has nothing to read. Returns the writes, as they come. */
+/** A server that takes every write, and has the phone's places and no alerts. Returns the writes, as they come. */
 export function recordWrites() {
   const writes = [];
   global.fetch = async (url, { method = 'GET', body, headers } = {}) => {
     if (url.endsWith('/alerts')) return { ok: true, json: async () => ({ alerts: [] }) };
+    if (method === 'GET' && url.endsWith('/places'))
+      return { ok: true, json: async () => ({ places: useStored.getState().places }) };
     if (method === 'GET') throw new TypeError('Network request failed');
     writes.push({ route: `${method} ${url}`, body: body && JSON.parse(body), ...headers });
     return { ok: true };
@@ -46,3 +48,9 @@ export async function launch(stored, initialUrl, text) {
 }
 
 export const onDisk = async () => JSON.parse(await AsyncStorage.getItem(STATE_KEY));
+
+/** A press, and then the pause that tells the next one from a double tap. */
+export async function pressOnce(text) {
+  fireEvent.press(screen.getByText(text));
+  await act(() => jest.advanceTimersByTimeAsync(600));
+}

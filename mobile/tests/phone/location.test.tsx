@@ -3,7 +3,15 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import * as TaskManager from 'expo-task-manager';
 
 import '../../state/position/positionTask';
-import { coldStorage, installed, launch, onDisk, PATIENT, recordWrites } from './launch.ts';
+import {
+  coldStorage,
+  installed,
+  launch,
+  onDisk,
+  PATIENT,
+  pressOnce,
+  recordWrites,
+} from './launch.ts';
 
 const [TASK, runTask] = TaskManager.defineTask.mock.calls[0];
 const answer = (status) => ({ status, granted: status === 'granted', canAskAgain: true });
@@ -43,8 +51,10 @@ test('onboarding asks for notifications, "while using" and then "always", and re
   permit('granted', 'undetermined');
   await launch(null, '/', 'Step 1 of 3');
   for (const title of ['Get warned in time', 'Alerts where you are', 'Alerts that follow you']) {
-    fireEvent.press(screen.getByTestId('onboarding-next'));
+    await pressOnce('Continue');
     await screen.findByText(title);
+    // Apple allows no other button on the way to its location prompt.
+    expect(screen.getAllByRole('button')).toHaveLength(title.startsWith('Alerts') ? 1 : 3);
   }
   expect([writes, Location.requestBackgroundPermissionsAsync.mock.calls]).toEqual([[], []]);
 

@@ -47,7 +47,7 @@ jest.mock('expo-notifications', () => {
   const granted = async () => ({ status: 'granted', granted: true, canAskAgain: true });
   const listen = () => ({ remove() {} });
   return {
-    AndroidImportance: { HIGH: 6 },
+    AndroidImportance: { LOW: 4, HIGH: 6 },
     getPermissionsAsync: jest.fn(granted),
     requestPermissionsAsync: jest.fn(granted),
     getDevicePushTokenAsync: jest.fn(async () => ({ type: 'ios', data: 'token-1' })),
@@ -58,6 +58,7 @@ jest.mock('expo-notifications', () => {
     addNotificationResponseReceivedListener: jest.fn(listen),
     getLastNotificationResponse: jest.fn(() => null),
     clearLastNotificationResponse: jest.fn(),
+    dismissAllNotificationsAsync: jest.fn(async () => {}),
   };
 });
 

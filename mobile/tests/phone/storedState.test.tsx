@@ -34,6 +34,7 @@ test.each([
   ['from a later release', JSON.stringify({ ...firstRelease, version: 2 })],
 ])('a state %s is left as it is, and kept aside if the user starts again', async (_, text) => {
   useStored.setState(installed());
+  const owner = await credential();
   await launch(text, '/', 'Your places cannot be read');
   useStored.setState({ pushToken: 'an edit from anywhere' });
   expect(await AsyncStorage.getItem(STATE_KEY)).toBe(text);
@@ -45,6 +46,8 @@ test.each([
   await screen.findByTestId('onboarding-next', {}, PATIENT);
   const copy = (await AsyncStorage.getAllKeys()).find((key) => key.includes('unreadable'));
   expect(await AsyncStorage.getItem(copy)).toBe(text);
+  // As the same device, it can still delete its old places on the server.
+  expect(await credential()).toBe(owner);
 });
 
 test('a failed write is shown, and a retry saves the edit', async () => {

@@ -76,9 +76,14 @@ export function fakeServer() {
       (id) => server.places.delete(id),
     ),
     reportPosition: route(() => 'position', keepPosition),
-    alerts: route(
-      () => 'alerts',
-      () => [],
+    places: route(
+      () => 'places',
+      () => [...server.places].map(([id, body]) => ({ id, ...body })),
+    ),
+    deleteDevice: route(
+      () => 'erase',
+      () => forget(),
+      true,
     ),
   };
   const forget = () => Object.assign(server, { device: null, places: new Map(), position: null });
@@ -95,12 +100,17 @@ export function startApp(server, state = { ...freshState('en'), onboarded: true 
     timeZone: 'Europe/Rome',
     clientTime: new Date().toISOString(),
   });
-  const sync = createSyncer({ ...link, describePhone, newId: randomUUID });
+  const { sync, syncInPassing, erase } = createSyncer({
+    ...link,
+    describePhone,
+    newId: randomUUID,
+  });
   return {
     store,
     network,
     sync,
-    reporter: createPositionReporter({ ...link, sync, now: () => Date.now() }),
+    erase,
+    reporter: createPositionReporter({ ...link, sync: syncInPassing, now: () => Date.now() }),
     commit(edit, ...args) {
       store.setState((current) => edit(current, ...args));
       return sync();

@@ -1,21 +1,20 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 
 import { changeSettings, finishOnboarding } from '../../state/device/settings.ts';
-import {
-  askAlways,
-  askWhileUsing,
-  canBecomeAlways,
-  isAllowed,
-} from '../../state/position/locationAccess.ts';
+import { enableCurrentPosition } from '../../state/position/currentPosition.ts';
+import { askAlways } from '../../state/position/locationAccess.ts';
 import { askForNotifications } from '../../state/push/access.ts';
+import { TOUCH_SIZE } from '../../theme/index.ts';
 import { AppText } from '../kit/AppText.tsx';
 import type { IconName } from '../kit/Icon.tsx';
+import { IconButton } from '../kit/IconButton.tsx';
 import { Intro } from '../kit/Intro.tsx';
 import { Page } from '../kit/Page.tsx';
 import { PillButton } from '../kit/PillButton.tsx';
 import { LanguageChoice } from '../settings/LanguageChoice.tsx';
+import { usePrivacyPage } from '../settings/usePrivacyPage.ts';
 
 type Stage = 'language' | 'notifications' | 'whileUsing' | 'always';
 type Next = Stage | 'done';
@@ -23,6 +22,7 @@ type Next = Stage | 'done';
 interface StageRules {
   step: number;
   icon: IconName;
+  previous?: Stage;
   /** Where declining leads. */
   next: Next;
   /** Raises the system's prompt, and may choose another next stage. */
@@ -30,37 +30,50 @@ interface StageRules {
 }
 
 const STEPS = 3;
+const LOCATION_STEP = 3;
+/** A second tap this soon was meant for the step that has just gone. */
+const DOUBLE_TAP_MS = 500;
 
 const STAGES: Record<Stage, StageRules> = {
   language: { step: 1, icon: 'thunderstorm-outline', next: 'notifications' },
   notifications: {
     step: 2,
     icon: 'notifications-outline',
+    previous: 'language',
     next: 'whileUsing',
     ask: () => askForNotifications().then(() => undefined),
   },
   whileUsing: {
-    step: 3,
+    step: LOCATION_STEP,
     icon: 'navigate-outline',
+    previous: 'notifications',
     next: 'done',
-    async ask() {
-      const access = await askWhileUsing();
-      changeSettings({ currentPosEnabled: isAllowed(access) });
-      return canBecomeAlways(access) ? 'always' : undefined;
-    },
+    ask: async () => ((await enableCurrentPosition()) ? 'always' : undefined),
   },
   always: {
-    step: 3,
+    step: LOCATION_STEP,
     icon: 'walk-outline',
+    previous: 'whileUsing',
     next: 'done',
     ask: () => askAlways().then(() => undefined),
   },
 };
 
 export function Onboarding(): ReactElement {
-  const { t } = useTranslation('app', { keyPrefix: 'onboarding' });
+  const { t } = useTranslation();
+  const openPrivacyPage = usePrivacyPage();
   const [stage, setStage] = useState<Stage>('language');
-  const { step, icon, next, ask } = STAGES[stage];
+  const justTapped = useRef(false);
+  const { step, icon, previous, next, ask } = STAGES[stage];
+  // Apple allows one button on a page that leads to its location prompt, where one can decline.
+  const oneButton = Platform.OS === 'ios' && step === LOCATION_STEP;
+
+  function onSingleTap(act: () => unknown): void {
+    if (justTapped.current) return;
+    justTapped.current = true;
+    setTimeout(() => (justTapped.current = false), DOUBLE_TAP_MS);
+    act();
+  }
 
   function moveTo(target: Next): void {
     if (target === 'done') finishOnboarding();
@@ -75,23 +88,71 @@ export function Onboarding(): ReactElement {
     moveTo(Platform.OS === 'web' ? next : ((await answer) ?? next));
   }
 
+  function decline(): void {
+    // The user may have agreed, and come back to say no.
+    if (stage === 'whileUsing') changeSettings({ currentPosEnabled: false });
+    moveTo(next);
+  }
+
+  const goBack = (): void => previous && moveTo(previous);
+  const onSystemBack = useEffectEvent(() => (goBack(), previous !== undefined));
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => onSystemBack());
+    return () => subscription.remove();
+  }, []);
+
   const header = (
-    <AppText kind="group" style={styles.step}>
-      {t('step', { step, steps: STEPS })}
-    </AppText>
+    <>
+      <View style={styles.corner}>
+        {previous && !oneButton && (
+          <IconButton raised icon="chevron-back" label={t('common.back')} onPress={goBack} />
+        )}
+      </View>
+      <AppText kind="group" style={styles.step}>
+        {t('onboarding.step', { step, steps: STEPS })}
+      </AppText>
+      <View style={styles.corner} />
+    </>
   );
   const footer = (
     <>
-      {ask && <PillButton kind="quiet" label={t('skip')} onPress={() => moveTo(next)} />}
-      <PillButton testID="onboarding-next" label={t('next')} onPress={accept} />
+      {ask && !oneButton && (
+        <PillButton
+          kind="quiet"
+          label={t('onboarding.skip')}
+          onPress={() => onSingleTap(decline)}
+        />
+      )}
+      <PillButton
+        testID="onboarding-next"
+        label={t('onboarding.next')}
+        onPress={() => onSingleTap(accept)}
+      />
     </>
   );
   return (
     <Page header={header} footer={footer}>
-      <Intro icon={icon} title={t(`${stage}.title`)} body={t(`${stage}.body`)} />
+      <Intro
+        icon={icon}
+        title={t(`onboarding.${stage}.title`)}
+        body={t(`onboarding.${stage}.body`)}
+      >
+        {step === LOCATION_STEP && !oneButton && (
+          <PillButton
+            kind="quiet"
+            icon="open-outline"
+            label={t('data.page')}
+            onPress={openPrivacyPage}
+          />
+        )}
+      </Intro>
       {stage === 'language' && <LanguageChoice />}
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ step: { flex: 1, textAlign: 'center' } });
+const styles = StyleSheet.create({
+  corner: { width: TOUCH_SIZE },
+  step: { flex: 1, textAlign: 'center' },
+});

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { reportStatus } from '../../core/position/reportStatus.ts';
 import { usePhoneNow } from '../../state/clock.ts';
@@ -8,17 +9,19 @@ import { useStored } from '../../state/device/stored.ts';
 import { useDeviceSyncState } from '../../state/device/sync.ts';
 import { openSystemSettings } from '../../state/platform/systemSettings.ts';
 import {
-  switchCurrentPosition,
+  enableCurrentPosition,
   useFollowsInBackground,
 } from '../../state/position/currentPosition.ts';
 import { useUserPosition } from '../../state/position/location.ts';
 import {
   askAlways,
   askWhileUsing,
+  canAsk,
   canBecomeAlways,
   useLocationAccess,
 } from '../../state/position/locationAccess.ts';
 import { Card, CardBody } from '../kit/Card.tsx';
+import { Confirm } from '../kit/Confirm.tsx';
 import { Notice } from '../kit/Notice.tsx';
 import { Row } from '../kit/Row.tsx';
 import { Toggle } from '../kit/Toggle.tsx';
@@ -42,11 +45,11 @@ function PositionStatus(): ReactElement {
   return <ThreatStatus lat={point.lat} lon={point.lon} radiusKm={currentPosRadiusKm} />;
 }
 
-function FollowWarning(): ReactElement | null {
+function FollowWarning({ onAllowAlways }: { onAllowAlways: () => void }): ReactElement | null {
   const { t } = useTranslation();
   const access = useLocationAccess();
   const follows = useFollowsInBackground();
-  if (access === 'unasked') {
+  if (canAsk(access)) {
     return (
       <Notice
         message={t('position.unasked')}
@@ -55,10 +58,7 @@ function FollowWarning(): ReactElement | null {
     );
   }
   if (follows !== false) return null;
-  const action = {
-    label: t('position.allowAlways'),
-    onPress: () => void askAlways(openSystemSettings),
-  };
+  const action = { label: t('position.allowAlways'), onPress: onAllowAlways };
   return (
     <Notice
       quiet
@@ -72,9 +72,25 @@ function FollowWarning(): ReactElement | null {
 export function CurrentPosition(): ReactElement {
   const { t } = useTranslation();
   const { currentPosEnabled: on, currentPosRadiusKm } = useSettings();
-  const denied = useLocationAccess() === 'denied';
+  const access = useLocationAccess();
+  // With the toggle on, an askable permission is one that has lapsed.
+  const denied = access === 'denied' || (access === 'askable' && !on);
   const syncState = useDeviceSyncState();
-  const wayOut = useSettingsWayOut();
+  const viaSettings = useSettingsWayOut();
+  const [disclosing, setDisclosing] = useState(false);
+
+  /** Google wants our own words before its prompt. Apple's prompt carries them. */
+  function offerAlways(otherwise?: () => void): void {
+    if (Platform.OS === 'android') setDisclosing(true);
+    else void askAlways(otherwise);
+  }
+
+  async function switchTo(wanted: boolean): Promise<void> {
+    if (!wanted) changeSettings({ currentPosEnabled: false });
+    else if (await enableCurrentPosition()) offerAlways();
+  }
+
+  const viaPrompt = { action: { label: t('position.allow'), onPress: () => switchTo(true) } };
   return (
     <Card>
       <Row
@@ -82,12 +98,7 @@ export function CurrentPosition(): ReactElement {
         label={t('position.name')}
         hint={on || denied ? undefined : t('position.off')}
       >
-        <Toggle
-          label={t('position.name')}
-          on={on}
-          disabled={denied}
-          onChange={switchCurrentPosition}
-        />
+        <Toggle label={t('position.name')} on={on} disabled={denied} onChange={switchTo} />
       </Row>
       <CardBody testID="current-position">
         {denied && (
@@ -95,11 +106,11 @@ export function CurrentPosition(): ReactElement {
             quiet
             icon="information-circle-outline"
             message={t('position.denied')}
-            {...wayOut}
+            {...(access === 'askable' ? viaPrompt : viaSettings)}
           />
         )}
         {on && <PositionStatus />}
-        {on && <FollowWarning />}
+        {on && <FollowWarning onAllowAlways={() => offerAlways(openSystemSettings)} />}
         {!denied && (
           <RadiusPicker
             label={t('position.radius')}
@@ -107,7 +118,18 @@ export function CurrentPosition(): ReactElement {
             onChange={(km) => changeSettings({ currentPosRadiusKm: km })}
           />
         )}
-        {on && <SyncMark state={syncState} />}
+        {(on || syncState !== 'synced') && <SyncMark state={syncState} />}
+        {disclosing && (
+          <Confirm
+            kind="quiet"
+            title={t('onboarding.always.title')}
+            body={t('onboarding.always.body')}
+            cancel={t('onboarding.skip')}
+            confirm={t('onboarding.next')}
+            onConfirm={() => (setDisclosing(false), askAlways(openSystemSettings))}
+            onCancel={() => setDisclosing(false)}
+          />
+        )}
       </CardBody>
     </Card>
   );

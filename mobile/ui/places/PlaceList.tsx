@@ -13,8 +13,10 @@ import { PillButton } from '../kit/PillButton.tsx';
 import { DeliveryWarnings, EditWarnings } from '../shell/Warnings.tsx';
 import { CurrentPosition } from './CurrentPosition.tsx';
 import { PlaceRow } from './PlaceRow.tsx';
+import { UnsentMark } from './SyncMark.tsx';
+import { WaitingForm } from './WaitingForm.tsx';
 
-const openForm = (): void => router.push('/place');
+const openForm = (): void => router.navigate('/place');
 
 export function PlaceList(): ReactElement {
   const { t } = useTranslation();
@@ -25,17 +27,16 @@ export function PlaceList(): ReactElement {
         raised
         icon="time-outline"
         label={t('alert.history')}
-        onPress={() => router.push('/history')}
+        onPress={() => router.navigate('/history')}
       />
-      {places.length > 0 && (
-        <IconButton raised icon="add" label={t('places.add')} onPress={openForm} />
-      )}
+      <IconButton raised icon="add" label={t('places.add')} onPress={openForm} />
     </>
   );
   return (
-    <TabPage title={t('tabs.places')} actions={actions}>
+    <TabPage title={t('tabs.places')} mark={<UnsentMark />} actions={actions}>
       <DeliveryWarnings />
       <EditWarnings />
+      <WaitingForm />
       <CurrentPosition />
       <Card label={t('places.saved')}>
         {places.map((place) => (

@@ -1,9 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { canHibernate } from '../../state/platform/hibernation.ts';
 import { openSystemSettings } from '../../state/platform/systemSettings.ts';
-import { askWhileUsing, useLocationAccess } from '../../state/position/locationAccess.ts';
-import { askForNotifications, useNotificationAccess } from '../../state/push/access.ts';
+import {
+  askWhileUsing,
+  useLocationAccess,
+  type LocationAccess,
+} from '../../state/position/locationAccess.ts';
+import {
+  askForNotifications,
+  useNotificationAccess,
+  type NotificationAccess,
+} from '../../state/push/access.ts';
 import { Card } from '../kit/Card.tsx';
 import type { IconName } from '../kit/Icon.tsx';
 import { Row, ButtonRow } from '../kit/Row.tsx';
@@ -11,15 +20,23 @@ import { Row, ButtonRow } from '../kit/Row.tsx';
 interface Props {
   icon: IconName;
   subject: 'notifications' | 'location';
-  access: 'granted' | 'always' | 'whileUsing' | 'denied' | 'unasked' | null;
+  access: NotificationAccess | LocationAccess | null;
   ask: () => unknown;
 }
 
 /** A permission never asked for is not listed in the system's settings, so its row asks. */
 function PermissionRow({ icon, subject, access, ask }: Props): ReactElement {
   const { t } = useTranslation('app', { keyPrefix: 'settings.permissions' });
-  const words = { icon, label: t(subject), hint: access ? t(access) : '–' };
-  return access === 'unasked' ? <ButtonRow {...words} onPress={ask} /> : <Row {...words} />;
+  const words = {
+    icon,
+    label: t(subject),
+    hint: access ? t(access === 'askable' ? 'denied' : access) : '–',
+  };
+  return access === 'unasked' || access === 'askable' ? (
+    <ButtonRow {...words} onPress={ask} />
+  ) : (
+    <Row {...words} />
+  );
 }
 
 export function Permissions(): ReactElement {
@@ -39,6 +56,14 @@ export function Permissions(): ReactElement {
         access={useLocationAccess()}
         ask={askWhileUsing}
       />
+      {canHibernate() && (
+        <ButtonRow
+          icon="bed-outline"
+          label={t('hibernation.title')}
+          hint={t('hibernation.body')}
+          onPress={openSystemSettings}
+        />
+      )}
       {openSystemSettings ? (
         <ButtonRow {...system} onPress={openSystemSettings} />
       ) : (

@@ -9,10 +9,13 @@ import { Choices } from '../kit/Choices.tsx';
 import { LevelBadge } from '../kit/LevelBadge.tsx';
 import { TabPage } from '../kit/Page.tsx';
 import { Row, ButtonRow } from '../kit/Row.tsx';
+import { UnsentMark } from '../places/SyncMark.tsx';
 import { EditWarnings } from '../shell/Warnings.tsx';
 import { LanguageChoice } from './LanguageChoice.tsx';
 import { NightMode } from './NightMode.tsx';
 import { Permissions } from './Permissions.tsx';
+import { TestAlert } from './TestAlert.tsx';
+import { YourData } from './YourData.tsx';
 
 const DELIVERY_ICONS = {
   silent: 'chatbox-outline',
@@ -25,7 +28,7 @@ export function SettingsList(): ReactElement {
   const { t } = useTranslation();
   const settings = useSettings();
   return (
-    <TabPage title={t('tabs.settings')}>
+    <TabPage title={t('tabs.settings')} mark={<UnsentMark />}>
       <EditWarnings />
       <Choices
         label={t('delivery.title')}
@@ -38,6 +41,8 @@ export function SettingsList(): ReactElement {
         value={settings.deliveryMode}
         onChange={(deliveryMode) => changeSettings({ deliveryMode })}
       />
+      {/* What a test found holds for the mode that it was sent in. */}
+      <TestAlert key={settings.deliveryMode} />
       <Choices
         label={t('settings.intensity.title')}
         options={ALERT_INTENSITIES.map((value) => ({
@@ -61,9 +66,10 @@ export function SettingsList(): ReactElement {
         <ButtonRow
           icon="information-circle-outline"
           label={t('about.title')}
-          onPress={() => router.push('/about')}
+          onPress={() => router.navigate('/about')}
         />
       </Card>
+      <YourData />
     </TabPage>
   );
 }

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { SERVER_URL } from '../../core/api/request.ts';
 import { useStorageStatus, writeStoredState } from '../../state/device/stored.ts';
-import { sync, useHasFailedChanges } from '../../state/device/sync.ts';
+import { sync, useOverallSyncState } from '../../state/device/sync.ts';
 import { useOnline } from '../../state/platform/connection.ts';
 import { openSystemSettings } from '../../state/platform/systemSettings.ts';
 import { askForNotifications, useNotificationAccess } from '../../state/push/access.ts';
@@ -46,11 +46,28 @@ export function DeliveryWarnings(): ReactElement {
   );
 }
 
+/** Most changes are sent sooner, and a notice for each would make the page jump. */
+const SLOW_SYNC_MS = 2000;
+
+function useHasLasted(condition: boolean, forMs: number): boolean {
+  const [lasted, setLasted] = useState(false);
+  useEffect(() => {
+    if (!condition) return;
+    const timer = setTimeout(() => setLasted(true), forMs);
+    return () => {
+      clearTimeout(timer);
+      setLasted(false);
+    };
+  }, [condition, forMs]);
+  return condition && lasted;
+}
+
 /** What keeps an edit from taking effect. */
 export function EditWarnings(): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const syncFailed = useHasFailedChanges();
+  const syncState = useOverallSyncState();
+  const slow = useHasLasted(syncState === 'pending', SLOW_SYNC_MS);
   const writeFailed = useStorageStatus((status) => status.lastWriteFailed);
   const label = t('common.retry');
   return (
@@ -59,7 +76,8 @@ export function EditWarnings(): ReactElement {
         <Notice message={t('warnings.writeFailed')} action={{ label, onPress: writeStoredState }} />
       )}
       {!online && <Notice quiet icon="cloud-offline-outline" message={t('warnings.offline')} />}
-      {online && syncFailed && (
+      {online && slow && <Notice quiet icon="time-outline" message={t('warnings.syncSlow')} />}
+      {online && syncState === 'failed' && (
         <Notice message={t('warnings.syncFailed')} action={{ label, onPress: sync }} />
       )}
     </>
