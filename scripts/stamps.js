@@ -39,7 +39,7 @@ function filesAt(path) {
 /**
  * Call it before building, and `save` after, so that an edit made meanwhile is not missed.
  * @param {keyof typeof BUILDS} name
- * @returns {{ current: boolean, save: () => void }}
+ * @returns {{ digest: string, current: boolean, save: () => void }}
  */
 export function stampOf(name) {
   const { output, sources } = BUILDS[name];
@@ -49,6 +49,7 @@ export function stampOf(name) {
   const digest = hash.digest('hex');
   const stamp = join(ROOT, `dist/.${name}-sources`);
   return {
+    digest,
     current:
       existsSync(join(ROOT, output)) && existsSync(stamp) && readFileSync(stamp, 'utf8') === digest,
     save: () => writeFileSync(stamp, digest),
