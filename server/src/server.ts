@@ -6,13 +6,13 @@ import type { FeedChoice } from './feeds/feed.ts';
 import { createApi } from './http/createApi.ts';
 import type { Ingest } from './leader/ingest.ts';
 import { leadWhenPossible } from './leader/lead.ts';
+import { keepRetention } from './leader/retention.ts';
 import { messageOf, type Log } from './log.ts';
 import type { Senders } from './push/sender.ts';
 import { Published } from './runs/published.ts';
 import type { Settings } from './settings.ts';
 import { loadNote, saveNote } from './store/notes.ts';
 import type { Store } from './store/store.ts';
-import { redatePositions } from './store/targets.ts';
 
 export interface ServerDeps {
   host: string;
@@ -47,10 +47,13 @@ export async function startServer(deps: ServerDeps): Promise<Server> {
     );
   }
   const time = new ServerTime(choice.mode, deps.wallNow);
-  const published = new Published(store, choice.mode, log, async (latestMs) => {
-    if (time.follow(latestMs)) await redatePositions(db, latestMs);
-  });
-  const alerts = new AlertService({ db, published, senders, time, log });
+  const published = new Published(
+    store,
+    choice.mode,
+    log,
+    async (latestMs) => void time.follow(latestMs),
+  );
+  const alerts = new AlertService({ store, published, senders, time, log });
   let onStarted!: () => void;
   const started = new Promise<void>((resolve) => (onStarted = resolve));
 
@@ -63,15 +66,13 @@ export async function startServer(deps: ServerDeps): Promise<Server> {
   });
 
   const stopping = new AbortController();
-  const leading = leadWhenPossible(
-    { ...deps, published, alerts, time, onStarted },
-    stopping.signal,
-  );
+  const leading = leadWhenPossible({ ...deps, published, alerts, onStarted }, stopping.signal);
+  const purging = keepRetention(deps, stopping.signal);
   return {
     url: `http://${host.includes(':') ? `[${host}]` : host}:${(api.server.address() as AddressInfo).port}`,
     async stop() {
       stopping.abort();
-      await Promise.all([leading, api.close()]);
+      await Promise.all([leading, purging, api.close()]);
     },
   };
 }

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-const address = (fallback: string): z.ZodType<string> =>
-  z
-    .url({ protocol: /^https?$/, error: 'expected an http or https address' })
-    .transform((url) => url.replace(/\/+$/, ''))
-    .default(fallback);
+const webAddress = z
+  .url({ protocol: /^https?$/, error: 'expected an http or https address' })
+  .transform((url) => url.replace(/\/+$/, ''));
+
+const address = (fallback: string): z.ZodType<string> => webAddress.default(fallback);
 
 const count = (fallback: number): z.ZodType<number> =>
   z.coerce
@@ -39,7 +39,9 @@ const settingsSchema = z.strictObject({
   STORM_ALERT_APNS_ENVIRONMENT: z
     .enum(['production', 'sandbox'], 'expected production or sandbox')
     .default('production'),
+  STORM_ALERT_APNS_URL: webAddress.optional(),
   STORM_ALERT_FCM_KEY_FILE: z.string().optional(),
+  STORM_ALERT_FCM_URL: address('https://fcm.googleapis.com'),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

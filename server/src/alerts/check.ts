@@ -1,66 +1,63 @@
 import { setImmediate as yieldTurn } from 'node:timers/promises';
 
-import {
-  ALERT_INTENSITIES,
-  etaMinutesOf,
-  courseOf,
-  type StormCell,
-  type Course,
-} from '@storm-alert/domain';
+import { ALERT_INTENSITIES, courseOf, type Course, type StormCell } from '@storm-alert/domain';
 
-import { saveAlertCells } from '../store/newAlerts.ts';
-import type { Db } from '../store/tables.ts';
+import { addAlerts, saveAlertCells } from '../store/newAlerts.ts';
+import type { Store } from '../store/store.ts';
 import { activeTargetsAfter } from '../store/targets.ts';
-import { issueAlerts, type Match, type Moment } from './issue.ts';
+import { alertsFor, type Moment } from './issue.ts';
 import { matchTargets, PAGE_SIZE } from './match.ts';
 
-const BATCH = 200;
+/** About this many matches are decided in one transaction, and requests are served in between. */
+const BATCH = 300;
 
-/** Lower is more urgent: the sooner ETA, then the stronger cell, then the sooner minute. */
-function urgencyOf({ cell }: Course, contact: number): number {
-  return (etaMinutesOf(contact) * 4 + (4 - cell.intensity)) * 61 + Math.floor(contact);
-}
+/** The cells that reach any of a device's targets, by device. */
+type Threatened = Map<string, Set<Course>>;
 
-async function matchesByUrgency(
-  db: Db,
+/** In order of device, which is the order that the store lies in. */
+async function* threatenedDevices(
+  { db }: Store,
   courses: readonly Course[],
-  nowMs: number,
-): Promise<Match[]> {
-  const ranks: Match[][] = [];
-  let page = await activeTargetsAfter(db, 0, PAGE_SIZE, nowMs);
+  wallMs: number,
+): AsyncGenerator<Threatened> {
+  let batch: Threatened = new Map();
+  let size = 0;
+  let page = await activeTargetsAfter(db, '', PAGE_SIZE, wallMs);
   while (page.length > 0) {
-    matchTargets(page, courses, ({ serial }, course, contact) =>
-      (ranks[urgencyOf(course, contact)] ??= []).push({ serial, course }),
-    );
+    const reaching: Course[][] = [];
+    matchTargets(page, courses, (index, course) => (reaching[index] ??= []).push(course));
+    for (const [index, { deviceId }] of page.entries()) {
+      const found = reaching[index];
+      if (!found) continue;
+      if (size >= BATCH && !batch.has(deviceId)) {
+        yield batch;
+        [batch, size] = [new Map(), 0];
+      }
+      batch.set(deviceId, new Set([...(batch.get(deviceId) ?? []), ...found]));
+      size += found.length;
+    }
     await yieldTurn();
-    page = await activeTargetsAfter(db, page.at(-1)!.serial, PAGE_SIZE, nowMs);
+    page = await activeTargetsAfter(db, page.at(-1)!.deviceId, PAGE_SIZE, wallMs);
   }
-  return ([] as Match[]).concat(...Object.values(ranks));
+  if (size > 0) yield batch;
 }
 
-/** The spec's trigger for one frame. `onStored` follows each batch, so that sending starts at once. */
-export async function checkFrame(
-  db: Db,
+/** The spec's trigger for one frame. It yields the number stored after each batch. */
+export async function* checkFrame(
+  store: Store,
   cells: readonly StormCell[],
   moment: Moment,
-  onStored: () => void,
-): Promise<number> {
-  const courses = cells
-    .filter(({ intensity }) => intensity >= ALERT_INTENSITIES[0])
-    .map((cell) => courseOf(cell));
-  const matches = courses.length > 0 ? await matchesByUrgency(db, courses, moment.nowMs) : [];
-  if (matches.length === 0) return 0;
-
-  const matched = new Set<StormCell>();
-  for (const { course } of matches) matched.add(course.cell);
-  await saveAlertCells(db, moment.frameMs, [...matched]);
-
-  let issued = 0;
-  for (let from = 0; from < matches.length; from += BATCH) {
-    const stored = await issueAlerts(db, matches.slice(from, from + BATCH), moment);
-    if (stored > 0) onStored();
-    issued += stored;
+): AsyncGenerator<number> {
+  const storms = cells.filter(({ intensity }) => intensity >= ALERT_INTENSITIES[0]);
+  if (storms.length === 0) return;
+  const courses = storms.map((cell) => courseOf(cell));
+  let cellsSaved;
+  for await (const batch of threatenedDevices(store, courses, moment.wallMs)) {
+    // All of them, since a list of those that matched would tell where the targets are.
+    await (cellsSaved ??= saveAlertCells(store.db, storms, moment));
+    yield await addAlerts(store, [...batch.keys()], moment, (device) =>
+      alertsFor(device, batch.get(device.id)!, moment),
+    );
     await yieldTurn();
   }
-  return issued;
 }

@@ -10,14 +10,8 @@ import {
 } from '@storm-alert/domain';
 
 import type { Ancestry } from '../nowcast/ancestry.ts';
-import { recentAlerts, saveAlerts, targetsWithDevices } from '../store/newAlerts.ts';
-import type { AlertRow, Db } from '../store/tables.ts';
+import type { NewAlert, Subscriber } from '../store/newAlerts.ts';
 import { decide, isNight } from './rules.ts';
-
-export interface Match {
-  serial: number;
-  course: Course;
-}
 
 export interface Moment {
   frameMs: number;
@@ -26,72 +20,63 @@ export interface Moment {
   wallMs: number;
 }
 
-/**
- * Stores the alerts that a batch of matches calls for, in its order, and resolves to their number.
- * Each target is read again, since it may have been changed or deleted since it matched.
- */
-export async function issueAlerts(
-  db: Db,
-  matches: readonly Match[],
-  moment: Moment,
-): Promise<number> {
-  const { frameMs, ancestry, nowMs, wallMs } = moment;
-  const found = await targetsWithDevices(
-    db,
-    matches.map(({ serial }) => serial),
-  );
-  if (found.length === 0) return 0;
-  const targets = new Map(found.map((target) => [target.serial, target]));
-  const history = await recentAlerts(
-    db,
-    found.map(({ deviceId }) => deviceId),
-    frameMs,
+/** The alerts that these cells call for on one device. */
+export function alertsFor(
+  device: Subscriber,
+  courses: Iterable<Course>,
+  { frameMs, ancestry, nowMs, wallMs }: Moment,
+): NewAlert[] {
+  const threats = [];
+  for (const course of courses) {
+    for (const target of device.targets) {
+      if (course.cell.intensity < target.minIntensity) continue;
+      const contact = contactMinutes(course, target.lat, target.lon, target.radiusKm);
+      if (contact < Infinity) threats.push({ target, course, contact });
+    }
+  }
+  threats.sort(
+    (a, b) => b.course.cell.intensity - a.course.cell.intensity || a.contact - b.contact,
   );
 
-  const alerts: Omit<AlertRow, 'serial'>[] = [];
-  for (const { serial, course } of matches) {
-    const target = targets.get(serial);
+  const night = isNight(device, wallMs);
+  const reachable = device.pushToken !== null;
+  const loudly = night && device.deliveryMode !== 'voice' ? 'sound' : device.deliveryMode;
+  const past = [...device.past];
+  const alerts: NewAlert[] = [];
+  for (const { target, course, contact } of threats) {
     const { id: cellId, intensity } = course.cell;
-    if (!target?.alertsOn || intensity < target.minIntensity) continue;
-    const { id: targetId, deviceId, lat, lon, radiusKm, deliveryMode } = target;
-    const contact = contactMinutes(course, lat, lon, radiusKm);
-    if (contact === Infinity) continue;
-    const past = history.get(deviceId)!;
+    const { lat, lon } = target;
+    const etaMinutes = etaMinutesOf(contact);
+    const ancestors = ancestry[cellId] ?? [];
     const verdict = decide(
-      {
-        targetId,
-        cellId,
-        ancestors: ancestry[cellId] ?? [],
-        intensity,
-        frameMs,
-        deliveryMode,
-        night: isNight(target, wallMs),
-      },
+      { target, cellId, ancestors, intensity, etaMinutes, frameMs, night, reachable },
       past,
     );
     if (verdict === 'repeat') continue;
-    const alert = {
+    const alert: NewAlert = {
       id: randomUUID(),
-      deviceId,
-      targetId,
+      deviceId: device.id,
+      platform: device.platform,
+      targetId: target.id,
       placeName: target.name,
       lat,
       lon,
-      radiusKm,
+      reportedMs: target.reportedMs,
+      radiusKm: target.radiusKm,
       cellId,
-      frameMs,
       intensity: intensity as AlertIntensity,
-      etaMinutes: etaMinutesOf(contact),
+      etaMinutes,
       contactMs: contactTimeMs(course.cell, contact),
       distanceKm: Math.round(10 * distanceKm(course, lat, lon)) / 10,
+      frameMs,
       issuedMs: nowMs,
-      platform: target.platform,
-      ...(verdict === 'suppressed'
-        ? { delivery: 'silent' as const, outcome: verdict }
-        : { delivery: verdict, outcome: null }),
+      storedMs: wallMs,
+      delivery: verdict === 'news' ? loudly : 'silent',
+      quiet: verdict === 'quiet' ? 1 : 0,
+      outcome: verdict === 'suppressed' ? verdict : 'waiting',
     };
     alerts.push(alert);
     past.push(alert);
   }
-  return saveAlerts(db, alerts);
+  return alerts;
 }

@@ -19,7 +19,7 @@ const WIDEST_KM = Math.max(...RADII_KM) + 0.001;
 export function matchTargets(
   targets: readonly TargetPoint[],
   courses: readonly Course[],
-  onMatch: (target: TargetPoint, course: Course, contact: number) => void,
+  onMatch: (index: number, course: Course) => void,
 ): void {
   const index = new KDBush(targets.length);
   for (const { lon, lat } of targets) index.add(lon, lat);
@@ -43,7 +43,7 @@ export function matchTargets(
       const target = targets[at]!;
       if (course.cell.intensity < target.minIntensity) continue;
       const contact = contactMinutes(course, target.lat, target.lon, target.radiusKm);
-      if (contact < Infinity) onMatch(target, course, contact);
+      if (contact < Infinity) onMatch(at, course);
     }
   }
 }

@@ -1,15 +1,12 @@
 import { alertDetailSchema, alertsReplySchema, testAlertReplySchema } from '@storm-alert/domain';
 
-import { sendTestAlert } from '../alerts/testAlert.ts';
 import { findAlert, listAlerts } from '../store/alerts.ts';
 import type { Api, ApiDeps } from './api.ts';
 import { idParams as params, requireDevice, security } from './auth.ts';
 import { Refused } from './errors.ts';
 import { limitOf } from './limits.ts';
 
-export function alertRoutes(api: Api, deps: ApiDeps): void {
-  const { db, time } = deps;
-
+export function alertRoutes(api: Api, { db, alerts, time }: ApiDeps): void {
   api.get(
     '/alerts',
     { schema: { security, response: { 200: alertsReplySchema } } },
@@ -46,7 +43,7 @@ export function alertRoutes(api: Api, deps: ApiDeps): void {
       async (request, reply) => {
         const device = await requireDevice(db, request);
         await countTest(request, reply);
-        return { outcome: await sendTestAlert(deps, device) };
+        return { outcome: await alerts.sendTest(device) };
       },
     );
   });

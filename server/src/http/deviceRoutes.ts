@@ -56,6 +56,7 @@ export function deviceRoutes(api: Api, { db, settings: limits, time }: ApiDeps):
         ...credential,
         nightMode: settings.nightMode ? 1 : 0,
         currentPosEnabled: settings.currentPosEnabled ? 1 : 0,
+        quietChannel: quietChannel ? 1 : 0,
         timeZone,
         clockOffsetMs: Date.parse(clientTime) - time.wallMs,
         heardMs: time.wallMs,

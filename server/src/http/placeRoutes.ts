@@ -10,9 +10,10 @@ import {
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
+import { deleteTarget } from '../store/erase.ts';
 import {
   currentTargetId,
-  deleteTarget,
+  deletePlace,
   listPlaces,
   savePlace,
   savePosition,
@@ -58,7 +59,7 @@ export function placeRoutes(api: Api, { db, time }: ApiDeps): void {
   );
 
   api.delete('/places/:id', { onRequest, schema: { security, params } }, async (request, reply) => {
-    await deleteTarget(db, credentialOf(request).id, request.params.id);
+    await deletePlace(db, credentialOf(request).id, request.params.id, time.wallMs);
     return reply.code(204).send();
   });
 
@@ -72,7 +73,7 @@ export function placeRoutes(api: Api, { db, time }: ApiDeps): void {
         await deleteTarget(db, id, currentTargetId(id));
         throw new Refused(422, OUTSIDE_COVERAGE);
       }
-      await savePosition(db, id, request.body, time);
+      await savePosition(db, id, request.body, time.wallMs);
       return reply.code(204).send();
     },
   );

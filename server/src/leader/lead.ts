@@ -1,13 +1,12 @@
 import { toIso } from '@storm-alert/domain';
 
 import type { AlertService } from '../alerts/alertService.ts';
-import { repeat, wallClock, type ServerTime } from '../clock.ts';
+import { repeat, wallClock } from '../clock.ts';
 import { messageOf, type Log } from '../log.ts';
 import type { Published } from '../runs/published.ts';
 import { latestOf } from '../runs/run.ts';
 import type { Store } from '../store/store.ts';
 import type { Ingest, IngestHost } from './ingest.ts';
-import { retention } from './retention.ts';
 
 const TRY_LEAD_EVERY_MS = 2000;
 
@@ -16,14 +15,12 @@ interface Deps {
   published: Published;
   alerts: AlertService;
   ingest: Ingest;
-  time: ServerTime;
   log: Log;
   /** Called once there is nothing more to wait for before answering with radar. */
   onStarted: () => void;
 }
 
-function hostOf({ store, published, alerts, time, log, onStarted }: Deps): IngestHost {
-  const purgeIfDue = retention(store.db, time, log);
+function hostOf({ published, alerts, log, onStarted }: Deps): IngestHost {
   return {
     async publish(publication, cycleMs) {
       const before = await published.current();
@@ -32,7 +29,6 @@ function hostOf({ store, published, alerts, time, log, onStarted }: Deps): Inges
       const { timeMs } = latestOf(publication.run);
       if (before && latestOf(before).timeMs === timeMs) return;
       const issued = await alerts.check(publication.run);
-      await purgeIfDue();
       log.info(
         `Published ${toIso(timeMs)} in ${cycleMs} ms; ${issued} new alert${issued === 1 ? '' : 's'}.`,
       );
@@ -56,6 +52,7 @@ async function leadWhile(deps: Deps, signal: AbortSignal): Promise<void> {
     published.standBy();
     ended.abort();
     await sending;
+    alerts.standBy();
   }
 }
 

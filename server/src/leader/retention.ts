@@ -1,21 +1,25 @@
-import { HOUR_MS } from '@storm-alert/domain';
-
-import type { ServerTime } from '../clock.ts';
+import { repeat, wallClock } from '../clock.ts';
 import { messageOf, type Log } from '../log.ts';
 import { purge } from '../store/purge.ts';
-import type { Db } from '../store/tables.ts';
+import type { Store } from '../store/store.ts';
 
-/** Gives a function that purges the store, unless it did so within the hour. It never rejects. */
-export function retention(db: Db, time: ServerTime, log: Log): () => Promise<void> {
-  let purgedMs = -Infinity;
-  return async () => {
-    const { nowMs, wallMs } = time;
-    if (nowMs - purgedMs < HOUR_MS) return;
+const EVERY_MS = 2000;
+
+/** Erases what is due until the signal aborts, whatever the radar does. */
+export function keepRetention(
+  { store, wallNow, log }: { store: Store; wallNow: () => number; log: Log },
+  signal: AbortSignal,
+): Promise<void> {
+  let failing = false;
+  return repeat(wallClock, signal, async () => {
     try {
-      await purge(db, { nowMs, wallMs });
-      purgedMs = nowMs;
+      await purge(store.db, wallNow());
+      await store.scrub();
+      failing = false;
     } catch (error) {
-      log.warn(`Old data could not be purged: ${messageOf(error)}`);
+      if (!failing) log.warn(`Old data could not be purged: ${messageOf(error)}`);
+      failing = true;
     }
-  };
+    return EVERY_MS;
+  });
 }

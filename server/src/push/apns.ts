@@ -1,7 +1,15 @@
-import apn from '@parse/node-apn';
-import { IOS_VIBRATE_SOUND, type DeliveryMode } from '@storm-alert/domain';
+import { sign } from 'node:crypto';
 
-import { PUSH_TIMEOUT_MS, type Sender } from './sender.ts';
+import { IOS_VIBRATE_SOUND, MINUTE_MS, type DeliveryMode } from '@storm-alert/domain';
+
+import { PATIENCE } from './connection.ts';
+import { ConnectionPool } from './connectionPool.ts';
+import { PushFault, type FaultKind, type Sender } from './sender.ts';
+
+export const APNS_URL = {
+  production: 'https://api.push.apple.com',
+  sandbox: 'https://api.sandbox.push.apple.com',
+};
 
 const SOUND: Record<DeliveryMode, string | undefined> = {
   silent: undefined,
@@ -10,41 +18,71 @@ const SOUND: Record<DeliveryMode, string | undefined> = {
   voice: 'default',
 };
 const GONE = 410;
+/** A 403 is about our key, and comes before the notification is looked at. */
+const FAULT_KIND: Record<number, FaultKind> = { 400: 'device', 403: 'unread', 413: 'device' };
+/** Apple refuses a token that is renewed within 20 minutes, or is over an hour old. */
+const RENEW_AFTER_MS = 40 * MINUTE_MS;
 
-export function apnsSender(topic: string, options: apn.ProviderOptions): Sender {
-  const provider = new apn.Provider({
-    requestTimeout: PUSH_TIMEOUT_MS,
-    connectionRetryLimit: 0,
-    ...options,
-  });
+export interface AppleAccount {
+  url: string;
+  topic: string;
+  key: string;
+  keyId: string;
+  teamId: string;
+}
+
+function providerToken({ key, keyId, teamId }: AppleAccount, nowMs: number): string {
+  const signed = [
+    { alg: 'ES256', kid: keyId },
+    { iss: teamId, iat: Math.floor(nowMs / 1000) },
+  ]
+    .map((part) => Buffer.from(JSON.stringify(part)).toString('base64url'))
+    .join('.');
+  const signature = sign('sha256', Buffer.from(signed), { key, dsaEncoding: 'ieee-p1363' });
+  return `${signed}.${signature.toString('base64url')}`;
+}
+
+export function apnsSender(account: AppleAccount, patience = PATIENCE): Sender {
+  const pool = new ConnectionPool('APNs', account.url, patience);
+  let [authorization, signedMs] = ['', -Infinity];
   return {
     name: 'apns',
     async send(token, { title, body, alert, collapseId, lifetimeSeconds }) {
       // The token becomes part of the request's path.
-      if (!/^[\da-f]+$/i.test(token)) throw new Error('the token is not hexadecimal');
-      const notification = Object.assign(new apn.Notification(), {
-        topic,
-        collapseId,
-        id: alert.id,
-        pushType: 'alert',
-        expiry: Math.floor(Date.now() / 1000) + lifetimeSeconds,
+      if (!/^[\da-f]+$/i.test(token)) throw new PushFault('device', 'the token is not hexadecimal');
+      const nowMs = Date.now();
+      if (Math.abs(nowMs - signedMs) > RENEW_AFTER_MS)
+        [authorization, signedMs] = [`bearer ${providerToken(account, nowMs)}`, nowMs];
+      const reply = await pool.post(
+        {
+          ':path': `/3/device/${token}`,
+          authorization,
+          'apns-topic': account.topic,
+          'apns-push-type': 'alert',
+          'apns-id': alert.id,
+          'apns-collapse-id': collapseId,
+          // APNs keeps one notification for a phone that is offline: never a quiet one.
+          'apns-expiration': alert.quiet ? 0 : Math.floor(nowMs / 1000) + lifetimeSeconds,
+        },
         // expo-notifications hands the app only an object under the top-level key "body".
-        rawPayload: {
+        JSON.stringify({
           aps: {
             alert: { title, body },
             sound: SOUND[alert.delivery],
-            'interruption-level': 'time-sensitive',
+            'interruption-level': alert.quiet ? 'passive' : 'time-sensitive',
           },
           body: alert,
-        },
-      });
-      const [failure] = (await provider.send(notification, token)).failed;
-      if (!failure) return 'delivered';
-      if (Number(failure.status) === GONE) return 'dead_token';
-      throw new Error(
-        `APNs ${failure.status ?? 'not reached'}: ${failure.response?.reason ?? failure.error?.message}`,
+        }),
+      );
+      if (reply.status === 200) return 'delivered';
+      if (reply.status === GONE) return 'dead_token';
+      const reason = /"reason"\s*:\s*"(\w+)"/.exec(reply.body)?.[1] ?? 'no reason given';
+      throw new PushFault(
+        FAULT_KIND[reply.status] ?? 'service',
+        `APNs ${reply.status}: ${reason}`,
+        reply.retryAfterMs,
       );
     },
-    close: async () => provider.shutdown(),
+    close: () => pool.close(),
   };
 }

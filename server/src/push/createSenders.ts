@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { messageOf } from '../log.ts';
 import type { Settings } from '../settings.ts';
+import { APNS_URL, apnsSender } from './apns.ts';
 import { recordingSender } from './recording.ts';
 import type { Sender, Senders } from './sender.ts';
 
@@ -36,22 +37,20 @@ function readKeyFile<T>(
 const checkedKey = (pem: string): string =>
   String(createPrivateKey(pem).export({ type: 'pkcs8', format: 'pem' }));
 
-async function iosSender(settings: Settings): Promise<Sender | undefined> {
+function iosSender(settings: Settings): Sender | undefined {
   const [file, keyId, teamId, topic] = APNS_SETTINGS.map((name) => settings[name]);
   const missing = APNS_SETTINGS.filter((name) => !settings[name]);
   if (missing.length === APNS_SETTINGS.length) return undefined;
   if (!file || !keyId || !teamId || !topic)
     throw new Error(`Apple's push service also needs ${missing.join(', ')}.`);
   const key = readKeyFile(APNS_SETTINGS[0], file, 'a .p8 private key', checkedKey);
-  const { apnsSender } = await import('./apns.ts');
-  return apnsSender(topic, {
-    token: { key, keyId, teamId },
-    production: settings.STORM_ALERT_APNS_ENVIRONMENT === 'production',
-  });
+  const url = settings.STORM_ALERT_APNS_URL ?? APNS_URL[settings.STORM_ALERT_APNS_ENVIRONMENT];
+  return apnsSender({ url, topic, key, keyId, teamId });
 }
 
 async function androidSender({
   STORM_ALERT_FCM_KEY_FILE: file,
+  STORM_ALERT_FCM_URL: url,
 }: Settings): Promise<Sender | undefined> {
   if (!file) return undefined;
   const { fcmSender, serviceAccountSchema } = await import('./fcm.ts');
@@ -60,13 +59,14 @@ async function androidSender({
       const account = serviceAccountSchema.parse(JSON.parse(text));
       return { ...account, private_key: checkedKey(account.private_key) };
     }),
+    url,
   );
 }
 
 export async function createSenders(settings: Settings): Promise<Senders> {
   const recording = recordingSender();
   return {
-    ios: (await iosSender(settings)) ?? recording,
+    ios: iosSender(settings) ?? recording,
     android: (await androidSender(settings)) ?? recording,
     web: recording,
   };

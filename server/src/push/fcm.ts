@@ -1,37 +1,57 @@
-import { ANDROID_CHANNEL } from '@storm-alert/domain';
+import { ANDROID_CHANNEL, ANDROID_QUIET_CHANNEL } from '@storm-alert/domain';
 import { JWT } from 'google-auth-library';
 import { z } from 'zod';
 
-import { PUSH_TIMEOUT_MS, type Sender } from './sender.ts';
+import { messageOf } from '../log.ts';
+import { PATIENCE } from './connection.ts';
+import { ConnectionPool } from './connectionPool.ts';
+import { PushFault, type FaultKind, type Sender } from './sender.ts';
 
 export const serviceAccountSchema = z.object({
   project_id: z.string(),
   client_email: z.string(),
   private_key: z.string(),
+  token_uri: z.url().default('https://oauth2.googleapis.com/token'),
 });
 
-const errorSchema = z.object({
-  error: z.object({
-    status: z.string().optional(),
-    details: z.array(z.object({ errorCode: z.string().optional() })).default([]),
-  }),
-});
+/** The last two are about our account, and come before the message is looked at. */
+const FAULT_KIND: Record<string, FaultKind> = {
+  INVALID_ARGUMENT: 'device',
+  SENDER_ID_MISMATCH: 'device',
+  UNAUTHENTICATED: 'unread',
+  PERMISSION_DENIED: 'unread',
+};
 
-/** Both the token exchange and the messages go through `send`, which tests point at their own server. */
+/** FCM's own code if there is one, or else the general status. A proxy's error page has neither. */
+function codeIn(body: string): string {
+  const found = /"errorCode"\s*:\s*"(\w+)"/.exec(body) ?? /"status"\s*:\s*"(\w+)"/.exec(body);
+  return found?.[1] ?? 'no reason given';
+}
+
 export function fcmSender(
   account: z.infer<typeof serviceAccountSchema>,
-  send: typeof fetch = fetch,
+  url: string,
+  patience = PATIENCE,
 ): Sender {
-  const auth = new JWT({
-    email: account.client_email,
-    key: account.private_key,
-    scopes: ['https://www.googleapis.com/auth/firebase.messaging'],
-    transporterOptions: { fetchImplementation: send, timeout: PUSH_TIMEOUT_MS },
-  });
+  const pool = new ConnectionPool('FCM', url, patience);
+  const signIn = (): JWT =>
+    new JWT({
+      email: account.client_email,
+      key: account.private_key,
+      scopes: ['https://www.googleapis.com/auth/firebase.messaging'],
+      transporterOptions: {
+        // The library has this address built in, and does not read the key file's.
+        fetchImplementation: (_, init) => fetch(account.token_uri, init),
+        timeout: patience.answerMs,
+      },
+    });
+  let auth = signIn();
   return {
     name: 'fcm',
-    async send(token, { title, body, alert, collapseId: tag, lifetimeSeconds }) {
-      const channelId = ANDROID_CHANNEL[alert.delivery];
+    async send(token, { title, body, alert, collapseId: tag, lifetimeSeconds, quietChannel }) {
+      // On a channel that the app lacks, Android would fall back to one that sounds.
+      const channelId =
+        alert.quiet && quietChannel ? ANDROID_QUIET_CHANNEL : ANDROID_CHANNEL[alert.delivery];
       const message = {
         token,
         // After a tap, expo-notifications rebuilds the content from `data` alone, and parses its body.
@@ -42,24 +62,27 @@ export function fcmSender(
           notification: { title, body, channelId, tag },
         },
       };
-      const response = await send(
-        `https://fcm.googleapis.com/v1/projects/${encodeURIComponent(account.project_id)}/messages:send`,
+      const access = await auth.getAccessToken().catch((error) => {
+        throw new PushFault('unread', `FCM sign-in: ${messageOf(error)}`);
+      });
+      const reply = await pool.post(
         {
-          method: 'POST',
-          headers: {
-            authorization: `Bearer ${(await auth.getAccessToken()).token}`,
-            'content-type': 'application/json',
-          },
-          body: JSON.stringify({ message }),
-          signal: AbortSignal.timeout(PUSH_TIMEOUT_MS),
+          ':path': `/v1/projects/${encodeURIComponent(account.project_id)}/messages:send`,
+          authorization: `Bearer ${access.token}`,
+          'content-type': 'application/json',
         },
+        JSON.stringify({ message }),
       );
-      const reply: unknown = await response.json().catch(() => null);
-      if (response.ok) return 'delivered';
-      const error = errorSchema.safeParse(reply).data?.error;
-      const code = error?.details.find(({ errorCode }) => errorCode)?.errorCode ?? error?.status;
+      if (reply.status === 200) return 'delivered';
+      const code = codeIn(reply.body);
       if (code === 'UNREGISTERED') return 'dead_token';
-      throw new Error(`FCM ${response.status}: ${code ?? 'no reason given'}`);
+      if (code === 'UNAUTHENTICATED') auth = signIn();
+      throw new PushFault(
+        FAULT_KIND[code] ?? 'service',
+        `FCM ${reply.status}: ${code}`,
+        reply.retryAfterMs,
+      );
     },
+    close: () => pool.close(),
   };
 }

@@ -7,25 +7,30 @@ import {
 } from '@storm-alert/domain';
 
 import type { AlertRow, Db } from './tables.ts';
+import { currentTargetId } from './targets.ts';
 
 export const HISTORY_LENGTH = 100;
 
-/** Expiry follows from the time, and never hides that an alert was suppressed. */
+/**
+ * Expiry follows from the time, and never hides that an alert was suppressed. What is erased gets
+ * a filler, since the spec's fields cannot be null.
+ */
 export function alertOf(row: AlertRow, nowMs: number): Alert {
-  const { id, deviceId, placeName, radiusKm, cellId, intensity, etaMinutes, distanceKm, delivery } =
-    row;
+  const { id, deviceId, radiusKm, intensity, delivery, outcome } = row;
+  const isPlace = row.targetId !== currentTargetId(deviceId);
   return {
     id,
     deviceId,
-    target: placeName === null ? 'current' : 'place',
-    placeId: placeName === null ? null : row.targetId,
-    placeName,
+    target: isPlace ? 'place' : 'current',
+    placeId: isPlace ? row.targetId : null,
+    placeName: isPlace ? (row.placeName ?? '–') : null,
     radiusKm,
-    cellId,
+    cellId: row.cellId ?? '',
     intensity,
-    etaMinutes,
-    contactAt: toIso(row.contactMs),
-    distanceKm,
+    etaMinutes: row.etaMinutes ?? 0,
+    contactAt: toIso(row.contactMs ?? row.issuedMs),
+    distanceKm: row.distanceKm ?? 0,
+    frameTime: toIso(row.frameMs),
     issuedAt: toIso(row.issuedMs),
     state:
       row.outcome === 'suppressed'
@@ -34,6 +39,9 @@ export function alertOf(row: AlertRow, nowMs: number): Alert {
           ? 'expired'
           : 'sent',
     delivery,
+    outcome,
+    quiet: row.quiet === 1,
+    erased: row.lat === null,
   };
 }
 
@@ -57,7 +65,7 @@ export async function findAlert(
 ): Promise<AlertDetail | undefined> {
   const row = await db
     .selectFrom('alerts')
-    .innerJoin('alertCells', (join) =>
+    .leftJoin('alertCells', (join) =>
       join
         .onRef('alertCells.frameMs', '=', 'alerts.frameMs')
         .onRef('alertCells.cellId', '=', 'alerts.cellId'),
@@ -67,11 +75,11 @@ export async function findAlert(
     .where('deviceId', '=', deviceId)
     .where('id', '=', id)
     .executeTakeFirst();
-  return (
-    row && {
-      ...alertOf(row, nowMs),
-      place: { name: row.placeName, lat: row.lat, lon: row.lon, radiusKm: row.radiusKm },
-      cell: JSON.parse(row.json) as StormCell,
-    }
-  );
+  if (!row) return undefined;
+  const { placeName: name, lat, lon, radiusKm, json } = row;
+  return {
+    ...alertOf(row, nowMs),
+    place: lat === null || lon === null ? null : { name, lat, lon, radiusKm },
+    cell: json === null ? null : (JSON.parse(json) as StormCell),
+  };
 }

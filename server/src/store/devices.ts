@@ -1,3 +1,4 @@
+import { eraseTarget } from './erase.ts';
 import type { Db, DeviceRow } from './tables.ts';
 import { currentTargetId } from './targets.ts';
 
@@ -41,7 +42,7 @@ export function saveDevice(db: Db, device: DeviceRow): Promise<boolean> {
         .set({ radiusKm: currentPosRadiusKm })
         .where('id', '=', current)
         .execute();
-    else await trx.deleteFrom('targets').where('id', '=', current).execute();
+    else await eraseTarget(trx, id, current);
     return true;
   });
 }

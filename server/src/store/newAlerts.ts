@@ -1,75 +1,100 @@
 // What the alert check reads and writes.
 import { HOUR_MS, type StormCell } from '@storm-alert/domain';
+import type { NotNull } from 'kysely';
 
-import type { AlertRow, Db, DeviceRow, TargetRow } from './tables.ts';
+import type { Store } from './store.ts';
+import type { Db, DeviceRow, LocatedAlert, TargetRow } from './tables.ts';
+import { activeTargets } from './targets.ts';
 
-export type PastAlert = Pick<
-  AlertRow,
-  'targetId' | 'cellId' | 'intensity' | 'frameMs' | 'outcome' | 'delivery'
->;
+const DEVICE_COLUMNS = [
+  'id',
+  'platform',
+  'deliveryMode',
+  'nightMode',
+  'nightStart',
+  'nightEnd',
+  'timeZone',
+  'clockOffsetMs',
+  'pushToken',
+] as const;
+const PAST_COLUMNS = [
+  'deviceId',
+  'targetId',
+  'lat',
+  'lon',
+  'cellId',
+  'intensity',
+  'etaMinutes',
+  'frameMs',
+  'quiet',
+  'outcome',
+] as const;
 
-export type TargetWithDevice = Omit<TargetRow, 'reportedMs' | 'createdAt' | 'updatedAt'> &
-  Pick<
-    DeviceRow,
-    | 'platform'
-    | 'deliveryMode'
-    | 'nightMode'
-    | 'nightStart'
-    | 'nightEnd'
-    | 'timeZone'
-    | 'clockOffsetMs'
-  >;
+export type PastAlert = Pick<LocatedAlert, (typeof PAST_COLUMNS)[number]>;
+export type NewAlert = Omit<LocatedAlert, 'serial'>;
+export type Target = Omit<TargetRow, 'alertsOn' | 'createdAt' | 'updatedAt'>;
 
-export function targetsWithDevices(db: Db, serials: number[]): Promise<TargetWithDevice[]> {
-  return db
-    .selectFrom('targets')
-    .innerJoin('devices', 'devices.id', 'targets.deviceId')
-    .select([
-      'serial',
-      'targets.id',
-      'deviceId',
-      'name',
-      'lat',
-      'lon',
-      'radiusKm',
-      'alertsOn',
-      'targets.minIntensity',
-    ])
-    .select([
-      'platform',
-      'deliveryMode',
-      'nightMode',
-      'nightStart',
-      'nightEnd',
-      'timeZone',
-      'clockOffsetMs',
-    ])
-    .where('serial', 'in', serials)
-    .execute();
+export interface Subscriber extends Pick<DeviceRow, (typeof DEVICE_COLUMNS)[number]> {
+  targets: Target[];
+  /** Its alerts from the hour up to the frame, but for those whose spot is erased. */
+  past: PastAlert[];
 }
 
-/** By device: its alerts from the hour up to a frame. */
-export async function recentAlerts(
-  db: Db,
+/**
+ * Stores the alerts that `alertsFor` gives for each device, and resolves to their number. The
+ * devices are held meanwhile, so that a spot which is being erased cannot come back in an alert.
+ */
+export function addAlerts(
+  { db, dialect }: Store,
   deviceIds: string[],
-  frameMs: number,
-): Promise<Map<string, PastAlert[]>> {
-  const byDevice = new Map(deviceIds.map((id): [string, PastAlert[]] => [id, []]));
-  const rows = await db
-    .selectFrom('alerts')
-    .select(['deviceId', 'targetId', 'cellId', 'intensity', 'frameMs', 'outcome', 'delivery'])
-    .where('deviceId', 'in', deviceIds)
-    .where('frameMs', '>', frameMs - HOUR_MS)
-    .where('frameMs', '<=', frameMs)
-    .execute();
-  for (const row of rows) byDevice.get(row.deviceId)!.push(row);
-  return byDevice;
+  { frameMs, wallMs }: { frameMs: number; wallMs: number },
+  alertsFor: (subscriber: Subscriber) => NewAlert[],
+): Promise<number> {
+  return db.transaction().execute(async (trx) => {
+    const devices = await trx
+      .selectFrom('devices')
+      .select(DEVICE_COLUMNS)
+      .where('id', 'in', deviceIds)
+      .orderBy('id')
+      .$if(dialect === 'postgres', (query) => query.forShare())
+      .execute();
+    const subscribers = new Map<string, Subscriber>(
+      devices.map((device) => [device.id, Object.assign(device, { targets: [], past: [] })]),
+    );
+    const targets = await activeTargets(trx, wallMs)
+      .select(['id', 'name', 'reportedMs'])
+      .where('deviceId', 'in', deviceIds)
+      .execute();
+    for (const target of targets) subscribers.get(target.deviceId)?.targets.push(target);
+    const past = await trx
+      .selectFrom('alerts')
+      .select(PAST_COLUMNS)
+      .where('deviceId', 'in', deviceIds)
+      .where('frameMs', '>', frameMs - HOUR_MS)
+      .where('frameMs', '<=', frameMs)
+      .where('cellId', 'is not', null)
+      .$narrowType<{ lat: NotNull; lon: NotNull; cellId: NotNull; etaMinutes: NotNull }>()
+      .execute();
+    for (const alert of past) subscribers.get(alert.deviceId)?.past.push(alert);
+
+    const alerts = [...subscribers.values()].flatMap(alertsFor);
+    let stored = 0;
+    for (let from = 0; from < alerts.length; from += 1000) {
+      const { numInsertedOrUpdatedRows } = await trx
+        .insertInto('alerts')
+        .values(alerts.slice(from, from + 1000))
+        .onConflict((conflict) => conflict.doNothing())
+        .executeTakeFirst();
+      stored += Number(numInsertedOrUpdatedRows);
+    }
+    return stored;
+  });
 }
 
 export async function saveAlertCells(
   db: Db,
-  frameMs: number,
   cells: readonly StormCell[],
+  { frameMs, wallMs }: { frameMs: number; wallMs: number },
 ): Promise<void> {
   await db
     .insertInto('alertCells')
@@ -78,19 +103,9 @@ export async function saveAlertCells(
         frameMs,
         cellId: cell.id,
         json: JSON.stringify(cell),
+        storedMs: wallMs,
       })),
     )
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-}
-
-/** Resolves to how many were not stored already. */
-export async function saveAlerts(db: Db, alerts: Omit<AlertRow, 'serial'>[]): Promise<number> {
-  if (alerts.length === 0) return 0;
-  const stored = await db
-    .insertInto('alerts')
-    .values(alerts)
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  return Number(stored.numInsertedOrUpdatedRows);
 }

@@ -1,5 +1,4 @@
 import { messageOf } from '../log.ts';
-import { migrate } from './migrations/index.ts';
 import type { Store } from './store.ts';
 
 export type StoreAddress = { folder: string } | { databaseUrl: string };
@@ -11,7 +10,7 @@ export async function openStore(address: StoreAddress): Promise<Store> {
     store = sqlite
       ? (await import('./sqlite.ts')).openSqlite(address.folder)
       : (await import('./postgres.ts')).openPostgres(address.databaseUrl);
-    await migrate(store.db, sqlite ? 'sqlite' : 'postgres');
+    await store.migrate();
     return store;
   } catch (cause) {
     await store?.db.destroy();

@@ -1,8 +1,9 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 
+import { migrate } from './migrations/index.ts';
 import type { Lock, Store } from './store.ts';
-import type { Tables } from './tables.ts';
+import type { Db, Tables } from './tables.ts';
 
 const INGEST_LOCK = 0x53746f72;
 const HEARTBEAT_MS = 10_000;
@@ -14,12 +15,12 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
  * The lock lasts as long as its connection. If the holder's machine vanishes, the database ends
  * the silent session; if the database vanishes, the holder's heartbeat fails and it stands down.
  */
-async function tryLock(config: pg.ClientConfig): Promise<Lock | undefined> {
-  const client = new pg.Client({ ...config, query_timeout: HEARTBEAT_MS });
+async function tryLock(config: pg.ClientConfig, heartbeatMs: number): Promise<Lock | undefined> {
+  const client = new pg.Client({ ...config, query_timeout: heartbeatMs });
   const lost = new AbortController();
   const heartbeat = setInterval(
     () => client.query('select 1').catch(() => lost.abort()),
-    HEARTBEAT_MS,
+    heartbeatMs,
   );
   const release = (): Promise<void> => {
     clearInterval(heartbeat);
@@ -29,7 +30,7 @@ async function tryLock(config: pg.ClientConfig): Promise<Lock | undefined> {
   let held = false;
   try {
     await client.connect();
-    await client.query(`set idle_session_timeout = ${6 * HEARTBEAT_MS}`);
+    await client.query(`set idle_session_timeout = ${4 * heartbeatMs}`);
     held = (
       await client.query<{ held: boolean }>('select pg_try_advisory_lock($1) as held', [
         INGEST_LOCK,
@@ -41,13 +42,30 @@ async function tryLock(config: pg.ClientConfig): Promise<Lock | undefined> {
   }
 }
 
-export function openPostgres(connectionString: string): Store {
-  const config = { connectionString, connectionTimeoutMillis: HEARTBEAT_MS };
-  const pool = new pg.Pool({ ...config, query_timeout: 6 * HEARTBEAT_MS });
+function connect(config: pg.PoolConfig): Db {
+  const pool = new pg.Pool(config);
   // A broken connection fails the query that uses it, and the pool opens another for the next.
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}
+
+export function openPostgres(connectionString: string, heartbeatMs = HEARTBEAT_MS): Store {
+  const config = {
+    connectionString,
+    connectionTimeoutMillis: HEARTBEAT_MS,
+    // A server that stalls in a transaction loses its rows before it loses the lead.
+    idle_in_transaction_session_timeout: 2 * heartbeatMs,
+  };
   return {
-    db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }),
-    tryLock: () => tryLock(config),
+    db: connect({ ...config, query_timeout: 6 * HEARTBEAT_MS }),
+    dialect: 'postgres',
+    async migrate() {
+      // Copying a large table takes longer than a query is otherwise given.
+      const db = connect(config);
+      await migrate(db, 'postgres').finally(() => db.destroy());
+    },
+    tryLock: () => tryLock(config, heartbeatMs),
+    // Its own vacuum frees erased rows, and nothing can overwrite its files from here.
+    scrub: async () => undefined,
   };
 }

@@ -2,12 +2,23 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import Database from 'better-sqlite3';
-import { Kysely, SqliteAdapter, SqliteDialect, type DialectAdapter } from 'kysely';
+import {
+  CompiledQuery,
+  Kysely,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type DialectAdapter,
+  type Driver,
+} from 'kysely';
 
+import { migrate } from './migrations/index.ts';
 import type { Lock, Store } from './store.ts';
 import type { Tables } from './tables.ts';
 
 export const DATABASE_FILE = 'storm-alert.db';
+const BUSY_TIMEOUT_MS = 5000;
 
 /** SQLite can roll back a half-done migration, though Kysely does not ask it to by default. */
 class AtomicMigrations extends SqliteAdapter {
@@ -16,7 +27,22 @@ class AtomicMigrations extends SqliteAdapter {
   }
 }
 
+/** A transaction that reads first would fail if another server wrote before it came to write. */
+class ImmediateTransactions extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
 class Sqlite extends SqliteDialect {
+  constructor(private readonly database: Database.Database) {
+    super({ database });
+  }
+
+  override createDriver(): Driver {
+    return new ImmediateTransactions({ database: this.database });
+  }
+
   override createAdapter(): DialectAdapter {
     return new AtomicMigrations();
   }
@@ -38,13 +64,29 @@ function tryLock(path: string): Lock | undefined {
 export function openSqlite(folder: string): Store {
   // It holds home addresses, so it is the owner's alone.
   mkdirSync(folder, { recursive: true, mode: 0o700 });
-  const database = new Database(join(folder, DATABASE_FILE));
-  // "Full" makes an acknowledged write survive a power cut too.
-  database.exec(
-    'pragma journal_mode = wal; pragma synchronous = full; pragma journal_size_limit = 8388608; pragma secure_delete = fast',
-  );
+  const database = new Database(join(folder, DATABASE_FILE), { timeout: BUSY_TIMEOUT_MS });
+  // "Full" makes an acknowledged write survive a power cut too. What is deleted is overwritten.
+  database.exec('pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on');
+  const db = new Kysely<Tables>({ dialect: new Sqlite(database) });
   return {
-    db: new Kysely<Tables>({ dialect: new Sqlite({ database }) }),
+    db,
+    dialect: 'sqlite',
+    async migrate() {
+      await migrate(db, 'sqlite');
+      // Release 0.1 left deleted rows in free pages. A vacuum cannot be part of a migration.
+      if (database.pragma('user_version', { simple: true }) === 0)
+        database.exec('vacuum; pragma user_version = 1');
+    },
     tryLock: async () => tryLock(join(folder, 'ingest.lock')),
+    // The write-ahead log keeps earlier copies of pages. A backup that is reading it is not waited for.
+    scrub: () =>
+      db.connection().execute(async () => {
+        database.exec('pragma busy_timeout = 0');
+        try {
+          database.pragma('wal_checkpoint(truncate)');
+        } finally {
+          database.exec(`pragma busy_timeout = ${BUSY_TIMEOUT_MS}`);
+        }
+      }),
   };
 }

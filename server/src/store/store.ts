@@ -5,10 +5,14 @@ export interface Lock {
   release(): void | Promise<void>;
 }
 
+export type Dialect = 'sqlite' | 'postgres';
+
 export interface Store {
   db: Db;
+  dialect: Dialect;
+  migrate(): Promise<void>;
   /** The right to ingest and alert, or undefined while another server has it. */
   tryLock(): Promise<Lock | undefined>;
+  /** Removes erased data from the files too, as far as the database allows. */
+  scrub(): Promise<void>;
 }
-
-export type Dialect = 'sqlite' | 'postgres';

@@ -1,6 +1,7 @@
 import type {
   Alert,
   AlertIntensity,
+  AlertOutcome,
   DeliveryMode,
   DeviceBody,
   Language,
@@ -24,6 +25,7 @@ interface Devices {
   currentPosEnabled: Flag;
   currentPosRadiusKm: RadiusKm;
   timeZone: string;
+  quietChannel: Flag;
   /** How far the phone's clock is ahead of the wall clock. */
   clockOffsetMs: number;
   /** By the wall clock: when it last changed anything. */
@@ -32,7 +34,6 @@ interface Devices {
 
 /** Saved places and current positions: all that an alert can be for. */
 interface Targets {
-  serial: Generated<number>;
   /** A place's id, or `current:<device id>`. */
   id: string;
   deviceId: string;
@@ -44,44 +45,36 @@ interface Targets {
   alertsOn: Flag;
   /** The device's, copied here so that the check reads one table. */
   minIntensity: AlertIntensity;
-  /** When a position was reported, by the server's clock. Null for a place. */
+  /** When a position was reported, by the wall clock. Null for a place. */
   reportedMs: number | null;
   createdAt: string | null;
   updatedAt: string | null;
 }
 
-export type Outcome =
-  | 'delivered'
-  | 'recorded'
-  | 'failed'
-  | 'dead_token'
-  | 'no_token'
-  | 'suppressed'
-  | 'withdrawn'
-  | 'too_late';
-
-interface Alerts extends Pick<
-  Alert,
-  | 'id'
-  | 'deviceId'
-  | 'placeName'
-  | 'radiusKm'
-  | 'cellId'
-  | 'intensity'
-  | 'etaMinutes'
-  | 'distanceKm'
-  | 'delivery'
-> {
-  serial: Generated<number>;
-  targetId: string;
+/** What is erased with an alert's place or position. */
+interface Spot extends Pick<Alert, 'placeName' | 'cellId' | 'etaMinutes' | 'distanceKm'> {
   lat: number;
   lon: number;
-  frameMs: number;
+  /** The position's, which the alert's copy must not outlive. Null for a place. */
+  reportedMs: number | null;
   contactMs: number;
+}
+
+type Erasable = { [Column in keyof Spot]: Spot[Column] | null };
+
+interface Alerts
+  extends Erasable, Pick<Alert, 'id' | 'deviceId' | 'radiusKm' | 'intensity' | 'delivery'> {
+  /** Never used twice, so that a late outcome cannot land on another alert. */
+  serial: Generated<number>;
+  targetId: string;
+  frameMs: number;
+  /** By the server's clock, which in a replay is the radar's. */
   issuedMs: number;
+  /** By the wall clock. */
+  storedMs: number;
   platform: DeviceBody['platform'];
-  /** Null until it has been handed to a sender and the sender has answered. */
-  outcome: Outcome | null;
+  quiet: Flag;
+  outcome: AlertOutcome;
 }
 
 export interface Tables {
@@ -91,11 +84,12 @@ export interface Tables {
   devices: Devices;
   targets: Targets;
   alerts: Alerts;
-  /** Each cell that raised an alert, as it was then. */
-  alertCells: { frameMs: number; cellId: string; json: string };
+  /** The storms of each frame in which one reached a target, as they were then. */
+  alertCells: { frameMs: number; cellId: string; json: string; storedMs: number };
 }
 
 export type Db = Kysely<Tables>;
 export type DeviceRow = Selectable<Devices>;
 export type AlertRow = Selectable<Alerts>;
+export type LocatedAlert = AlertRow & Spot;
 export type TargetRow = Selectable<Targets>;

@@ -1,13 +1,16 @@
 import {
   MAX_PLACES,
   POSITION_LIFETIME_MS,
+  type AlertIntensity,
   type PlaceBody,
   type PlacesReply,
   type Point,
+  type RadiusKm,
 } from '@storm-alert/domain';
-import type { NotNull } from 'kysely';
+import type { NotNull, SelectQueryBuilder } from 'kysely';
 
-import type { Db, DeviceRow } from './tables.ts';
+import { eraseTarget } from './erase.ts';
+import type { Db, DeviceRow, Tables } from './tables.ts';
 
 export const currentTargetId = (deviceId: string): string => `current:${deviceId}`;
 
@@ -42,7 +45,7 @@ export function savePlace(
   return withDevice(db, deviceId, wallMs, async (trx, { minIntensity }) => {
     const others = await trx
       .selectFrom('targets')
-      .select('serial')
+      .select('id')
       .where('deviceId', '=', deviceId)
       .where('id', 'not in', [id, currentTargetId(deviceId)])
       .execute();
@@ -72,8 +75,8 @@ export async function listPlaces(db: Db, deviceId: string): Promise<PlacesReply[
   return rows.map((row) => ({ ...row, alertsOn: row.alertsOn === 1 }));
 }
 
-export async function deleteTarget(db: Db, deviceId: string, id: string): Promise<void> {
-  await db.deleteFrom('targets').where('id', '=', id).where('deviceId', '=', deviceId).execute();
+export function deletePlace(db: Db, deviceId: string, id: string, wallMs: number): Promise<void> {
+  return withDevice(db, deviceId, wallMs, (trx) => eraseTarget(trx, deviceId, id));
 }
 
 /** Keeps nothing while the device's toggle is off. */
@@ -81,15 +84,15 @@ export function savePosition(
   db: Db,
   deviceId: string,
   { lat, lon }: Point,
-  clock: { nowMs: number; wallMs: number },
+  wallMs: number,
 ): Promise<void> {
   return withDevice(
     db,
     deviceId,
-    clock.wallMs,
+    wallMs,
     async (trx, { currentPosEnabled, currentPosRadiusKm, minIntensity }) => {
       if (!currentPosEnabled) return;
-      const position = { lat, lon, reportedMs: clock.nowMs };
+      const position = { lat, lon, reportedMs: wallMs };
       await trx
         .insertInto('targets')
         .values({
@@ -106,37 +109,38 @@ export function savePosition(
   );
 }
 
-/** For when a replay's first frame moves the server's clock to another day. */
-export async function redatePositions(db: Db, nowMs: number): Promise<void> {
-  await db
-    .updateTable('targets')
-    .set({ reportedMs: nowMs })
-    .where('reportedMs', 'is not', null)
-    .execute();
-}
-
 export interface TargetPoint extends Point {
-  serial: number;
-  radiusKm: number;
-  minIntensity: number;
+  deviceId: string;
+  radiusKm: RadiusKm;
+  minIntensity: AlertIntensity;
 }
 
-/** One page of the targets that can alert now, in order of serial. */
-export function activeTargetsAfter(
+/** The targets that can alert now. */
+export function activeTargets(
   db: Db,
-  serial: number,
-  limit: number,
-  nowMs: number,
-): Promise<TargetPoint[]> {
+  wallMs: number,
+): SelectQueryBuilder<Tables, 'targets', TargetPoint> {
   return db
     .selectFrom('targets')
-    .select(['serial', 'lat', 'lon', 'radiusKm', 'minIntensity'])
-    .where('serial', '>', serial)
+    .select(['deviceId', 'lat', 'lon', 'radiusKm', 'minIntensity'])
     .where('alertsOn', '=', 1)
     .where((eb) =>
-      eb('reportedMs', 'is', null).or('reportedMs', '>=', nowMs - POSITION_LIFETIME_MS),
-    )
-    .orderBy('serial')
+      eb('reportedMs', 'is', null).or('reportedMs', '>=', wallMs - POSITION_LIFETIME_MS),
+    );
+}
+
+/** One page of them in order of device, with all or none of each device's. */
+export async function activeTargetsAfter(
+  db: Db,
+  deviceId: string,
+  limit: number,
+  wallMs: number,
+): Promise<TargetPoint[]> {
+  const page = await activeTargets(db, wallMs)
+    .where('deviceId', '>', deviceId)
+    .orderBy('deviceId')
     .limit(limit)
     .execute();
+  const cutOff = page[limit - 1]?.deviceId;
+  return page.filter((target) => target.deviceId !== cutOff);
 }

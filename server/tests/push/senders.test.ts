@@ -1,70 +1,58 @@
-import { generateKeyPairSync, randomUUID, verify } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
-import { createServer } from 'node:http';
-import { createSecureServer } from 'node:http2';
-import { join } from 'node:path';
-import { text } from 'node:stream/consumers';
+import { constants } from 'node:http2';
+import { connect, createServer } from 'node:net';
+import { setTimeout as wait } from 'node:timers/promises';
 
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { apnsSender } from '../../src/push/apns.ts';
 import { createSenders, pushWarning } from '../../src/push/createSenders.ts';
-import { fcmSender } from '../../src/push/fcm.ts';
 import { readSettings } from '../../src/settings.ts';
-import { listen, loopbackCertificate } from '../support/loopback.ts';
+import { listen } from '../support/loopback.ts';
+import { loopbackApple, loopbackGoogle, PUSH_SERVICES } from '../support/pushServices.ts';
 import { scratchFolder } from '../support/scratch.ts';
 
-const PEM = {
-  publicKeyEncoding: { type: 'spki', format: 'pem' },
-  privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
-};
-const APPLE_KEY = generateKeyPairSync('ec', { namedCurve: 'P-256', ...PEM });
-const ACCOUNT = {
-  project_id: 'storms',
-  client_email: 'push@storms.example',
-  private_key: generateKeyPairSync('rsa', { modulusLength: 2048, ...PEM }).privateKey,
-};
-
-const payload = (delivery = 'sound') => ({
+const payload = (alert = {}, more = {}) => ({
   title: 'Title',
   body: 'Body',
-  alert: { id: randomUUID(), delivery },
+  alert: { id: randomUUID(), delivery: 'sound', ...alert },
   collapseId: 'same-storm',
   lifetimeSeconds: 1200,
+  quietChannel: true,
+  ...more,
 });
+const QUIET = { delivery: 'silent', quiet: true };
+
+async function open(start) {
+  const service = await start();
+  onTestFinished(service.close);
+  const senderWith = (...options) => {
+    const sender = service.sender(...options);
+    onTestFinished(sender.close);
+    const send = (sent = payload()) =>
+      sender.send('abc123', sent).catch(({ kind, message }) => `${kind}: ${message}`);
+    return {
+      sender,
+      send,
+      sendMany: (count) => Promise.all(Array.from(Array(count), () => send())),
+    };
+  };
+  return { service, senderWith, ...senderWith() };
+}
 
 describe('APNs', () => {
-  async function loopback(status = 200, reason = undefined) {
-    const { key, cert } = await loopbackCertificate();
-    const seen = [];
-    const port = await listen(
-      createSecureServer({ key, cert }, async (incoming, response) => {
-        seen.push({ headers: incoming.headers, body: JSON.parse(await text(incoming)) });
-        response.writeHead(status).end(reason && JSON.stringify({ reason }));
-      }),
-    );
-    const sender = apnsSender('app.stormalert', {
-      token: { key: APPLE_KEY.privateKey, keyId: 'KEY', teamId: 'TEAM' },
-      address: `127.0.0.1:${port}`,
-      port,
-      ca: [cert],
-    });
-    onTestFinished(sender.close);
-    return { sender, seen };
-  }
-
   it('sends a signed, urgent, expiring alert whose data expo-notifications can read', async () => {
-    const { sender, seen } = await loopback();
+    const { service, send } = await open(loopbackApple);
     const sent = payload();
-    expect(await sender.send('abc123', sent)).toBe('delivered');
-    const [{ headers, body }] = seen;
+    expect(await send(sent)).toBe('delivered');
+    const [{ headers, body }] = service.seen;
     expect(headers).toMatchObject({
+      ':method': 'POST',
       ':path': '/3/device/abc123',
       'apns-topic': 'app.stormalert',
       'apns-push-type': 'alert',
       'apns-collapse-id': 'same-storm',
     });
-    expect(headers['apns-priority'] ?? '10').toBe('10');
     expect(Number(headers['apns-expiration']) - Date.now() / 1000).toBeCloseTo(1200, -2.5);
     expect(body).toEqual({
       aps: {
@@ -74,122 +62,185 @@ describe('APNs', () => {
       },
       body: sent.alert,
     });
-    const [head, claims, signature] = headers.authorization.slice('bearer '.length).split('.');
-    expect(
-      verify(
-        'sha256',
-        `${head}.${claims}`,
-        { key: APPLE_KEY.publicKey, dsaEncoding: 'ieee-p1363' },
-        Buffer.from(signature, 'base64url'),
-      ),
-    ).toBe(true);
 
-    for (const delivery of ['silent', 'vibrate', 'voice'])
-      await sender.send('abc123', payload(delivery));
-    expect(seen.slice(1).map((request) => request.body.aps.sound)).toEqual([
+    for (const delivery of ['silent', 'vibrate', 'voice']) await send(payload({ delivery }));
+    expect(service.seen.slice(1).map((push) => push.body.aps.sound)).toEqual([
       undefined,
       'silence.wav',
       'default',
     ]);
   });
 
+  it('sends a quiet alert as passive, and not to be kept for a phone that is offline', async () => {
+    const { service, send } = await open(loopbackApple);
+    await send(payload(QUIET));
+    const [{ headers, body }] = service.seen;
+    expect([body.aps.sound, body.aps['interruption-level'], headers['apns-expiration']]).toEqual([
+      undefined,
+      'passive',
+      '0',
+    ]);
+  });
+
   it.each([
     [410, 'Unregistered', 'dead_token'],
-    [400, 'BadDeviceToken', 'APNs 400: BadDeviceToken'],
-    [500, 'InternalServerError', expect.stringContaining('APNs 500')],
+    [400, 'BadDeviceToken', 'device: APNs 400: BadDeviceToken'],
+    [500, 'InternalServerError', 'service: APNs 500: InternalServerError'],
   ])('tries once when it answers %d %s', async (status, reason, outcome) => {
-    const { sender, seen } = await loopback(status, reason);
-    expect([
-      await sender.send('abc123', payload()).catch((error) => error.message),
-      seen.length,
-    ]).toEqual([outcome, 1]);
+    const { service, send } = await open(loopbackApple);
+    service.answer = () => ({ status, reason });
+    expect([await send(), service.seen.length]).toEqual([outcome, 1]);
+  });
+
+  it('counts a refusal of our key as no attempt', async () => {
+    const { send } = (await open(loopbackApple)).senderWith({ keyId: 'OTHER' });
+    expect(await send()).toBe('unread: APNs 403: InvalidProviderToken');
   });
 });
 
 describe('FCM', () => {
-  async function loopback(status = 200, errorCode = undefined) {
-    const seen = [];
-    const port = await listen(
-      createServer(async (incoming, response) => {
-        seen.push({ url: incoming.url, headers: incoming.headers, body: await text(incoming) });
-        const details = [
-          { '@type': 'type.googleapis.com/google.firebase.fcm.v1.FcmError', errorCode },
-        ];
-        const [code, reply] = incoming.url.endsWith('/token')
-          ? [200, { access_token: 'granted', expires_in: 3600 }]
-          : [status, errorCode ? { error: { details } } : { name: 'sent' }];
-        response.writeHead(code, { 'content-type': 'application/json' }).end(JSON.stringify(reply));
-      }),
-    );
-    return {
-      seen,
-      sender: fcmSender(ACCOUNT, (url, init) =>
-        fetch(`http://127.0.0.1:${port}${new URL(url).pathname}`, init),
-      ),
-    };
-  }
-
   it('signs in once, and sends at high priority on the mode’s channel', async () => {
-    const { sender, seen } = await loopback();
+    const { service, send } = await open(loopbackGoogle);
     const sent = payload();
-    expect(await Promise.all([sender.send('token', sent), sender.send('token', sent)])).toEqual([
-      'delivered',
-      'delivered',
-    ]);
-    for (const delivery of ['silent', 'vibrate', 'voice'])
-      await sender.send('token', payload(delivery));
-    const [signIn, ...messages] = seen;
-    expect([signIn.url, messages[0].url, messages[0].headers.authorization]).toEqual([
-      expect.stringMatching(/token$/),
+    expect(await Promise.all([send(sent), send(sent)])).toEqual(['delivered', 'delivered']);
+    for (const delivery of ['silent', 'vibrate', 'voice']) await send(payload({ delivery }));
+    const [first, , ...rest] = service.seen;
+    expect([service.signIns, first.headers[':path']]).toEqual([
+      1,
       '/v1/projects/storms/messages:send',
-      'Bearer granted',
     ]);
-    const bodies = messages.map(({ body }) => JSON.parse(body).message);
-    expect(bodies[0]).toEqual({
-      token: 'token',
-      data: {
-        title: 'Title',
-        message: 'Body',
-        body: JSON.stringify(sent.alert),
-        channelId: 'storm-sound-v1',
-        tag: 'same-storm',
-      },
+    const where = { channelId: 'storm-sound-v1', tag: 'same-storm' };
+    expect(first.body).toEqual({
+      token: 'abc123',
+      data: { title: 'Title', message: 'Body', body: JSON.stringify(sent.alert), ...where },
       android: {
         priority: 'HIGH',
         ttl: '1200s',
-        notification: {
-          title: 'Title',
-          body: 'Body',
-          channelId: 'storm-sound-v1',
-          tag: 'same-storm',
-        },
+        notification: { title: 'Title', body: 'Body', ...where },
       },
     });
-    expect(bodies.slice(2).map(({ data }) => data.channelId)).toEqual([
+    expect(rest.map(({ body }) => body.data.channelId)).toEqual([
       'storm-silent-v1',
       'storm-vibrate-v1',
       'storm-sound-v1',
     ]);
   });
 
+  it('puts a quiet alert on the quiet channel, or on the silent one of release 0.1', async () => {
+    const { service, send } = await open(loopbackGoogle);
+    for (const quietChannel of [true, false]) await send(payload(QUIET, { quietChannel }));
+    expect(service.seen.map(({ body }) => body.android.notification.channelId)).toEqual([
+      'storm-quiet-v1',
+      'storm-silent-v1',
+    ]);
+  });
+
   it.each([
     [404, 'UNREGISTERED', 'dead_token'],
-    [400, 'INVALID_ARGUMENT', 'FCM 400: INVALID_ARGUMENT'],
-    [503, 'UNAVAILABLE', 'FCM 503: UNAVAILABLE'],
-  ])('tries once when it answers %d %s', async (status, errorCode, outcome) => {
-    const { sender, seen } = await loopback(status, errorCode);
-    expect([
-      await sender.send('token', payload()).catch((error) => error.message),
-      seen.length,
-    ]).toEqual([outcome, 2]);
+    [400, 'INVALID_ARGUMENT', 'device: FCM 400: INVALID_ARGUMENT'],
+    [503, 'UNAVAILABLE', 'service: FCM 503: UNAVAILABLE'],
+  ])('tries once when it answers %d %s', async (status, reason, outcome) => {
+    const { service, send } = await open(loopbackGoogle);
+    service.answer = () => ({ status, reason });
+    expect([await send(), service.seen.length]).toEqual([outcome, 1]);
+  });
+
+  it('signs in again when its access token is withdrawn', async () => {
+    const { service, send } = await open(loopbackGoogle);
+    await send();
+    service.grant++;
+    expect([await send(), await send()]).toEqual(['unread: FCM 401: UNAUTHENTICATED', 'delivered']);
+  });
+});
+
+describe.each(PUSH_SERVICES)('the connections for %s', (_, start) => {
+  const allDelivered = (count) => Array(count).fill('delivered');
+
+  it('deliver a burst on a new connection, and after its limit is lowered', async () => {
+    const { service, sendMany } = await open(start);
+    expect(await sendMany(200)).toEqual(allDelivered(200));
+    for (const session of service.sessions) session.settings({ maxConcurrentStreams: 2 });
+    expect(await sendMany(200)).toEqual(allDelivered(200));
+    expect(service.seen).toHaveLength(400);
+  });
+
+  it('offer a refused stream again', async () => {
+    const { service, send } = await open(start);
+    const fates = ['refuse', 'refuse'];
+    service.answer = () => fates.pop();
+    expect([await send(), service.seen.length]).toEqual(['delivered', 1]);
+    service.answer = () => 'refuse';
+    expect(await send()).toMatch(/^unread/);
+  });
+
+  it('move to a new connection when the service says that it is going away', async () => {
+    const { service, sendMany } = await open(start);
+    await sendMany(5);
+    for (const session of service.sessions) session.goaway(constants.NGHTTP2_NO_ERROR);
+    expect(await sendMany(20)).toEqual(allDelivered(20));
+    expect(service.accepted).toHaveLength(25);
+  });
+
+  it('lose nothing to a connection that has died silently', async () => {
+    const { service, senderWith } = await open(start);
+    const links = [];
+    const port = await listen(
+      createServer((near) => {
+        const far = connect(new URL(service.url).port, '127.0.0.1');
+        near.pipe(far).pipe(near);
+        links.push(...[near, far].map((socket) => socket.on('error', () => {})));
+      }),
+    );
+    onTestFinished(() => links.forEach((socket) => socket.destroy()));
+    const { sendMany } = senderWith(
+      { url: `http://127.0.0.1:${port}` },
+      { answerMs: 30_000, pingMs: 1500 },
+    );
+    await sendMany(1);
+    for (const socket of links) socket.unpipe();
+    await wait(300);
+    expect(await sendMany(7)).toEqual(allDelivered(7));
+  });
+
+  it('fail a request that hangs, and go on', async () => {
+    const { service, senderWith } = await open(start);
+    const { send } = senderWith({}, { answerMs: 1500, pingMs: 30_000 });
+    const fates = ['hang'];
+    service.answer = () => fates.pop();
+    expect([await send(), await send()]).toEqual([
+      expect.stringMatching(/^service: .* no answer/),
+      'delivered',
+    ]);
+  });
+
+  it('count a service that cannot be reached as no attempt', async () => {
+    const { senderWith } = await open(start);
+    const port = await listen(createServer((socket) => socket.destroy()));
+    const { sendMany } = senderWith({ url: `http://127.0.0.1:${port}` });
+    expect(await sendMany(3)).toEqual(
+      Array(3).fill(expect.stringMatching(/^unread: .* not reached/)),
+    );
+  });
+
+  it('pass on Retry-After, in seconds or as a date', async () => {
+    const { service, sender } = await open(start);
+    for (const retryAfter of ['600', new Date(Date.now() + 600_000).toUTCString()]) {
+      service.answer = () => ({ status: 429, retryAfter });
+      const fault = await sender.send('abc123', payload()).catch((error) => error);
+      expect(fault.retryAfterMs / 600_000).toBeCloseTo(1, 0.5);
+    }
   });
 });
 
 it('takes key files as Windows saves them, and says which phones are left out', async () => {
-  const file = join(scratchFolder(), 'account.json');
-  writeFileSync(file, `\ufeff${JSON.stringify(ACCOUNT, null, 2).replaceAll('\n', '\r\n')}`);
-  const warning = async (env) => pushWarning(await createSenders(readSettings(env)));
-  expect([await warning({}), await warning({ STORM_ALERT_FCM_KEY_FILE: file })]).toEqual([
+  const { service } = await open(loopbackGoogle);
+  const env = service.settingsIn(scratchFolder());
+  writeFileSync(
+    env.STORM_ALERT_FCM_KEY_FILE,
+    `\ufeff${JSON.stringify(service.account, null, 2).replaceAll('\n', '\r\n')}`,
+  );
+  const warning = async (settings) => pushWarning(await createSenders(readSettings(settings)));
+  expect([await warning({}), await warning(env)]).toEqual([
     expect.stringContaining('no phone'),
     expect.stringContaining('no iPhone'),
   ]);

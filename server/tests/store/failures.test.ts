@@ -47,7 +47,9 @@ onEachStore((emptyStore) => {
     await writeStormFrame(folder, START_MS + 25 * MINUTE_MS, stormOf(50));
     await expect.poll(server.output).toContain(`Published ${toIso(START_MS + 25 * MINUTE_MS)}`);
     await expect
-      .poll(async () => (await rowsIn(address, 'alerts')).filter(({ outcome }) => outcome === null))
+      .poll(async () =>
+        (await rowsIn(address, 'alerts')).filter(({ outcome }) => outcome === 'waiting'),
+      )
       .toEqual([]);
     const places = (await rowsIn(address, 'targets')).map(({ id }) => id).sort();
     expect(acknowledged.length).toBeGreaterThan(0);
@@ -67,7 +69,7 @@ onEachStore((emptyStore) => {
     // As a kill between the sending and the marking leaves it.
     await first.db
       .updateTable('alerts')
-      .set({ outcome: null, issuedMs: START_MS - ageMinutes * MINUTE_MS })
+      .set({ outcome: 'waiting', issuedMs: START_MS - ageMinutes * MINUTE_MS })
       .execute();
     await first.stop();
 

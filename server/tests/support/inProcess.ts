@@ -20,6 +20,7 @@ export async function serveHere({
   folder = scratchFolder(),
   choice = { mode: 'replay', folder },
   clock = wallClock,
+  wallNow = clock.now,
   env = {},
   senders = {},
 } = {}) {
@@ -38,7 +39,7 @@ export async function serveHere({
     log,
     senders: { ios: recording, android: recording, web: recording, ...senders },
     ingest: ingestHere(choice.mode, createFeed(choice, { settings, log, clock }), log),
-    wallNow: clock.now,
+    wallNow,
   });
   let stopped;
   const stop = () => (stopped ??= server.stop().then(() => store.db.destroy()));
@@ -49,7 +50,9 @@ export async function serveHere({
     expect.poll(() => log.lines.join('\n')).toContain(`Published ${toIso(timeMs)}`);
   const allSent = () =>
     expect
-      .poll(() => store.db.selectFrom('alerts').select('id').where('outcome', 'is', null).execute())
+      .poll(() =>
+        store.db.selectFrom('alerts').select('id').where('outcome', '=', 'waiting').execute(),
+      )
       .toEqual([]);
   return {
     url: server.url,

@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+
+import { DEFAULT_SETTINGS } from '@storm-alert/domain';
+
+export function deviceRow(settings) {
+  const id = randomUUID();
+  return {
+    ...DEFAULT_SETTINGS,
+    id,
+    secretHash: id.repeat(2).slice(0, 64),
+    pushToken: id.replaceAll('-', '').repeat(2),
+    platform: 'ios',
+    nightMode: 0,
+    currentPosEnabled: 0,
+    quietChannel: 1,
+    timeZone: 'Europe/Rome',
+    clockOffsetMs: 0,
+    heardMs: Date.now(),
+    ...settings,
+  };
+}
+
+export function placeRow({ id: deviceId, minIntensity }, { lat, lon, radiusKm = 10 }) {
+  const at = '2026-07-11T14:00:00.000Z';
+  const place = { id: randomUUID(), name: 'Home', alertsOn: 1, createdAt: at, updatedAt: at };
+  return { ...place, deviceId, minIntensity, lat, lon, radiusKm };
+}
+
+/** Stores up to 2,000 devices that each watch the spot, and resolves to their tokens, sorted. */
+export async function storeCrowd(db, count, spot, settings) {
+  const devices = Array.from(Array(count), () => deviceRow(settings));
+  await db.insertInto('devices').values(devices).execute();
+  await db
+    .insertInto('targets')
+    .values(devices.map((device) => placeRow(device, spot)))
+    .execute();
+  return devices.map(({ pushToken }) => pushToken).sort();
+}
