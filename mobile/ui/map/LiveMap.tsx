@@ -1,6 +1,6 @@
 import { clockTime, type Point } from '@storm-alert/domain';
 import { router } from 'expo-router';
-import { memo, useMemo, useRef, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ready } from '../../core/radar/run.ts';
@@ -29,8 +29,11 @@ function onHold({ lat, lon }: Point): void {
   router.push({ pathname: '/place', params: { lat: lat.toFixed(5), lon: lon.toFixed(5) } });
 }
 
-/** The map surface, tied to the timeline, the places and the selection. */
-export const LiveMap = memo(function LiveMap(props: Omit<Window, 'side'>): ReactElement {
+/**
+ * The map surface, tied to the timeline, the places and the selection. Not in `memo`, where
+ * React 19.2 leaves an effect event with its first render's values.
+ */
+export function LiveMap(props: Omit<Window, 'side'>): ReactElement {
   const { t } = useTranslation();
   const { width, height, top, bottom } = props;
   const window = useMemo(
@@ -97,4 +100,4 @@ export const LiveMap = memo(function LiveMap(props: Omit<Window, 'side'>): React
       onHold={onHold}
     />
   );
-});
+}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { choose, useMapChoices } from '../../state/radar/mapChoices.ts';
+import { useMapChoices } from '../../state/radar/mapChoices.ts';
 import { usePlayback } from '../../state/radar/usePlayback.ts';
 import { gap, themedStyles, TOUCH_SIZE } from '../../theme/index.ts';
 import { useLocalToasts } from '../kit/Toast.tsx';
@@ -42,7 +42,7 @@ export function MapScreen(): ReactElement {
       <View style={styles.stage} onLayout={onStageLayout}>
         {stage && foot && <LiveMap {...stage} top={top + TOUCH_SIZE} bottom={bottom} />}
         <View style={styles.foot} onLayout={onFootLayout} aria-hidden={sheetOpen}>
-          <OutlookPanel onChoose={(point) => choose({ aim: { kind: 'point', point } })} />
+          <OutlookPanel />
         </View>
         <StatusHeader top={top} />
         {foot && !sheetOpen && (
