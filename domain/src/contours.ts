@@ -21,6 +21,7 @@ export const contoursSchema = z.object({
     .array(areaSchema)
     .describe('The ground at intensity 1 or more, then 2, 3 and 4. Draw them in this order'),
   unobserved: areaSchema,
+  rain: areaSchema.describe('Coarse outlines of the ground with 20 dBZ or more. Not for drawing'),
 });
 export type Contours = z.infer<typeof contoursSchema>;
 
