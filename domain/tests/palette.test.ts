@@ -5,13 +5,22 @@ import {
   filterDeficiencyTrit,
   interpolate,
   lab,
+  wcagContrast,
 } from 'culori';
 import { describe, expect, it } from 'vitest';
 
-import { INTENSITY_COLOUR, intensityOf, RAIN_BANDS } from '../src/index.ts';
+import {
+  INTENSITY_COLOUR,
+  INTENSITY_COLOUR_ON_DARK,
+  intensityOf,
+  RAIN_BANDS,
+  RAIN_RAMP,
+} from '../src/index.ts';
 
 const distance = differenceCiede2000();
 const LEVELS = Object.values(INTENSITY_COLOUR);
+const ON_DARK = Object.values(INTENSITY_COLOUR_ON_DARK);
+const [PAPER, NIGHT] = ['#F6F2E9', '#1D2431'];
 const SIGHTS = {
   protanopia: filterDeficiencyProt(1),
   deuteranopia: filterDeficiencyDeuter(1),
@@ -29,12 +38,29 @@ describe.each(Object.entries(SIGHTS))('with %s', (_, see) => {
     }
   });
 
-  it.each(['#DCE9D2', '#152B4A'])('no level looks like rain over %s', (ground) => {
-    for (const { colour, opacity } of RAIN_BANDS) {
+  it('the four levels stay apart in the dark', () => {
+    const seen = ON_DARK.map((colour) => see(lab(colour)));
+    for (const [i, a] of seen.entries())
+      for (const b of seen.slice(i + 1)) expect(distance(a, b)).toBeGreaterThan(10);
+  });
+
+  it.each([
+    [PAPER, LEVELS],
+    [NIGHT, ON_DARK],
+  ])('no level looks like rain over %s', (ground, levels) => {
+    for (const { colour, opacity } of [...RAIN_BANDS, ...RAIN_RAMP]) {
       const rain = see(interpolate([ground, colour])(opacity));
-      for (const level of LEVELS) expect(distance(see(lab(level)), rain)).toBeGreaterThan(10);
+      for (const level of levels) expect(distance(see(lab(level)), rain)).toBeGreaterThan(10);
     }
   });
+});
+
+it.each([
+  [PAPER, LEVELS],
+  [NIGHT, ON_DARK],
+])('very strong stands out the most from %s', (ground, levels) => {
+  const contrasts = levels.map((level) => wcagContrast(level, ground));
+  expect(Math.max(...contrasts)).toBe(contrasts[3]);
 });
 
 it('rates a cell by its peak', () => {

@@ -1,10 +1,9 @@
 import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
-import { inflate } from 'node:zlib';
+import { gzip } from 'node:zlib';
 
 import {
   cellsReplySchema,
-  FRAME_TILE,
   framesReplySchema,
   isReadingCurrent,
   MINUTE_MS,
@@ -19,15 +18,15 @@ import { z } from 'zod';
 import { creditsOf, nextFrameAfterMs } from '../feeds/about.ts';
 import { GRID_BOUNDS } from '../radar/grid.ts';
 import { latestOf, type FrameRecord } from '../runs/run.ts';
-import { renderTile, TILE_ZOOMS, touchesGrid, type TileAddress } from '../tiles/renderTile.ts';
 import type { Api, ApiDeps } from './api.ts';
-import { Refused } from './errors.ts';
+import { sendGzippedJson } from './gzipped.ts';
+import { notFound, pictureRoutes, pictureUrlsOf } from './pictureRoutes.ts';
 
 const RETRY_MS = 30_000;
+/** The frames of two runs. */
+const CELLS_KEPT = 50;
 const BRIEFLY = 'public, max-age=0, s-maxage=5';
 
-const wholeNumber = z.coerce.number().int().min(0);
-const tileSchema = z.object({ tile: z.string(), z: wholeNumber, x: wholeNumber, y: wholeNumber });
 // A "+" that is typed into an address arrives as a space.
 const timeSchema = z
   .string()
@@ -39,28 +38,27 @@ const timeSchema = z
     ),
   );
 
-const notFound = (message: string): Refused => new Refused(404, { code: 'not_found', message });
-
 function listed(kind: RadarFrame['kind'], records: FrameRecord[] = []): RadarFrame[] {
-  return records.map(({ timeMs, tile }) => ({
-    time: toIso(timeMs),
+  return records.map((record) => ({
+    time: toIso(record.timeMs),
     kind,
-    tileUrlTemplate: `/tiles/${tile}/{z}/{x}/{y}.png`,
+    ...pictureUrlsOf(record, kind),
     bounds: GRID_BOUNDS,
+    ...(record.cells && { cellsUrl: `/cells?time=${toIso(record.timeMs)}&v=${record.cells}` }),
   }));
 }
 
 /** The public routes. They are the same for everyone, so a CDN may answer them. */
-export function radarRoutes(api: Api, { published, choice, time, started }: ApiDeps): void {
-  const otherTiles = new LRUCache<string, Buffer, TileAddress & { field: string }>({
-    maxSize: 16 * 2 ** 20,
-    sizeCalculation: (png) => png.length,
-    fetchMethod: async (_key, _stale, { context }) =>
-      renderTile(await promisify(inflate)(await published.part(context.field)), context),
+export function radarRoutes(api: Api, deps: ApiDeps): void {
+  const { published, choice, time, started } = deps;
+  const gzippedCells = new LRUCache<string, Buffer, () => Promise<Uint8Array | string>>({
+    max: CELLS_KEPT,
+    ignoreFetchAbort: true,
+    fetchMethod: async (_key, _stale, { context: json }) => promisify(gzip)(await json()),
   });
-  const forecastCells = new LRUCache<string, string>({ max: 24 });
 
   api.addHook('onRequest', () => started);
+  pictureRoutes(api, deps);
 
   api.get(
     '/frames',
@@ -90,7 +88,13 @@ export function radarRoutes(api: Api, { published, choice, time, started }: ApiD
     '/cells',
     {
       schema: {
-        querystring: z.object({ time: timeSchema.optional() }),
+        querystring: z.object({
+          time: timeSchema.optional(),
+          v: z
+            .string()
+            .optional()
+            .describe('As in the frame’s cellsUrl, which changes when its cells are revised'),
+        }),
         response: { 200: cellsReplySchema },
       },
     },
@@ -105,42 +109,19 @@ export function radarRoutes(api: Api, { published, choice, time, started }: ApiD
       // A forecast's time will be an observation's soon, and no cache may pass one off as the other.
       const lifetime = !frame.cells
         ? 'no-store'
-        : query.time
+        : query.time && query.v === frame.cells
           ? 'public, max-age=0, s-maxage=3600'
           : BRIEFLY;
-      reply.type('application/json').header('cache-control', lifetime);
-      if (frame.cells) return reply.send((await published.part(frame.cells)) as never);
-      const key = `${latest.cells} ${timeMs}`;
-      if (!forecastCells.has(key)) {
-        const cells = (await published.latestCells(run)).map((cell) =>
-          moveCell(cell, (timeMs - latest.timeMs) / MINUTE_MS),
-        );
-        forecastCells.set(key, JSON.stringify({ cells }));
-      }
-      return reply.send(forecastCells.get(key) as never);
-    },
-  );
-
-  api.get(
-    '/tiles/:tile/:z/:x/:y.png',
-    { schema: { params: tileSchema } },
-    async ({ params }, reply) => {
-      const { tile, z: zoom, x, y } = params;
-      if (zoom < TILE_ZOOMS.least || zoom > TILE_ZOOMS.most)
-        throw notFound(`z: tiles are served at zooms ${TILE_ZOOMS.least} to ${TILE_ZOOMS.most}`);
-      if (Math.max(x, y) >= 2 ** zoom) throw notFound('x, y: no such tile at this zoom');
-      const frame = await published.frameWithTile(tile);
-      if (!frame) throw notFound('This frame is no longer listed');
-      const png =
-        zoom === FRAME_TILE.z && x === FRAME_TILE.x && y === FRAME_TILE.y
-          ? published.part(tile)
-          : otherTiles.forceFetch(touchesGrid(params) ? `${tile}/${zoom}/${x}/${y}` : 'beyond', {
-              context: { ...params, field: frame.field },
-            });
-      return reply
-        .type('image/png')
-        .header('cache-control', 'public, max-age=7200, immutable')
-        .send(await png);
+      const minutes = (timeMs - latest.timeMs) / MINUTE_MS;
+      const moved = async (): Promise<string> =>
+        JSON.stringify({
+          cells: (await published.latestCells(run)).map((cell) => moveCell(cell, minutes)),
+        });
+      const { cells } = frame;
+      const gzipped = await gzippedCells.forceFetch(cells ?? `${latest.cells} ${minutes}`, {
+        context: cells ? () => published.part(cells) : moved,
+      });
+      return sendGzippedJson(reply.header('cache-control', lifetime), gzipped) as never;
     },
   );
 

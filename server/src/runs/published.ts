@@ -68,12 +68,12 @@ export class Published {
     return this.runs.at(-1);
   }
 
-  /** The previous run's tiles stay readable, for phones that are still loading them. */
-  async frameWithTile(tile: string): Promise<FrameRecord | undefined> {
+  /** The previous run's pictures stay readable, for phones that are still loading them. */
+  async frameWith(part: 'tile' | 'field', key: string): Promise<FrameRecord | undefined> {
     const find = (): FrameRecord | undefined =>
       this.runs
         .flatMap(({ observed, forecast }) => [...observed, ...forecast])
-        .find((frame) => frame.tile === tile);
+        .find((frame) => frame[part] === key);
     return find() ?? this.current().then(find);
   }
 

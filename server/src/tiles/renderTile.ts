@@ -1,8 +1,16 @@
-import { FRAME_TILE, RADAR_BANDS, UNOBSERVED_SHADE } from '@storm-alert/domain';
+import {
+  FRAME_TILE,
+  INTENSITIES,
+  INTENSITY_COLOUR,
+  INTENSITY_DBZ,
+  RAIN_BANDS,
+  UNOBSERVED_SHADE,
+} from '@storm-alert/domain';
 
 import { decodeDbz, NO_ECHO, UNOBSERVED, type Field } from '../radar/field.ts';
 import { GRID } from '../radar/grid.ts';
 import { palettePng, rowBytes } from './png.ts';
+import { tableOf } from './soften.ts';
 
 export const TILE_ZOOMS = { least: 4, most: 8 };
 
@@ -13,9 +21,17 @@ export interface TileAddress {
 }
 
 const { sizePx } = FRAME_TILE;
+const RADAR_BANDS = [
+  ...RAIN_BANDS,
+  ...INTENSITIES.map((level) => ({
+    fromDbz: INTENSITY_DBZ[level],
+    colour: INTENSITY_COLOUR[level],
+    opacity: 1,
+  })),
+];
 const PALETTE = [{ colour: '#000000', opacity: 0 }, ...RADAR_BANDS, UNOBSERVED_SHADE];
 const GREY = PALETTE.length - 1;
-const SHADE_OF_CODE = Uint8Array.from({ length: 256 }, (_, code) =>
+const SHADE_OF_CODE = tableOf((code) =>
   code === UNOBSERVED
     ? GREY
     : code === NO_ECHO
@@ -52,5 +68,5 @@ export function renderTile(field: Field, { z, x, y }: TileAddress): Promise<Buff
       rows[line * stride + 1 + px / 2] = (high << 4) | low;
     }
   });
-  return palettePng(rows, sizePx, PALETTE);
+  return palettePng(rows, { width: sizePx, height: sizePx }, PALETTE);
 }

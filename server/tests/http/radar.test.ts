@@ -1,4 +1,9 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+
 import {
+  contoursSchema,
   FRAME_TILE,
   frameTileUrl,
   framesReplySchema,
@@ -8,6 +13,7 @@ import {
   mercator,
   offsetByKm,
   UNOBSERVED_SHADE,
+  unpackArea,
 } from '@storm-alert/domain';
 import { PNG } from 'pngjs';
 import { expect, it } from 'vitest';
@@ -16,10 +22,12 @@ import { TURIN } from '../../../domain/tests/cells.ts';
 import { wallClock } from '../../src/clock.ts';
 import { UNOBSERVED } from '../../src/radar/field.ts';
 import { colOf, GRID } from '../../src/radar/grid.ts';
+import { DATABASE_FILE } from '../../src/store/sqlite.ts';
 import { getJson } from '../support/client.ts';
 import { serveHere, START_MS } from '../support/inProcess.ts';
 import { paintStorms } from '../support/paintStorms.ts';
 import { writeFieldFrame } from '../support/radarFiles.ts';
+import { scratchFolder } from '../support/scratch.ts';
 import { onEachStore } from '../support/stores.ts';
 
 const stormAt = (minutes) => [{ ...offsetByKm(TURIN, minutes * 0.8, 0), radiusKm: 6, peakDbz: 52 }];
@@ -73,14 +81,57 @@ it('serves cells for any listed time, with cache headers that keep forecast and 
     return [response.status, km ?? code, response.headers.get('cache-control')];
   };
   expect(await cellsAt('')).toEqual([200, 0, 'public, max-age=0, s-maxage=5']);
-  expect(await cellsAt('?time=2026-07-11T15:55:00+02:00')).toEqual([
+  const [{ cellsUrl }] = (await getJson(`${server.url}/frames`)).frames;
+  expect(await cellsAt(cellsUrl.slice('/cells'.length))).toEqual([
     200,
     4,
     'public, max-age=0, s-maxage=3600',
   ]);
+  // Cells can be revised, so only an address that names them may be kept for long.
+  for (const query of ['?time=2026-07-11T15:55:00+02:00', '?time=2026-07-11T13:55Z&v=revised'])
+    expect(await cellsAt(query)).toEqual([200, 4, 'public, max-age=0, s-maxage=5']);
   expect(await cellsAt('?time=2026-07-11T14:30Z')).toEqual([200, 24, 'no-store']);
   expect(await cellsAt('?time=2026-07-11T13:50:00Z')).toEqual([404, 'not_found', 'no-store']);
   expect(await cellsAt('?time=noon')).toEqual([400, 'invalid_field', 'no-store']);
+});
+
+it('serves each frame’s rain and contours, and JSON gzipped only to those who take it', async () => {
+  const server = await serveHere();
+  await server.publish(0, stormAt(0));
+  const { frames } = framesReplySchema.parse(await getJson(`${server.url}/frames`));
+  for (const { smooth } of [frames[0], frames.at(-1)]) {
+    expect(
+      PNG.sync
+        .read(await bytesOf(server.url + smooth.rainUrl))
+        .data.some((byte, i) => i % 4 === 3 && byte > 0),
+    ).toBe(true);
+    const { levels } = contoursSchema.parse(await getJson(server.url + smooth.contoursUrl));
+    expect(levels.map((area) => area.length)).toEqual([1, 1, 1, 0]);
+  }
+  for (const path of [frames[0].smooth.contoursUrl, '/cells', `/cells?time=${frames[3].time}`]) {
+    const answers = [];
+    for (const accepted of ['br, gzip', 'identity', 'gzip;q=0, br']) {
+      const reply = await fetch(server.url + path, { headers: { 'accept-encoding': accepted } });
+      answers.push([reply.headers.get('content-encoding'), await reply.json()]);
+    }
+    expect(answers).toEqual(['gzip', null, null].map((encoding) => [encoding, answers[0][1]]));
+  }
+  const statusOf = async (path) => (await fetch(server.url + path)).status;
+  expect(await statusOf('/radar/0123456789abcdef0123/contours.json')).toBe(404);
+  expect(await statusOf(frames[0].smooth.rainUrl.replace('observed', 'other'))).toBe(400);
+});
+
+it('draws the smooth radar from a run that release 0.1 stored, and still serves its tiles', async () => {
+  const folder = scratchFolder();
+  const fixture = readFileSync(join(import.meta.dirname, '../fixtures/release-0.1.db.gz'));
+  writeFileSync(join(folder, DATABASE_FILE), gunzipSync(fixture));
+  const { url } = await serveHere({ address: { folder } });
+  const [{ smooth, tileUrlTemplate }] = (await getJson(`${url}/frames`)).frames;
+  const home = offsetByKm(TURIN, -20, 0);
+  const [coordinates] = unpackArea((await getJson(url + smooth.contoursUrl)).levels[2]);
+  expect(isInside({ coordinates }, home)).toBe(true);
+  expect((await fetch(url + smooth.rainUrl)).status).toBe(200);
+  expect(await colourAt(url, tileUrlTemplate, home, FRAME_TILE.z)).toBe(INTENSITY_COLOUR[3]);
 });
 
 it('answers 304 only while the run and the minute are the same, and is unwell without recent radar', async () => {

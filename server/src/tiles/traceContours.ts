@@ -1,0 +1,165 @@
+import {
+  INTENSITIES,
+  INTENSITY_DBZ,
+  packRing,
+  type Contours,
+  type PackedArea,
+} from '@storm-alert/domain';
+import { contours } from 'd3-contour';
+import simplify from 'simplify-js';
+
+import { encodeDbz, isEcho, UNOBSERVED, type Field } from '../radar/field.ts';
+import { GRID, latOf, lonOf } from '../radar/grid.ts';
+import { coarseOutlines } from '../radar/unobserved.ts';
+import { lookUp, soften, tableOf } from './soften.ts';
+
+/** How far a curve may be cut short. For a storm it is about 35 m. */
+const TOLERANCE_PX = { storm: 0.04, unobserved: 0.12 };
+/** A pixel that belongs inside weighs at least this against its lowest neighbour's shortfall. */
+const FOOTHOLD = 0.35;
+/** The window that is traced has this much ground around the pixels that are inside. */
+const MARGIN_PX = 3;
+
+/** Weaker echo counts as this much, or a dry pixel beside a storm would pull its edge far in. */
+const FAINTEST = encodeDbz(25);
+const STRENGTH_OF_CODE = tableOf((code) => (isEcho(code) ? Math.max(FAINTEST, code) : FAINTEST));
+const UNSEEN_OF_CODE = tableOf((code) => (code === UNOBSERVED ? 1 : 0));
+const RAINING = encodeDbz(20);
+const WORLD = packRing([
+  [-180, -85],
+  [180, -85],
+  [180, 85],
+  [-180, 85],
+]);
+
+interface Pixel {
+  x: number;
+  y: number;
+}
+
+/** What is traced: each pixel's own value, the same softened, and the value outside the grid. */
+interface Surface {
+  values: Uint8Array;
+  soft: Float32Array;
+  beyond: number;
+  tolerancePx: number;
+}
+
+interface Window {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+/** Chaikin's rounding: each side of a ring gives up its first and last quarter. */
+function cutCorners(ring: readonly Pixel[]): Pixel[] {
+  const cut: Pixel[] = [];
+  ring.forEach((a, index) => {
+    const b = ring[(index + 1) % ring.length]!;
+    cut.push(
+      { x: (3 * a.x + b.x) / 4, y: (3 * a.y + b.y) / 4 },
+      { x: (a.x + 3 * b.x) / 4, y: (a.y + 3 * b.y) / 4 },
+    );
+  });
+  return cut;
+}
+
+function packed(ring: number[][], { left, top }: Window, tolerancePx: number): number[] {
+  const round = cutCorners(cutCorners(ring.slice(1).map(([x, y]) => ({ x: x!, y: y! }))));
+  const kept = simplify([...round, round[0]!], tolerancePx, true).slice(1);
+  return packRing(kept.map(({ x, y }) => [lonOf(left + x), latOf(top + y)]));
+}
+
+/**
+ * The ground where `soft` is above `edge`, widened to hold every pixel whose own value is, so that
+ * smoothing hides no core.
+ */
+function trace(
+  { values, soft, beyond, tolerancePx }: Surface,
+  edge: number,
+  window: Window,
+): PackedArea {
+  const { left, top, width, height } = window;
+  const above = new Float32Array(width * height).fill(beyond - edge);
+  const inside: number[] = [];
+  const [fromCol, toCol] = [Math.max(0, left), Math.min(GRID.width, left + width)];
+  for (let row = Math.max(0, top); row < Math.min(GRID.height, top + height); row++) {
+    for (let col = fromCol; col < toCol; col++) {
+      const [i, at] = [row * GRID.width + col, (row - top) * width + col - left];
+      above[at] = soft[i]! - edge;
+      if (values[i]! > edge) inside.push(at);
+    }
+  }
+  const footholds = inside.map(
+    (at) =>
+      -FOOTHOLD *
+      Math.min(above[at - 1]!, above[at + 1]!, above[at - width]!, above[at + width]!, above[at]!),
+  );
+  inside.forEach((at, index) => (above[at] = Math.max(above[at]!, footholds[index]!)));
+  return contours()
+    .size([width, height])
+    .contour(above as unknown as number[], 0)
+    .coordinates.map((rings) =>
+      rings.map((ring) => packed(ring, window, tolerancePx)).filter((ring) => ring.length >= 6),
+    )
+    .filter((rings) => rings.length > 0);
+}
+
+function windowAround(values: Uint8Array, edge: number): Window | null {
+  let [left, top, right, bottom] = [Infinity, Infinity, -1, -1];
+  for (let row = 0, i = 0; row < GRID.height; row++) {
+    for (let col = 0; col < GRID.width; col++, i++) {
+      if (values[i]! <= edge) continue;
+      left = Math.min(left, col);
+      right = Math.max(right, col);
+      top = Math.min(top, row);
+      bottom = row;
+    }
+  }
+  return bottom < 0 ? null : windowOver(left, top, right + 1, bottom + 1);
+}
+
+function windowOver(left: number, top: number, right: number, bottom: number): Window {
+  return {
+    left: left - MARGIN_PX,
+    top: top - MARGIN_PX,
+    width: right - left + 2 * MARGIN_PX,
+    height: bottom - top + 2 * MARGIN_PX,
+  };
+}
+
+function unobservedArea(field: Field): PackedArea {
+  const unseen = lookUp(field, UNSEEN_OF_CODE);
+  const whole = windowOver(0, 0, GRID.width, GRID.height);
+  const area = trace(
+    { values: unseen, soft: soften(unseen, 2), beyond: 1, tolerancePx: TOLERANCE_PX.unobserved },
+    0.5,
+    whole,
+  );
+  // The polygon that runs around the grid is the last to be closed. It stands for all the rest.
+  area.at(-1)![0] = WORLD;
+  return area;
+}
+
+/** A frame's four levels and its unobserved ground, as curves that stay smooth when enlarged. */
+export function traceContours(field: Field): Contours {
+  const strength = lookUp(field, STRENGTH_OF_CODE);
+  const surface = {
+    values: strength,
+    soft: soften(strength, 1),
+    beyond: FAINTEST,
+    tolerancePx: TOLERANCE_PX.storm,
+  };
+  return {
+    levels: INTENSITIES.map((level) => {
+      const edge = encodeDbz(INTENSITY_DBZ[level]) - 0.5;
+      const window = windowAround(strength, edge);
+      return window ? trace(surface, edge, window) : [];
+    }),
+    unobserved: unobservedArea(field),
+    rain: coarseOutlines(field, RAINING, UNOBSERVED - 1).map(({ coordinates }) =>
+      coordinates.map((ring) => packRing(ring.slice(1))),
+    ),
+  };
+}
