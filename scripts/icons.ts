@@ -72,7 +72,21 @@ function arrow(file: string, fill: string, rim: string): Picture {
   return { file, width: 44, viewBox: square(22), drawing };
 }
 
+/** What a track's label is written on. The map stretches it to the text. */
+function plate(file: string, fill: string): Picture {
+  const drawing = `<rect x="1" y="1" width="78" height="38" rx="15" fill="${fill}"/>`;
+  return { file, width: 80, height: 40, viewBox: '0 0 80 40', drawing };
+}
+
 const PICTURES: Picture[] = [
+  plate('plate-light.png', WHITE),
+  plate('plate-dark.png', NAVY),
+  {
+    file: 'town.png',
+    width: 20,
+    viewBox: square(10),
+    drawing: `<circle r="8.5" fill="#55657D" stroke="${WHITE}" stroke-width="3"/>`,
+  },
   arrow('arrow-light.png', NAVY, WHITE),
   arrow('arrow-dark.png', WHITE, NAVY),
   {

@@ -22,7 +22,7 @@ function mapWith(order) {
   };
 }
 
-it('keeps radar under cells, names, tracks and pins, and holds 25 frames, after 30 refreshes and toggles', () => {
+it('keeps radar under cells, tracks, names and pins, and holds 25 frames, after 30 refreshes and toggles', () => {
   const map = mapWith(['land', 'borders', 'town-names']);
   let [timeline, drawn] = [timelineOf(loadedRun()), []];
   for (let round = 1; round <= 30; round++) {
@@ -50,8 +50,8 @@ it('keeps radar under cells, names, tracks and pins, and holds 25 frames, after 
     'land',
     'radar',
     'cells',
-    'town-names',
     'track-line',
+    'town-names',
     'pins',
   ]);
   expect([...map.sources].filter((id) => id.startsWith('radar-'))).toHaveLength(25);

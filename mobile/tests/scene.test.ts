@@ -1,10 +1,11 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
-import { haversineKm, offsetByKm } from '@storm-alert/domain';
+import { COVERAGE_BOUNDS, haversineKm, offsetByKm, packRing } from '@storm-alert/domain';
+import { lab } from 'culori';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { mapFrames } from '../core/radar/run.ts';
 import { BUNDLED_WEATHER_BELOW, bundledStyle } from '../core/scene/bundledStyle.ts';
-import { prominencesOf } from '../core/scene/crowding.ts';
 import { mapScene, placeScene } from '../core/scene/scene.ts';
 import { temperatureLabel } from '../core/scene/stations.ts';
 import { shownFrame } from '../core/timeline/timeline.ts';
@@ -25,7 +26,25 @@ const HOME = { ...TURIN, radiusKm: 20, name: 'Home' };
 const eastbound = (timeMs) => [
   roundCell({ timeMs, at: offsetByKm(TURIN, (40 * (timeMs - NOON)) / 3_600_000, 0) }),
 ];
-const start = timelineOf(loadedRun(0, { cellsAt: eastbound }));
+const AREA = [
+  [
+    packRing([
+      [7.6, 45],
+      [7.8, 45],
+      [7.7, 45.1],
+    ]),
+  ],
+];
+const SMOOTH = {
+  bounds: COVERAGE_BOUNDS,
+  contours: { levels: [AREA, AREA, AREA, []], unobserved: AREA },
+};
+const smoothRun = (...options) =>
+  mapFrames(loadedRun(...options), (frame) => ({
+    ...frame,
+    picture: { ...frame.picture, smooth: SMOOTH },
+  }));
+const start = timelineOf(smoothRun(0, { cellsAt: eastbound }));
 const sceneOf = (timeline, more = {}) => mapScene({ ...SCENE_INPUT, timeline, ...more });
 const seek = (minutes) => after(start, { type: 'seek', minutes });
 const featuresIn = (scene, id) => scene.find((group) => group.id === id).source.data.features;
@@ -47,7 +66,7 @@ describe.each(['light', 'dark'])('on the %s bundled map', (scheme) => {
       'the Map',
       sceneOf(seek(30), { theme, pins: [HOME], targets: [HOME], stations, selectedId: 'cell' }),
     ],
-    ['an alert', placeScene(theme, HOME, roundCell(), 'not moving')],
+    ['an alert', placeScene(HOME, roundCell(), { ...SCENE_INPUT, theme })],
   ])('every layer of %s is valid, and goes under one that exists by then', (_, scene) => {
     const style = structuredClone(base);
     for (const { id, source, layers, below } of scene) {
@@ -77,9 +96,56 @@ it('mounts nothing and changes no data in a loop', () => {
   }
 });
 
-it('changes only the two frames concerned in a step', () => {
-  const [before, next] = [sceneOf(seek(10)), sceneOf(seek(15))];
-  expect(next.filter((group, index) => group !== before[index])).toHaveLength(4);
+it('changes only the two frames concerned and their neighbours in a step, selection or not', () => {
+  for (const selectedId of [null, 'cell']) {
+    const [before, next] = [10, 15].map((minutes) => sceneOf(seek(minutes), { selectedId }));
+    expect(next.filter((group, index) => group !== before[index])).toHaveLength(6);
+  }
+});
+
+it('keeps only the shown picture and its neighbours in the loop above zero', () => {
+  const aboveZero = (minutes, more) =>
+    sceneOf(seek(minutes), more)
+      .filter(({ layers }) => layers[0].paint?.['raster-opacity'] > 0)
+      .map(({ id }) => (/\d{13}/.exec(id) - NOON) / 60_000);
+  expect([aboveZero(0), aboveZero(60), aboveZero(0, { radarOn: false })]).toEqual([
+    [-5, 0, 5],
+    [-60, 55, 60],
+    [],
+  ]);
+});
+
+it('holds fewer layers than release 0.1’s 130, and its 182 during a refresh', () => {
+  const refreshing = after(start, {
+    type: 'loaded',
+    run: smoothRun(5, { known: start.run.frames }),
+  });
+  expect(
+    [start, refreshing].map((timeline) => sceneOf(timeline).flatMap(({ layers }) => layers).length),
+  ).toEqual([116, 168]);
+});
+
+it('draws a frame’s contours and outlines from one source, and fills the cells where it has no contours', () => {
+  const parts = (timeline, more) =>
+    featuresIn(sceneOf(timeline, more), `cells-${timeline.run.latest.key}`).map(
+      ({ properties: { part, level } }) => `${part} ${level}`,
+    );
+  const cell = ['outline 3', 'heading 3'];
+  expect(parts(start)).toEqual([0, 1, 2, 3, 4].map((level) => `area ${level}`).concat(cell));
+  expect(parts(start, { radarOn: false })).toEqual(['area 3', ...cell]);
+  expect(parts(timelineOf(loadedRun()))).toEqual(['area 3', ...cell]);
+});
+
+it('draws a forecast paler than an observation, and more so at +60', () => {
+  const strongAt = (minutes) =>
+    lab(
+      layerIn(sceneOf(seek(minutes)), `cells-fill-${shownFrame(seek(minutes)).key}`)
+        .paint['fill-color'].at(-1)
+        .at(-3),
+    ).l;
+  expect(strongAt(-30)).toBe(strongAt(0));
+  expect(strongAt(5)).toBeGreaterThan(strongAt(0) + 2);
+  expect(strongAt(60)).toBeGreaterThan(strongAt(5) + 4);
 });
 
 it('shows one instant, and never moves a source, after any order of events', () => {
@@ -142,59 +208,34 @@ it('greys the sky whenever it has no picture', () => {
   expect(greyOpacity({ uri: 'file:///a.png' })).toBe(0);
 });
 
-describe('a track', () => {
-  it('is an arrow marked every 15 minutes, with the path it came by behind it', () => {
-    const scene = sceneOf(start);
-    expect(featuresIn(scene, 'track-labels').map(({ properties }) => properties.text)).toEqual([
-      '+15',
-      '+30',
-      '+45',
-      '+60',
-    ]);
-    expect(featuresIn(scene, 'tracks').at(-1).properties).toMatchObject({
-      shape: 'head',
-      bearing: expect.closeTo(90, 0),
-    });
-    const [lon, lat] = featuresIn(scene, 'trails').at(-1).geometry.coordinates[0];
-    expect(haversineKm(TURIN, { lat, lon })).toBeCloseTo(40, 0);
-  });
-
-  it('is only a word for a cell that stands still', () => {
-    const scene = sceneOf(
-      timelineOf(loadedRun(0, { cellsAt: (timeMs) => [roundCell({ timeMs, speedKmh: 0 })] })),
-    );
-    expect(featuresIn(scene, 'tracks')).toEqual([]);
-    expect(featuresIn(scene, 'track-labels').map(({ properties }) => properties.text)).toEqual([
-      'not moving',
-    ]);
-  });
-
-  it('goes when the radar is outdated', () => {
-    expect(featuresIn(sceneOf(after(start, { type: 'clock', nowMs: at(31) })), 'tracks')).toEqual(
-      [],
-    );
-  });
-
-  it('gives way to a stronger neighbour, unless it is the one bound for a place', () => {
-    const cells = [
-      roundCell({ id: 'moderate', intensity: 2 }),
-      roundCell({ id: 'strong', at: offsetByKm(TURIN, 0, 14) }),
-    ];
-    const first = (targets) =>
-      [...prominencesOf(cells, targets)]
-        .filter(([, { fromZoom }]) => fromZoom === 5)
-        .map(([id]) => id);
-    expect(first([])).toEqual(['strong']);
-    expect(first([{ ...offsetByKm(TURIN, 30, 0), radiusKm: 5 }])).toEqual(['moderate']);
-    expect(prominencesOf(cells, []).get('moderate').fromZoom).toBeLessThan(8);
-  });
+it('greys the ground beyond a complete tile, which a kept listing of release 0.1 has', () => {
+  const beyond = (timeline) =>
+    layerIn(sceneOf(timeline), 'unobserved-beyond').paint['fill-opacity'] > 0;
+  expect([beyond(timelineOf(loadedRun())), beyond(start)]).toEqual([true, false]);
 });
 
-it('keeps the selection on its cell through time', () => {
-  for (const minutes of [-30, 0, 45]) {
-    const [selected] = featuresIn(sceneOf(seek(minutes), { selectedId: 'cell' }), 'selection');
-    expect(selected.geometry).toBe(shownFrame(seek(minutes)).cells[0].polygon);
-  }
+it('picks out the selected cell in every frame’s own outlines', () => {
+  const outlines = sceneOf(start, { selectedId: 'cell' })
+    .flatMap(({ layers }) => layers)
+    .filter(({ id }) => id.startsWith('cells-line-'));
+  expect(outlines.map(({ paint }) => paint['line-color'].slice(0, 3))).toEqual(
+    Array(25).fill(['case', ['==', ['get', 'id'], 'cell'], THEME.ink]),
+  );
+});
+
+it('draws three places in one town as lines with no veil, and brings the chosen one forward', () => {
+  const places = [0, 1, 2].map((km) => ({ ...HOME, ...offsetByKm(TURIN, km, 0) }));
+  const scene = sceneOf(start, { pins: places, targets: places, chosen: { ...places[1] } });
+  expect(scene.find(({ id }) => id === 'rings').layers.map(({ type }) => type)).toEqual([
+    'line',
+    'line',
+  ]);
+  for (const id of ['rings', 'pins'])
+    expect(featuresIn(scene, id).map(({ properties }) => properties.chosen)).toEqual([
+      false,
+      true,
+      false,
+    ]);
 });
 
 it('draws rings to scale', () => {

@@ -1,48 +1,25 @@
-import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { LineLayerSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { Language } from '@storm-alert/domain';
-import { townName, TOWNS } from '@storm-alert/domain/towns';
-import type { Feature, FeatureCollection } from 'geojson';
+import type { FeatureCollection } from 'geojson';
 
 import basemap from '../../assets/basemap.json';
-import { byZoom, HAS_ROOM, pointFeature, ROUND, sourceOf } from './group.ts';
+import { byZoom, pointFeature, ROUND, sourceOf } from './group.ts';
+import { townNamesIn } from './townNames.ts';
 
-export const BUNDLED_WEATHER_BELOW = 'borders';
+/** Roads, shores, borders and names are thin and lie over the weather, so that rain cannot hide them. */
+export const BUNDLED_WEATHER_BELOW = 'roads';
 
 export interface GroundColours {
   land: string;
   water: string;
   road: string;
+  shore: string;
   border: string;
   name: string;
   halo: string;
 }
 
 const GROUND = basemap as Record<keyof typeof basemap, FeatureCollection>;
-
-/** A town is named from the first zoom at which it has this many people. */
-const NAMED_FROM: [zoom: number, population: number][] = [
-  [5, 300_000],
-  [6, 55_000],
-  [7, 25_000],
-  [8, 9_000],
-  [9, 2_500],
-  [10, 0],
-];
-
-function namesIn(language: Language): Feature[] {
-  const label = (name: string, population: number): Feature['properties'] => ({
-    name,
-    population,
-    fromZoom: NAMED_FROM.find(([, least]) => population >= least)![0],
-  });
-  return [
-    ...TOWNS.map((town) => pointFeature(town, label(townName(town, language), town.population))),
-    ...GROUND.cities.features.map((city) => ({
-      ...city,
-      properties: label(city.properties![language], city.properties!.population),
-    })),
-  ];
-}
 
 /** The map that needs no network: the browser's, and a phone's when Mapbox's cannot load. */
 export function bundledStyle(
@@ -51,7 +28,9 @@ export function bundledStyle(
   language: Language,
 ): StyleSpecification {
   const { land, lakes, rivers, roads, borders } = GROUND;
-  const names = namesIn(language);
+  const names = townNamesIn(language).map(({ lat, lon, ...label }) =>
+    pointFeature({ lat, lon }, label),
+  );
   return {
     version: 8,
     sources: {
@@ -74,34 +53,38 @@ export function bundledStyle(
       },
       { id: 'lakes', type: 'fill', source: 'lakes', paint: { 'fill-color': colours.water } },
       {
-        id: 'roads',
+        id: BUNDLED_WEATHER_BELOW,
         type: 'line',
         source: 'roads',
         layout: ROUND,
-        paint: { 'line-color': colours.road, 'line-width': byZoom(0.5, 2) },
+        paint: { 'line-color': colours.road, 'line-width': byZoom(0.4, 1.5) },
       },
       {
-        id: BUNDLED_WEATHER_BELOW,
+        id: 'borders',
         type: 'line',
         source: 'borders',
         layout: ROUND,
         paint: {
           'line-color': colours.border,
-          'line-width': ['match', ['get', 'kind'], 'country', 1, 0.4],
+          'line-width': ['match', ['get', 'kind'], 'country', 1, 0.3],
           'line-opacity': 0.6,
         },
       },
-      {
-        id: 'coast',
+      ...(['land', 'lakes'] as const).map((source): LineLayerSpecification => ({
+        id: `${source}-shore`,
         type: 'line',
-        source: 'land',
-        paint: { 'line-color': colours.border, 'line-width': 0.6, 'line-opacity': 0.5 },
-      },
+        source,
+        layout: ROUND,
+        paint: {
+          'line-color': colours.shore,
+          'line-width': byZoom(source === 'land' ? 0.7 : 0.3, 1.2),
+        },
+      })),
       {
         id: 'town-names',
         type: 'symbol',
         source: 'towns',
-        filter: HAS_ROOM,
+        filter: ['>=', ['zoom'], ['get', 'fromZoom']],
         layout: {
           'text-field': ['get', 'name'],
           'text-font': font,
@@ -109,13 +92,18 @@ export function bundledStyle(
             ['step', ['get', 'population'], 10.5, 300_000, 12],
             ['step', ['get', 'population'], 11.5, 25_000, 14, 300_000, 16],
           ),
-          'text-padding': 5,
+          'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+          'text-radial-offset': 0.45,
+          'text-padding': 9,
+          'icon-image': 'town',
+          'icon-size': ['step', ['get', 'population'], 0.22, 25_000, 0.3],
+          'icon-padding': 0,
           'symbol-sort-key': ['-', 0, ['get', 'population']],
         },
         paint: {
           'text-color': colours.name,
           'text-halo-color': colours.halo,
-          'text-halo-width': 1.2,
+          'text-halo-width': 1.4,
         },
       },
     ],

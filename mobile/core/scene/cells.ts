@@ -1,132 +1,189 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
-import type { StormCell } from '@storm-alert/domain';
+import {
+  HORIZON_MINUTES,
+  INTENSITIES,
+  roundCorners,
+  UNOBSERVED_SHADE,
+  unpackArea,
+  type Contours,
+  type PackedArea,
+  type StormCell,
+} from '@storm-alert/domain';
 import type { Feature } from 'geojson';
 import { weakMapMemoize } from 'reselect';
 
-import type { Frame } from '../radar/run.ts';
+import { blend, translucent } from './colour.ts';
+import { frontOf } from './front.ts';
 import {
+  byLevel,
   byZoom,
   feature,
   INSTANT,
-  LEVEL_COLOUR,
-  ROUND,
+  only,
+  pointFeature,
   sourceOf,
   type Group,
   type MapTheme,
   type SceneSource,
 } from './group.ts';
-import { ABOVE_CELLS } from './radar.ts';
+import { ABOVE_CELLS, UNOBSERVED_OPACITY } from './radar.ts';
 
-const DASHES = { observed: [1, 0], forecast: [2, 1.3] };
+const FORECAST_DASHES = [2.4, 1.6];
+/** How far a forecast's colours have faded at its first frame and at its last. */
+const HAZE = { first: 0.1, last: 0.3 };
+/** How much is left of the other cells' marks while one is selected. */
+export const STEPPED_BACK = 0.45;
 
-function outlineOf({ polygon, id, intensity }: StormCell): Feature {
-  return feature(polygon, { id, level: intensity });
+/** What a frame's storms are drawn from. Without contours, each cell is filled with its level. */
+export interface Storms {
+  key: string;
+  cells: readonly StormCell[];
+  contours: Contours | undefined;
+  /** Minutes after the observation that a forecast comes from; 0 for an observed frame. */
+  lead: number;
 }
 
-const outlines = weakMapMemoize((cells: readonly StormCell[]): SceneSource =>
-  sourceOf([...cells].sort((a, b) => a.intensity - b.intensity).map(outlineOf)),
+function areaOf(area: PackedArea, level: number): Feature {
+  const coordinates = unpackArea(area).map((rings) => rings.map(roundCorners));
+  return feature({ type: 'MultiPolygon', coordinates }, { part: 'area', level });
+}
+
+const stormSource = weakMapMemoize(
+  (cells: readonly StormCell[], contours: Contours | undefined): SceneSource => {
+    const weakestFirst = [...cells].sort((a, b) => a.intensity - b.intensity);
+    const outlines = weakestFirst.map((cell) =>
+      feature(
+        { type: 'Polygon', coordinates: cell.polygon.coordinates.map(roundCorners) },
+        { part: 'outline', id: cell.id, level: cell.intensity },
+      ),
+    );
+    const areas = contours
+      ? [
+          areaOf(contours.unobserved, 0),
+          ...INTENSITIES.map((level) => areaOf(contours.levels[level - 1] ?? [], level)),
+        ]
+      : outlines.map(({ geometry, properties }) =>
+          feature(geometry, { part: 'area', level: properties!.level }),
+        );
+    const headings = weakestFirst
+      .filter(({ speedKmh }) => speedKmh > 0)
+      .map((cell) =>
+        pointFeature(frontOf(cell), {
+          part: 'heading',
+          id: cell.id,
+          level: cell.intensity,
+          bearing: cell.directionDeg,
+        }),
+      );
+    return sourceOf([...areas, ...outlines, ...headings]);
+  },
 );
 
-/** Stronger cells have heavier lines, so that colour is not the only cue. */
-function lineWidth(extra: number): ExpressionSpecification {
-  const at = (weak: number, moderate: number, strong: number): ExpressionSpecification => [
-    'step',
-    ['get', 'level'],
-    weak + extra / 2,
-    2,
-    moderate + extra * 0.75,
-    3,
-    strong + extra,
+const areaColour = weakMapMemoize((theme: MapTheme, lead: number): ExpressionSpecification => {
+  const haze = lead && HAZE.first + ((HAZE.last - HAZE.first) * lead) / HORIZON_MINUTES;
+  return [
+    'case',
+    ['==', ['get', 'level'], 0],
+    translucent(UNOBSERVED_SHADE.colour, UNOBSERVED_OPACITY),
+    byLevel((level) => blend(theme.levels[level], theme.haze, haze)),
   ];
-  return byZoom(at(0.5, 0.9, 1.5), at(2, 2.6, 3.4));
-}
+});
 
-/** One frame's cells. Like its picture they stay mounted, so both change in the same draw. */
-export const cellsGroup = weakMapMemoize(
-  (
-    cells: readonly StormCell[],
-    key: string,
-    kind: Frame['kind'],
-    theme: MapTheme,
-    shown: boolean,
-  ): Group => {
-    const opacity = shown ? 1 : 0;
-    const forecast = kind === 'forecast';
-    return {
-      id: `cells-${key}`,
-      source: outlines(cells),
-      below: ABOVE_CELLS,
-      layers: [
-        {
-          id: `cells-fill-${key}`,
-          type: 'fill',
-          paint: {
-            'fill-color': LEVEL_COLOUR,
-            'fill-opacity': opacity * (forecast ? 0.15 : 0.3),
-            'fill-opacity-transition': INSTANT,
-          },
-        },
-        {
-          id: `cells-rim-${key}`,
-          type: 'line',
-          layout: ROUND,
-          paint: {
-            'line-color': forecast ? 'white' : theme.ink,
-            'line-width': lineWidth(1.4),
-            'line-opacity': opacity * (forecast ? 0.9 : 0.7),
-            'line-opacity-transition': INSTANT,
-          },
-        },
-        {
-          id: `cells-line-${key}`,
-          type: 'line',
-          paint: {
-            'line-color': LEVEL_COLOUR,
-            'line-width': lineWidth(forecast ? 0.4 : 0),
-            'line-opacity': opacity,
-            'line-opacity-transition': INSTANT,
-            ...(forecast && { 'line-dasharray': DASHES.forecast }),
-          },
-        },
-      ],
-    };
-  },
+/**
+ * The selected cell is picked out in each frame's own layer, so its outline cannot lag behind a step.
+ * Stronger cells have heavier lines, so that colour is not the only cue.
+ */
+const outlinePaint = weakMapMemoize((theme: MapTheme, selectedId: string | null) => {
+  const selected: ExpressionSpecification = ['==', ['get', 'id'], selectedId ?? ''];
+  const width = (ofSelected: number, ofWeak: number, perLevel: number): ExpressionSpecification => [
+    'case',
+    selected,
+    ofSelected,
+    byLevel((level) => ofWeak + perLevel * (level - 1)),
+  ];
+  const others = byLevel((level) =>
+    translucent(theme.outlines[level], selectedId ? STEPPED_BACK : 1),
+  );
+  return {
+    'line-color': ['case', selected, theme.ink, others] satisfies ExpressionSpecification,
+    'line-width': byZoom(width(1.6, 0.35, 0.2), width(2.8, 1, 0.3)),
+  };
+});
+
+const HEADING_SIZE = byZoom(
+  byLevel((level) => 0.13 + 0.03 * level),
+  byLevel((level) => 0.3 + 0.04 * level),
 );
 
-const selectionLayers = weakMapMemoize((theme: MapTheme, kind: Frame['kind']): Group['layers'] => [
-  {
-    id: 'selection-glow',
-    type: 'line',
-    layout: ROUND,
-    paint: {
-      'line-color': theme.ink,
-      'line-width': byZoom(9, 16),
-      'line-blur': byZoom(4, 8),
-      'line-opacity': 0.7,
+const stormLayers = weakMapMemoize(
+  (
+    key: string,
+    lead: number,
+    theme: MapTheme,
+    selectedId: string | null,
+    shown: boolean,
+  ): Group['layers'] => [
+    {
+      id: `cells-fill-${key}`,
+      type: 'fill',
+      filter: only('area'),
+      paint: {
+        'fill-color': areaColour(theme, lead),
+        'fill-opacity': shown ? 1 : 0,
+        'fill-opacity-transition': INSTANT,
+      },
     },
-  },
-  {
-    id: 'selection-rim',
-    type: 'line',
-    layout: ROUND,
-    paint: { 'line-color': 'white', 'line-width': byZoom(4.5, 8) },
-  },
-  {
-    id: 'selection-line',
-    type: 'line',
-    paint: {
-      'line-color': LEVEL_COLOUR,
-      'line-dasharray': DASHES[kind],
-      'line-width': byZoom(2, 3.6),
+    {
+      id: `cells-line-${key}`,
+      type: 'line',
+      filter: only('outline'),
+      layout: { 'line-join': 'round' },
+      paint: {
+        ...outlinePaint(theme, selectedId),
+        ...(lead > 0 && { 'line-dasharray': FORECAST_DASHES }),
+        'line-opacity': shown ? 1 : 0,
+        'line-opacity-transition': INSTANT,
+      },
     },
-  },
-]);
+    {
+      id: `cells-heading-${key}`,
+      type: 'symbol',
+      filter: only('heading'),
+      layout: {
+        'icon-image': theme.arrow,
+        'icon-rotate': ['get', 'bearing'],
+        'icon-offset': [0, -12],
+        'icon-size': HEADING_SIZE,
+        'icon-allow-overlap': true,
+        'icon-ignore-placement': true,
+      },
+      paint: {
+        'icon-opacity': shown ? (selectedId ? STEPPED_BACK : 0.9) : 0,
+        'icon-opacity-transition': INSTANT,
+      },
+    },
+  ],
+);
 
-export const selectionGroup = weakMapMemoize(
-  (theme: MapTheme, cell: StormCell | undefined, kind: Frame['kind']): Group => ({
-    id: 'selection',
-    source: sourceOf(cell ? [outlineOf(cell)] : []),
-    below: theme.weatherBelow,
-    layers: selectionLayers(theme, kind),
+const groupOf = weakMapMemoize(
+  (key: string, source: SceneSource, layers: Group['layers']): Group => ({
+    id: `cells-${key}`,
+    source,
+    below: ABOVE_CELLS,
+    layers,
   }),
 );
+
+/** One frame's contours and cells. Like its picture they stay mounted, so all change in one draw. */
+export function stormsGroup(
+  { key, cells, contours, lead }: Storms,
+  theme: MapTheme,
+  selectedId: string | null,
+  shown: boolean,
+): Group {
+  return groupOf(
+    key,
+    stormSource(cells, contours),
+    stormLayers(key, lead, theme, selectedId, shown),
+  );
+}

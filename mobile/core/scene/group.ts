@@ -6,7 +6,7 @@ import type {
   SymbolLayerSpecification,
   ExpressionSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import { INTENSITY_COLOUR, type Bounds, type Point } from '@storm-alert/domain';
+import type { Bounds, Intensity, Point } from '@storm-alert/domain';
 import type { Feature, FeatureCollection, Geometry } from 'geojson';
 
 type WithoutSource<L> = L extends unknown ? Omit<L, 'source'> : never;
@@ -39,13 +39,27 @@ export interface Group {
 /** In mounting order: a group comes after the one whose layer it goes under. */
 export type Scene = Group[];
 
+type Plate = 'plate-light' | 'plate-dark';
+
 /** The colours, font and pictures of one base style. */
 export interface MapTheme {
   ink: string;
   halo: string;
   accent: string;
+  /** The coverage's outline. */
+  boundary: string;
+  levels: Readonly<Record<Intensity, string>>;
+  /** A cell's outline, which must show against its own level and against rain. */
+  outlines: Readonly<Record<Intensity, string>>;
+  /** What a forecast's colours fade towards. */
+  haze: string;
+  rainOpacity: number;
+  /** Of each of the corridor's twelve veils. */
+  veilOpacity: number;
   font: string[];
   arrow: 'arrow-light' | 'arrow-dark';
+  /** The plates under a track's labels: in the halo's colour and, for the selected cell, the ink's. */
+  plates: { plain: Plate; selected: Plate };
   /** The base style's layer that the weather goes under, so that borders and names stay on top. */
   weatherBelow: string;
 }
@@ -53,20 +67,22 @@ export interface MapTheme {
 export const INSTANT = { duration: 0, delay: 0 };
 export const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
-export const LEVEL_COLOUR: ExpressionSpecification = [
-  'step',
-  ['get', 'level'],
-  INTENSITY_COLOUR[1],
-  2,
-  INTENSITY_COLOUR[2],
-  3,
-  INTENSITY_COLOUR[3],
-  4,
-  INTENSITY_COLOUR[4],
-];
+/** The part of the map that no control covers, as it was when the camera last came to rest. */
+export interface Viewport {
+  bounds: Bounds;
+  zoom: number;
+}
 
-/** Features wait for the zoom at which there is room for them. */
-export const HAS_ROOM: ExpressionSpecification = ['>=', ['zoom'], ['get', 'fromZoom']];
+/** A source holds several kinds of feature, and each layer draws one. */
+export function only(part: string): ExpressionSpecification {
+  return ['==', ['get', 'part'], part];
+}
+
+export function byLevel<T extends string | number>(
+  value: (level: Intensity) => T,
+): ExpressionSpecification {
+  return ['step', ['get', 'level'], value(1), 2, value(2), 3, value(3), 4, value(4)];
+}
 
 export function byZoom(
   far: number | ExpressionSpecification,

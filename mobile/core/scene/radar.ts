@@ -12,10 +12,15 @@ import {
   type MapTheme,
   type SceneSource,
 } from './group.ts';
+import type { Picture } from './picture.ts';
 
-export const RADAR_OPACITY = 0.85;
-/** Not 0, at which a phone's map may put off loading the picture. */
-export const HIDDEN_OPACITY = 0.0001;
+/** How much of the base map's colour the radar's grey hides. */
+export const UNOBSERVED_OPACITY = 0.85 * UNOBSERVED_SHADE.opacity;
+/** Unseen, but not 0, at which a phone's map may put off preparing the picture. */
+const READY_OPACITY = 0.0001;
+
+/** A picture is the one on show, a step away from it, or further. */
+export type Standing = 'shown' | 'next' | 'hidden';
 
 /** Pictures go under this layer and cells under the next, whenever they are mounted. */
 export const ABOVE_RADAR = 'unobserved-beyond';
@@ -36,28 +41,25 @@ const UNOBSERVED_GROUND = sourceOf([
   feature({ type: 'Polygon', coordinates: [ringOf(FRAME_TILE_BOUNDS)] }, { area: 'tile' }),
 ]);
 
-/** Grey beyond the frame's tile, and over the tile too while there is no picture for it. */
-export const unobservedGroup = weakMapMemoize(
-  (theme: MapTheme, radarOn: boolean, hasPicture: boolean): Group => ({
-    id: 'unobserved',
-    source: UNOBSERVED_GROUND,
-    below: theme.weatherBelow,
-    layers: (['beyond', 'tile'] as const).map((area) => ({
-      id: `unobserved-${area}`,
-      type: 'fill',
-      filter: ['==', ['get', 'area'], area],
-      paint: {
-        'fill-color': UNOBSERVED_SHADE.colour,
-        'fill-antialias': false,
-        'fill-opacity':
-          radarOn && (area === 'beyond' || !hasPicture)
-            ? UNOBSERVED_SHADE.opacity * RADAR_OPACITY
-            : 0,
-        'fill-opacity-transition': INSTANT,
-      },
-    })),
-  }),
-);
+/** The grey that the shown frame does not bring with it: none, that beyond a complete tile, or all. */
+export type Grey = 'none' | 'beyond' | 'all';
+
+export const unobservedGroup = weakMapMemoize((theme: MapTheme, grey: Grey): Group => ({
+  id: 'unobserved',
+  source: UNOBSERVED_GROUND,
+  below: theme.weatherBelow,
+  layers: (['beyond', 'tile'] as const).map((area) => ({
+    id: `unobserved-${area}`,
+    type: 'fill',
+    filter: ['==', ['get', 'area'], area],
+    paint: {
+      'fill-color': UNOBSERVED_SHADE.colour,
+      'fill-antialias': false,
+      'fill-opacity': grey === 'all' || grey === area ? UNOBSERVED_OPACITY : 0,
+      'fill-opacity-transition': INSTANT,
+    },
+  })),
+}));
 
 const OUTLINE = sourceOf([feature(COVERAGE)]);
 
@@ -70,20 +72,20 @@ export const coverageGroup = weakMapMemoize((theme: MapTheme): Group => ({
       id: ABOVE_CELLS,
       type: 'line',
       layout: ROUND,
-      paint: { 'line-color': theme.accent, 'line-width': byZoom(1.3, 2.5), 'line-opacity': 0.8 },
+      paint: { 'line-color': theme.boundary, 'line-width': byZoom(2.6, 6) },
     },
   ],
 }));
 
-const pictureSource = weakMapMemoize(({ uri }: { uri: string }): SceneSource => ({
+const pictureSource = weakMapMemoize(({ uri, smooth }: Picture): SceneSource => ({
   type: 'image',
   url: uri,
-  coordinates: cornersOf(FRAME_TILE_BOUNDS),
+  coordinates: cornersOf(smooth?.bounds ?? FRAME_TILE_BOUNDS),
 }));
 
 /** Every frame stays mounted and a step changes opacity only, so the loop never blinks. */
 export const pictureGroup = weakMapMemoize(
-  (picture: { uri: string }, key: string, shown: boolean): Group => ({
+  (picture: Picture, key: string, theme: MapTheme, standing: Standing): Group => ({
     id: `radar-${key}`,
     source: pictureSource(picture),
     below: ABOVE_RADAR,
@@ -92,7 +94,7 @@ export const pictureGroup = weakMapMemoize(
         id: `radar-${key}`,
         type: 'raster',
         paint: {
-          'raster-opacity': shown ? RADAR_OPACITY : HIDDEN_OPACITY,
+          'raster-opacity': { shown: theme.rainOpacity, next: READY_OPACITY, hidden: 0 }[standing],
           'raster-opacity-transition': INSTANT,
           'raster-fade-duration': 0,
         },

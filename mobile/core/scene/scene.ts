@@ -1,92 +1,125 @@
-import type { Bounds, StationTemp, StormCell, Target } from '@storm-alert/domain';
+import { MINUTE_MS, type StationTemp, type StormCell, type Target } from '@storm-alert/domain';
+import { weakMapMemoize } from 'reselect';
 
-import { ready } from '../radar/run.ts';
+import { ready, type Frame } from '../radar/run.ts';
 import { freshnessIn, shownFrame, stopsOf, type Timeline } from '../timeline/timeline.ts';
-import { cellsGroup, selectionGroup } from './cells.ts';
-import { prominencesOf } from './crowding.ts';
-import type { MapTheme, Scene } from './group.ts';
+import { stormsGroup } from './cells.ts';
+import { corridorGroup } from './corridor.ts';
+import { featuredOf, type Featured } from './featured.ts';
+import type { MapTheme, Scene, Viewport } from './group.ts';
 import { pinGroups, ringsGroup, type Pin } from './places.ts';
-import { coverageGroup, pictureGroup, unobservedGroup } from './radar.ts';
+import { coverageGroup, pictureGroup, unobservedGroup, type Grey } from './radar.ts';
 import { stationsGroup } from './stations.ts';
-import { trackGroups, tracksOf } from './tracks.ts';
+import { labelsGroup, labelsOf, type Wording } from './trackLabels.ts';
+import { arrowsGroup, arrowsOf } from './tracks.ts';
 import { trailsGroup, trailsOf } from './trails.ts';
 
-export interface SceneInput {
-  timeline: Timeline;
+interface Setting extends Wording {
   theme: MapTheme;
+  viewport: Viewport;
+}
+
+export interface SceneInput extends Setting {
+  timeline: Timeline;
   pins: readonly Pin[];
-  /** The saved places and the current position: what has a ring, and what storms matter to. */
+  /** The saved places and the current position: what has a ring. */
   targets: readonly Target[];
   /** The place that the panel speaks of. */
-  chosen?: Target | null;
-  /** The part of the map that no control covers, as it was when the camera last came to rest. */
-  viewport?: { bounds: Bounds; zoom: number };
-  /** An instant as the time of day. */
-  clock?: (timeMs: number) => string;
+  chosen: Target | null;
   stations: readonly StationTemp[];
   selectedId: string | null;
   radarOn: boolean;
-  /** What a cell that stands still says. */
-  stillText: string;
 }
 
 const NO_CELLS: readonly StormCell[] = [];
 
-/** The Map at the timeline's instant. Its groups are memoised, so a step costs next to nothing. */
-export function mapScene(input: SceneInput): Scene {
-  const { timeline, theme, targets, selectedId, radarOn } = input;
-  const { run, incoming } = timeline;
-  const shown = shownFrame(timeline);
-  const stops = stopsOf(timeline);
-  const observed = stops.filter(({ kind }) => kind === 'observed');
-  const arriving =
-    incoming?.frames.filter(({ key }) => !stops.some((stop) => stop.key === key)) ?? [];
+function greyOver(shown: Frame | null): Grey {
+  const picture = shown && ready(shown.picture);
+  return !picture ? 'all' : picture.smooth ? 'none' : 'beyond';
+}
 
-  const latestCells = (run && ready(run.latest.cells)) ?? NO_CELLS;
-  const prominences = prominencesOf(latestCells, targets);
-  const trails = trailsOf(prominences, selectedId, ...observed.map(({ cells }) => ready(cells)));
-  const tracked = freshnessIn(timeline) === 'outdated' ? NO_CELLS : latestCells;
-  const inPast = !!shown && shown.timeMs < run!.latest.timeMs;
-  const selected = shown ? ready(shown.cells)?.find(({ id }) => id === selectedId) : undefined;
-
+function trackGroups(
+  featured: readonly Featured[],
+  pins: readonly Pin[],
+  { theme, viewport, clock, stillText }: Setting,
+  shown: boolean,
+): Scene {
   return [
-    unobservedGroup(theme, radarOn, !!shown && !!ready(shown.picture)),
-    coverageGroup(theme),
-    ringsGroup(targets, theme),
-    trailsGroup(trails, theme, inPast ? observed.indexOf(shown) : observed.length - 1),
-    selectionGroup(theme, selected, selected ? shown!.kind : 'observed'),
-    ...trackGroups(tracksOf(tracked, prominences, selectedId, input.stillText), theme, !inPast),
-    stationsGroup(input.stations, theme),
-    ...pinGroups(input.pins, theme),
-    ...[...stops, ...arriving].flatMap((frame) => {
-      const [picture, cells] = [ready(frame.picture), ready(frame.cells)];
-      return [
-        ...(picture ? [pictureGroup(picture, frame.key, radarOn && frame === shown)] : []),
-        ...(cells ? [cellsGroup(cells, frame.key, frame.kind, theme, frame === shown)] : []),
-      ];
-    }),
+    arrowsGroup(arrowsOf(featured), theme, shown),
+    labelsGroup(labelsOf(featured, viewport, pins, clock, stillText), theme, shown),
   ];
 }
 
+/** Every stop's picture and storms and, out of sight, those of a run that is coming in. */
+function frameGroups({ timeline, theme, selectedId, radarOn }: SceneInput): Scene {
+  const { incoming } = timeline;
+  const shown = shownFrame(timeline);
+  if (!shown) return [];
+  const stops = stopsOf(timeline);
+  const at = stops.indexOf(shown);
+  const neighbours = [stops.at(at - 1), stops[(at + 1) % stops.length]];
+
+  function groupsOf(frame: Frame): Scene {
+    const { key, timeMs, basisMs } = frame;
+    const [picture, cells] = [ready(frame.picture), ready(frame.cells)];
+    const standing = frame === shown ? 'shown' : neighbours.includes(frame) ? 'next' : 'hidden';
+    const storms = {
+      key,
+      cells: cells ?? NO_CELLS,
+      contours: radarOn ? picture?.smooth?.contours : undefined,
+      lead: (timeMs - basisMs) / MINUTE_MS,
+    };
+    return [
+      ...(picture ? [pictureGroup(picture, key, theme, radarOn ? standing : 'hidden')] : []),
+      ...(picture || cells ? [stormsGroup(storms, theme, selectedId, frame === shown)] : []),
+    ];
+  }
+
+  const arriving = incoming?.frames.filter(({ key }) => !stops.some((stop) => stop.key === key));
+  return [...stops, ...(arriving ?? [])].flatMap(groupsOf);
+}
+
+/** The Map at the timeline's instant. Its groups are memoised, so a step costs next to nothing. */
+export function mapScene(input: SceneInput): Scene {
+  const { timeline, theme, pins, chosen, selectedId } = input;
+  const { run } = timeline;
+  const shown = shownFrame(timeline);
+  const observed = stopsOf(timeline).filter(({ kind }) => kind === 'observed');
+  const current = run && freshnessIn(timeline) !== 'outdated' ? ready(run.latest.cells) : null;
+  const featured = featuredOf(current ?? NO_CELLS, selectedId, chosen, input.viewport);
+  const trails = trailsOf(featured, selectedId, ...observed.map(({ cells }) => ready(cells)));
+  const ahead = !shown || shown.timeMs >= run!.latest.timeMs;
+
+  return [
+    unobservedGroup(theme, input.radarOn ? greyOver(shown) : 'none'),
+    corridorGroup(featured.find(({ selected }) => selected)?.cell, theme, ahead),
+    coverageGroup(theme),
+    ringsGroup(input.targets, chosen, theme),
+    trailsGroup(trails, theme),
+    ...trackGroups(featured, pins, input, ahead),
+    stationsGroup(input.stations, theme),
+    ...pinGroups(pins, chosen, theme),
+    ...frameGroups(input),
+  ];
+}
+
+const listOf = weakMapMemoize(<T>(item: T | null | undefined): T[] => (item ? [item] : []));
+
 /** One place and, for an alert, the cell as it was then. */
 export function placeScene(
-  theme: MapTheme,
   place: Target | null,
   cell: StormCell | undefined,
-  stillText: string,
+  setting: Setting,
 ): Scene {
-  const places = place ? [place] : [];
-  const cells = cell ? [cell] : [];
+  const { theme, viewport } = setting;
+  const [places, cells] = [listOf(place), listOf(cell)];
+  const selectedId = cell?.id ?? null;
   return [
+    corridorGroup(cell, theme, true),
     coverageGroup(theme),
-    ringsGroup(places, theme),
-    selectionGroup(theme, cell, 'observed'),
-    ...trackGroups(
-      tracksOf(cells, prominencesOf(cells, places), cell?.id ?? null, stillText),
-      theme,
-      true,
-    ),
-    ...pinGroups(places, theme),
-    cellsGroup(cells, 'alert', 'observed', theme, true),
+    ringsGroup(places, null, theme),
+    ...trackGroups(featuredOf(cells, selectedId, null, viewport), places, setting, true),
+    ...pinGroups(places, null, theme),
+    stormsGroup({ key: 'alert', cells, contours: undefined, lead: 0 }, theme, selectedId, true),
   ];
 }

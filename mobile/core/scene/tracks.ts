@@ -1,206 +1,130 @@
-import {
-  HORIZON_MINUTES,
-  KM_PER_DEGREE,
-  kmPerDegreeLon,
-  RADIANS_PER_DEGREE,
-  waypointsOf,
-  type Point,
-  type StormCell,
-} from '@storm-alert/domain';
+import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+import { HORIZON_MINUTES, RADIANS_PER_DEGREE, waypointsOf } from '@storm-alert/domain';
 import type { Feature } from 'geojson';
 import { weakMapMemoize } from 'reselect';
 
-import type { Prominence } from './crowding.ts';
+import { STEPPED_BACK } from './cells.ts';
+import { translucent } from './colour.ts';
+import type { Featured } from './featured.ts';
 import {
   byZoom,
-  HAS_ROOM,
   INSTANT,
   lineFeature,
+  only,
   pointFeature,
-  ROUND,
   sourceOf,
-  textPaint,
   type Group,
   type MapTheme,
   type SceneSource,
 } from './group.ts';
-import { kmPerPixel } from './view.ts';
 
-/** The end of a track is labelled first, then its middle; the rest wait until there is room. */
-const LABEL_ORDER: Record<number, number> = { 60: 0, 30: 1, 15: 2, 45: 2 };
-const LABEL_SPACING_PX = 26;
+/** How much of its ink an arrow has lost by its end. */
+const FADE = 0.5;
+/** Marks that would be closer than this are left out, or a slow cell's arrow would be a blot. */
+const LEAST_LEG_PX = 7;
 
-const FOREMOST: Prominence = { rank: -1, fromZoom: 0, minor: false };
-const MINOR_LABELS_ZOOM = 7;
-
-/** The zoom from which labels of this order are far enough apart on a cell's track. */
-function labelsZoom({ speedKmh, centroidLat }: StormCell, order: number): number {
-  const apartKm = speedKmh / 2 ** order;
-  return order === 0
-    ? 0
-    : Math.round(Math.log2((LABEL_SPACING_PX * kmPerPixel(centroidLat, 0)) / apartKm));
-}
-
-export interface Tracks {
-  shapes: SceneSource;
-  /** Apart from the shapes, which must still draw when a phone is offline and lacks the font. */
-  labels: SceneSource;
-}
-
-function bearingDeg(from: Point, to: Point): number {
-  const eastKm = (to.lon - from.lon) * kmPerDegreeLon(to.lat);
-  return Math.atan2(eastKm, (to.lat - from.lat) * KM_PER_DEGREE) / RADIANS_PER_DEGREE;
-}
-
-/** The side of a track on which its labels do not cover it. */
-function labelAnchor(bearing: number): string {
-  return Math.abs(Math.sin(bearing * RADIANS_PER_DEGREE)) > 0.8
-    ? 'top'
-    : Math.tan(bearing * RADIANS_PER_DEGREE) > 0
-      ? 'top-left'
-      : 'top-right';
-}
-
-export const tracksOf = weakMapMemoize(
-  (
-    cells: readonly StormCell[],
-    prominences: ReadonlyMap<string, Prominence>,
-    selectedId: string | null,
-    stillText: string,
-  ): Tracks => {
-    const shapes: Feature[] = [];
-    const labels: Feature[] = [];
-    for (const cell of cells) {
-      const { rank, fromZoom, minor } =
-        cell.id === selectedId ? FOREMOST : prominences.get(cell.id)!;
-      const common = { id: cell.id, fromZoom, minor, order: rank * 3 };
-      const labelled = {
-        ...common,
-        fromZoom: minor ? Math.max(fromZoom, MINOR_LABELS_ZOOM) : fromZoom,
-      };
-      const points = waypointsOf(cell);
-      if (cell.speedKmh === 0) {
-        labels.push(pointFeature(points[0]!, { ...labelled, text: stillText, anchor: 'top' }));
-        continue;
-      }
-      shapes.push(lineFeature(points, { ...common, shape: 'line' }));
-      cell.track.forEach((point, index) => {
-        const { minutes } = point;
-        const order = LABEL_ORDER[minutes]!;
-        const bearing = bearingDeg(points[index]!, point);
-        shapes.push(
-          pointFeature(point, {
-            ...common,
-            bearing,
-            shape: minutes === HORIZON_MINUTES ? 'head' : 'mark',
-          }),
-        );
-        labels.push(
-          pointFeature(point, {
-            ...labelled,
-            text: `+${minutes}`,
-            anchor: labelAnchor(bearing),
-            order: common.order + order,
-            fromZoom: Math.max(
-              labelled.fromZoom + (minor ? Math.min(1, order) : 0),
-              labelsZoom(cell, order),
-            ),
-          }),
-        );
-      });
+function arrowOf({ cell, path, selected }: Featured, strength: number): Feature[] {
+  const points = waypointsOf(cell);
+  return cell.track.flatMap((to, index) => {
+    const [dx, dy] = [path[index + 1]!.x - path[index]!.x, path[index + 1]!.y - path[index]!.y];
+    const common = { id: cell.id, selected, minutes: to.minutes };
+    const ink = strength * (1 - (FADE * index) / (cell.track.length - 1));
+    const leg = lineFeature([points[index]!, to], { ...common, part: 'leg', ink });
+    if (to.minutes === HORIZON_MINUTES) {
+      const bearing = Math.atan2(dx, -dy) / RADIANS_PER_DEGREE;
+      return [leg, pointFeature(to, { ...common, part: 'head', bearing })];
     }
-    return { shapes: sourceOf(shapes), labels: sourceOf(labels) };
-  },
-);
+    return Math.hypot(dx, dy) < LEAST_LEG_PX
+      ? [leg]
+      : [leg, pointFeature(to, { ...common, part: 'mark', ink })];
+  });
+}
 
-export const trackGroups = weakMapMemoize(
-  (tracks: Tracks, theme: MapTheme, shown: boolean): Group[] => {
+export const arrowsOf = weakMapMemoize((featured: readonly Featured[]): SceneSource => {
+  const others = featured.some(({ selected }) => selected) ? STEPPED_BACK : 1;
+  return sourceOf(
+    featured
+      .filter(({ cell }) => cell.speedKmh > 0)
+      .toReversed()
+      .flatMap((track) => arrowOf(track, track.selected ? 1 : others)),
+  );
+});
+
+function sized(far: number, near: number): ExpressionSpecification {
+  const ifSelected = (size: number): ExpressionSpecification => [
+    'case',
+    ['get', 'selected'],
+    1.25 * size,
+    size,
+  ];
+  return byZoom(ifSelected(far), ifSelected(near));
+}
+
+/** Strength is in the colour, so that the opacity stays one number and can change in an instant. */
+function inked(colour: string, most = 1): ExpressionSpecification {
+  return [
+    'interpolate',
+    ['linear'],
+    ['get', 'ink'],
+    0,
+    translucent(colour, 0),
+    1,
+    translucent(colour, most),
+  ];
+}
+
+const arrowLook = weakMapMemoize((theme: MapTheme) => ({
+  rim: { 'line-color': inked(theme.halo, 0.8), 'line-width': sized(3.2, 4.6) },
+  line: { 'line-color': inked(theme.ink), 'line-width': sized(1.6, 2.4) },
+  mark: {
+    'circle-color': theme.halo,
+    'circle-radius': sized(1.5, 2.8),
+    'circle-stroke-color': inked(theme.ink),
+    'circle-stroke-width': sized(1.3, 1.9),
+  },
+}));
+
+export const arrowsGroup = weakMapMemoize(
+  (source: SceneSource, theme: MapTheme, shown: boolean): Group => {
     const opacity = shown ? 1 : 0;
-    const only = (shape: string): Group['layers'][number]['filter'] => [
-      'all',
-      ['==', ['get', 'shape'], shape],
-      HAS_ROOM,
-    ];
-    const line = (id: string, colour: string, extra: number): Group['layers'][number] => ({
-      id,
-      type: 'line',
-      filter: only('line'),
-      layout: ROUND,
-      paint: {
-        'line-color': colour,
-        'line-width': byZoom(
-          ['case', ['get', 'minor'], 1 + extra, 1.7 + extra],
-          ['case', ['get', 'minor'], 1.6 + extra, 2.6 + extra],
-        ),
-        'line-opacity': opacity,
-        'line-opacity-transition': INSTANT,
-      },
-    });
-    return [
-      {
-        id: 'tracks',
-        source: tracks.shapes,
-        layers: [
-          line('track-rim', theme.halo, 1.8),
-          line('track-line', theme.ink, 0),
-          {
-            id: 'track-marks',
-            type: 'circle',
-            filter: only('mark'),
-            paint: {
-              'circle-color': theme.halo,
-              'circle-radius': byZoom(1.2, 3),
-              'circle-stroke-color': theme.ink,
-              'circle-stroke-width': byZoom(1.2, 2),
-              'circle-opacity': opacity,
-              'circle-stroke-opacity': opacity,
-              'circle-opacity-transition': INSTANT,
-              'circle-stroke-opacity-transition': INSTANT,
-            },
+    const look = arrowLook(theme);
+    return {
+      id: 'tracks',
+      source,
+      below: theme.weatherBelow,
+      layers: [
+        ...(['rim', 'line'] as const).map((stroke): Group['layers'][number] => ({
+          id: `track-${stroke}`,
+          type: 'line',
+          filter: only('leg'),
+          paint: { ...look[stroke], 'line-opacity': opacity, 'line-opacity-transition': INSTANT },
+        })),
+        {
+          id: 'track-marks',
+          type: 'circle',
+          filter: only('mark'),
+          paint: {
+            ...look.mark,
+            'circle-opacity': opacity,
+            'circle-stroke-opacity': opacity,
+            'circle-opacity-transition': INSTANT,
+            'circle-stroke-opacity-transition': INSTANT,
           },
-          {
-            id: 'track-heads',
-            type: 'symbol',
-            filter: only('head'),
-            layout: {
-              'icon-image': theme.arrow,
-              'icon-rotate': ['get', 'bearing'],
-              'icon-size': byZoom(
-                ['case', ['get', 'minor'], 0.24, 0.32],
-                ['case', ['get', 'minor'], 0.38, 0.5],
-              ),
-              'icon-allow-overlap': true,
-              'icon-ignore-placement': true,
-            },
-            paint: { 'icon-opacity': opacity, 'icon-opacity-transition': INSTANT },
+        },
+        {
+          id: 'track-heads',
+          type: 'symbol',
+          filter: only('head'),
+          layout: {
+            'icon-image': theme.arrow,
+            'icon-rotate': ['get', 'bearing'],
+            'icon-size': sized(0.32, 0.48),
+            'icon-allow-overlap': true,
+            'icon-ignore-placement': true,
           },
-        ],
-      },
-      {
-        id: 'track-labels',
-        source: tracks.labels,
-        layers: [
-          {
-            id: 'track-labels',
-            type: 'symbol',
-            filter: HAS_ROOM,
-            layout: {
-              'text-field': ['get', 'text'],
-              'text-font': theme.font,
-              'text-size': byZoom(10.5, 13),
-              'text-anchor': ['get', 'anchor'],
-              'text-radial-offset': 0.55,
-              'text-padding': 2,
-              'symbol-sort-key': ['get', 'order'],
-            },
-            paint: {
-              ...textPaint(theme),
-              'text-opacity': opacity,
-              'text-opacity-transition': INSTANT,
-            },
-          },
-        ],
-      },
-    ];
+          paint: { 'icon-opacity': 0.8 * opacity, 'icon-opacity-transition': INSTANT },
+        },
+      ],
+    };
   },
 );

@@ -1,18 +1,9 @@
-import {
-  haversineKm,
-  HORIZON_SLOTS,
-  HOUR_MS,
-  type Point,
-  type StormCell,
-} from '@storm-alert/domain';
-import type { Feature } from 'geojson';
+import { haversineKm, HOUR_MS, type Point, type StormCell } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
-import { ALL_TRACKS_ZOOM, type Prominence } from './crowding.ts';
+import type { Featured } from './featured.ts';
 import {
   byZoom,
-  HAS_ROOM,
-  INSTANT,
   lineFeature,
   ROUND,
   sourceOf,
@@ -37,58 +28,58 @@ function smooth(path: readonly Point[]): Point[] {
   });
 }
 
-/** The path by which each cell came, for each observed frame, oldest first. */
+function pathOf(id: string, frames: readonly (readonly StormCell[] | null)[]): Sighting[] {
+  let path: Sighting[] = [];
+  for (const cells of frames) {
+    const cell = cells?.find((other) => other.id === id);
+    if (!cell) continue;
+    const here = {
+      lat: cell.centroidLat,
+      lon: cell.centroidLon,
+      timeMs: Date.parse(cell.frameTime),
+    };
+    const last = path.at(-1);
+    const follows =
+      last && haversineKm(last, here) <= (FASTEST_KMH * (here.timeMs - last.timeMs)) / HOUR_MS;
+    path = follows ? [...path, here] : [here];
+  }
+  return path;
+}
+
+/** The past hour's path of each featured cell, and of a selected one that has since died. */
 export const trailsOf = weakMapMemoize(
   (
-    prominences: ReadonlyMap<string, Prominence>,
+    featured: readonly Featured[],
     selectedId: string | null,
     ...frames: (readonly StormCell[] | null)[]
   ): SceneSource => {
-    const paths = new Map<string, Sighting[]>();
-    const features: Feature[] = [];
-    frames.forEach((cells, index) => {
-      for (const { id, frameTime, centroidLat: lat, centroidLon: lon, intensity } of cells ?? []) {
-        const here = { lat, lon, timeMs: Date.parse(frameTime) };
-        const before = paths.get(id) ?? [];
-        const last = before.at(-1);
-        const follows =
-          last && haversineKm(last, here) <= (FASTEST_KMH * (here.timeMs - last.timeMs)) / HOUR_MS;
-        const path = follows ? [...before, here] : [here];
-        paths.set(id, path);
-        const fromZoom =
-          id === selectedId
-            ? 0
-            : (prominences.get(id)?.fromZoom ?? (intensity > 2 ? 0 : ALL_TRACKS_ZOOM));
-        if (path.length > 1) features.push(lineFeature(smooth(path), { id, fromZoom, index }));
-      }
-    });
-    return sourceOf(features);
+    const ids = selectedId ? [selectedId] : featured.map(({ cell }) => cell.id);
+    return sourceOf(
+      ids.flatMap((id) => {
+        const path = pathOf(id, frames);
+        return path.length > 1 ? [lineFeature(smooth(path), { id })] : [];
+      }),
+    );
   },
 );
 
-const trailLayer = weakMapMemoize(
-  (theme: MapTheme, index: number, shown: boolean): Group['layers'][number] => ({
-    id: `trail-${index}`,
+const trailLayers = weakMapMemoize((theme: MapTheme): Group['layers'] => [
+  {
+    id: 'trails',
     type: 'line',
-    filter: ['all', ['==', ['get', 'index'], index], HAS_ROOM],
     layout: ROUND,
     paint: {
       'line-color': theme.ink,
-      'line-width': byZoom(1.7, 3),
+      'line-width': byZoom(1.7, 2.8),
       'line-dasharray': [0.1, 2],
-      'line-opacity': shown ? 0.7 : 0,
-      'line-opacity-transition': INSTANT,
+      'line-opacity': 0.7,
     },
-  }),
-);
+  },
+]);
 
-export const trailsGroup = weakMapMemoize(
-  (source: SceneSource, theme: MapTheme, shownIndex: number): Group => ({
-    id: 'trails',
-    source,
-    below: theme.weatherBelow,
-    layers: Array.from({ length: HORIZON_SLOTS + 1 }, (_, index) =>
-      trailLayer(theme, index, index === shownIndex),
-    ),
-  }),
-);
+export const trailsGroup = weakMapMemoize((source: SceneSource, theme: MapTheme): Group => ({
+  id: 'trails',
+  source,
+  below: theme.weatherBelow,
+  layers: trailLayers(theme),
+}));

@@ -1,5 +1,6 @@
 import {
   boundsOf,
+  clockTime,
   COVERAGE_BOUNDS,
   offsetByKm,
   type Bounds,
@@ -7,14 +8,13 @@ import {
   type StormCell,
   type Target,
 } from '@storm-alert/domain';
-import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { weakMapMemoize } from 'reselect';
 
-import type { MapTheme } from '../../core/scene/group.ts';
+import type { MapTheme, Scene } from '../../core/scene/group.ts';
 import { placeScene } from '../../core/scene/scene.ts';
-import { fittedView } from '../../core/scene/view.ts';
+import { fittedView, uncoveredBounds, type MapView } from '../../core/scene/view.ts';
 import { gap } from '../../theme/index.ts';
 import { MapSurface } from './surface/MapSurface';
 import type { SurfaceHandle } from './surface/surfaceTypes.ts';
@@ -28,6 +28,7 @@ interface Props {
 }
 
 const MARGINS = { top: gap.gutter, bottom: gap.gutter, side: gap.gutter };
+const NO_MARGINS = { top: 0, bottom: 0, side: 0 };
 /** How many radii of ground show around the place, at the least. */
 const SURROUNDINGS = 1.6;
 
@@ -56,12 +57,20 @@ export function PlaceMap({ testID, place, cell, onPick }: Props): ReactElement {
     size &&
     fittedView(place ? boundsAround(place, cell) : COVERAGE_BOUNDS, { ...size, ...MARGINS });
 
+  const [restingView, setRestingView] = useState<MapView | null>(null);
   const { lat, lon, radiusKm } = place ?? {};
-  const draw = useMemo(() => {
-    const target =
-      lat === undefined || lon === undefined || !radiusKm ? null : { lat, lon, radiusKm };
-    return weakMapMemoize((theme: MapTheme) => placeScene(theme, target, cell, t('still')));
-  }, [lat, lon, radiusKm, cell, t]);
+  const target = useMemo(
+    () => (lat === undefined || lon === undefined || !radiusKm ? null : { lat, lon, radiusKm }),
+    [lat, lon, radiusKm],
+  );
+  const draw = (theme: MapTheme): Scene => {
+    const seen = restingView ?? view!;
+    const viewport = {
+      bounds: uncoveredBounds(seen, { ...size!, ...NO_MARGINS }),
+      zoom: seen.zoom,
+    };
+    return placeScene(target, cell, { theme, viewport, clock: clockTime, stillText: t('still') });
+  };
 
   // The map goes to a place chosen elsewhere, but stays put under the finger that picked one.
   const follow = useEffectEvent(() => {
@@ -87,6 +96,7 @@ export function PlaceMap({ testID, place, cell, onPick }: Props): ReactElement {
           label={t('map')}
           draw={draw}
           firstView={view}
+          onView={setRestingView}
           onTap={pick}
           onHold={pick}
         />

@@ -8,6 +8,16 @@ export const en = {
     level3: 'Strong',
     level4: 'Very strong',
     unobserved: 'No radar',
+    marks: {
+      observed: 'Storm cell, as observed',
+      forecast: 'Storm cell, as forecast',
+      heading: 'Its heading',
+      track: 'Its next hour, a dot every 15 min',
+      trail: 'Its path in the past hour',
+      corridor: 'Where the cell you tapped may pass',
+      ring: 'A place and its radius',
+      coverage: 'Area with alerts',
+    },
   },
   credits: 'Data: {{names}}',
   token: {

@@ -10,6 +10,16 @@ export const fr: typeof en = {
     level3: 'Fort',
     level4: 'Très fort',
     unobserved: 'Hors radar',
+    marks: {
+      observed: 'Cellule observée',
+      forecast: 'Cellule prévue',
+      heading: 'Sa direction',
+      track: 'L’heure à venir, un point par 15 min',
+      trail: 'Son trajet depuis une heure',
+      corridor: 'Où peut passer la cellule choisie',
+      ring: 'Un lieu et son rayon',
+      coverage: 'Zone couverte par les alertes',
+    },
   },
   credits: 'Données : {{names}}',
   token: {

@@ -1,0 +1,83 @@
+import { contactMinutes, waypointsOf, type StormCell, type Target } from '@storm-alert/domain';
+import { weakMapMemoize } from 'reselect';
+
+import { coursesOf, strongestFirst, touchesCoverage } from '../radar/outlook.ts';
+import type { Viewport } from './group.ts';
+import { boxAround, crosses, overlap, screenOf, type Pixel } from './screenSpace.ts';
+import { worldPixel } from './view.ts';
+
+/** Arrows that are not owed are added while there are fewer than this in view. */
+const MOST_ARROWS = { bound: 4, strongest: 3 };
+/** From this level, a cell that is bound for the place has its arrow however many there are. */
+const ALWAYS_FROM_LEVEL = 3;
+/** An arrow that is not owed stays this far from the others. */
+const SPACING_PX = 20;
+
+/** A cell that gets the full arrow, with its waypoints on the screen. */
+export interface Featured {
+  cell: StormCell;
+  path: Pixel[];
+  selected: boolean;
+}
+
+const boundFor = weakMapMemoize((cells: readonly StormCell[], place: Target | null): StormCell[] =>
+  !place
+    ? []
+    : coursesOf(cells)
+        .map((course) => ({
+          cell: course.cell,
+          minutes: contactMinutes(course, place.lat, place.lon, place.radiusKm),
+        }))
+        .filter(({ minutes }) => minutes < Infinity)
+        .sort((a, b) => b.cell.intensity - a.cell.intensity || a.minutes - b.minutes)
+        .map(({ cell }) => cell),
+);
+
+/** A cell clear of the coverage counts as a level and a half weaker. */
+const ranked = weakMapMemoize((cells: readonly StormCell[]): StormCell[] =>
+  cells
+    .map((cell) => ({ cell, weight: cell.intensity - (touchesCoverage(cell) ? 0 : 1.5) }))
+    .sort((a, b) => b.weight - a.weight || strongestFirst(a.cell, b.cell))
+    .map(({ cell }) => cell),
+);
+
+function areNear(a: readonly Pixel[], b: readonly Pixel[]): boolean {
+  const touches = (path: readonly Pixel[], points: readonly Pixel[]): boolean =>
+    points.some((point) => crosses(path, boxAround(point, 2 * SPACING_PX)));
+  return touches(a, b) || touches(b, a);
+}
+
+/** The selected cell, those bound for the chosen place, and the strongest few in view, in that order. */
+export const featuredOf = weakMapMemoize(
+  (
+    cells: readonly StormCell[],
+    selectedId: string | null,
+    chosen: Target | null,
+    viewport: Viewport,
+  ): Featured[] => {
+    const screen = screenOf(viewport);
+    const featured: Featured[] = [];
+    const offer = (cell: StormCell, wanted: (path: Pixel[]) => boolean): void => {
+      if (featured.some((other) => other.cell === cell)) return;
+      const path = waypointsOf(cell).map((point) => worldPixel(point, viewport.zoom));
+      if (wanted(path)) featured.push({ cell, path, selected: cell.id === selectedId });
+    };
+    const hasRoom = (path: Pixel[], most: number): boolean => {
+      const inView = featured.filter((other) => crosses(other.path, screen));
+      return inView.length < most && !inView.some((other) => areNear(other.path, path));
+    };
+
+    for (const cell of cells) if (cell.id === selectedId) offer(cell, () => true);
+    for (const cell of boundFor(cells, chosen))
+      offer(
+        cell,
+        (path) => cell.intensity >= ALWAYS_FROM_LEVEL || hasRoom(path, MOST_ARROWS.bound),
+      );
+    for (const cell of ranked(cells))
+      offer(
+        cell,
+        (path) => overlap(screen, boxAround(path[0]!, 0)) && hasRoom(path, MOST_ARROWS.strongest),
+      );
+    return featured;
+  },
+);
