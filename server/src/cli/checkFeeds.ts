@@ -31,7 +31,7 @@ async function checkFeeds(): Promise<string[]> {
     ...[national, ...volumes, opera].map(async (watch) => {
       await watch.poll(1);
       return lineOf(watch.health.status, () => {
-        const code = watch.fields.get(watch.newestMs)!.filter(isEcho).sort().at(-1);
+        const code = watch.pictures.get(watch.newestMs)!.field.filter(isEcho).sort().at(-1);
         return { newestMs: watch.newestMs, peak: code ? `peak ${decodeDbz(code)} dBZ` : 'no echo' };
       });
     }),

@@ -23,7 +23,10 @@ async function main(): Promise<void> {
   const settings = readSettings(process.env);
   const senders = await createSenders(settings);
   const store = await openStore(storeAddressOf(options, settings));
-  const ingest = ingestInThread(options.choice, settings, log);
+  const ingest = ingestInThread(
+    { choice: options.choice, archive: options.archive, settings },
+    log,
+  );
   const server = await startServer({
     ...options,
     settings,

@@ -1,18 +1,23 @@
-import { statSync } from 'node:fs';
+import { accessSync, constants, mkdirSync, realpathSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import { Command, InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 
 import { version } from '../../../package.json';
+import type { ArchiveChoice } from '../feeds/archive.ts';
 import type { FeedChoice } from '../feeds/feed.ts';
+import { messageOf } from '../log.ts';
 
 export interface Options {
   host: string;
   port: number;
   choice: FeedChoice;
   data: string | undefined;
+  archive: ArchiveChoice | undefined;
 }
+
+const ARCHIVE_MB = 1000;
 
 function parsed<T>(schema: z.ZodType<T>, advice: string): (text: string) => T {
   return (text) => {
@@ -27,6 +32,19 @@ const instant = z
   .regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/)
   .transform(Date.parse)
   .pipe(z.number());
+
+function archiveFolder(given: string, feedFolder: string | undefined): string {
+  try {
+    mkdirSync(given, { recursive: true });
+    accessSync(given, constants.W_OK);
+  } catch (cause) {
+    throw new Error(`Cannot use the archive folder: ${messageOf(cause)}.`, { cause });
+  }
+  const folder = realpathSync(given);
+  if (feedFolder && folder === realpathSync(feedFolder))
+    throw new Error('--archive and --feed need folders of their own.');
+  return folder;
+}
 
 /** A wrong option, `--help` and `--version` end the process. */
 export function readOptions(argv: string[]): Options {
@@ -60,14 +78,25 @@ export function readOptions(argv: string[]): Options {
       '--data <folder>',
       'where the database is kept (default: ./data when live, otherwise a fresh temporary folder)',
     )
+    .option('--archive <folder>', 'keep each frame with a strong storm, and the hour either side')
+    .option(
+      '--archive-mb <number>',
+      `the most that the archive takes on disk; its oldest frames go first (default: ${ARCHIVE_MB})`,
+      parsed(
+        z.string().regex(/^\d+$/).transform(Number).pipe(z.number().min(1)),
+        'Give whole megabytes in digits alone, such as 2000.',
+      ),
+    )
     .parse(argv);
-  const { feed, until, pace, port, host, data } = command.opts<{
+  const { feed, until, pace, port, host, data, archive, archiveMb } = command.opts<{
     feed: string;
     until?: number;
     pace?: number;
     port: number;
     host: string;
     data?: string;
+    archive?: string;
+    archiveMb?: number;
   }>();
 
   const named = feed === 'live' || feed === 'stand-in';
@@ -77,11 +106,19 @@ export function readOptions(argv: string[]): Options {
   if (!named && !(feed && statSync(folder, { throwIfNoEntry: false })?.isDirectory())) {
     command.error(`error: --feed ${feed} is not "live", "stand-in" or a folder.`);
   }
+  if (archiveMb && archive === undefined) command.error('error: --archive-mb needs --archive.');
   const kept = data ?? (feed === 'live' ? 'data' : undefined);
   return {
     host,
     port,
     choice: named ? { mode: feed } : { mode: 'replay', folder, untilMs: until, paceSeconds: pace },
     data: kept && resolve(kept),
+    archive:
+      archive === undefined
+        ? undefined
+        : {
+            folder: archiveFolder(archive, named ? undefined : folder),
+            mostBytes: (archiveMb ?? ARCHIVE_MB) * 2 ** 20,
+          },
   };
 }

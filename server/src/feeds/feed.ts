@@ -18,9 +18,10 @@ export interface FeedSink {
   /**
    * One cycle, oldest first: the newest observation is published and checked for alerts, and the
    * others are its history. Any that are older than what is already published only fill gaps in the
-   * past hour. Resolves once published.
+   * past hour, unless `anew` says that what is published was misdated and they replace it.
+   * Resolves once published.
    */
-  radar(observations: Observation[]): Promise<void>;
+  radar(observations: Observation[], options?: { anew: boolean }): Promise<void>;
   /** Replaces all readings. */
   stations(stations: StationTemp[]): void;
   /** Replaces all statuses. The first call also says that the start-up is over. */

@@ -7,9 +7,14 @@ import { repeat } from '../clock.ts';
 import { messageOf, type Log } from '../log.ts';
 import type { Observation } from '../radar/field.ts';
 import type { Feed, FeedChoice, FeedContext, SourceStatus } from './feed.ts';
+import { FolderDates } from './folderDates.ts';
 import { namesIn, openFiles, readOrSkip, skipLine, type NamedFile } from './radarFolder.ts';
 
-const LOOK_EVERY_MS = 200;
+const LOOK_EVERY_MS = 100;
+/** A look at a large folder takes a while, and must not keep a core busy. */
+const REST_PER_LOOK = 4;
+
+const SILENT: Log = { info: () => undefined, warn: () => undefined };
 
 /**
  * Returns the names that are new or changed since it last gave them, once they have stood still
@@ -65,35 +70,60 @@ export function folderFeed(
       warn: (line) => context.log.warn((status.lastError = line)),
     };
     const changedNames = watcherOf(folder);
-    const open = async (atStart?: boolean): Promise<NamedFile[]> =>
-      (await openFiles(folder, await changedNames(atStart), log)).filter(
-        ({ timeMs }) => timeMs <= untilMs,
-      );
-    let latestMs = Math.max(...heldMs);
+    const dates = new FolderDates(heldMs, clock.now);
+
+    async function open(names: string[], to = log): Promise<NamedFile[]> {
+      const files = (await openFiles(folder, names, to)).filter(({ timeMs }) => timeMs <= untilMs);
+      for (const { timeMs } of files) dates.note(timeMs);
+      return files;
+    }
+
+    function skipStray({ name, timeMs }: NamedFile): void {
+      log.warn(skipLine(name, `it is dated ${toIso(timeMs)}, far ahead of the others`));
+    }
 
     async function deliver(observations: Observation[]): Promise<void> {
-      if (observations.length === 0) return;
-      await sink.radar(observations);
-      latestMs = observations.at(-1)!.timeMs;
+      const newest = observations.at(-1);
+      if (!newest) return;
+      const anew = newest.timeMs < dates.latestMs;
+      if (anew) log.warn(`The frame of ${toIso(dates.latestMs)} was misdated, and is dropped.`);
+      await sink.radar(observations, { anew });
+      dates.latestMs = newest.timeMs;
       status.lastSuccessAt = toIso(clock.now());
+    }
+
+    async function take(file: NamedFile): Promise<void> {
+      if (dates.isStray(file.timeMs)) return skipStray(file);
+      const observation = await readOrSkip(file, log);
+      if (!observation) return;
+      if (file.timeMs > dates.latestMs) return deliver([observation]);
+      if (!dates.isResumedBy(file.timeMs))
+        return log.warn(skipLine(file.name, `it is not newer than ${toIso(dates.latestMs)}`));
+      const all = await open(await namesIn(folder).catch(() => []), SILENT);
+      const before = all.filter(({ timeMs }) => timeMs < file.timeMs);
+      await deliver([...(await lastHourOf(before, SILENT)), observation]);
     }
 
     async function play(files: NamedFile[], restMs: number): Promise<void> {
       for (const file of files) {
         if (signal.aborted) return;
-        const observation = await readOrSkip(file, log);
-        if (observation && file.timeMs <= latestMs)
-          log.warn(skipLine(file.name, `it is not newer than ${toIso(latestMs)}`));
-        else if (observation) await deliver([observation]);
+        await take(file);
         sink.status([status]);
         await clock.sleep(restMs, signal);
       }
     }
 
-    const present = (await open(true)).filter(({ timeMs }) => timeMs > latestMs);
-    if (paceSeconds) await play(present, paceSeconds * 1000);
-    else await deliver(await lastHourOf(present, log));
-    if (latestMs === -Infinity)
+    const present = await open(await changedNames(true));
+    const straysMs = dates.straysAtStart();
+    present.filter(({ timeMs }) => straysMs.has(timeMs)).forEach(skipStray);
+    const believed = present.filter(({ timeMs }) => !straysMs.has(timeMs));
+    const due = dates.isResumedBy(believed.at(-1)?.timeMs ?? Infinity)
+      ? believed
+      : believed.filter(({ timeMs }) => timeMs > dates.latestMs);
+    if (paceSeconds && !(due[0] && due[0].timeMs < dates.latestMs))
+      await play(due, paceSeconds * 1000);
+    else await deliver(await lastHourOf(due, log));
+    if (dates.latestMs === -Infinity)
       log.info(
         `No radar frame in ${folder}${untilMs < Infinity ? ` up to ${toIso(untilMs)}` : ''} yet; watching it.`,
       );
@@ -101,14 +131,16 @@ export function folderFeed(
 
     await repeat(clock, signal, async () => {
       const { lastError } = status;
-      const files = await open().catch((error) => {
+      const startMs = performance.now();
+      const names = await changedNames().catch((error) => {
         const line = `Cannot read ${folder}: ${messageOf(error)}`;
         if (line !== lastError) log.warn(line);
         return [];
       });
-      await play(files, 0);
+      const lookMs = performance.now() - startMs;
+      await play(await open(names), 0);
       if (status.lastError !== lastError) sink.status([status]);
-      return LOOK_EVERY_MS;
+      return Math.max(LOOK_EVERY_MS, REST_PER_LOOK * lookMs);
     });
   };
 }

@@ -1,7 +1,20 @@
-import { freshnessOf, toIso } from '@storm-alert/domain';
+import { inflateSync } from 'node:zlib';
 
-import { latestOf } from '../runs/run.ts';
+import { freshnessOf, SLOT_MS, toIso } from '@storm-alert/domain';
+
+import { seenShare } from '../radar/areas.ts';
+import type { Published } from '../runs/published.ts';
+import { latestOf, type Run } from '../runs/run.ts';
 import type { ApiDeps } from './api.ts';
+
+const seenShares = new WeakMap<Run, number>();
+
+async function seenShareOf(run: Run, published: Published): Promise<number> {
+  const share =
+    seenShares.get(run) ?? seenShare(inflateSync(await published.part(latestOf(run).field)));
+  seenShares.set(run, share);
+  return share;
+}
 
 /** Whether the radar is good enough to warn by, and what `/health` says of it. */
 export async function radarHealth({
@@ -10,10 +23,17 @@ export async function radarHealth({
 }: ApiDeps): Promise<{ well: boolean; report: object }> {
   const run = await published.current();
   const latestMs = run && latestOf(run).timeMs;
+  // A frame that cannot be read back shows nobody anything.
+  const seen = run ? await seenShareOf(run, published).catch(() => 0) : 0;
+  const isCurrent =
+    latestMs !== undefined &&
+    freshnessOf(latestMs, time.nowMs) !== 'outdated' &&
+    latestMs <= time.nowMs + SLOT_MS;
   return {
-    well: latestMs !== undefined && freshnessOf(latestMs, time.nowMs) !== 'outdated',
+    well: isCurrent && seen >= 0.5,
     report: {
       latestFrame: latestMs === undefined ? null : toIso(latestMs),
+      coverageSeen: Math.round(seen * 1000) / 1000,
       lastCycleMs: (await published.noted('lastCycleMs')) ?? null,
       feeds: (await published.noted('feeds')) ?? [],
     },

@@ -1,10 +1,11 @@
 import type { FeedMode } from '@storm-alert/domain';
 
+import type { Archive } from '../feeds/archive.ts';
 import type { Feed, FeedSink } from '../feeds/feed.ts';
 import type { Log } from '../log.ts';
 import { Pipeline } from '../runs/pipeline.ts';
 import type { Publication } from '../runs/run.ts';
-import type { Stored } from '../runs/stored.ts';
+import { observationsOf, type Stored } from '../runs/stored.ts';
 
 export interface IngestHost extends Omit<FeedSink, 'radar'> {
   publish(publication: Publication, cycleMs: number): Promise<void>;
@@ -17,16 +18,21 @@ export type Ingest = (
   signal: AbortSignal,
 ) => Promise<void>;
 
-export function ingestHere(mode: FeedMode, feed: Feed, log: Log): Ingest {
+export function ingestHere(mode: FeedMode, feed: Feed, log: Log, archive?: Archive): Ingest {
   return async (stored, host, signal) => {
-    const pipeline = new Pipeline(mode);
+    let pipeline = new Pipeline(mode);
     const cycle = async (work: () => Promise<Publication | undefined>): Promise<void> => {
       const startMs = performance.now();
       const publication = await work();
       if (publication) await host.publish(publication, Math.round(performance.now() - startMs));
     };
     if (stored) await cycle(() => pipeline.resume(stored, log));
-    const radar: FeedSink['radar'] = (observations) => cycle(() => pipeline.add(observations));
+    if (stored) await archive?.add(observationsOf(stored));
+    const radar: FeedSink['radar'] = async (observations, options) => {
+      if (options?.anew) pipeline = new Pipeline(mode);
+      await cycle(() => pipeline.add(observations));
+      await archive?.add(observations);
+    };
     return feed({ ...host, radar }, pipeline.heldMs, signal);
   };
 }

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import type { StationTemp } from '@storm-alert/domain';
 
 import { startThread } from '../entries.ts';
+import type { ArchiveChoice } from '../feeds/archive.ts';
 import type { FeedChoice, SourceStatus } from '../feeds/feed.ts';
 import { messageOf, type Log } from '../log.ts';
 import type { Publication } from '../runs/run.ts';
@@ -12,6 +13,7 @@ import type { Ingest } from './ingest.ts';
 
 export interface ThreadData {
   choice: FeedChoice;
+  archive: ArchiveChoice | undefined;
   settings: Settings;
   stored: Stored | undefined;
 }
@@ -26,9 +28,9 @@ export type ThreadMessage =
 const HEAP = { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 256 };
 
 /** Fetching, decoding and forecasting on a thread of their own, so that requests never wait. */
-export function ingestInThread(choice: FeedChoice, settings: Settings, log: Log): Ingest {
+export function ingestInThread(setUp: Omit<ThreadData, 'stored'>, log: Log): Ingest {
   return async (stored, host, signal) => {
-    const workerData: ThreadData = { choice, settings, stored };
+    const workerData: ThreadData = { ...setUp, stored };
     const worker = startThread('leader/threadMain.ts', { workerData, resourceLimits: HEAP });
     let publishing: Promise<unknown> | undefined;
     worker.on('message', (message: ThreadMessage) => {

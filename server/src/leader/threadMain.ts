@@ -3,12 +3,13 @@ import { once } from 'node:events';
 import { parentPort, workerData } from 'node:worker_threads';
 
 import { wallClock } from '../clock.ts';
+import { Archive } from '../feeds/archive.ts';
 import { createFeed } from '../feeds/createFeed.ts';
 import type { Log } from '../log.ts';
 import { ingestHere, type IngestHost } from './ingest.ts';
 import type { ThreadData, ThreadMessage } from './thread.ts';
 
-const { choice, settings, stored } = workerData as ThreadData;
+const { choice, archive, settings, stored } = workerData as ThreadData;
 const post = (message: ThreadMessage): void => parentPort!.postMessage(message);
 
 const log: Log = {
@@ -24,8 +25,6 @@ const host: IngestHost = {
   status: (sources) => post({ type: 'status', sources }),
 };
 
-await ingestHere(choice.mode, createFeed(choice, { settings, log, clock: wallClock }), log)(
-  stored,
-  host,
-  new AbortController().signal,
-);
+const feed = createFeed(choice, { settings, log, clock: wallClock });
+const ingest = ingestHere(choice.mode, feed, log, archive && new Archive(archive, choice, log));
+await ingest(stored, host, new AbortController().signal);

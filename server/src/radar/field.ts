@@ -22,3 +22,15 @@ export interface Observation {
 export function isEcho(code: number): boolean {
   return code !== NO_ECHO && code !== UNOBSERVED;
 }
+
+/** The stronger of two codes. Whatever is observed beats what is not. */
+export function higher(a: number, b: number): number {
+  return a === UNOBSERVED || (b !== UNOBSERVED && b > a) ? b : a;
+}
+
+/** What one radar file shows. */
+export interface Picture {
+  field: Field;
+  /** Of a polar volume: the echo that shows at more than one elevation, as clutter seldom does. */
+  confirmed?: Field;
+}

@@ -1,50 +1,30 @@
-import { UNOBSERVED, type Field } from './field.ts';
-import { colOf, GRID, latOf } from './grid.ts';
+import { IN_ITALY } from './areas.ts';
+import { encodeDbz, higher, UNOBSERVED, type Field, type Picture } from './field.ts';
+import { GRID } from './grid.ts';
+import { addMissedStorms } from './missedStorms.ts';
 
-/** France's eastern border as latitude and longitude, to within about 10 km. */
-const BORDER = [
-  [42, 7.53],
-  [43.78, 7.53],
-  [44.1, 7.7],
-  [44.35, 6.9],
-  [44.7, 7.05],
-  [45.1, 6.63],
-  [45.4, 7.17],
-  [45.8, 6.81],
-  [47.6, 6.8],
-] as const;
-
-function borderCol(row: number): number {
-  const lat = latOf(row + 0.5);
-  const next = Math.max(
-    1,
-    BORDER.findIndex(([atLat]) => atLat >= lat),
-  );
-  const [[lat0, lon0], [lat1, lon1]] = [BORDER[next - 1]!, BORDER[next]!];
-  return colOf(lon0 + ((lon1 - lon0) * (lat - lat0)) / (lat1 - lat0));
-}
-
-const higher = (a: number, b: number): number =>
-  a === UNOBSERVED || (b !== UNOBSERVED && b > a) ? b : a;
+/** From abroad, OPERA's beams pass above most rain in Italy. What they do find is there. */
+const LEAST_FOREIGN_ECHO = encodeDbz(20);
 
 /**
- * The national composite first; the regional volumes, whose clutter is unknown, where it has no
- * data; OPERA where neither has. Over France, which OPERA's radars see best, the higher composite.
+ * The national composite first. The regional volumes, whose clutter is unknown, where it has no data
+ * or has missed a storm. Outside Italy, the higher of that and OPERA. In Italy, where OPERA has no
+ * radar, only OPERA's rain, and only where nothing else sees.
  */
 export function mosaic(
   national: Field | undefined,
-  volumes: readonly Field[],
+  volumes: readonly Picture[],
   opera: Field | undefined,
 ): Field {
   const field = new Uint8Array(GRID.size);
-  for (let row = 0; row < GRID.height; row++) {
-    const border = borderCol(row);
-    for (let col = 0; col < GRID.width; col++) {
-      const i = row * GRID.width + col;
-      let code = national?.[i] ?? UNOBSERVED;
-      if (code === UNOBSERVED) for (const volume of volumes) code = higher(code, volume[i]!);
-      field[i] = opera && (code === UNOBSERVED || col < border) ? higher(code, opera[i]!) : code;
-    }
+  for (let i = 0; i < GRID.size; i++) {
+    let code = national?.[i] ?? UNOBSERVED;
+    if (code === UNOBSERVED) for (const volume of volumes) code = higher(code, volume.field[i]!);
+    if (opera && (!IN_ITALY[i] || (code === UNOBSERVED && opera[i]! >= LEAST_FOREIGN_ECHO)))
+      code = higher(code, opera[i]!);
+    field[i] = code;
   }
+  for (const { confirmed } of volumes)
+    if (national && confirmed) addMissedStorms(field, national, confirmed);
   return field;
 }

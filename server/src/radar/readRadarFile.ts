@@ -1,68 +1,43 @@
-import { readFile, stat } from 'node:fs/promises';
-import { basename } from 'node:path';
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { basename, resolve } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 
 import { slotOf } from '@storm-alert/domain';
-import type { File } from 'h5wasm/node';
 
-import { messageOf } from '../log.ts';
-import type { Observation } from './field.ts';
-import { decodeGeoTiff } from './geoTiff.ts';
+import { Decoder } from './decoder/decoder.ts';
+import type { Observation, Picture } from './field.ts';
 import { MAX_FILE_BYTES } from './limits.ts';
-import { readComposite } from './odimComposite.ts';
-import { attribute, withOdimFile } from './odimFile.ts';
-import { readVolume, volumeField } from './odimVolume.ts';
 import { timeInName } from './stamp.ts';
 
 /** A GeoTIFF does not name its quantity, but the agencies' file names do. */
 const OTHER_PRODUCT = /(?<![a-z])(SRI|SRT\d*|CUM\d+|RATE|ACRR|TEMP|VIL|ETM|POH)(?![a-z])/i;
 
+/** The one that all of this thread's radar files go through. */
+export const decoder = new Decoder();
+
+export type Scan = Observation & Picture;
+
 /** A radar file whose time is known. Its pixels cost far more, so they are read on demand. */
 export interface RadarFile {
   timeMs: number;
-  read(): Promise<Observation>;
-}
-
-function odimTime(file: File): number {
-  const timeMs = timeInName(
-    `${attribute(file, 'date', 'what')}T${attribute(file, 'time', 'what')}`,
-  );
-  if (timeMs === undefined) throw new Error('it is HDF5, but has no ODIM date and time');
-  return slotOf(timeMs);
-}
-
-function odimField(file: File): Observation['field'] {
-  const polar = ['PVOL', 'SCAN'].includes(attribute(file, 'object', 'what') ?? '');
-  return polar ? volumeField(readVolume(file)) : readComposite(file);
-}
-
-/** The libraries throw strings, numbers and pages of text; a log needs one line. */
-async function explaining<T>(step: Promise<T>): Promise<T> {
-  try {
-    return await step;
-  } catch (cause) {
-    const message = messageOf(cause);
-    throw new Error(
-      /^its? /.test(message) ? message : `it is damaged or truncated (${message.slice(0, 80)})`,
-      { cause },
-    );
-  }
+  read(): Promise<Scan>;
 }
 
 /** Throws an error that names the cause, in words that follow the file's name. */
-export async function openRadarFile(path: string): Promise<RadarFile> {
+export async function openRadarFile(file: string): Promise<RadarFile> {
+  const path = resolve(file);
   const { size } = await stat(path);
   if (size === 0) throw new Error('it is empty');
   if (size > MAX_FILE_BYTES)
     throw new Error(`it is larger than the limit of ${MAX_FILE_BYTES / 2 ** 20} MB`);
-  const signature = (await readFile(path)).toString('latin1', 0, 4);
+  const signature = (await buffer(createReadStream(path, { end: 3 }))).toString('latin1');
+  const opened = (exactMs: number, job: 'readOdim' | 'readGeoTiff'): RadarFile => {
+    const timeMs = slotOf(exactMs);
+    return { timeMs, read: async () => ({ timeMs, ...(await decoder.run(job, path)) }) };
+  };
 
-  if (signature === '\x89HDF') {
-    const timeMs = await explaining(withOdimFile(path, odimTime));
-    return {
-      timeMs,
-      read: async () => ({ timeMs, field: await explaining(withOdimFile(path, odimField)) }),
-    };
-  }
+  if (signature === '\x89HDF') return opened(await decoder.run('readOdimTime', path), 'readOdim');
   if (!['II*\0', 'MM\0*', 'II+\0', 'MM\0+'].includes(signature))
     throw new Error('it is neither ODIM HDF5 nor GeoTIFF');
 
@@ -70,16 +45,9 @@ export async function openRadarFile(path: string): Promise<RadarFile> {
   if (product) throw new Error(`its name says that it holds ${product}, not reflectivity`);
   const namedMs = timeInName(basename(path));
   if (namedMs === undefined) throw new Error('its name has no UTC time, such as 20250315T1300Z');
-  const timeMs = slotOf(namedMs);
-  return {
-    timeMs,
-    read: async () => ({
-      timeMs,
-      field: await explaining(decodeGeoTiff(new Uint8Array(await readFile(path)).buffer)),
-    }),
-  };
+  return opened(namedMs, 'readGeoTiff');
 }
 
-export async function readRadarFile(path: string): Promise<Observation> {
+export async function readRadarFile(path: string): Promise<Scan> {
   return (await openRadarFile(path)).read();
 }

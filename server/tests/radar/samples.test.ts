@@ -4,15 +4,20 @@ import { offsetByKm } from '@storm-alert/domain';
 import { describe, expect, it } from 'vitest';
 
 import { decodeDbz, isEcho, NO_ECHO, UNOBSERVED } from '../../src/radar/field.ts';
-import { withOdimFile } from '../../src/radar/odimFile.ts';
-import { columnMaximum, readVolume } from '../../src/radar/odimVolume.ts';
+import { withOdimFile } from '../../src/radar/formats/odimFile.ts';
+import { columnAt, readVolume } from '../../src/radar/formats/odimVolume.ts';
+import { GRID, latOf, lonOf } from '../../src/radar/grid.ts';
 import { readRadarFile } from '../../src/radar/readRadarFile.ts';
-import { IN_AREA } from '../../src/verify/truth.ts';
+import { expectOneStorm, readBytes } from '../support/oneStorm.ts';
 import { codeAt } from '../support/radarFiles.ts';
 import { hasRealRadar, REAL_RADAR } from '../support/realRadar.ts';
 
 const read = (path) => readRadarFile(`${REAL_RADAR}/${path}`);
 const peakOf = (codes) => decodeDbz(codes.filter(isEcho).reduce((a, b) => Math.max(a, b)));
+const IN_AREA = Array.from({ length: GRID.size }, (_, i) => {
+  const [lon, lat] = [lonOf((i % GRID.width) + 0.5), latOf(Math.floor(i / GRID.width) + 0.5)];
+  return lon > 6.3 && lon < 10.6 && lat > 43.2 && lat < 46.6;
+});
 const peakInArea = ({ field }) => peakOf(field.filter((_, i) => IN_AREA[i]));
 const expected = () => JSON.parse(readFileSync(`${REAL_RADAR}/formats/expected.json`, 'utf8'));
 
@@ -65,6 +70,35 @@ describe.skipIf(!hasRealRadar)('recorded radar (needs ../shared/radar)', () => {
     },
   );
 
+  it.each([
+    'volume_rstart_in_metres',
+    'volume_listed_azimuths',
+    'volume_flagged_sweep',
+    'volume_float_undetect',
+    'composite_th_then_dbzh',
+    'composite_compass_angles',
+    'composite_two_corners',
+  ])('finds the one storm in %s', async (name) =>
+    expectOneStorm(await read(`faults/${name}.h5`), 0.5),
+  );
+
+  it('reads a big-endian frame as its little-endian twin', async () => {
+    const { field } = await read('events/dpc-20250315-geotiff/vmi_20250315T1300Z.tif');
+    expect(Buffer.compare((await read('faults/big_endian_20250315T1300Z.tif')).field, field)).toBe(
+      0,
+    );
+  });
+
+  it('refuses files that unpack without end', async () => {
+    const flipped = readFileSync(`${REAL_RADAR}/formats/dpc_vmi_2026layout_20250315T1300Z.tif`);
+    flipped[26883] ^= 1 << 4;
+    await expect(readBytes('20250315T1300Z.tif', flipped)).rejects.toThrow('pixels are damaged');
+    await expect(read('faults/overlong_strips_20260711T1405Z.tif')).rejects.toThrow(
+      'pixels are damaged',
+    );
+    await expect(read('faults/three_dimensions.h5')).rejects.toThrow('not rows and columns');
+  });
+
   it('refuses rain rate by name', async () => {
     await expect(read('formats/T_PAAH21_C_EUOC_20180824180000.hdf')).rejects.toThrow(
       /RATE.*not reflectivity/,
@@ -80,7 +114,7 @@ describe.skipIf(!hasRealRadar)('recorded radar (needs ../shared/radar)', () => {
         const steps = Array.from({ length: 2 * reachKm + 1 }, (_, i) => i - reachKm);
         return steps
           .flatMap((east) =>
-            steps.map((north) => columnMaximum(volume, offsetByKm(centre, east, north))),
+            steps.map((north) => columnAt(volume, offsetByKm(centre, east, north)).first),
           )
           .filter(isEcho)
           .map(decodeDbz);

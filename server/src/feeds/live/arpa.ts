@@ -1,11 +1,13 @@
-import { HORIZON_SLOTS } from '@storm-alert/domain';
+import { HORIZON_SLOTS, slotOf } from '@storm-alert/domain';
 
+import { timeInName } from '../../radar/stamp.ts';
 import type { Settings } from '../../settings.ts';
 import type { Download } from './download.ts';
-import { readDownloaded, type RadarSource } from './radarSource.ts';
+import type { RadarSource } from './radarSource.ts';
 
 const RADARS = { bric: 'Bric della Croce', sett: 'Monte Settepani' };
-const VOLUME_NAME = /PAGZ4\d_C_PIEM_(\d{14})(dBZ)?\.h5/g;
+/** Each scan is published whole, and again with its reflectivity alone. */
+const VOLUME_NAME = /PAGZ4\d_C_PIEM_\d{14}(dBZ)?\.h5/g;
 
 /** The two regional radars' own volumes. A name only orders them: the time is read from the file. */
 export function arpaSources(settings: Settings, download: Download): RadarSource[] {
@@ -13,22 +15,25 @@ export function arpaSources(settings: Settings, download: Download): RadarSource
     const base = `${settings.STORM_ALERT_ARPA_URL}/${folder}/`;
     return {
       name,
-      async list() {
-        const files = new Map<string, string>();
-        for (const [file, stamp, reflectivityOnly] of String(await download(base)).matchAll(
-          VOLUME_NAME,
-        )) {
-          if (reflectivityOnly || !files.has(stamp!)) files.set(stamp!, file);
+      service: 'Arpa Piemonte',
+      async list(nowMs) {
+        const files = new Map<number, string>();
+        for (const [file, reflectivityOnly] of String(await download(base)).matchAll(VOLUME_NAME)) {
+          const slotMs = slotOf(timeInName(file) ?? NaN);
+          if (slotMs && (reflectivityOnly || !files.has(slotMs))) files.set(slotMs, file);
         }
         if (files.size === 0) throw new Error('the listing names no volume');
-        const newest = [...files.values()]
-          .sort()
-          .reverse()
-          .slice(0, HORIZON_SLOTS + 1);
-        return newest.map((file) => ({
-          name: file,
-          fetch: async () => readDownloaded(file, await download(base + file, { absent: [404] })),
-        }));
+        const frames = [...files]
+          .sort(([a], [b]) => a - b)
+          .map(([slotMs, file]) => ({
+            name: file,
+            slotMs,
+            fetch: () => download(base + file, { absent: [404] }),
+          }));
+        return [
+          ...frames.filter(({ slotMs }) => slotMs <= nowMs).slice(-HORIZON_SLOTS - 1),
+          ...frames.filter(({ slotMs }) => slotMs > nowMs).slice(0, HORIZON_SLOTS + 1),
+        ];
       },
     };
   });

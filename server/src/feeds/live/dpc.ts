@@ -1,10 +1,10 @@
+import { slotOf } from '@storm-alert/domain';
 import { z } from 'zod';
 
-import type { Observation } from '../../radar/field.ts';
 import { timeInName } from '../../radar/stamp.ts';
 import type { Settings } from '../../settings.ts';
 import { jsonIn, type Download } from './download.ts';
-import { compactTime, readDownloaded, slotsBackFrom, type RadarSource } from './radarSource.ts';
+import { compactTime, slotsBackFrom, type RadarSource } from './radarSource.ts';
 
 const latestSchema = z.object({
   lastProducts: z.array(z.object({ time: z.int().min(0).max(1e13) })).min(1),
@@ -16,7 +16,7 @@ export function dpcSource(settings: Settings, download: Download): RadarSource {
   const base = settings.STORM_ALERT_DPC_URL;
   const headers = { origin: settings.STORM_ALERT_DPC_ORIGIN };
 
-  async function fetchFrame(name: string, productDate: number): Promise<Observation | null> {
+  async function fetchFrame(productDate: number): Promise<Buffer | null> {
     const reply = await download(`${base}/downloadProduct`, {
       method: 'POST',
       headers: { ...headers, 'content-type': 'application/json' },
@@ -28,20 +28,25 @@ export function dpcSource(settings: Settings, download: Download): RadarSource {
     const { key, url } = jsonIn(reply, linkSchema);
     if (timeInName(key) !== productDate)
       throw new Error(`the service offered another frame, ${JSON.stringify(key.slice(0, 60))}`);
-    return readDownloaded(name, await download(url));
+    return download(url);
   }
 
   return {
     name: 'Radar-DPC',
-    async list() {
+    service: 'Radar-DPC',
+    async list(nowMs) {
       const { lastProducts } = jsonIn(
         await download(`${base}/findLastProductByType?type=VMI`, { headers }),
         latestSchema,
       );
-      return slotsBackFrom(lastProducts[0]!.time).map((timeMs) => {
-        const name = `VMI_${compactTime(timeMs)}.tif`;
-        return { name, fetch: () => fetchFrame(name, timeMs) };
-      });
+      const latestMs = slotOf(lastProducts[0]!.time);
+      // A latest frame that is dated ahead must not hide the real ones.
+      const slots = new Set([latestMs, ...slotsBackFrom(Math.min(latestMs, slotOf(nowMs)))]);
+      return [...slots].map((slotMs) => ({
+        name: `VMI_${compactTime(slotMs)}.tif`,
+        slotMs,
+        fetch: () => fetchFrame(slotMs),
+      }));
     },
   };
 }

@@ -1,4 +1,4 @@
-import { instantSchema, toIso } from '@storm-alert/domain';
+import { instantSchema, toIso, type Bounds } from '@storm-alert/domain';
 import { z } from 'zod';
 
 import type { Settings } from '../../settings.ts';
@@ -11,7 +11,11 @@ const LOWEST_SENSOR_M = 1;
 
 const axis = <T>(value: z.ZodType<T>): z.ZodType<{ values: T[] }> =>
   z.object({ values: z.array(value).min(1) });
-const replySchema = z.object({ coverages: z.array(z.unknown()) });
+/** A single result comes bare, not in a collection. */
+const replySchema = z.union([
+  z.object({ coverages: z.array(z.unknown()) }).transform(({ coverages }) => coverages),
+  z.looseObject({ domain: z.looseObject({}) }).transform((coverage) => [coverage]),
+]);
 const coverageSchema = z.object({
   'metocean:wigosId': z.string(),
   domain: z.object({
@@ -30,14 +34,15 @@ export function esohSource(settings: Settings, download: Download): StationSourc
   const base = `${settings.STORM_ALERT_ESOH_URL}/collections/observations`;
   let names: Map<string, string | null | undefined> | undefined;
 
-  async function fetchNames(): Promise<typeof names> {
-    const { features } = jsonIn(await download(`${base}/locations`), locationsSchema);
+  async function fetchNames(box: Bounds): Promise<typeof names> {
+    const { features } = jsonIn(await download(`${base}/locations?bbox=${box}`), locationsSchema);
     return new Map(features.map(({ id, properties }) => [id, properties.name]));
   }
 
   return {
     name: 'E-SOH',
-    async read([west, south, east, north], sinceMs, nowMs) {
+    async read(box, sinceMs, nowMs) {
+      const [west, south, east, north] = box;
       const ring = [
         [west, south],
         [east, south],
@@ -48,11 +53,11 @@ export function esohSource(settings: Settings, download: Download): StationSourc
       const query = `coords=${encodeURIComponent(`POLYGON((${ring}))`)}&standard_name=air_temperature&datetime=${toIso(sinceMs)}/${toIso(nowMs)}`;
       const reply = await download(`${base}/area?${query}`, { absent: [404] });
       if (!reply) return [];
-      const coverages = jsonIn(reply, replySchema).coverages.flatMap(
+      const coverages = jsonIn(reply, replySchema).flatMap(
         (entry) => coverageSchema.safeParse(entry).data ?? [],
       );
       // The Map shows no names, so readings do not wait for them.
-      names ??= await fetchNames().catch(() => undefined);
+      names ??= await fetchNames(box).catch(() => undefined);
       return coverages.flatMap(({ 'metocean:wigosId': stationId, domain: { axes }, ranges }) =>
         Object.entries(ranges)
           .filter(([key]) => Number(SPOT_TEMPERATURE.exec(key)?.[1]) >= LOWEST_SENSOR_M)

@@ -1,49 +1,23 @@
-import { MINUTE_MS, SLOT_MS } from '@storm-alert/domain';
+import { HORIZON_SLOTS } from '@storm-alert/domain';
 import pLimit from 'p-limit';
 
 import { repeat } from '../../clock.ts';
-import type { Field, Observation } from '../../radar/field.ts';
-import { mosaic } from '../../radar/mosaic.ts';
 import type { Feed, FeedContext } from '../feed.ts';
-import { slotsBackFrom } from './radarSource.ts';
-import { POLL_MS, type RadarWatch } from './radarWatch.ts';
-import { watchSources, type Watches } from './sources.ts';
+import { POLL_MS } from './radarWatch.ts';
+import { freshObservations } from './slots.ts';
+import { watchSources } from './sources.ts';
 
-const NATIONAL_OVERDUE_MS = 12 * MINUTE_MS;
 /** The first publication has enough frames to measure motion; the rest of the hour follows. */
 const FIRST_FRAMES = 4;
 /** At start, a slow source is waited for only this long at each of those two steps. */
 const START_WAIT_MS = [15_000, 60_000];
 
-/** The mosaic for a slot, if the national composite is in, or is overdue and another source is in. */
-function observationAt(
-  timeMs: number,
-  nowMs: number,
-  { national, volumes, opera }: Watches,
-): Observation | undefined {
-  const first = national.fields.get(timeMs);
-  const standsIn =
-    nowMs - timeMs > NATIONAL_OVERDUE_MS &&
-    [...volumes, opera].some(({ fields }) => fields.has(timeMs));
-  if (!first && !standsIn) return undefined;
-  // A source that is one slot behind is better than a hole that comes and goes.
-  const latest = ({ fields }: RadarWatch): Field | undefined =>
-    fields.get(timeMs) ?? fields.get(timeMs - SLOT_MS);
-  return {
-    timeMs,
-    field: mosaic(
-      first,
-      volumes.map(latest).filter((field) => field !== undefined),
-      latest(opera),
-    ),
-  };
-}
-
 /** The agencies' feeds. Each source is followed on its own, so none can hold up another. */
 export function liveFeed(context: FeedContext): Feed {
-  const { clock, log } = context;
+  const { log } = context;
   return async (sink, heldMs, signal) => {
     const watches = watchSources(context);
+    const { clock } = watches;
     const radars = [watches.national, ...watches.volumes, watches.opera];
     const report = (): void =>
       sink.status([...radars, ...watches.stations].map(({ health }) => health.status));
@@ -51,21 +25,16 @@ export function liveFeed(context: FeedContext): Feed {
     let allFailing = false;
 
     async function deliver(depth: number): Promise<void> {
-      const nowMs = clock.now();
-      const overdueMs = radars
-        .flatMap(({ fields }) => [...fields.keys()])
-        .filter((timeMs) => nowMs - timeMs > NATIONAL_OVERDUE_MS);
-      const newestMs = Math.max(watches.national.newestMs, ...overdueMs, ...deliveredMs);
-      const hour = slotsBackFrom(newestMs);
-      const fresh = hour
-        .slice(0, depth)
-        .filter((timeMs) => !deliveredMs.includes(timeMs))
-        .flatMap((timeMs) => observationAt(timeMs, nowMs, watches) ?? []);
-      deliveredMs = [
-        ...deliveredMs.filter((timeMs) => hour.includes(timeMs)),
-        ...fresh.map(({ timeMs }) => timeMs),
-      ];
-      if (fresh.length > 0) await sink.radar(fresh.reverse());
+      // What the store holds was dated by a clock that ran ahead.
+      const anew = deliveredMs.some((timeMs) => clock.isFuture(timeMs));
+      const keptMs = anew ? [] : deliveredMs;
+      const fresh = freshObservations(watches, keptMs, depth);
+      if (fresh.length > 0) {
+        deliveredMs = [...keptMs, ...fresh.map(({ timeMs }) => timeMs)]
+          .sort((a, b) => a - b)
+          .slice(-HORIZON_SLOTS - 1);
+        await sink.radar(fresh, { anew });
+      }
       const wereAllFailing = allFailing;
       allFailing = radars.every(({ health }) => health.status.lastError !== null);
       if (allFailing && !wereAllFailing)

@@ -4,20 +4,23 @@ import { join } from 'node:path';
 
 import { HORIZON_SLOTS, SLOT_MS } from '@storm-alert/domain';
 
-import type { Observation } from '../../radar/field.ts';
-import { readRadarFile } from '../../radar/readRadarFile.ts';
+import { readRadarFile, type Scan } from '../../radar/readRadarFile.ts';
 
 export interface RemoteFrame {
   /** Unique within its source, and fit for a log line. */
   name: string;
+  /** The slot that the service gives it. Two names with one slot are the same scan. */
+  slotMs: number;
   /** Null if the service does not have it. */
-  fetch(): Promise<Observation | null>;
+  fetch(): Promise<Buffer | null>;
 }
 
 export interface RadarSource {
   name: string;
-  /** The frames that the last hour may have, newest first. */
-  list(): Promise<RemoteFrame[]>;
+  /** Who runs it. One service's sources share their mistakes. */
+  service: string;
+  /** The frames that the hour before `nowMs` may have, and any that are dated later, in any order. */
+  list(nowMs: number): Promise<RemoteFrame[]>;
 }
 
 export function slotsBackFrom(newestMs: number, extra = 0): number[] {
@@ -25,11 +28,7 @@ export function slotsBackFrom(newestMs: number, extra = 0): number[] {
 }
 
 /** The HDF5 library reads only from a path, so every download takes the same way as a folder's file. */
-export async function readDownloaded(
-  name: string,
-  bytes: Buffer | null,
-): Promise<Observation | null> {
-  if (!bytes) return null;
+export async function readDownloaded(name: string, bytes: Buffer): Promise<Scan> {
   const folder = await mkdtemp(join(tmpdir(), 'storm-alert-'));
   try {
     await writeFile(join(folder, name), bytes);

@@ -1,9 +1,13 @@
+import { hash } from 'node:crypto';
+
 import { HOUR_MS, MINUTE_MS, SLOT_MS, toIso } from '@storm-alert/domain';
 
 import { messageOf } from '../../log.ts';
-import { isEcho, type Field, type Observation } from '../../radar/field.ts';
+import { isEcho, type Field, type Picture } from '../../radar/field.ts';
+import type { Scan } from '../../radar/readRadarFile.ts';
 import type { FeedContext } from '../feed.ts';
-import type { RadarSource, RemoteFrame } from './radarSource.ts';
+import type { LiveClock } from './liveClock.ts';
+import { readDownloaded, type RadarSource, type RemoteFrame } from './radarSource.ts';
 import { SourceHealth } from './sourceHealth.ts';
 
 export const POLL_MS = 30_000;
@@ -11,47 +15,68 @@ const LONGEST_BACKOFF_MS = 2 * MINUTE_MS;
 /** No service publishes a frame sooner than this after its time, so none is asked before. */
 const SOONEST_MS = 2 * MINUTE_MS;
 const STUCK_AFTER_MS = 20 * MINUTE_MS;
-/** The newest frames may yet appear or be mended, so they are asked for until they are older. */
-const RETRIED_FRAMES = 2;
+/** How often a frame is asked for. A refused file may have been caught while it was being written. */
+const MOST_TRIES = { missing: 5, refused: 3 };
+/** A service that fails this many downloads in a row is down, and is left until the next poll. */
+const MOST_FAILED_DOWNLOADS = 2;
 
 /** Dry skies are alike; two pictures of rain never are. */
 const isSameRain = (a: Field, b: Field): boolean => Buffer.compare(a, b) === 0 && a.some(isEcho);
 
-/** Follows one radar source and holds its last hour. */
+/** What has come of asking for one slot. */
+interface Tries {
+  taken: boolean;
+  missing: number;
+  refused: number;
+  /** The hash of the bytes that were last refused, which are never decoded again. */
+  refusedHash?: string;
+  /** The time in a file that was dated ahead. It is asked for again when that time comes. */
+  datedMs?: number;
+  reported?: boolean;
+}
+
+/** Follows one radar source and holds its last hour. A fault in one frame costs only that frame. */
 export class RadarWatch {
   readonly health: SourceHealth;
-  readonly fields = new Map<number, Field>();
-  private done = new Set<string>();
-  /** The frame that last failed. It is tried again only until a newer one is in. */
-  private spoilt: string | undefined;
+  readonly pictures = new Map<number, Picture>();
+  /** How old its newest frame was when it came. */
+  delayMs = Infinity;
+  private tries = new Map<number, Tries>();
   private failures = 0;
   private polling: Promise<void> | undefined;
 
   constructor(
     private readonly source: RadarSource,
-    private readonly context: FeedContext,
+    private readonly context: FeedContext & { clock: LiveClock },
   ) {
     this.health = new SourceHealth(source.name, context);
   }
 
   get newestMs(): number {
-    return Math.max(...this.fields.keys());
+    return Math.max(...this.pictures.keys());
   }
 
   /** How long to rest: until the next frame is due, and longer after each failure. */
   get restMs(): number {
     const untilDueMs = this.newestMs + SLOT_MS + SOONEST_MS - this.context.clock.now();
     return Math.max(
-      untilDueMs,
+      Math.min(untilDueMs, SLOT_MS),
       Math.min(LONGEST_BACKOFF_MS, POLL_MS * 2 ** Math.max(0, this.failures - 1)),
     );
+  }
+
+  /** Whether the frame of this slot, which it lacks, may still come. */
+  expects(slotMs: number): boolean {
+    const tries = this.tries.get(slotMs);
+    if (this.failures > 1 || tries?.refused) return false;
+    return tries ? this.isWanted(tries) : slotMs > this.newestMs;
   }
 
   /** Fetches up to `most` frames that it lacks, newest first. Never rejects. */
   poll(most = Infinity): Promise<void> {
     this.polling ??= this.fetchNew(most)
       .then(
-        () => void (this.failures = 0),
+        (answered) => void (this.failures = answered ? 0 : this.failures + 1),
         (error) => {
           this.failures++;
           this.health.failed(error);
@@ -61,56 +86,86 @@ export class RadarWatch {
     return this.polling;
   }
 
-  private async fetchNew(most: number): Promise<void> {
+  private isWanted({ taken, missing, refused, datedMs = 0 }: Tries): boolean {
+    const isSpent = missing >= MOST_TRIES.missing || refused >= MOST_TRIES.refused;
+    return !taken && !isSpent && !this.context.clock.isFuture(datedMs);
+  }
+
+  /** Resolves to whether the service answered for its newest frames. */
+  private async fetchNew(most: number): Promise<boolean> {
     const { clock } = this.context;
     // The newest stays however old it is, so that a frozen picture is still known as a repeat.
     const keptFromMs = Math.min(clock.now() - 1.5 * HOUR_MS, this.newestMs);
-    for (const timeMs of this.fields.keys()) if (timeMs < keptFromMs) this.fields.delete(timeMs);
-    const frames = await this.source.list();
-    this.done = new Set(frames.map(({ name }) => name).filter((name) => this.done.has(name)));
-    const enough = this.fields.size + most;
-    for (const [index, frame] of frames.entries()) {
-      if (this.fields.size >= enough) break;
-      const overtaken = frames.slice(0, index).some(({ name }) => this.done.has(name));
-      if (this.done.has(frame.name) || (overtaken && frame.name === this.spoilt)) continue;
-      if (index >= RETRIED_FRAMES) this.done.add(frame.name);
-      await this.fetchOne(frame);
+    for (const timeMs of this.pictures.keys())
+      if (timeMs < keptFromMs) this.pictures.delete(timeMs);
+    const isAhead = ({ slotMs }: RemoteFrame): number => Number(clock.isFuture(slotMs));
+    const frames = (await this.source.list(clock.now())).sort(
+      (a, b) => isAhead(a) - isAhead(b) || b.slotMs - a.slotMs,
+    );
+    const untried = { taken: false, missing: 0, refused: 0 };
+    this.tries = new Map(
+      frames.map(({ slotMs }) => [slotMs, this.tries.get(slotMs) ?? { ...untried }]),
+    );
+
+    const enough = this.pictures.size + most;
+    let [failedInARow, answered, faulted] = [0, true, false];
+    for (const frame of frames) {
+      if (this.pictures.size >= enough || failedInARow >= MOST_FAILED_DOWNLOADS) break;
+      const tries = this.tries.get(frame.slotMs)!;
+      if (!this.isWanted(tries)) continue;
+      const isNews = frame.slotMs > this.newestMs && !isAhead(frame);
+      let bytes: Buffer | null | undefined;
+      try {
+        // The newest frames are asked for until they come.
+        if (!isNews) tries.missing++;
+        bytes = await frame.fetch();
+        if (bytes) await this.take(frame, bytes, tries);
+      } catch (cause) {
+        // The first fault speaks for those that follow it.
+        if (!faulted && (!tries.reported || (isNews && !bytes)))
+          this.health.failed(`${frame.name}: ${messageOf(cause)}`);
+        tries.reported = faulted = true;
+        if (isNews && !bytes) answered = false;
+      }
+      failedInARow = bytes === undefined ? failedInARow + 1 : 0;
     }
-    if (this.fields.size === 0) throw new Error('it has no frame from the last hour');
+    if (faulted && this.health.status.lastError) return answered;
+    if (this.pictures.size === 0) throw new Error('it has no frame from the last hour');
     if (clock.now() - this.newestMs > STUCK_AFTER_MS)
-      throw new Error(`nothing newer than ${toIso(this.newestMs)}`);
+      this.health.failed(`nothing newer than ${toIso(this.newestMs)}`);
+    return answered;
   }
 
-  private async fetchOne(frame: RemoteFrame): Promise<void> {
-    try {
-      const observation = await frame.fetch();
-      if (!observation) return;
-      this.check(observation);
-      if (observation.timeMs > this.newestMs) this.health.succeeded(observation.timeMs);
-      this.fields.set(observation.timeMs, observation.field);
-      this.done.add(frame.name);
-      this.dropLaterCopies(observation);
-    } catch (cause) {
-      this.spoilt = frame.name;
-      throw new Error(`${frame.name}: ${messageOf(cause)}`, { cause });
+  private async take({ name }: RemoteFrame, bytes: Buffer, tries: Tries): Promise<void> {
+    const { clock } = this.context;
+    const digest = hash('sha1', bytes);
+    tries.refused++;
+    if (digest === tries.refusedHash) return;
+    tries.refusedHash = digest;
+    const scan = await readDownloaded(name, bytes);
+    if (!clock.admits(this.source.service, scan.timeMs)) {
+      Object.assign(tries, { refused: 0, refusedHash: undefined, datedMs: scan.timeMs });
+      throw new Error(`it is dated in the future, ${toIso(scan.timeMs)}`);
     }
+    // One scan can have two names.
+    if (!this.pictures.has(scan.timeMs)) this.hold(scan);
+    tries.taken = true;
   }
 
-  private check({ timeMs, field }: Observation): void {
-    if (timeMs > this.context.clock.now() + MINUTE_MS)
-      throw new Error(`it is dated in the future, ${toIso(timeMs)}`);
-    for (const [otherMs, other] of this.fields) {
-      if (otherMs === timeMs || (otherMs < timeMs && isSameRain(field, other)))
-        throw new Error(`it repeats the frame of ${toIso(otherMs)}`);
+  private hold(scan: Scan): void {
+    const { timeMs, field } = scan;
+    const copiesMs = [...this.pictures]
+      .filter(([, other]) => isSameRain(field, other.field))
+      .map(([otherMs]) => otherMs);
+    if (Math.min(...copiesMs) < timeMs)
+      throw new Error(`it repeats the frame of ${toIso(Math.min(...copiesMs))}`);
+    if (timeMs > this.newestMs) {
+      this.delayMs = this.context.clock.now() - timeMs;
+      this.health.succeeded(timeMs);
     }
-  }
-
-  /** History comes newest first, so at start a repeat arrives before the frame that it repeats. */
-  private dropLaterCopies({ timeMs, field }: Observation): void {
-    for (const [otherMs, other] of this.fields) {
-      if (otherMs <= timeMs || !isSameRain(field, other)) continue;
-      this.fields.delete(otherMs);
-      this.health.failed('its newer frames repeat an older picture');
-    }
+    this.pictures.set(timeMs, scan);
+    // History comes newest first, so at start a repeat arrives before the frame that it repeats.
+    for (const copyMs of copiesMs) this.pictures.delete(copyMs);
+    if (copiesMs.length > 0) this.health.failed('its newer frames repeat an older picture');
   }
 }

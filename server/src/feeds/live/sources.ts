@@ -3,25 +3,29 @@ import { arpaSources } from './arpa.ts';
 import { createDownload } from './download.ts';
 import { dpcSource } from './dpc.ts';
 import { esohSource } from './esoh.ts';
+import { LiveClock } from './liveClock.ts';
 import { meteoHubSource } from './meteoHub.ts';
 import { operaSource } from './opera.ts';
 import { RadarWatch } from './radarWatch.ts';
 import { StationWatch } from './stationWatch.ts';
 
 export interface Watches {
+  clock: LiveClock;
   national: RadarWatch;
   volumes: RadarWatch[];
   opera: RadarWatch;
   stations: StationWatch[];
 }
 
-export function watchSources(context: FeedContext): Watches {
-  const { settings, clock } = context;
+export function watchSources({ settings, log, ...given }: FeedContext): Watches {
+  const clock = new LiveClock(given.clock, log);
+  const context = { settings, log, clock };
   const download = createDownload(settings);
   return {
+    clock,
     national: new RadarWatch(dpcSource(settings, download), context),
     volumes: arpaSources(settings, download).map((source) => new RadarWatch(source, context)),
-    opera: new RadarWatch(operaSource(settings, download, clock), context),
+    opera: new RadarWatch(operaSource(settings, download), context),
     stations: [meteoHubSource, esohSource].map(
       (source) => new StationWatch(source(settings, download), context),
     ),

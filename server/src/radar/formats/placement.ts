@@ -1,9 +1,9 @@
 import { LRUCache } from 'lru-cache';
-import proj4 from 'proj4';
 
-import { UNOBSERVED, type Field } from './field.ts';
-import { GRID, latOf, lonOf } from './grid.ts';
-import { checkPixelCount } from './limits.ts';
+import { UNOBSERVED, type Field } from '../field.ts';
+import { GRID, latOf, lonOf } from '../grid.ts';
+import { checkPixelCount } from '../limits.ts';
+import { projector } from './projection.ts';
 
 /** A source's own georeferencing. `left` and `top` are its outer corner, in the projection's units. */
 export interface RasterLayout {
@@ -25,20 +25,20 @@ export interface Placement {
 
 /** Between exact points this far apart, a straight line is within metres of the projection. */
 const KNOT_PX = 8;
+/** About 10 km. A coarser source has a damaged scale, and would spread one dry pixel over a province. */
+const COARSEST_PX = 12;
 
 const placements = new LRUCache<string, Placement>({ max: 4 });
 
 function place(layout: RasterLayout): Placement {
-  const { forward } = proj4('WGS84', layout.projection);
+  const project = projector(layout.projection);
   const across = Math.ceil(GRID.width / KNOT_PX) + 1;
   const knots = Array.from({ length: across * (Math.ceil(GRID.height / KNOT_PX) + 1) }, (_, i) =>
-    forward<[number, number]>([
-      lonOf((i % across) * KNOT_PX + 0.5),
-      latOf(Math.floor(i / across) * KNOT_PX + 0.5),
-    ]),
+    project(lonOf((i % across) * KNOT_PX + 0.5), latOf(Math.floor(i / across) * KNOT_PX + 0.5)),
   );
   const window = { left: Infinity, top: Infinity, right: 0, bottom: 0 };
   const sourceIndex = new Int32Array(GRID.size).fill(-1);
+  let covered = 0;
   for (let i = 0; i < GRID.size; i++) {
     const x = (i % GRID.width) / KNOT_PX;
     const y = Math.floor(i / GRID.width) / KNOT_PX;
@@ -61,6 +61,7 @@ function place(layout: RasterLayout): Placement {
         layout.pixelHeight,
     );
     if (!(col >= 0 && col < layout.width && row >= 0 && row < layout.height)) continue;
+    covered++;
     sourceIndex[i] = row * layout.width + col;
     window.left = Math.min(window.left, col);
     window.top = Math.min(window.top, row);
@@ -68,6 +69,8 @@ function place(layout: RasterLayout): Placement {
     window.bottom = Math.max(window.bottom, row + 1);
   }
   if (window.right === 0) throw new Error('its grid misses the area');
+  if (covered > (window.right - window.left) * (window.bottom - window.top) * COARSEST_PX ** 2)
+    throw new Error('its pixels are too large to show a storm');
   const inWindow = (index: number): number =>
     (Math.floor(index / layout.width) - window.top) * (window.right - window.left) +
     (index % layout.width) -

@@ -1,0 +1,117 @@
+import { readdir, rename, rm, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { COVERAGE_BOUNDS, HOUR_MS, INTENSITY_DBZ } from '@storm-alert/domain';
+
+import { messageOf, type Log } from '../log.ts';
+import { encodeDbz, UNOBSERVED, type Field, type Observation } from '../radar/field.ts';
+import { colOf, GRID, rowOf } from '../radar/grid.ts';
+import { decoder } from '../radar/readRadarFile.ts';
+import { creditsOf } from './about.ts';
+import type { FeedChoice } from './feed.ts';
+import { compactTime } from './live/radarSource.ts';
+
+export interface ArchiveChoice {
+  folder: string;
+  mostBytes: number;
+}
+
+/** Only files with such a name are ever counted or deleted. They sort by time. */
+const OWN_NAME = /^storm-alert_\d{8}T\d{4}Z\.h5$/;
+const DRAFT_NAME = '.storm-alert.h5';
+/** A file takes whole blocks of the disk. */
+const BLOCK_BYTES = 4096;
+const STRONG = encodeDbz(INTENSITY_DBZ[3]);
+const ORIGINS = {
+  live: 'A mosaic of live radar, under CC BY-SA 4.0',
+  'stand-in': 'Simulated storms',
+  replay: 'Recorded radar',
+};
+
+/** Whether a square of 3 km², in the box around the coverage, has a strong storm's echo. */
+function holdsStorm(field: Field): boolean {
+  const [west, south, east, north] = COVERAGE_BOUNDS;
+  const [left, right, top, bottom] = [colOf(west), colOf(east), rowOf(north), rowOf(south)];
+  const isStrong = (i: number): boolean => field[i]! >= STRONG && field[i] !== UNOBSERVED;
+  for (let row = Math.floor(top); row < bottom; row++) {
+    for (let i = row * GRID.width + Math.floor(left); i < row * GRID.width + right; i++)
+      if (isStrong(i) && [1, GRID.width, GRID.width + 1].every((step) => isStrong(i + step)))
+        return true;
+  }
+  return false;
+}
+
+/** Keeps each frame that holds a strong storm, and the hour either side, as ODIM files. */
+export class Archive {
+  /** The last hour's frames that no storm has called for yet. */
+  private waiting: Observation[] = [];
+  private stormsMs: number[] = [];
+  /** The bytes of each of its files, read from the disk when first needed. */
+  private sizes: Map<string, number> | undefined;
+  private failing = false;
+  private readonly comment: string;
+
+  constructor(
+    private readonly choice: ArchiveChoice,
+    feed: FeedChoice,
+    private readonly log: Log,
+  ) {
+    const credits = creditsOf(feed).map(({ name, licence }) => `${name} (${licence})`);
+    this.comment = [ORIGINS[feed.mode], ...credits].join('; ');
+  }
+
+  /** Takes frames in any order. Never rejects: what could not be written is tried again for an hour. */
+  async add(observations: readonly Observation[]): Promise<void> {
+    for (const { timeMs, field } of observations) {
+      this.waiting.push({ timeMs, field });
+      if (holdsStorm(field)) this.stormsMs.push(timeMs);
+    }
+    const isNear = (aMs: number, bMs: number, hours = 1): boolean =>
+      Math.abs(aMs - bMs) <= hours * HOUR_MS;
+    try {
+      for (const observation of this.waiting) {
+        if (!this.stormsMs.some((stormMs) => isNear(stormMs, observation.timeMs))) continue;
+        await this.write(observation);
+        this.waiting = this.waiting.filter((other) => other !== observation);
+      }
+      this.failing = false;
+    } catch (error) {
+      if (!this.failing) this.log.warn(`The archive cannot be written: ${messageOf(error)}`);
+      [this.failing, this.sizes] = [true, undefined];
+    }
+    const lastMs = observations.at(-1)?.timeMs ?? NaN;
+    // A frame that fills a gap can be an hour older than the newest, and a storm an hour older again.
+    this.waiting = this.waiting.filter(({ timeMs }) => isNear(timeMs, lastMs));
+    this.stormsMs = this.stormsMs.filter((stormMs) => isNear(stormMs, lastMs, 2));
+  }
+
+  private async write(observation: Observation): Promise<void> {
+    const { folder, mostBytes } = this.choice;
+    const sizes = (this.sizes ??= await this.measure());
+    const name = `storm-alert_${compactTime(observation.timeMs)}Z.h5`;
+    if (sizes.has(name)) return;
+    await decoder.run('writeOdim', join(folder, DRAFT_NAME), observation, this.comment);
+    sizes.set(name, await this.sizeOf(DRAFT_NAME));
+    await rename(join(folder, DRAFT_NAME), join(folder, name));
+
+    let total = [...sizes.values()].reduce((sum, size) => sum + size);
+    for (const oldest of total > mostBytes ? [...sizes.keys()].sort() : []) {
+      if (total <= mostBytes) break;
+      await rm(join(folder, oldest), { force: true });
+      total -= sizes.get(oldest)!;
+      sizes.delete(oldest);
+    }
+  }
+
+  private async measure(): Promise<Map<string, number>> {
+    const sizes = new Map<string, number>();
+    for (const name of await readdir(this.choice.folder))
+      if (OWN_NAME.test(name)) sizes.set(name, await this.sizeOf(name));
+    return sizes;
+  }
+
+  private async sizeOf(name: string): Promise<number> {
+    const { size } = await stat(join(this.choice.folder, name));
+    return Math.ceil(size / BLOCK_BYTES) * BLOCK_BYTES;
+  }
+}

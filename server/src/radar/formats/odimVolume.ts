@@ -1,0 +1,115 @@
+import { haversineKm, KM_PER_DEGREE, RADIANS_PER_DEGREE, type Point } from '@storm-alert/domain';
+
+import { higher, isEcho, NO_ECHO, UNOBSERVED, type Picture } from '../field.ts';
+import { GRID, latOf, lonOf } from '../grid.ts';
+import { odimVersion, type OdimNode } from './odimFile.ts';
+import { checkLength, reflectivityLayers, type OdimLayer } from './odimLayers.ts';
+import { rayFinder } from './odimRays.ts';
+
+/** A beam bends towards the ground as if the earth were a third larger. */
+const EFFECTIVE_EARTH_KM = (4 / 3) * 6371;
+/** Real sweeps start within 2 km of the radar. */
+const FURTHEST_START_KM = 30;
+const BIN_KM = { least: 0.01, most: 10 };
+/** Sweeps closer than this look through the same air, and see the same clutter. */
+const SAME_ELEVATION_RAD = 0.15 * RADIANS_PER_DEGREE;
+/** How far one sweep may stand above the next in a storm: 10 dB, in a field's codes. */
+const SWEEP_LEAD = 20;
+
+interface Sweep {
+  elevationRad: number;
+  rayAt: (bearingDeg: number) => number;
+  firstBinKm: number;
+  binKm: number;
+  bins: number;
+  codes: Uint8Array;
+}
+
+export interface Volume {
+  site: Point;
+  sweeps: Sweep[];
+}
+
+function sweepOf(layer: OdimLayer, version: number): Sweep {
+  const { node, rows, columns, codeOf } = layer;
+  checkLength(layer, 'nrays', rows);
+  checkLength(layer, 'nbins', columns);
+  // ODIM 2.4 changed this from kilometres to metres.
+  const firstBinKm = node.number('where/rstart') / (version >= 2.4 ? 1000 : 1);
+  if (Math.abs(firstBinKm) > FURTHEST_START_KM)
+    throw new Error(`its where/rstart, read as ODIM ${version} says, is ${firstBinKm} km`);
+  const binKm = node.number('where/rscale') / 1000;
+  if (binKm < BIN_KM.least || binKm > BIN_KM.most)
+    throw new Error(`its where/rscale gives bins of ${binKm} km`);
+  const raw = layer.read();
+  const codes = new Uint8Array(raw.length);
+  for (let i = 0; i < codes.length; i++) codes[i] = codeOf(raw[i]!);
+  const elevationRad = node.number('where/elangle') * RADIANS_PER_DEGREE;
+  return { elevationRad, rayAt: rayFinder(layer), firstBinKm, binKm, bins: columns, codes };
+}
+
+export function readVolume(root: OdimNode): Volume {
+  // Every bin of a sweep was scanned.
+  const layers = reflectivityLayers(root, NO_ECHO);
+  return {
+    site: { lat: root.number('where/lat'), lon: root.number('where/lon') },
+    sweeps: layers
+      .map((layer) => sweepOf(layer, odimVersion(root)))
+      .sort((a, b) => a.elevationRad - b.elevationRad),
+  };
+}
+
+function azimuthDeg(from: Point, to: Point): number {
+  const [lat1, lat2] = [from.lat * RADIANS_PER_DEGREE, to.lat * RADIANS_PER_DEGREE];
+  const east = (to.lon - from.lon) * RADIANS_PER_DEGREE;
+  const north = Math.cos(lat1) * Math.sin(lat2) - Math.sin(lat1) * Math.cos(lat2) * Math.cos(east);
+  return Math.atan2(Math.sin(east) * Math.cos(lat2), north) / RADIANS_PER_DEGREE;
+}
+
+/** The two strongest echoes above a point, at different elevations, from each sweep's nearest bin. */
+export function columnAt(
+  { site, sweeps }: Volume,
+  point: Point,
+): { first: number; second: number } {
+  const arc = haversineKm(site, point) / EFFECTIVE_EARTH_KM;
+  const azimuth = azimuthDeg(site, point);
+  let first = UNOBSERVED;
+  let second = UNOBSERVED;
+  let firstRad = Infinity;
+  for (const { elevationRad, rayAt, firstBinKm, binKm, bins, codes } of sweeps) {
+    const bin = Math.floor(
+      ((EFFECTIVE_EARTH_KM * Math.sin(arc)) / Math.cos(elevationRad + arc) - firstBinKm) / binKm,
+    );
+    const ray = bin >= 0 && bin < bins ? rayAt(azimuth) : -1;
+    if (ray < 0) continue;
+    const code = codes[ray * bins + bin]!;
+    const leads = higher(first, code) !== first;
+    if (Math.abs(elevationRad - firstRad) > SAME_ELEVATION_RAD)
+      second = higher(second, leads ? first : code);
+    if (leads) {
+      first = code;
+      firstRad = elevationRad;
+    }
+  }
+  return { first, second };
+}
+
+export function volumePicture(volume: Volume): Required<Picture> {
+  const rangeKm = Math.max(
+    ...volume.sweeps.map(({ firstBinKm, bins, binKm }) => firstBinKm + bins * binKm),
+  );
+  const field = new Uint8Array(GRID.size).fill(UNOBSERVED);
+  const confirmed = new Uint8Array(GRID.size);
+  for (let row = 0; row < GRID.height; row++) {
+    const lat = latOf(row + 0.5);
+    if (Math.abs(lat - volume.site.lat) * KM_PER_DEGREE > rangeKm) continue;
+    for (let col = 0; col < GRID.width; col++) {
+      const { first, second } = columnAt(volume, { lat, lon: lonOf(col + 0.5) });
+      field[row * GRID.width + col] = first;
+      if (isEcho(second)) confirmed[row * GRID.width + col] = Math.min(first, second + SWEEP_LEAD);
+    }
+  }
+  if (field.every((code) => code === UNOBSERVED))
+    throw new Error('its radar does not reach the area');
+  return { field, confirmed };
+}
