@@ -78,3 +78,20 @@ test('Settings opens the server’s privacy page, and tells what became of a tes
     .poll(async () => (await opened).locator('body').textContent())
     .toContain('Delete my data');
 });
+
+test('a second tab that was left open does not undo what the first has saved', async () => {
+  const { page, url } = await installApp();
+  const other = await page.context().newPage();
+  await other.goto(`${url}/places`);
+  await other.getByText('No places yet').waitFor();
+  await addPlace(page, 'Home', TURIN);
+
+  const compared = other.waitForResponse('**/places');
+  await setVisibility(other, 'hidden');
+  await setVisibility(other, 'visible');
+  await compared;
+  await allSent(other);
+  expect((await storedState(other)).places).toMatchObject([{ name: 'Home' }]);
+  const onServer = await (await asDevice(page))('GET', '/places');
+  expect((await onServer.json()).places).toMatchObject([{ name: 'Home' }]);
+});

@@ -20,6 +20,8 @@ export const en = {
     notifications: {
       title: 'Get warned in time',
       body: 'Allow notifications, and you will hear when a strong thunderstorm is heading for one of your places, even with the app closed.',
+      inBrowser:
+        'Allow notifications, and you will hear when a strong thunderstorm is heading for one of your places, for as long as this page is open.',
     },
     whileUsing: {
       title: 'Alerts where you are',
@@ -215,6 +217,7 @@ export const en = {
   storage: {
     title: 'Your places cannot be read',
     body: 'The data on this phone is damaged, or comes from a newer version of the app. It has not been changed. Try again, or update the app.',
+    stillUnreadable: 'The data still cannot be read.',
     reset: 'Start again',
     confirmTitle: 'Start again with no places?',
     confirmBody:

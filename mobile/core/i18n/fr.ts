@@ -22,6 +22,8 @@ export const fr: typeof en = {
     notifications: {
       title: 'Une alerte à temps',
       body: 'Autorisez les notifications pour savoir quand un orage fort se dirige vers l’un de vos lieux, même si l’app est fermée.',
+      inBrowser:
+        'Autorisez les notifications pour savoir quand un orage fort se dirige vers l’un de vos lieux, tant que cette page reste ouverte.',
     },
     whileUsing: {
       title: 'Des alertes là où vous êtes',
@@ -226,6 +228,7 @@ export const fr: typeof en = {
   storage: {
     title: 'Impossible de lire vos lieux',
     body: 'Les données de ce téléphone sont endommagées ou viennent d’une version plus récente de l’app. Elles n’ont pas été modifiées. Réessayez, ou mettez l’app à jour.',
+    stillUnreadable: 'Les données sont toujours illisibles.',
     reset: 'Recommencer',
     confirmTitle: 'Recommencer sans aucun lieu\u00A0?',
     confirmBody:

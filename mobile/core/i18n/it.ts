@@ -22,6 +22,8 @@ export const it: typeof en = {
     notifications: {
       title: 'Un avviso in tempo',
       body: 'Consenti le notifiche e saprai quando un temporale forte si dirige verso uno dei tuoi luoghi, anche ad app chiusa.',
+      inBrowser:
+        'Consenti le notifiche e saprai quando un temporale forte si dirige verso uno dei tuoi luoghi, finché questa pagina resta aperta.',
     },
     whileUsing: {
       title: 'Avvisi dove ti trovi',
@@ -225,6 +227,7 @@ export const it: typeof en = {
   storage: {
     title: 'Impossibile leggere i tuoi luoghi',
     body: 'I dati sul telefono sono danneggiati o provengono da una versione più recente dell’app. Non sono stati modificati. Riprova o aggiorna l’app.',
+    stillUnreadable: 'I dati sono ancora illeggibili.',
     reset: 'Ricomincia',
     confirmTitle: 'Ricominciare senza luoghi?',
     confirmBody:

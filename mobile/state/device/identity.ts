@@ -16,15 +16,11 @@ async function loadOrCreate(): Promise<string> {
 
 /** `<deviceId>.<secret>`, made on first use. */
 export function credential(): Promise<string> {
-  loading ??= loadOrCreate().catch((error: unknown) => {
-    loading = undefined;
-    throw error;
-  });
+  loading ??= loadOrCreate().finally(() => (loading = undefined));
   return loading;
 }
 
 /** The iOS keychain outlives an uninstall, and the old id would bring alerts for unlisted places. */
-export async function discardCredential(): Promise<void> {
-  await vault.removeItem(KEY);
-  loading = undefined;
+export function discardCredential(): Promise<void> {
+  return vault.removeItem(KEY);
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DEFAULT_SETTINGS, LANGUAGES } from '@storm-alert/domain';
 import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 
 import { freshState, parseStoredState, type StoredState } from '../../core/stored/schema.ts';
@@ -38,7 +39,18 @@ export async function writeStoredState(): Promise<void> {
   }
 }
 
-useStored.subscribe(() => void writeStoredState());
+let fromOtherTab: StoredState | undefined;
+
+useStored.subscribe((state) => state !== fromOtherTab && void writeStoredState());
+
+// A browser's tabs share the state. One left behind would write over it, and then over the server.
+if (Platform.OS === 'web') {
+  addEventListener('storage', ({ key, newValue }) => {
+    if (key !== STATE_KEY || newValue === null) return;
+    fromOtherTab = parseStoredState(newValue);
+    useStored.setState(fromOtherTab, true);
+  });
+}
 
 async function read(): Promise<boolean> {
   try {

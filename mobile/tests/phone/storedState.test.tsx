@@ -40,6 +40,8 @@ test.each([
   expect(await AsyncStorage.getItem(STATE_KEY)).toBe(text);
   expect(writes).toEqual([]);
 
+  fireEvent.press(screen.getByText('Retry'));
+  await screen.findByText('The data still cannot be read.');
   fireEvent.press(screen.getByText('Start again'));
   await screen.findByText('Start again with no places?');
   fireEvent.press(screen.getAllByText('Start again').at(-1));

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -18,10 +19,12 @@ interface Props {
   onCancel: () => void;
 }
 
-/** Asks before a step of consequence. It is shown for as long as it is mounted. */
-export function Confirm(props: Props): ReactElement {
+/** Asks before a step of consequence. It is shown while it is mounted on the page in front. */
+export function Confirm(props: Props): ReactElement | null {
   const { title, body, confirm, cancel, kind = 'danger', onConfirm, onCancel } = props;
   const { t } = useTranslation();
+  // An alert may open over its page, and the question would seem to be about that.
+  if (!useIsFocused()) return null;
   return (
     <Portal>
       <Dialog

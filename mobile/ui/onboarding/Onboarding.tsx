@@ -68,6 +68,8 @@ export function Onboarding(): ReactElement {
   // Apple allows one button on a page that leads to its location prompt, where one can decline.
   const oneButton = Platform.OS === 'ios' && step === LOCATION_STEP;
 
+  const inBrowser = Platform.OS === 'web' && stage === 'notifications';
+
   function onSingleTap(act: () => unknown): void {
     if (justTapped.current) return;
     justTapped.current = true;
@@ -136,7 +138,7 @@ export function Onboarding(): ReactElement {
       <Intro
         icon={icon}
         title={t(`onboarding.${stage}.title`)}
-        body={t(`onboarding.${stage}.body`)}
+        body={t(inBrowser ? 'onboarding.notifications.inBrowser' : `onboarding.${stage}.body`)}
       >
         {step === LOCATION_STEP && !oneButton && (
           <PillButton

@@ -10,10 +10,9 @@ export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactElement | 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
-  // Under another page, the question would seem to be about that one.
+  // A form that another page closes is kept as a waiting draft, so nothing is lost.
   const inFront = useIsFocused();
   usePreventRemove(unsaved && inFront, ({ data }) => setHeld(data.action));
-  if (held && !inFront) setHeld(null);
   if (!held) return null;
   return (
     <Confirm

@@ -18,9 +18,13 @@ export function UnreadableState(): ReactElement {
     setAsideStoredState().catch(() => showToast(t('storage.resetFailed')));
   }
 
+  async function retry(): Promise<void> {
+    if (!(await openStoredState())) showToast(t('storage.stillUnreadable'));
+  }
+
   const footer = (
     <>
-      <PillButton label={t('common.retry')} onPress={openStoredState} />
+      <PillButton label={t('common.retry')} onPress={retry} />
       <PillButton kind="danger" label={t('storage.reset')} onPress={() => setConfirming(true)} />
     </>
   );
