@@ -138,16 +138,27 @@ test('a name of 40 letters without a space fits a small phone', async () => {
   expect(await overhang(page.getByTestId('confirm-surface'))).toBeLessThan(0);
 });
 
-test('a form waits under an alert, and its question is asked on its own page', async () => {
+test.each([
+  ['its Back button', (page) => button(page, 'Back').click()],
+  ['the browser’s', (page) => page.goBack()],
+  [
+    'way of the Map',
+    async (page) => {
+      await button(page, 'See the radar now').click();
+      await openTab(page, 'Places');
+      await button(page, 'Go back to it').click();
+    },
+  ],
+])('a form waits under an alert that is left by %s', async (_, leave) => {
   const { page, publish } = await openPlaces([{ name: 'Home', ...TURIN }]);
   await button(page, 'Add place').click();
   await nameField(page).fill('Allotment');
   await publish(stormNear(TURIN, 5));
   await button(page, 'Open').click();
   await page.waitForURL(/\/alert\//);
-  await button(page, 'Back').click();
+  await leave(page);
   await page.waitForURL(/\/place$/);
-  expect(await nameField(page).inputValue()).toBe('Allotment');
+  await expect.poll(() => nameField(page).inputValue()).toBe('Allotment');
   expect(await page.getByText('Discard your changes?').count()).toBe(0);
 
   await button(page, 'Back').click();
