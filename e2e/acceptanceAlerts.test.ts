@@ -15,9 +15,9 @@ import { installApp, stormNear } from './support/weather.ts';
 
 // A check that no alert comes ends with one that must, which shows that the first had its chance.
 
-const STRONG_AT_HOME = 'Strong thunderstorm within 20 km of Home now.';
-const VERY_STRONG_AT_HOME = 'Very strong thunderstorm within 20 km of Home now.';
-const STRONG_AT_WORK = 'Strong thunderstorm within 20 km of Work now.';
+const STRONG_AT_HOME = 'Strong thunderstorm · Home';
+const VERY_STRONG_AT_HOME = 'Very strong thunderstorm · Home';
+const STRONG_AT_WORK = 'Strong thunderstorm · Work';
 
 test('acceptance 4: a strong cell 15 km from Home alerts with an ETA of 0', async () => {
   const { page, publish, notifications } = await installApp();
@@ -25,7 +25,7 @@ test('acceptance 4: a strong cell 15 km from Home alerts with an ETA of 0', asyn
   await publish(stormNear(TURIN, 15));
 
   await button(page, 'Open').click();
-  expect(notifications()).toEqual([STRONG_AT_HOME]);
+  await expect.poll(notifications).toEqual([STRONG_AT_HOME]);
   const [alert] = await loggedAlerts(page);
   expect(alert).toMatchObject({ etaMinutes: 0, intensity: 3, state: 'sent' });
   expect(Math.abs(alert.distanceKm - 15)).toBeLessThan(2);

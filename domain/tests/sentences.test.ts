@@ -9,6 +9,7 @@ import {
   notificationText,
   outlookOf,
   passageOf,
+  shownDbz,
   skyOf,
 } from '../src/index.ts';
 import { percentOf } from '../src/sentences/reader.ts';
@@ -142,4 +143,12 @@ it('gives a chance in tens, and never as 0 or 100', () => {
     '40%',
     '90%',
   ]);
+});
+
+it('shows a figure that agrees with the level', () => {
+  expect([
+    shownDbz({ intensity: 3, maxDbz: 54.5 }),
+    shownDbz({ intensity: 1, maxDbz: 40, coreDbz: 37.5 }),
+    shownDbz({ intensity: 1, maxDbz: 40 }),
+  ]).toEqual([54, 37, 39]);
 });

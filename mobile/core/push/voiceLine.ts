@@ -17,6 +17,6 @@ export function voiceLine(
   nowMs: number,
 ): string | null {
   const mode = moment === 'received' ? alert.delivery : deliveryMode;
-  if (mode !== 'voice' || alert.quiet || hasExpired(alert, nowMs)) return null;
+  if (mode !== 'voice' || alert.quiet || alert.erased || hasExpired(alert, nowMs)) return null;
   return alertSentence(alert, { language, nowMs });
 }

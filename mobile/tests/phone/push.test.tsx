@@ -83,9 +83,9 @@ test.each([
 });
 
 test.each([
-  ['en', 'Strong thunderstorm expected at Home in about 15 minutes', 'en-GB'],
-  ['it', 'Temporale forte previsto su Home tra circa 15 minuti', 'it-IT'],
-  ['fr', 'Orage fort attendu sur Home dans environ 15 minutes', 'fr-FR'],
+  ['en', 'Strong thunderstorm expected at Home in about 5 minutes', 'en-GB'],
+  ['it', 'Temporale forte previsto su Home tra circa 5 minuti', 'it-IT'],
+  ['fr', 'Orage fort attendu sur Home dans environ 5 minutes', 'fr-FR'],
 ])('voice mode speaks %s', async (language, line, voice) => {
   await start({ language, deliveryMode: 'voice' });
   await receive(alertWith({ delivery: 'voice' }));
@@ -95,7 +95,7 @@ test.each([
 test('a tap on a closed app opens the alert once, even with no server', async () => {
   const alert = alertWith({ delivery: 'voice' });
   Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification: carrying(alert) });
-  await launch(installed({ deliveryMode: 'voice' }), '/', 'In about 15 min');
+  await launch(installed({ deliveryMode: 'voice' }), '/', /^Within 10 km in about 5 min/);
   await tap(alert);
   expect(screen).toHavePathname(`/alert/${alert.id}`);
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
@@ -112,6 +112,20 @@ test('an alert over an hour old opens as expired, and is not spoken', async () =
   await tap(alertWith({ delivery: 'voice', issuedAt }));
   await screen.findByText('This alert has expired', {}, PATIENT);
   expect(speak).not.toHaveBeenCalled();
+});
+
+test('a quiet alert is neither spoken nor buzzed', async () => {
+  await start({ deliveryMode: 'voice' });
+  for (const delivery of ['voice', 'vibrate']) await receive(alertWith({ delivery, quiet: true }));
+  expect([speak.mock.calls, notificationAsync.mock.calls]).toEqual([[], []]);
+});
+
+test('a test alert is spoken and shown as a test, and never as a storm', async () => {
+  await start({ deliveryMode: 'voice' });
+  await tap(alertWith({ delivery: 'voice', test: true }));
+  await screen.findByText('Test alert', {}, PATIENT);
+  expect(speak.mock.calls).toEqual([[expect.stringMatching(/^Test alert\./), expect.anything()]]);
+  expect(screen.queryByText(/Strong/)).toBeNull();
 });
 
 test('a notification that holds no alert opens nothing', async () => {

@@ -32,6 +32,8 @@ export function Bulletin({ words, onPress, children }: Props): ReactElement {
   const room = useWindowDimensions().width - 2 * gap.gutter;
   const fitting = Math.floor(room / (HEADLINE.letter * words.headline.length));
   const fontSize = Math.max(HEADLINE.smallest, Math.min(HEADLINE.largest, fitting));
+  // The smallest headline may take a second line, and leaves no room for a margin.
+  const style = [styles.words, fontSize > HEADLINE.smallest && styles.roomy];
   const text = (
     <>
       <AppText
@@ -61,12 +63,12 @@ export function Bulletin({ words, onPress, children }: Props): ReactElement {
         <TouchTarget
           accessibilityHint={words.cellId && t('panel.showCell')}
           onPress={onPress}
-          style={styles.words}
+          style={style}
         >
           {text}
         </TouchTarget>
       ) : (
-        <View style={styles.words}>{text}</View>
+        <View style={style}>{text}</View>
       )}
     </MoodFill>
   );
@@ -88,5 +90,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: gap.gutter,
     paddingBottom: gap.xs + 1,
   },
+  roomy: { paddingBottom: gap.sm + 1 },
   line: { lineHeight: 16 },
 });

@@ -65,9 +65,7 @@ function PlaceOutlook({ reports, chosen }: { reports: Report[]; chosen: Report }
 }
 
 /** The top of the panel: one place's next hour, or the area's. */
-export function OutlookPanel(_props: {
-  onChoose?: (point: { lat: number; lon: number }) => void;
-}): ReactElement {
+export function OutlookPanel(): ReactElement {
   const styles = useStyles();
   const { reports, chosen } = useReports();
   return (

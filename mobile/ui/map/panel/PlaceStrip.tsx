@@ -33,7 +33,7 @@ export function PlaceStrip(props: { target: Target; outlook: Outlook | null }): 
   return (
     <View style={styles.strip} onLayout={onLayout} aria-hidden>
       <Cursor />
-      {size && <StripChart {...props} width={size.width} />}
+      <View>{size && <StripChart {...props} width={size.width} />}</View>
       <View
         testID="place-strip"
         style={StyleSheet.absoluteFill}
