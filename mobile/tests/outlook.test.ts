@@ -1,4 +1,4 @@
-import { offsetByKm, outlookOf, skyOf, toIso } from '@storm-alert/domain';
+import { offsetByKm, outlookOf, packRing, skyOf, toIso } from '@storm-alert/domain';
 import { describe, expect, it } from 'vitest';
 
 import { ALERT, at, HOME, readerAt, stormAt, unseenWestOf } from '../../domain/tests/skies.ts';
@@ -195,6 +195,19 @@ describe('the strip', () => {
     expect(doubtful(stormAt(-60, 10, { radiusKm: 1 }))).toContain(true);
     expect(doubtful(stormAt(-10, 20, { radiusKm: 9 })).slice(13)).not.toContain(false);
     expect(doubtful(stormAt(150))).not.toContain(true);
+  });
+
+  it('shows rain within the radius', () => {
+    const { frames, outlook } = stripUnder(() => []);
+    const levelWithRainAt = (eastKm) => {
+      const rain = [[packRing(stormAt(eastKm).polygon.coordinates[0].slice(1))]];
+      const wet = [frames[0], frames[20]].map((frame) => ({
+        ...frame,
+        picture: { smooth: { contours: { rain } } },
+      }));
+      return stripOf(wet, HOME, outlook).bars.map(({ level }) => level);
+    };
+    expect([0, 13, 15].map(levelWithRainAt).join(' ')).toBe('rain,rain rain,rain dry,dry');
   });
 
   it('is blank where nothing is known', () => {

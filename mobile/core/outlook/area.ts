@@ -30,7 +30,7 @@ interface Whereabouts {
   cell: StormCell;
   town: Town;
   gap: Gap;
-  /** The largest other town that its track covers. */
+  /** The largest town that it will come over. */
   next: { town: Town; fromMs: number } | undefined;
 }
 
@@ -50,7 +50,7 @@ function whereaboutsOf(sky: Sky, trip: RoundTrip): Whereabouts {
     (landmark) => FAME_KM * Math.log10(landmark.population) - haversineKm(landmark, centre),
   )!;
   const ahead = LANDMARKS.flatMap((other) => {
-    const span = other === town ? null : spanWithin(sky, trip, other, 0);
+    const span = spanWithin(sky, trip, other, 0);
     return span && span.fromMs > sky.observedMs ? [{ town: other, fromMs: span.fromMs }] : [];
   });
   return { cell, town, gap: passageOf(sky, trip, { ...town, radiusKm: 0 }).gap, next: ahead[0] };

@@ -1,16 +1,21 @@
 import {
   best,
   distanceKm,
+  gapToGround,
+  groundOf,
   isLikely,
   mayBeWithin,
   MINUTE_MS,
   SLOT_MS,
+  unpackArea,
   type Intensity,
   type Outlook,
+  type PackedArea,
   type Passage,
   type Span,
   type Target,
 } from '@storm-alert/domain';
+import { weakMapMemoize } from 'reselect';
 
 import { coursesOf } from '../radar/outlook.ts';
 import { ready, type Frame } from '../radar/run.ts';
@@ -29,6 +34,15 @@ export interface Strip {
   bars: (Bar | null)[];
   /** While storms of the lead's level are in the ring. -Infinity for a start before the strip. */
   spell: Span | null;
+}
+
+const rainOf = weakMapMemoize((area: PackedArea) =>
+  groundOf(unpackArea(area).map((coordinates) => ({ type: 'Polygon', coordinates }))),
+);
+
+function calmLevel(frame: Frame, target: Target): 'rain' | 'dry' {
+  const rain = ready(frame.picture)?.smooth?.contours.rain;
+  return rain && gapToGround(rainOf(rain), target, target.radiusKm) ? 'rain' : 'dry';
 }
 
 function observedLevel(frame: Frame, target: Target): Intensity | undefined {
@@ -102,13 +116,13 @@ export function stripOf(
     if (frame.kind === 'observed') {
       const level = observedLevel(frame, target);
       if (level) return { level, doubtful: false };
-      return unseen?.side === null ? null : { level: 'dry', doubtful: false };
+      return unseen?.side === null ? null : { level: calmLevel(frame, target), doubtful: false };
     }
     if (!outlook) return null;
     const bar = forecastBar(outlook, frame.timeMs);
     if (bar) return bar;
     if (unseen && frame.timeMs > unseen.fromMs) return null;
-    return { level: 'dry', doubtful: !outlook.lead && outlook.risks.length > 0 };
+    return { level: calmLevel(frame, target), doubtful: !outlook.lead && outlook.risks.length > 0 };
   });
   return { bars, spell: outlook && spellOf(outlook, frames, bars) };
 }

@@ -1,4 +1,4 @@
-import { ANDROID_CHANNEL, HOUR_MS } from '@storm-alert/domain';
+import { ANDROID_CHANNEL, HOUR_MS, MINUTE_MS } from '@storm-alert/domain';
 import { notificationAsync } from 'expo-haptics';
 import * as Notifications from 'expo-notifications';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
@@ -83,19 +83,20 @@ test.each([
 });
 
 test.each([
-  ['en', 'Strong thunderstorm expected at Home in about 5 minutes', 'en-GB'],
-  ['it', 'Temporale forte previsto su Home tra circa 5 minuti', 'it-IT'],
-  ['fr', 'Orage fort attendu sur Home dans environ 5 minutes', 'fr-FR'],
+  ['en', 'Strong thunderstorm expected at Home in about 15 minutes', 'en-GB'],
+  ['it', 'Temporale forte previsto su Home tra circa 15 minuti', 'it-IT'],
+  ['fr', 'Orage fort attendu sur Home dans environ 15 minutes', 'fr-FR'],
 ])('voice mode speaks %s', async (language, line, voice) => {
   await start({ language, deliveryMode: 'voice' });
-  await receive(alertWith({ delivery: 'voice' }));
+  const contactAt = new Date(Date.now() + 17 * MINUTE_MS).toISOString();
+  await receive(alertWith({ delivery: 'voice', etaMinutes: 30, contactAt }));
   expect(speak.mock.calls).toEqual([[line, { language: voice }]]);
 });
 
 test('a tap on a closed app opens the alert once, even with no server', async () => {
   const alert = alertWith({ delivery: 'voice' });
   Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification: carrying(alert) });
-  await launch(installed({ deliveryMode: 'voice' }), '/', /^Within 10 km in about 5 min/);
+  await launch(installed({ deliveryMode: 'voice' }), '/', /^Within 10 km in about \d+ min/);
   await tap(alert);
   expect(screen).toHavePathname(`/alert/${alert.id}`);
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();

@@ -1,7 +1,6 @@
 import {
   clockTime,
   endClock,
-  INTENSITY_COLOUR,
   MINUTE_MS,
   slotOf,
   type Outlook,
@@ -16,7 +15,8 @@ import Svg, { Line, Rect, Text } from 'react-native-svg';
 import { stripOf, type Bar } from '../../../core/outlook/strip.ts';
 import { shareOf, STOP_MINUTES } from '../../../core/timeline/axis.ts';
 import { useReader } from '../../../state/radar/useOutlook.ts';
-import { face, gap, useColours } from '../../../theme/index.ts';
+import { face, gap, useColours, useScheme } from '../../../theme/index.ts';
+import { MAP_COLOURS } from '../../../theme/mapColours.ts';
 import { AXIS_INSET } from '../metrics.ts';
 import { useAxisFrames } from '../time/useStops.ts';
 
@@ -51,15 +51,12 @@ function spellLabels(
 
 function Column({ bar, x, width }: { bar: Bar; x: number; width: number }): ReactElement {
   const colours = useColours();
+  const { levels } = MAP_COLOURS[useScheme()].marks;
   const { level, doubtful } = bar;
   const stormy = typeof level === 'number';
-  const colour = stormy
-    ? INTENSITY_COLOUR[level]
-    : level === 'rain'
-      ? colours.accentFill
-      : colours.faint;
-  // A dry forecast that cannot be counted on is an empty box, not a flat line.
-  const empty = level === 'dry' && doubtful;
+  const colour = stormy ? levels[level] : level === 'rain' ? colours.accentFill : colours.faint;
+  // Where a storm may yet form, a calm forecast is an open box rather than a low bar.
+  const empty = !stormy && doubtful;
   const height = empty ? BAR_HEIGHT[1] : BAR_HEIGHT[level];
   return (
     <Rect
@@ -70,8 +67,8 @@ function Column({ bar, x, width }: { bar: Bar; x: number; width: number }): Reac
       height={height}
       rx={Math.min(2.5, height / 2)}
       fill={colour}
-      fillOpacity={empty ? 0 : doubtful ? 0.35 : level === 'rain' ? 0.45 : 1}
-      stroke={empty || (stormy && doubtful) ? colours.secondary : stormy ? colours.faint : 'none'}
+      fillOpacity={empty && level === 'dry' ? 0 : doubtful || level === 'rain' ? 0.35 : 1}
+      stroke={doubtful ? colours.secondary : stormy ? colours.faint : 'none'}
       strokeWidth={0.75}
       strokeDasharray={doubtful ? '2 2' : undefined}
     />
