@@ -8,16 +8,23 @@ import {
   drawnMap,
   holdSlider,
   onScreen,
+  resume,
   setView,
-  setVisibility,
   waitForPictures,
 } from './support/map.ts';
-import { LATEST_MS, openMap, serve, serveStorm, stormAt, textOf } from './support/mapSession.ts';
+import {
+  at,
+  expectText,
+  openMap,
+  serve,
+  serveStorm,
+  stormAt,
+  textOf,
+} from './support/mapSession.ts';
 
-import { haversineKm, MINUTE_MS } from '@storm-alert/domain';
+import { haversineKm } from '@storm-alert/domain';
 
-const at = (minutes) => LATEST_MS + minutes * MINUTE_MS;
-const label = (page) => expect.poll(() => textOf(page, 'time-label'));
+const label = (page) => expectText(page, 'time-label');
 
 function centreOf({ geometry }) {
   const middle = (axis) => {
@@ -25,11 +32,6 @@ function centreOf({ geometry }) {
     return (Math.min(...values) + Math.max(...values)) / 2;
   };
   return { lon: middle(0), lat: middle(1) };
-}
-
-async function resume(page) {
-  await setVisibility(page, 'hidden');
-  await setVisibility(page, 'visible');
 }
 
 it('acceptance 8: the slider at +30 shows that forecast frame and its cells', async () => {
@@ -179,9 +181,9 @@ it('takes new data on resume, keeps its instant, fetches only what is new, and k
   expect(kinds.filter((kind, index) => kind !== kinds[index - 1])).toEqual([
     'radar',
     'cells',
+    'track-line',
     'borders',
     'town-names',
-    'track-line',
     'pins',
   ]);
 });

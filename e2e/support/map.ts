@@ -76,7 +76,7 @@ export async function onScreen(page: Page) {
       cellsMs: cellLayers.map(timeOf),
       cells: data
         .flatMap(({ features }) => features)
-        .filter(({ properties }) => (properties.part ?? 'outline') === 'outline'),
+        .filter(({ properties }) => properties.part === 'outline'),
     };
   });
 }
@@ -95,4 +95,27 @@ export function setVisibility(page, state) {
     Object.defineProperty(document, 'visibilityState', { value, configurable: true });
     document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
   }, state);
+}
+
+export async function resume(page) {
+  await setVisibility(page, 'hidden');
+  await setVisibility(page, 'visible');
+}
+
+export async function viewOf(page: Page, testID = 'map') {
+  return (await drawnMap(page, testID)).evaluate((map) => ({
+    lat: map.getCenter().lat,
+    lon: map.getCenter().lng,
+    zoom: map.getZoom(),
+  }));
+}
+
+/** A real finger, which unlike Playwright's can stay down and be cancelled. Needs `hasTouch`. */
+export async function fingerOn(page: Page) {
+  const browser = await page.context().newCDPSession(page);
+  return (type: 'Start' | 'Move' | 'End' | 'Cancel', point?: { x: number; y: number }) =>
+    browser.send('Input.dispatchTouchEvent', {
+      type: `touch${type}`,
+      touchPoints: point ? [point] : [],
+    });
 }

@@ -16,6 +16,8 @@ export const SPEED_KMH = 48;
 /** Where the test storm is, so many minutes after the latest frame: 36 km west of Asti at 0. */
 export const stormAt = (minutes) => offsetByKm(ASTI, -36 + (SPEED_KMH * minutes) / 60, 0);
 
+export const at = (minutes) => LATEST_MS + minutes * MINUTE_MS;
+
 export async function serve(args) {
   const server = await startServerProcess(args);
   onTestFinished(() => server.stop());
@@ -36,8 +38,8 @@ export async function serveStorm({
   const server = await serve(['--feed', folder]);
 
   let latestMinutes = 0;
-  async function publish(sky) {
-    await write((latestMinutes += 5), sky);
+  async function publish(sky, afterMinutes = 5) {
+    await write((latestMinutes += afterMinutes), sky);
     await expect
       .poll(server.output)
       .toContain(`Published ${toIso(LATEST_MS + latestMinutes * MINUTE_MS)}`);
@@ -46,11 +48,14 @@ export async function serveStorm({
 }
 
 /** The Map of an install that is past onboarding. `before` may set up routes or a clock. */
-export async function openMap(server, { places = [], before = async () => {}, ...options } = {}) {
+export async function openMap(
+  server,
+  { places = [], language, before = async () => {}, ...options } = {},
+) {
   const page = await newPhone(options);
   const requests = [];
   page.on('request', (request) => requests.push(request.url().replace(server.url, '')));
-  await seedInstall(page, { places });
+  await seedInstall(page, { places, language });
   await before(page);
   await page.goto(server.url);
   return Object.assign(page, {
@@ -60,3 +65,5 @@ export async function openMap(server, { places = [], before = async () => {}, ..
 }
 
 export const textOf = (page, testID) => page.getByTestId(testID).textContent();
+
+export const expectText = (page, testID) => expect.poll(() => textOf(page, testID));

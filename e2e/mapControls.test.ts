@@ -1,0 +1,208 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  dragSlider,
+  drawnMap,
+  fingerOn,
+  onScreen,
+  screenPointOf,
+  setView,
+  viewOf,
+  waitForPictures,
+} from './support/map.ts';
+import {
+  ASTI,
+  at,
+  expectText,
+  openMap,
+  serveStorm,
+  stormAt,
+  textOf,
+} from './support/mapSession.ts';
+
+import { haversineKm, LANGUAGES, offsetByKm, toIso } from '@storm-alert/domain';
+
+const SMALL = { viewport: { width: 360, height: 640 } };
+const MILAN = { lat: 45.4643, lon: 9.1895 };
+const HOME = { name: 'Home', ...stormAt(30) };
+
+const openTab = (page, name) => page.getByRole('tab', { name }).click();
+const bottomOf = ({ y, height }) => y + height;
+
+async function tap(page, point, dy = 0) {
+  const { x, y } = await screenPointOf(page, point);
+  await page.mouse.click(x, y + dy);
+}
+
+async function toggleLayers(page, ...names) {
+  await page.getByRole('button', { name: 'Layers' }).click();
+  for (const name of names) await page.getByRole('switch', { name }).click();
+  await page.getByRole('button', { name: 'Layers' }).click();
+}
+
+it('leaves the map 55% of a small phone under a threat, in every language', async () => {
+  const server = await serveStorm({ frames: 4 });
+  for (const language of LANGUAGES) {
+    const places = [HOME, { name: 'Work', ...MILAN }];
+    const page = await openMap(server, { ...SMALL, places, language });
+    await expectText(page, 'outlook').toMatch(/strong|fort/i);
+    expect((await page.getByTestId('outlook-panel').boundingBox()).y).toBeGreaterThanOrEqual(352);
+    await page.close();
+  }
+});
+
+it('keeps its view and its radar through a change of language and of scheme', async () => {
+  const page = await openMap(await serveStorm({ frames: 2 }), { ...SMALL, places: [HOME] });
+  await waitForPictures(page, 14);
+  await setView(page, ASTI, 9);
+  await openTab(page, 'Settings');
+  await page.getByRole('radio', { name: 'Italiano' }).click();
+  await openTab(page, 'Mappa');
+  await expectText(page, 'updated').toBe('Aggiornato alle 16:00');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await waitForPictures(page, 14);
+  expect((await onScreen(page)).radarMs).toEqual([at(0)]);
+  expect(haversineKm(await viewOf(page), ASTI)).toBeLessThan(0.1);
+});
+
+it('opens again where it was, with temperatures as they were and the radar on', async () => {
+  const page = await openMap(await serveStorm({ frames: 2 }), SMALL);
+  await setView(page, ASTI, 9);
+  await toggleLayers(page, 'Radar', 'Temperatures');
+  await page.getByText('Radar layer is off').waitFor();
+  await page.reload();
+  await waitForPictures(page, 14);
+  expect(await viewOf(page)).toEqual({
+    lat: expect.closeTo(ASTI.lat),
+    lon: expect.closeTo(ASTI.lon),
+    zoom: 9,
+  });
+  await page.getByRole('button', { name: 'Layers' }).click();
+  const isOn = (name) => page.getByRole('switch', { name }).isChecked();
+  expect([await isOn('Radar'), await isOn('Temperatures')]).toEqual([true, false]);
+});
+
+it('says when temperatures have not loaded, and that they are current while the slider is not', async () => {
+  const station = {
+    stationId: 'asti',
+    name: 'Asti',
+    ...ASTI,
+    tempC: 23.4,
+    observedAt: toIso(at(0)),
+  };
+  let reply = { status: 503 };
+  const page = await openMap(await serveStorm({ frames: 2 }), {
+    ...SMALL,
+    before: (fresh) => fresh.route('**/stations', (route) => route.fulfill(reply)),
+  });
+  await setView(page, ASTI, 12);
+  await expectText(page, 'status').toContain('Temperatures did not load');
+  reply = { json: { stations: [station] } };
+  await page.reload();
+  await waitForPictures(page, 14);
+  expect(await textOf(page, 'status')).not.toContain('Temperatures');
+  await dragSlider(page, 30);
+  await expectText(page, 'status').toContain('Temperatures are the current ones');
+});
+
+it('keeps a toast clear of the panel, and on the Map', async () => {
+  const page = await openMap(await serveStorm({ frames: 2 }), { ...SMALL, places: [HOME] });
+  await drawnMap(page);
+  await page.getByRole('button', { name: 'Locate me' }).click();
+  const toast = page.getByText('Location is not allowed, so the map');
+  expect(bottomOf(await toast.boundingBox())).toBeLessThan(
+    (await page.getByTestId('outlook-panel').boundingBox()).y,
+  );
+  await openTab(page, 'Places');
+  expect(await toast.count()).toBe(0);
+});
+
+it('takes a press anywhere on the slider’s 44 points, with the thumb in their middle', async () => {
+  const page = await openMap(await serveStorm(), SMALL);
+  await waitForPictures(page, 25);
+  const band = await page.getByTestId('time-band').boundingBox();
+  const thumb = await page.getByTestId('time-thumb').boundingBox();
+  expect([band.height, thumb.y + thumb.height / 2]).toEqual([44, band.y + 22]);
+  await page.mouse.click(band.x + band.width / 4 + 5, band.y + 1);
+  await expectText(page, 'time-label').toBe('−30 min');
+  await page.mouse.click(band.x + (3 * band.width) / 4 - 5, band.y + 43);
+  await expectText(page, 'time-label').toBe('+30 min');
+});
+
+describe('the reader’s move', () => {
+  async function playWithSheet(options) {
+    const page = await openMap(await serveStorm(), options);
+    await waitForPictures(page, 25);
+    await setView(page, stormAt(0), 10);
+    await tap(page, stormAt(0));
+    await page.getByTestId('cell-sheet').waitFor();
+    const { lon } = await viewOf(page);
+    await page.getByTestId('play').click();
+    await expect.poll(async () => (await viewOf(page)).lon).toBeGreaterThan(lon + 0.02);
+    return page;
+  }
+
+  async function twoSteps(page) {
+    for (let step = 0; step < 2; step++)
+      await expectText(page, 'time-label').not.toBe(await textOf(page, 'time-label'));
+  }
+
+  it('ends the camera’s following of a cell', async () => {
+    const page = await playWithSheet();
+    await page.mouse.move(60, 150);
+    await page.mouse.down();
+    await page.mouse.move(200, 380, { steps: 5 });
+    await page.mouse.up();
+    const moved = await viewOf(page);
+    await twoSteps(page);
+    expect(await viewOf(page)).toEqual(moved);
+  });
+
+  it('to "locate me" holds too', async () => {
+    const page = await playWithSheet({
+      permissions: ['geolocation'],
+      geolocation: { latitude: MILAN.lat, longitude: MILAN.lon },
+    });
+    await page.getByRole('button', { name: 'Locate me' }).click();
+    await expect.poll(async () => (await viewOf(page)).lon).toBeCloseTo(MILAN.lon);
+    await twoSteps(page);
+    expect((await viewOf(page)).lon).toBeCloseTo(MILAN.lon);
+  });
+});
+
+it('keeps a threatened place in the panel after "locate me" elsewhere', async () => {
+  const page = await openMap(await serveStorm({ frames: 4 }), {
+    ...SMALL,
+    places: [HOME],
+    permissions: ['geolocation'],
+    geolocation: { latitude: MILAN.lat, longitude: MILAN.lon },
+  });
+  await drawnMap(page);
+  await page.getByRole('button', { name: 'Locate me' }).click();
+  await expect.poll(async () => (await viewOf(page)).lon).toBeCloseTo(MILAN.lon);
+  expect(await textOf(page, 'outlook-panel')).toMatch(/Home.*strong|strong.*Home/is);
+});
+
+it('gives a tap to the pin beside a storm, and keeps a held point where the finger was', async () => {
+  const places = [
+    { name: 'Home', ...stormAt(30) },
+    { name: 'Hut', ...offsetByKm(stormAt(0), 0, -16) },
+  ];
+  const page = await openMap(await serveStorm({ frames: 4 }), { places, hasTouch: true });
+  await waitForPictures(page, 16);
+  await setView(page, stormAt(0), 6);
+  await tap(page, places[1], -12);
+  await expectText(page, 'outlook-panel').toContain('Hut');
+  expect(await page.getByTestId('cell-sheet').count()).toBe(0);
+
+  await setView(page, ASTI, 8);
+  const finger = await fingerOn(page);
+  const held = offsetByKm(ASTI, 15, 0);
+  await finger('Start', await screenPointOf(page, held));
+  const smallMap = await drawnMap(page, 'place-map');
+  await finger('End');
+  await page.waitForTimeout(500);
+  const { features } = await smallMap.evaluate((map) => map.getSource('pins').getData());
+  const [lon, lat] = features[0].geometry.coordinates;
+  expect(haversineKm({ lat, lon }, held)).toBeLessThan(0.5);
+});
