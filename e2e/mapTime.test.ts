@@ -188,7 +188,7 @@ it('takes new data on resume, keeps its instant, fetches only what is new, and k
   ]);
 });
 
-it('with no replies, turns amber after 10 minutes and drops the forecast after 30', async () => {
+it('with no replies, turns amber and forgets a pin left for 10 minutes, and drops the forecast after 30', async () => {
   const page = await openMap(await serveStorm({ frames: 4 }), {
     places: [{ name: 'Home', ...stormAt(45) }],
     before: (fresh) => fresh.clock.install(),
@@ -201,7 +201,13 @@ it('with no replies, turns amber after 10 minutes and drops the forecast after 3
   expect(await amber()).toBe(false);
 
   await page.route('**/frames', (route) => route.abort());
+  await dragSlider(page, -10);
+  await label(page).toBe('−10 min');
+  await page.getByRole('tab', { name: 'Places' }).click();
+  await page.getByText('Current position').first().waitFor();
   await page.clock.fastForward('11:00');
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await label(page).toBe('0 min');
   await expect.poll(amber).toBe(true);
   await page.getByText('Server not reachable – showing data from 16:00').waitFor();
   expect(await drawnIn(page, 'track-line')).not.toEqual([]);

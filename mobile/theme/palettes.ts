@@ -42,7 +42,7 @@ const dark: Colours = {
   accentWash: 'rgba(143, 220, 245, 0.16)',
   divider: 'rgba(255, 255, 255, 0.12)',
   faint: 'rgba(255, 255, 255, 0.34)',
-  floating: 'rgba(20, 32, 52, 0.9)',
+  floating: 'rgba(20, 50, 90, 0.95)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
   danger: '#FFB4AB',
   threatFrom: '#23568F',

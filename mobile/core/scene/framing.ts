@@ -34,6 +34,13 @@ export function selectionView(view: MapView, cell: StormCell, window: Window): M
   );
 }
 
+/** Centres the cell once it strays from sight, so that the ground stands still for most steps. */
+export function followingView(view: MapView, cell: StormCell, window: Window): MapView | null {
+  const { centroidLat: lat, centroidLon: lon } = cell;
+  const strayed = revealingView(view, [lon, lat, lon, lat], withMargin(window));
+  return strayed && centredView({ lat, lon }, view.zoom, window);
+}
+
 function extentOf(place: Point | Target): Point[] {
   const km = 'radiusKm' in place ? place.radiusKm : 0;
   return [offsetByKm(place, -km, -km), offsetByKm(place, km, km)];

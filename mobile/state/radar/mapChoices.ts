@@ -5,7 +5,8 @@ import type { MapView } from '../../core/scene/view.ts';
 
 /** What the camera keeps in sight. The reader's own move ends it. */
 export type Aim =
-  | { kind: 'selection' }
+  /** The selected cell with its track, then the cell alone once the time has moved. */
+  | { kind: 'selection' | 'following' }
   | { kind: 'point'; point: Point }
   | { kind: 'subject'; watchedId?: string | null; cellId?: string | null };
 

@@ -102,7 +102,10 @@ export function MapButtons({ top }: { top: number }): ReactElement {
         <TouchTarget
           aria-label={t('layers.title')}
           aria-expanded={open}
-          onPress={() => setOpen(!open)}
+          onPress={() => {
+            setOpen(!open);
+            choose({ legendOpen: false });
+          }}
           style={styles.floating}
         >
           <Icon name={open ? 'layers' : 'layers-outline'} tone={open ? 'accentText' : 'heading'} />

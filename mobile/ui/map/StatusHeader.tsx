@@ -46,14 +46,13 @@ function useStatus(): Status {
 function useNotes(): string[] {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { latestMs, freshness, mode } = useRadar();
+  const { latestMs, mode } = useRadar();
   const radarOn = useMapChoices((choices) => choices.radarOn);
   const { state } = useStations();
   const elsewhere = useTimeline(
     ({ pinnedMs, playing }) => state === 'shown' && (playing || pinnedMs !== null),
   );
   return [
-    freshness === 'outdated' && t('header.outdated'),
     mode === 'stand-in' && t('header.simulated'),
     mode === 'replay' && t('header.replay', { date: dateOf(latestMs!, language, 'numeric') }),
     !radarOn && t('header.radarOff'),

@@ -7,7 +7,6 @@ export const en = {
     unreachable: 'Server not reachable – showing data from {{time}}',
     dated: '{{clock}} on {{date}}',
     radarOff: 'Radar layer is off',
-    outdated: 'No recent radar, so no forecast',
     simulated: 'Simulated storms',
     replay: 'Replay of {{date}}',
     waiting: 'Loading radar…',

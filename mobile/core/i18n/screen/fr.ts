@@ -9,7 +9,6 @@ export const fr: typeof en = {
     unreachable: 'Serveur injoignable – données de {{time}}',
     dated: '{{clock}} le {{date}}',
     radarOff: 'Calque radar masqué',
-    outdated: 'Pas de radar récent, donc pas de prévision',
     simulated: 'Orages simulés',
     replay: 'Rediffusion du {{date}}',
     waiting: 'Chargement du radar…',

@@ -9,7 +9,6 @@ export const it: typeof en = {
     unreachable: 'Server non raggiungibile – dati delle {{time}}',
     dated: '{{clock}} del {{date}}',
     radarOff: 'Livello radar nascosto',
-    outdated: 'Nessun dato radar recente: niente previsione',
     simulated: 'Temporali simulati',
     replay: 'Replica del {{date}}',
     waiting: 'Caricamento del radar…',

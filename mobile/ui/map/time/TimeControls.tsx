@@ -38,6 +38,14 @@ function useInstant(): { clock: string; offset: string; state: string } {
     : { clock: '–', offset: '', state: '' };
 }
 
+const pause = (): void => dispatch({ type: 'pause' });
+
+/** The first step comes with the press, so that the button answers at once. */
+function play(): void {
+  dispatch({ type: 'play' });
+  dispatch({ type: 'tick' });
+}
+
 function PlayButton(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -49,7 +57,7 @@ function PlayButton(): ReactElement {
       testID="play"
       aria-label={t(`time.${action}`)}
       disabled={!hasRadar}
-      onPress={() => dispatch({ type: action })}
+      onPress={playing ? pause : play}
     >
       <View style={[styles.disc, !playing && styles.opticalCentre]}>
         <Icon name={action} size={20} tone="onAccent" />

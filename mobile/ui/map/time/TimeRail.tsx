@@ -76,13 +76,13 @@ function Marks(): ReactElement | null {
   );
 }
 
-/** Solid where observed, dotted where forecast, faint where not loaded and bare at a gap. */
+/** Solid where observed, dotted where forecast, faint where not loaded and thin at a gap. */
 export const TimeRail = memo(function TimeRail(): ReactElement {
   const styles = useStyles();
   const frames = useAxisFrames();
-  if (!frames.some(Boolean)) return <View style={[styles.solid, styles.empty]} />;
   return (
     <>
+      <View style={styles.hairline} />
       {observedSpans(frames).map(([from, to]) => (
         <View
           key={from}
@@ -116,7 +116,14 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: corner.pill,
     backgroundColor: colours.accentFill,
   },
-  empty: { left: 0, right: 0, backgroundColor: colours.divider },
+  hairline: {
+    position: 'absolute',
+    top: RAIL_CENTRE - 1,
+    left: 0,
+    right: 0,
+    height: 2,
+    backgroundColor: colours.divider,
+  },
   dot: {
     position: 'absolute',
     top: RAIL_CENTRE - RAIL_HEIGHT / 2,
@@ -126,8 +133,9 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: corner.pill,
     borderWidth: 1.5,
     borderColor: colours.accentFill,
+    backgroundColor: colours.card,
   },
-  waiting: { borderColor: colours.divider, backgroundColor: colours.divider },
+  waiting: { borderColor: colours.faint, borderWidth: 1 },
   boundary: {
     position: 'absolute',
     top: RAIL_CENTRE - 8,
@@ -160,5 +168,6 @@ const useStyles = themedStyles((colours) => ({
     left: '55%',
     right: 0,
     textAlign: 'center',
+    backgroundColor: colours.card,
   },
 }));

@@ -1,0 +1,51 @@
+import { offsetByKm } from '@storm-alert/domain';
+import { expect, it } from 'vitest';
+
+import { followingView, framingView, selectionView } from '../core/scene/framing.ts';
+import { centredView, uncoveredBounds } from '../core/scene/view.ts';
+import { clockMarks } from '../core/timeline/axis.ts';
+import { at, roundCell, TURIN } from './support/runs.ts';
+
+const WINDOW = { width: 360, height: 488, top: 58, bottom: 240, side: 8 };
+const cell = roundCell();
+const outline = cell.polygon.coordinates[0].map(([lon, lat]) => ({ lat, lon }));
+
+function inSight(view, { lat, lon }) {
+  const [west, south, east, north] = uncoveredBounds(view, WINDOW);
+  return lon > west && lon < east && lat > south && lat < north;
+}
+
+it.each([0, 60, 135, 180, 250, 320])(
+  'frames a cell with a place at %i°, clear of the sheet',
+  (degrees) => {
+    for (const km of [0, 15, 80]) {
+      const angle = (degrees * Math.PI) / 180;
+      const place = {
+        ...offsetByKm(TURIN, km * Math.sin(angle), km * Math.cos(angle)),
+        radiusKm: 20,
+      };
+      const view = framingView({ lat: 43, lon: 6, zoom: 12 }, { place, cell }, WINDOW);
+      const ring = [offsetByKm(place, 0, 20), offsetByKm(place, 0, -20)];
+      expect([...outline, ...ring].filter((point) => !inSight(view, point))).toEqual([]);
+    }
+  },
+);
+
+it('brings a selected cell out from under the sheet, at the same zoom', () => {
+  const hidden = { ...offsetByKm(TURIN, 0, 25), zoom: 8 };
+  expect(inSight(hidden, TURIN)).toBe(false);
+  const view = selectionView(hidden, cell, WINDOW);
+  expect([view.zoom, outline.every((point) => inSight(view, point))]).toEqual([8, true]);
+});
+
+it('leaves the ground still while a followed cell is in sight', () => {
+  const from = (km) => centredView(offsetByKm(TURIN, km, 0), 8, WINDOW);
+  expect(followingView(from(20), cell, WINDOW)).toBeNull();
+  expect(followingView(from(50), cell, WINDOW)).toEqual(centredView(TURIN, 8, WINDOW));
+});
+
+it('marks the half hours on the rail, clear of the present and of a missing forecast', () => {
+  expect(clockMarks(at(10), 8)).toEqual([-40, 50]);
+  expect(clockMarks(at(0), 8)).toEqual([-60, -30, 30, 60]);
+  expect(clockMarks(at(10), null)).toEqual([-40, -10]);
+});
