@@ -46,6 +46,14 @@ test('a server restored from a backup gets what was added, changed and deleted s
   expect([server.position, app.store.getState().outbox]).toEqual([TURIN, []]);
 });
 
+test('a server found to have forgotten the device gets the position too', async () => {
+  await app.commit(withoutPlace, work.id);
+  server.forget();
+  await app.commit(withPlace, home);
+  await offerFix();
+  expect([namesOnServer(), server.position]).toEqual([['Home'], TURIN]);
+});
+
 test.each([{ name: 'House' }, { lat: 45.1 }, { lon: 7.7 }, { radiusKm: 5 }, { alertsOn: false }])(
   'a copy that differs by %j is sent again',
   (change) => expect(differingIds([home, work], [{ ...home, ...change }, work])).toEqual([home.id]),

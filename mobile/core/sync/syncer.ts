@@ -98,7 +98,7 @@ export function createSyncer(context: SyncContext): Syncer {
           updateOutbox((outbox) => refuse(outbox, change));
         } else if (isUnknownDevice(error) && !registeredAgain) {
           registeredAgain = true;
-          updateOutbox(withDeviceFirst);
+          store.setState(({ outbox }) => ({ outbox: withDeviceFirst(outbox), ...NO_REPORT }));
         } else {
           return false;
         }
