@@ -51,7 +51,7 @@ export async function startServer(deps: ServerDeps): Promise<Server> {
     store,
     choice.mode,
     log,
-    async (latestMs) => void time.follow(latestMs),
+    (latestMs) => time.follow(latestMs),
   );
   const alerts = new AlertService({ store, published, senders, time, log });
   let onStarted!: () => void;

@@ -58,7 +58,7 @@ export class Published {
     private readonly store: Store,
     private readonly mode: FeedMode,
     private readonly log: Log,
-    private readonly onRun: (latestMs: number) => Promise<void>,
+    private readonly onRun: (latestMs: number) => void,
   ) {}
 
   /** A standby asks the store each time, so that it never lists less than the leader does. */
@@ -96,6 +96,7 @@ export class Published {
 
   standBy(): void {
     this.leading = false;
+    this.storeError = null;
   }
 
   async publish(publication: Publication, cycleMs: number): Promise<void> {
@@ -112,7 +113,7 @@ export class Published {
       this.log.warn(`The radar is served but could not be stored: ${this.storeError}`);
     }
     for (const [key, bytes] of publication.parts) this.parts.set(key, bytes);
-    await this.adopt(publication.run);
+    this.adopt(publication.run);
     await this.note('lastCycleMs', cycleMs);
   }
 
@@ -135,12 +136,12 @@ export class Published {
       this.serial = serial;
       const run = readJson(runSchema, json);
       // A live server never shows what a replay or the stand-in left in its store.
-      if (run?.mode === this.mode) await this.adopt(run);
+      if (run?.mode === this.mode) this.adopt(run);
     }
   }
 
-  private adopt(run: Run): Promise<void> {
+  private adopt(run: Run): void {
     this.runs = [...this.runs.slice(-1), run];
-    return this.onRun(latestOf(run).timeMs);
+    this.onRun(latestOf(run).timeMs);
   }
 }

@@ -6,6 +6,8 @@ import type { Store } from './store.ts';
 import type { Db, DeviceRow, LocatedAlert, TargetRow } from './tables.ts';
 import { activeTargets } from './targets.ts';
 
+const ROWS_PER_INSERT = 50;
+
 const DEVICE_COLUMNS = [
   'id',
   'platform',
@@ -79,10 +81,10 @@ export function addAlerts(
 
     const alerts = [...subscribers.values()].flatMap(alertsFor);
     let stored = 0;
-    for (let from = 0; from < alerts.length; from += 1000) {
+    for (let from = 0; from < alerts.length; from += ROWS_PER_INSERT) {
       const { numInsertedOrUpdatedRows } = await trx
         .insertInto('alerts')
-        .values(alerts.slice(from, from + 1000))
+        .values(alerts.slice(from, from + ROWS_PER_INSERT))
         .onConflict((conflict) => conflict.doNothing())
         .executeTakeFirst();
       stored += Number(numInsertedOrUpdatedRows);

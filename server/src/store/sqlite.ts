@@ -2,51 +2,15 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import Database from 'better-sqlite3';
-import {
-  CompiledQuery,
-  Kysely,
-  SqliteAdapter,
-  SqliteDialect,
-  SqliteDriver,
-  type DatabaseConnection,
-  type DialectAdapter,
-  type Driver,
-} from 'kysely';
+import { Kysely } from 'kysely';
 
 import { migrate } from './migrations/index.ts';
+import { Sqlite } from './sqliteDialect.ts';
 import type { Lock, Store } from './store.ts';
 import type { Tables } from './tables.ts';
 
 export const DATABASE_FILE = 'storm-alert.db';
 const BUSY_TIMEOUT_MS = 5000;
-
-/** SQLite can roll back a half-done migration, though Kysely does not ask it to by default. */
-class AtomicMigrations extends SqliteAdapter {
-  override get supportsTransactionalDdl(): boolean {
-    return true;
-  }
-}
-
-/** A transaction that reads first would fail if another server wrote before it came to write. */
-class ImmediateTransactions extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
-
-class Sqlite extends SqliteDialect {
-  constructor(private readonly database: Database.Database) {
-    super({ database });
-  }
-
-  override createDriver(): Driver {
-    return new ImmediateTransactions({ database: this.database });
-  }
-
-  override createAdapter(): DialectAdapter {
-    return new AtomicMigrations();
-  }
-}
 
 /** The system drops a file's lock when its process dies, however it dies. */
 function tryLock(path: string): Lock | undefined {
