@@ -47,12 +47,7 @@ export async function startServer(deps: ServerDeps): Promise<Server> {
     );
   }
   const time = new ServerTime(choice.mode, deps.wallNow);
-  const published = new Published(
-    store,
-    choice.mode,
-    log,
-    (latestMs) => time.follow(latestMs),
-  );
+  const published = new Published(store, choice.mode, log, (latestMs) => time.follow(latestMs));
   const alerts = new AlertService({ store, published, senders, time, log });
   let onStarted!: () => void;
   const started = new Promise<void>((resolve) => (onStarted = resolve));

@@ -10,7 +10,7 @@ import {
 import { repeat, wallClock, type ServerTime } from '../clock.ts';
 import { messageOf, type Log } from '../log.ts';
 import type { Senders } from '../push/sender.ts';
-import { FAULT_MEMORY_MS, Standing } from '../push/standing.ts';
+import { FAULT_MEMORY_MS, ServiceState } from '../push/serviceState.ts';
 import type { Published } from '../runs/published.ts';
 import { latestOf, type Run } from '../runs/run.ts';
 import { queueState } from '../store/alertQueue.ts';
@@ -48,7 +48,7 @@ type Platform = DeviceBody['platform'];
 
 /** Checks each frame and sends what that stores. Only the leading server checks and serves. */
 export class AlertService {
-  private readonly standings = new Map<Platform, Standing>();
+  private readonly services = new Map<Platform, ServiceState>();
   /** One for each platform, so that a slow service delays no other. */
   private readonly lanes: Lane[] = [];
   /** The newest frame, which a push is worded from as it leaves. */
@@ -59,13 +59,13 @@ export class AlertService {
   constructor(private readonly deps: Deps) {
     const { store, senders, time, log } = deps;
     for (const platform of Object.keys(senders) as Platform[]) {
-      const standing = new Standing(senders[platform]);
-      this.standings.set(platform, standing);
+      const service = new ServiceState(senders[platform]);
+      this.services.set(platform, service);
       this.lanes.push(
         new Lane({
           db: store.db,
           platform,
-          standing,
+          service,
           pushFor: (row) => pushFor(row, this.sky, time.nowMs),
           log,
         }),
@@ -125,8 +125,8 @@ export class AlertService {
     const { store, time, log } = this.deps;
     const { pushToken, platform } = device;
     if (pushToken === null) return 'no_token';
-    const standing = this.standings.get(platform)!;
-    const answer = await standing.send(pushToken, testPush(device, time.nowMs));
+    const service = this.services.get(platform)!;
+    const answer = await service.send(pushToken, testPush(device, time.nowMs));
     if (answer === 'dead_token') await forgetTokens(store.db, [pushToken]);
     if (typeof answer === 'string') return answer;
     log.warn(`A test alert failed: ${answer.message}`);
@@ -151,6 +151,6 @@ export class AlertService {
   }
 
   private ownFault(): string | null {
-    return [...this.standings.values()].find(({ fault }) => fault)?.fault ?? null;
+    return [...this.services.values()].find(({ fault }) => fault)?.fault ?? null;
   }
 }

@@ -4,7 +4,7 @@ import { MINUTE_MS, type AlertOutcome, type DeviceBody } from '@storm-alert/doma
 
 import { wallClock } from '../clock.ts';
 import { messageOf, type Log } from '../log.ts';
-import type { Standing } from '../push/standing.ts';
+import type { ServiceState } from '../push/serviceState.ts';
 import { saveAnswers, waitingAlerts, type Answer, type WaitingAlert } from '../store/alertQueue.ts';
 import type { Db } from '../store/tables.ts';
 import type { pushFor } from './payload.ts';
@@ -19,7 +19,7 @@ const LOG_EVERY_MS = 10_000;
 interface Deps {
   db: Db;
   platform: DeviceBody['platform'];
-  standing: Standing;
+  service: ServiceState;
   pushFor(row: WaitingAlert): ReturnType<typeof pushFor>;
   log: Log;
 }
@@ -65,11 +65,11 @@ export class Lane {
   }
 
   private room(): number {
-    const { standing } = this.deps;
-    if (standing.pauseMs > 0) return 0;
+    const { service } = this.deps;
+    if (service.pauseMs > 0) return 0;
     const sinceMs = performance.now() - SLOW.afterMs;
     const fresh = [...this.flying.values()].filter((leftMs) => leftMs > sinceMs).length;
-    return Math.min((standing.isDown ? 1 : IN_FLIGHT) - fresh, SLOW.inFlight - this.flying.size);
+    return Math.min((service.isDown ? 1 : IN_FLIGHT) - fresh, SLOW.inFlight - this.flying.size);
   }
 
   private async save(): Promise<void> {
@@ -83,9 +83,9 @@ export class Lane {
 
   /** Resolves to whether the queue was empty. */
   private async send(room: number): Promise<boolean> {
-    const { db, platform, standing } = this.deps;
+    const { db, platform, service } = this.deps;
     const rows = await waitingAlerts(db, platform, room, this.taken);
-    if (standing.pauseMs > 0) return false;
+    if (service.pauseMs > 0) return false;
     for (const row of rows) {
       const { serial, pushToken } = row;
       this.taken.add(serial);
@@ -105,7 +105,7 @@ export class Lane {
   private async outcomeOf(row: WaitingAlert): Promise<AlertOutcome> {
     const push = this.deps.pushFor(row);
     if (typeof push === 'string') return push;
-    const answer = await this.deps.standing.send(push.token, push.payload);
+    const answer = await this.deps.service.send(push.token, push.payload);
     if (typeof answer === 'string') return answer;
     if (answer.kind !== 'unread') return this.failed(answer);
     this.tally(`not taken and will be offered again: ${answer.message}`);

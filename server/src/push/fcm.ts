@@ -18,6 +18,7 @@ export const serviceAccountSchema = z.object({
 const FAULT_KIND: Record<string, FaultKind> = {
   INVALID_ARGUMENT: 'device',
   SENDER_ID_MISMATCH: 'device',
+  THIRD_PARTY_AUTH_ERROR: 'device',
   UNAUTHENTICATED: 'unread',
   PERMISSION_DENIED: 'unread',
 };

@@ -66,7 +66,8 @@ describe.each(PUSH_SERVICES)('sending to %s', (platform, start) => {
     const { service, server } = await serveWith(platform, start, { patience });
     await storeCrowd(server.db, 1000, TURIN, { platform });
     // More than fit in flight, or on one connection to Google.
-    service.answer = () => (service.seen.length % 4 === 3 ? 'hang' : undefined);
+    let count = 0;
+    service.answer = () => (count++ % 4 === 3 ? 'hang' : undefined);
     await server.publish(0, [over(TURIN)], { sent: false });
     await expect.poll(() => service.accepted.length).toBe(750);
   });

@@ -20,12 +20,16 @@ async function emptyPostgres() {
   return { databaseUrl: Object.assign(new URL(TEST_DATABASE_URL), { pathname: name }).href };
 }
 
-/** Runs a suite on each database. It is given a function that makes an empty store's address. */
-export function onEachStore(suite) {
-  describe('on SQLite', () => suite(async () => ({ folder: scratchFolder() })));
+export function onPostgres(suite) {
   describe.skipIf(!TEST_DATABASE_URL)('on PostgreSQL (needs TEST_DATABASE_URL)', () =>
     suite(emptyPostgres),
   );
+}
+
+/** Runs a suite on each database. It is given a function that makes an empty store's address. */
+export function onEachStore(suite) {
+  describe('on SQLite', () => suite(async () => ({ folder: scratchFolder() })));
+  onPostgres(suite);
 }
 
 /** The command's arguments and settings for a store. */

@@ -2,15 +2,15 @@ import { MINUTE_MS } from '@storm-alert/domain';
 import { expect, it } from 'vitest';
 
 import { PushFault } from '../../src/push/sender.ts';
-import { Standing } from '../../src/push/standing.ts';
+import { ServiceState } from '../../src/push/serviceState.ts';
 
-function standingOf() {
+function serviceOf() {
   const clock = { nowMs: 0 };
-  const standing = new Standing({ send: (_, { answer }) => answer() }, () => clock.nowMs);
-  const send = (token, answer, alert = {}) => standing.send(token, { answer, alert });
+  const service = new ServiceState({ send: (_, { answer }) => answer() }, () => clock.nowMs);
+  const send = (token, answer, alert = {}) => service.send(token, { answer, alert });
   return {
     clock,
-    standing,
+    service,
     send,
     deliver: () => send('good', async () => 'delivered'),
     fail: (token, kind, alert) =>
@@ -19,21 +19,21 @@ function standingOf() {
 }
 
 it('pauses for longer and longer once three phones fail in a row, until one is reached', async () => {
-  const { clock, standing, deliver, fail } = standingOf();
+  const { clock, service, deliver, fail } = serviceOf();
   const pauses = [];
   for (const token of 'aaabcdefghi') {
     await fail(token, 'service');
-    pauses.push(standing.pauseMs / 1000);
-    clock.nowMs += standing.pauseMs;
+    pauses.push(service.pauseMs / 1000);
+    clock.nowMs += service.pauseMs;
   }
   expect(pauses).toEqual([0, 0, 0, 0, 1, 2, 4, 8, 16, 30, 30]);
-  expect([standing.isDown, standing.fault]).toEqual([true, 'service']);
+  expect([service.isDown, service.fault]).toEqual([true, 'service']);
   await deliver();
-  expect([standing.isDown, standing.fault]).toEqual([false, null]);
+  expect([service.isDown, service.fault]).toEqual([false, null]);
 });
 
 it('holds nothing against the service for hung pushes that later ones overtook', async () => {
-  const { standing, send, deliver } = standingOf();
+  const { service, send, deliver } = serviceOf();
   const timeouts = [];
   const hung = [...'abcd'].map((token) =>
     send(token, () => new Promise((_, reject) => timeouts.push(reject))),
@@ -41,16 +41,16 @@ it('holds nothing against the service for hung pushes that later ones overtook',
   await deliver();
   for (const reject of timeouts) reject(new PushFault('service', 'no answer'));
   await Promise.all(hung);
-  expect([standing.pauseMs, standing.fault]).toEqual([0, null]);
+  expect([service.pauseMs, service.fault]).toEqual([0, null]);
 });
 
 it('never pauses for bad tokens, but reports twenty in a row unless they were tests', async () => {
-  const { clock, standing, fail } = standingOf();
+  const { clock, service, fail } = serviceOf();
   for (let i = 0; i < 30; i++) await fail(`test ${i}`, 'device', { test: true });
   for (let i = 0; i < 19; i++) await fail(`${i}`, 'device');
-  expect(standing.fault).toBe(null);
+  expect(service.fault).toBe(null);
   await fail('last', 'device');
-  expect([standing.pauseMs, standing.fault]).toEqual([0, 'device']);
+  expect([service.pauseMs, service.fault]).toEqual([0, 'device']);
   clock.nowMs += 15 * MINUTE_MS;
-  expect(standing.fault).toBe(null);
+  expect(service.fault).toBe(null);
 });

@@ -12,7 +12,7 @@ const PAUSE_MS = { first: 1000, longest: 30_000 };
 export const FAULT_MEMORY_MS = 15 * MINUTE_MS;
 
 /** Sends through one service, and judges from its answers how it stands and when to leave it alone. */
-export class Standing {
+export class ServiceState {
   private attempts = 0;
   /** Faults are in a row by when they were sent: one that hung says nothing against later pushes. */
   private lastDelivered = 0;
