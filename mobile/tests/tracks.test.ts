@@ -185,6 +185,14 @@ it('never has more than 8 labels, nor one off the screen or on a large town’s 
   expect(most).toBe(8);
 });
 
+it('labels keep out from under the controls, and only the end of a short arrow has one', () => {
+  const cells = [roundCell({ at: HILLS, directionDeg: 40, speedKmh: 28 })];
+  const corners = { topRight: [140, 180], bottomLeft: [0, 0] };
+  const labelsWith = (viewport) => labelsIn(sceneOf(cells, { viewport }), 'cell');
+  expect(labelsWith({ ...viewOf(HILLS, 8), corners })).toEqual(['+15', '+30', '+45']);
+  expect(labelsWith(viewOf(HILLS, 6))).toEqual(['+60']);
+});
+
 it('a cell that stands still has only a word', () => {
   const scene = sceneOf([roundCell({ at: HILLS, speedKmh: 0 })]);
   expect([featuresIn(scene, 'tracks'), labelsIn(scene, 'cell')]).toEqual([[], ['not moving']]);

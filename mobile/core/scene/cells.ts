@@ -30,7 +30,7 @@ import { ABOVE_CELLS, UNOBSERVED_OPACITY } from './radar.ts';
 
 const FORECAST_DASHES = [2.4, 1.6];
 /** How far a forecast's colours have faded at its first frame and at its last. */
-const HAZE = { first: 0.1, last: 0.3 };
+const HAZE = { first: 0.1, last: 0.27 };
 /** How much is left of the other cells' marks while one is selected. */
 export const STEPPED_BACK = 0.45;
 
@@ -115,62 +115,60 @@ const HEADING_SIZE = byZoom(
   byLevel((level) => 0.3 + 0.04 * level),
 );
 
-const stormLayers = weakMapMemoize(
+// The source comes first: what is memoised under an object goes with it, and under a string stays.
+const groupOf = weakMapMemoize(
   (
+    source: SceneSource,
     key: string,
     lead: number,
     theme: MapTheme,
     selectedId: string | null,
     shown: boolean,
-  ): Group['layers'] => [
-    {
-      id: `cells-fill-${key}`,
-      type: 'fill',
-      filter: only('area'),
-      paint: {
-        'fill-color': areaColour(theme, lead),
-        'fill-opacity': shown ? 1 : 0,
-        'fill-opacity-transition': INSTANT,
-      },
-    },
-    {
-      id: `cells-line-${key}`,
-      type: 'line',
-      filter: only('outline'),
-      layout: { 'line-join': 'round' },
-      paint: {
-        ...outlinePaint(theme, selectedId),
-        ...(lead > 0 && { 'line-dasharray': FORECAST_DASHES }),
-        'line-opacity': shown ? 1 : 0,
-        'line-opacity-transition': INSTANT,
-      },
-    },
-    {
-      id: `cells-heading-${key}`,
-      type: 'symbol',
-      filter: only('heading'),
-      layout: {
-        'icon-image': theme.arrow,
-        'icon-rotate': ['get', 'bearing'],
-        'icon-offset': [0, -12],
-        'icon-size': HEADING_SIZE,
-        'icon-allow-overlap': true,
-        'icon-ignore-placement': true,
-      },
-      paint: {
-        'icon-opacity': shown ? (selectedId ? STEPPED_BACK : 0.9) : 0,
-        'icon-opacity-transition': INSTANT,
-      },
-    },
-  ],
-);
-
-const groupOf = weakMapMemoize(
-  (key: string, source: SceneSource, layers: Group['layers']): Group => ({
+  ): Group => ({
     id: `cells-${key}`,
     source,
     below: ABOVE_CELLS,
-    layers,
+    layers: [
+      {
+        id: `cells-fill-${key}`,
+        type: 'fill',
+        filter: only('area'),
+        paint: {
+          'fill-color': areaColour(theme, lead),
+          'fill-opacity': shown ? 1 : 0,
+          'fill-opacity-transition': INSTANT,
+        },
+      },
+      {
+        id: `cells-line-${key}`,
+        type: 'line',
+        filter: only('outline'),
+        layout: { 'line-join': 'round' },
+        paint: {
+          ...outlinePaint(theme, selectedId),
+          ...(lead > 0 && { 'line-dasharray': FORECAST_DASHES }),
+          'line-opacity': shown ? 1 : 0,
+          'line-opacity-transition': INSTANT,
+        },
+      },
+      {
+        id: `cells-heading-${key}`,
+        type: 'symbol',
+        filter: only('heading'),
+        layout: {
+          'icon-image': theme.arrow,
+          'icon-rotate': ['get', 'bearing'],
+          'icon-offset': [0, -12],
+          'icon-size': HEADING_SIZE,
+          'icon-allow-overlap': true,
+          'icon-ignore-placement': true,
+        },
+        paint: {
+          'icon-opacity': shown ? (selectedId ? STEPPED_BACK : 0.9) : 0,
+          'icon-opacity-transition': INSTANT,
+        },
+      },
+    ],
   }),
 );
 
@@ -181,9 +179,5 @@ export function stormsGroup(
   selectedId: string | null,
   shown: boolean,
 ): Group {
-  return groupOf(
-    key,
-    stormSource(cells, contours),
-    stormLayers(key, lead, theme, selectedId, shown),
-  );
+  return groupOf(stormSource(cells, contours), key, lead, theme, selectedId, shown);
 }

@@ -67,10 +67,12 @@ export interface MapTheme {
 export const INSTANT = { duration: 0, delay: 0 };
 export const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
-/** The part of the map that no control covers, as it was when the camera last came to rest. */
+/** The part of the map that no bar or panel covers, as it was when the camera last came to rest. */
 export interface Viewport {
   bounds: Bounds;
   zoom: number;
+  /** The width and height of the controls that float in two of its corners. */
+  corners?: Record<'topRight' | 'bottomLeft', readonly [number, number]>;
 }
 
 /** A source holds several kinds of feature, and each layer draws one. */

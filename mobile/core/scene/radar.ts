@@ -72,7 +72,7 @@ export const coverageGroup = weakMapMemoize((theme: MapTheme): Group => ({
       id: ABOVE_CELLS,
       type: 'line',
       layout: ROUND,
-      paint: { 'line-color': theme.boundary, 'line-width': byZoom(2.6, 6) },
+      paint: { 'line-color': theme.boundary, 'line-width': byZoom(2.2, 5) },
     },
   ],
 }));

@@ -20,6 +20,16 @@ export function screenOf({ bounds: [west, south, east, north], zoom }: Viewport)
   return { left: from.x, top: from.y, right: to.x, bottom: to.y };
 }
 
+export function controlBoxes(viewport: Viewport): Box[] {
+  if (!viewport.corners) return [];
+  const screen = screenOf(viewport);
+  const { topRight, bottomLeft } = viewport.corners;
+  return [
+    { ...screen, left: screen.right - topRight[0], bottom: screen.top + topRight[1] },
+    { ...screen, right: screen.left + bottomLeft[0], top: screen.bottom - bottomLeft[1] },
+  ];
+}
+
 export function boxAround({ x, y }: Pixel, width: number, height = width): Box {
   return { left: x - width / 2, top: y - height / 2, right: x + width / 2, bottom: y + height / 2 };
 }

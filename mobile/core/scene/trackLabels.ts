@@ -19,6 +19,7 @@ import {
 import { pinBox, type Pin } from './places.ts';
 import {
   boxAround,
+  controlBoxes,
   crosses,
   grown,
   holds,
@@ -41,8 +42,8 @@ const PLATE = { height: 19, sides: 12, perLetter: 7.2 };
 const NAME = { above: 10, below: 22, perLetter: 8.5 };
 /** Another track stays this far from a label, so that it is plain whose the label is. */
 const CLEARANCE_PX = 12;
-/** With marks closer than this, a second label could be either's. */
-const SHORT_LEG_PX = 13;
+/** With marks closer than this, a label could be either's, so only the end has one. */
+const SHORT_LEG_PX = 15;
 /** Of a track's four marks: its end, its middle, and then the rest. */
 const MARK_ORDER = [3, 1, 0, 2];
 /** The anchor that puts a label east of its point, then south-east, and so on clockwise. */
@@ -92,7 +93,7 @@ function plateBox({ x, y }: Pixel, eighth: number, text: string): Box {
 }
 
 /**
- * At most eight labels, each where it covers no pin, large town, label or other track. The selected
+ * At most eight labels, each where it is under no control and covers no pin, large town, label or other track. The selected
  * cell is served first, with clock times. The others then take turns, so each gets one before any has two;
  * beside a selected cell they stop at one.
  */
@@ -106,6 +107,7 @@ export const labelsOf = weakMapMemoize(
   ): SceneSource => {
     const screen = screenOf(viewport);
     const taken = [
+      ...controlBoxes(viewport),
       ...nameBoxes(viewport.zoom),
       ...pins.map((pin) => pinBox(pin, viewport.zoom)),
     ].filter((box) => overlap(box, screen));
@@ -138,7 +140,8 @@ export const labelsOf = weakMapMemoize(
         place(track, { lat: cell.centroidLat, lon: cell.centroidLon }, stillText, [2, 6]);
         return;
       }
-      for (const index of MARK_ORDER) {
+      const short = Math.hypot(path[1]!.x - path[0]!.x, path[1]!.y - path[0]!.y) < SHORT_LEG_PX;
+      for (const index of short && !selected ? MARK_ORDER.slice(0, 1) : MARK_ORDER) {
         const [mark, from, to] = [cell.track[index]!, path[index]!, path[index + 1]!];
         const heading = Math.round((4 * Math.atan2(to.y - from.y, to.x - from.x)) / Math.PI);
         const text = selected
@@ -147,8 +150,7 @@ export const labelsOf = weakMapMemoize(
         const sides = SIDES[mark === cell.track.at(-1) ? 'end' : 'mark'];
         const eighths = sides.map((side) => heading + side);
         if (!place(track, mark, text, eighths) || selected) continue;
-        if (featured[0]!.selected || Math.hypot(to.x - from.x, to.y - from.y) < SHORT_LEG_PX)
-          return;
+        if (featured[0]!.selected) return;
         yield;
       }
     }

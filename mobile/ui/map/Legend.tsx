@@ -159,7 +159,7 @@ const useStyles = themedStyles((colours) => ({
   swatch: { flexDirection: 'row', height: 7, borderRadius: corner.pill, overflow: 'hidden' },
   shade: { flex: 1 },
   word: { fontFamily: face.semibold, fontSize: 11, lineHeight: 14, textAlign: 'center' },
-  marks: { flexDirection: 'row', flexWrap: 'wrap', marginTop: gap.sm },
+  marks: { flexDirection: 'row', flexWrap: 'wrap', marginVertical: 6 },
   mark: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -169,5 +169,5 @@ const useStyles = themedStyles((colours) => ({
     paddingRight: gap.xs,
   },
   meaning: { flexShrink: 1, fontSize: 11.5, lineHeight: 13.5 },
-  credits: { flexDirection: 'row', justifyContent: 'flex-start', gap: gap.xs },
+  credits: { flexDirection: 'row', justifyContent: 'flex-start', gap: gap.xs, marginTop: -6 },
 }));
