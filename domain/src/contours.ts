@@ -3,13 +3,13 @@ import { z } from 'zod';
 import { RADIANS_PER_DEGREE } from './geo.ts';
 import type { Polygon } from './weather.ts';
 
-/** About 10 m, or half a screen pixel at zoom 12. */
-const STEPS_PER_DEGREE = 1e4;
+/** A step is about 40 m, or a twentieth of a radar pixel. */
+const STEPS_PER_DEGREE = 2500;
 
 const packedRingSchema = z
   .array(z.number())
   .describe(
-    'Longitude, latitude, longitude… in 0.0001°, each counted from the point before. The ring closes by itself',
+    'Longitude, latitude, longitude… in steps of 0.0004°, each counted from the point before. The ring closes by itself',
   );
 const areaSchema = z
   .array(z.array(packedRingSchema))
@@ -50,34 +50,56 @@ export function unpackArea(area: PackedArea): Ring[][] {
   return area.map((rings) => rings.map(unpackRing));
 }
 
-/** A corner is rounded from at most this far along its sides, about 800 m. */
-const CORNER_DEGREES = 0.009;
-/** The sharpest turn that is left, which does not show at zoom 12. */
-const TURN_RADIANS = 11 * RADIANS_PER_DEGREE;
+/** How far a handle may stand off its side. The curve then strays from the side by about 100 m at most. */
+const SWAY_DEGREES = 0.0016;
+/** A side gets a point for each such turn, and more if it is long, where a slight corner would show. */
+const TURN_RADIANS = 20 * RADIANS_PER_DEGREE;
+const BOW_DEGREES = 0.0008;
 
-/** Each corner of a closed ring as a short curve. Rings travel with few points, which would show up close. */
-export function roundCorners(ring: Ring): Ring {
-  const corners = ring.length - 1;
+/** A side counts by the root of its length: a long one neither bulges nor kinks a short one beside it. */
+function leanTowards(from: Ring[number], to: Ring[number]): { x: number; y: number } {
+  const x = to[0] - from[0];
+  const y = to[1] - from[1];
+  const root = Math.sqrt(Math.sqrt(x * x + y * y)) || 1;
+  return { x: x / root, y: y / root };
+}
+
+/** A smooth curve through the points of a closed ring, which travels with too few to be seen up close. */
+export function curveThrough(ring: Ring): Ring {
+  const count = ring.length - 1;
+  const directions = ring.map((_, index) => {
+    const back = leanTowards(ring[index]!, ring[(index || count) - 1]!);
+    const on = leanTowards(ring[index]!, ring[(index % count) + 1]!);
+    return Math.atan2(on.y - back.y, on.x - back.x);
+  });
   const curve: Ring = [];
-  for (let index = 0; index < corners; index++) {
-    const [before, here, after] = [ring[(index || corners) - 1]!, ring[index]!, ring[index + 1]!];
-    const [backX, backY] = [before[0] - here[0], before[1] - here[1]];
-    const [onX, onY] = [after[0] - here[0], after[1] - here[1]];
-    const turn = Math.atan2(Math.abs(backX * onY - backY * onX), -(backX * onX + backY * onY));
-    const points = Math.ceil(turn / TURN_RADIANS);
-    if (points <= 1) {
-      curve.push(here);
-      continue;
-    }
-    const back = Math.min(0.5, CORNER_DEGREES / Math.hypot(backX, backY));
-    const on = Math.min(0.5, CORNER_DEGREES / Math.hypot(onX, onY));
-    for (let point = 0; point < points; point++) {
-      const t = (point + 0.5) / points;
-      const [a, b] = [back * (1 - t) ** 2, on * t ** 2];
-      curve.push([toMetre(here[0] + a * backX + b * onX), toMetre(here[1] + a * backY + b * onY)]);
+  for (let index = 0; index < count; index++) {
+    const from = ring[index]!;
+    const dx = ring[index + 1]![0] - from[0];
+    const dy = ring[index + 1]![1] - from[1];
+    const leaving = directions[index]!;
+    const arriving = directions[index + 1]!;
+    const side = Math.atan2(dy, dx);
+    const turn = Math.acos(Math.cos(leaving - side)) + Math.acos(Math.cos(arriving - side));
+    const length = Math.sqrt(dx * dx + dy * dy);
+    const parts = Math.round(turn / TURN_RADIANS + Math.sqrt((turn * length) / BOW_DEGREES));
+    const outward = Math.min(length / 3, SWAY_DEGREES / Math.abs(Math.sin(leaving - side)));
+    const inward = Math.min(length / 3, SWAY_DEGREES / Math.abs(Math.sin(arriving - side)));
+    curve.push(from);
+    // A cubic Bézier curve, as the side plus the pull of its two handles.
+    for (let part = 1; part < parts; part++) {
+      const t = part / parts;
+      const along = t * t * (3 - 2 * t);
+      const out = 3 * outward * t * (1 - t) * (1 - t);
+      const back = 3 * inward * t * t * (1 - t);
+      curve.push([
+        toMetre(from[0] + along * dx + out * Math.cos(leaving) - back * Math.cos(arriving)),
+        toMetre(from[1] + along * dy + out * Math.sin(leaving) - back * Math.sin(arriving)),
+      ]);
     }
   }
-  return [...curve, curve[0]!];
+  curve.push(ring[0]!);
+  return curve;
 }
 
 /** A phone's map is handed its shapes as text, which more digits would only lengthen. */

@@ -1,3 +1,7 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { COVERAGE_BOUNDS, haversineKm, offsetByKm, packRing } from '@storm-alert/domain';
 import { lab } from 'culori';
@@ -76,6 +80,25 @@ describe.each(['light', 'dark'])('on the %s bundled map', (scheme) => {
     }
     expect(validateStyleMin(style)).toEqual([]);
   });
+});
+
+it('uses only style properties that the phone’s map package applies on both platforms', () => {
+  const root = dirname(createRequire(import.meta.url).resolve('@rnmapbox/maps/package.json'));
+  const sources = [
+    'src/utils/styleMap.ts',
+    'ios/RNMBX/RNMBXStyle.swift',
+    'android/src/main/java/com/rnmapbox/rnmbx/components/styles/RNMBXStyleFactory.kt',
+  ].map((file) => readFileSync(join(root, file), 'utf8'));
+  const isApplied = (property) => {
+    const name = property.replace(/-(\w)/g, (_, letter) => letter.toUpperCase());
+    return sources.every((source) => source.includes(`"${name}"`) || source.includes(` ${name}: `));
+  };
+  const used = sceneOf(start).flatMap(({ layers }) =>
+    layers.flatMap(({ layout, paint }) => Object.keys({ ...layout, ...paint })),
+  );
+  expect([...new Set([...used, 'text-overlap'])].filter((name) => !isApplied(name))).toEqual([
+    'text-overlap',
+  ]);
 });
 
 it('names towns in the language of the app', () => {
@@ -218,7 +241,7 @@ it('picks out the selected cell in every frame’s own outlines', () => {
   const outlines = sceneOf(start, { selectedId: 'cell' })
     .flatMap(({ layers }) => layers)
     .filter(({ id }) => id.startsWith('cells-line-'));
-  expect(outlines.map(({ paint }) => paint['line-color'].slice(0, 3))).toEqual(
+  expect(outlines.map(({ paint }) => paint['line-color'].at(-1).slice(0, 3))).toEqual(
     Array(25).fill(['case', ['==', ['get', 'id'], 'cell'], THEME.ink]),
   );
 });

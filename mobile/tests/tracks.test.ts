@@ -1,4 +1,5 @@
 import {
+  centroidAt,
   clockTime,
   haversineKm,
   isInside,
@@ -20,8 +21,17 @@ const WINDOW = { width: 390, height: 500, top: 0, bottom: 0, side: 0 };
 const viewOf = (point, zoom) => ({ zoom, bounds: uncoveredBounds({ ...point, zoom }, WINDOW) });
 const near = (eastKm, northKm) => offsetByKm(HILLS, eastKm, northKm);
 
+/** The cell as it was observed earlier, with a track of its own. */
+function asSeen(cell, minutes) {
+  const track = cell.track.map((mark) => ({
+    ...mark,
+    ...centroidAt(cell, mark.minutes + minutes),
+  }));
+  return { ...moveCell(cell, minutes), track };
+}
+
 function sceneOf(cells, { events = [], ...input } = {}) {
-  const cellsAt = (timeMs) => cells.map((cell) => moveCell(cell, (timeMs - NOON) / 60_000));
+  const cellsAt = (timeMs) => cells.map((cell) => asSeen(cell, (timeMs - NOON) / 60_000));
   const timeline = after(timelineOf(loadedRun(0, { cellsAt })), ...events);
   return mapScene({ ...SCENE_INPUT, timeline, viewport: viewOf(HILLS, 8), ...input });
 }
@@ -128,9 +138,9 @@ describe('in a crowded sky', () => {
     expect(arrowsIn(sceneOf(cells, { selectedId: 'shower' }))).toContain('shower');
   });
 
-  it('every strong cell bound for the chosen place gets one', () => {
+  it('every strong cell bound for the chosen place gets one, and so does the strongest of the rest', () => {
     const arrows = arrowsIn(sceneOf(cells, { chosen: { ...near(10, 5), radiusKm: 20 } }));
-    expect(arrows).toEqual(['row 0', 'row 1', 'row 2', 'row 3']);
+    expect(arrows).toEqual(['row 0', 'row 1', 'row 2', 'row 3', 'shower']);
   });
 
   it('the others step back from a selected cell', () => {
@@ -191,6 +201,17 @@ it('labels keep out from under the controls, and only the end of a short arrow h
   const labelsWith = (viewport) => labelsIn(sceneOf(cells, { viewport }), 'cell');
   expect(labelsWith({ ...viewOf(HILLS, 8), corners })).toEqual(['+15', '+30', '+45']);
   expect(labelsWith(viewOf(HILLS, 6))).toEqual(['+60']);
+  expect(labelsWith(viewOf(HILLS, 5))).toEqual([]);
+});
+
+it('the path it came by starts after a merge has shifted the cell', () => {
+  const cellsAt = (timeMs) => {
+    const minutes = (timeMs - NOON) / 60_000;
+    return [roundCell({ timeMs, at: near((40 * minutes) / 60, minutes < -30 ? 7 : 0) })];
+  };
+  const scene = sceneOf([], { timeline: timelineOf(loadedRun(0, { cellsAt })) });
+  const [lon, lat] = featuresIn(scene, 'trails')[0].geometry.coordinates[0];
+  expect(haversineKm(near(-20, 0), { lat, lon })).toBeLessThan(0.1);
 });
 
 it('a cell that stands still has only a word', () => {

@@ -45,7 +45,7 @@ export const MAP_COLOURS = {
       boundary: 'rgba(226, 235, 245, 0.34)',
       levels: INTENSITY_COLOUR_ON_DARK,
       outlines: { 1: '#EFE28E', 2: '#FFBE6B', 3: '#FF8F8A', 4: '#FFD9FF' },
-      haze: '#56607A',
+      haze: '#CDD2DE',
       rainOpacity: 0.7,
       veilOpacity: 0.025,
       arrow: 'arrow-dark',

@@ -2,7 +2,7 @@ import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import {
   HORIZON_MINUTES,
   INTENSITIES,
-  roundCorners,
+  curveThrough,
   UNOBSERVED_SHADE,
   unpackArea,
   type Contours,
@@ -44,7 +44,7 @@ export interface Storms {
 }
 
 function areaOf(area: PackedArea, level: number): Feature {
-  const coordinates = unpackArea(area).map((rings) => rings.map(roundCorners));
+  const coordinates = unpackArea(area).map((rings) => rings.map(curveThrough));
   return feature({ type: 'MultiPolygon', coordinates }, { part: 'area', level });
 }
 
@@ -53,7 +53,7 @@ const stormSource = weakMapMemoize(
     const weakestFirst = [...cells].sort((a, b) => a.intensity - b.intensity);
     const outlines = weakestFirst.map((cell) =>
       feature(
-        { type: 'Polygon', coordinates: cell.polygon.coordinates.map(roundCorners) },
+        { type: 'Polygon', coordinates: cell.polygon.coordinates.map(curveThrough) },
         { part: 'outline', id: cell.id, level: cell.intensity },
       ),
     );
@@ -101,11 +101,25 @@ const outlinePaint = weakMapMemoize((theme: MapTheme, selectedId: string | null)
     ofSelected,
     byLevel((level) => ofWeak + perLevel * (level - 1)),
   ];
-  const others = byLevel((level) =>
-    translucent(theme.outlines[level], selectedId ? STEPPED_BACK : 1),
-  );
+  const colour = (opacity: number): ExpressionSpecification => [
+    'case',
+    selected,
+    theme.ink,
+    byLevel((level) =>
+      translucent(theme.outlines[level], selectedId ? opacity * STEPPED_BACK : opacity),
+    ),
+  ];
   return {
-    'line-color': ['case', selected, theme.ink, others] satisfies ExpressionSpecification,
+    // Up close the contours tell the shape, and an outline beside them would be a second edge.
+    'line-color': [
+      'interpolate',
+      ['linear'],
+      ['zoom'],
+      9,
+      colour(1),
+      11.5,
+      colour(0.3),
+    ] satisfies ExpressionSpecification,
     'line-width': byZoom(width(1.6, 0.35, 0.2), width(2.8, 1, 0.3)),
   };
 });

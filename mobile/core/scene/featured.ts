@@ -3,11 +3,11 @@ import { weakMapMemoize } from 'reselect';
 
 import { coursesOf, strongestFirst, touchesCoverage } from '../radar/outlook.ts';
 import type { Viewport } from './group.ts';
-import { boxAround, crosses, overlap, screenOf, type Pixel } from './screenSpace.ts';
+import { boxAround, crosses, screenOf, type Pixel } from './screenSpace.ts';
 import { worldPixel } from './view.ts';
 
 /** Arrows that are not owed are added while there are fewer than this in view. */
-const MOST_ARROWS = { bound: 4, strongest: 3 };
+const FEW = 3;
 /** From this level, a cell that is bound for the place has its arrow however many there are. */
 const ALWAYS_FROM_LEVEL = 3;
 /** An arrow that is not owed stays this far from the others. */
@@ -41,6 +41,13 @@ const ranked = weakMapMemoize((cells: readonly StormCell[]): StormCell[] =>
     .map(({ cell }) => cell),
 );
 
+function isInView(
+  { centroidLat: lat, centroidLon: lon }: StormCell,
+  { bounds }: Viewport,
+): boolean {
+  return lon >= bounds[0] && lat >= bounds[1] && lon <= bounds[2] && lat <= bounds[3];
+}
+
 function areNear(a: readonly Pixel[], b: readonly Pixel[]): boolean {
   const touches = (path: readonly Pixel[], points: readonly Pixel[]): boolean =>
     points.some((point) => crosses(path, boxAround(point, 2 * SPACING_PX)));
@@ -62,22 +69,19 @@ export const featuredOf = weakMapMemoize(
       const path = waypointsOf(cell).map((point) => worldPixel(point, viewport.zoom));
       if (wanted(path)) featured.push({ cell, path, selected: cell.id === selectedId });
     };
-    const hasRoom = (path: Pixel[], most: number): boolean => {
-      const inView = featured.filter((other) => crosses(other.path, screen));
-      return inView.length < most && !inView.some((other) => areNear(other.path, path));
-    };
+    const inView = (): Featured[] => featured.filter(({ path }) => crosses(path, screen));
+    const hasRoom = (path: Pixel[], most: number): boolean =>
+      inView().length < most && !inView().some((other) => areNear(other.path, path));
 
     for (const cell of cells) if (cell.id === selectedId) offer(cell, () => true);
     for (const cell of boundFor(cells, chosen))
-      offer(
-        cell,
-        (path) => cell.intensity >= ALWAYS_FROM_LEVEL || hasRoom(path, MOST_ARROWS.bound),
-      );
-    for (const cell of ranked(cells))
-      offer(
-        cell,
-        (path) => overlap(screen, boxAround(path[0]!, 0)) && hasRoom(path, MOST_ARROWS.strongest),
-      );
+      offer(cell, (path) => cell.intensity >= ALWAYS_FROM_LEVEL || hasRoom(path, FEW));
+    // However many are bound for the place, the strongest of the rest has a turn.
+    const most = Math.max(FEW, inView().length + 1);
+    for (const cell of ranked(cells)) {
+      if (inView().length === most) break;
+      if (isInView(cell, viewport)) offer(cell, (path) => hasRoom(path, most));
+    }
     return featured;
   },
 );

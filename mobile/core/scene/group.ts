@@ -108,8 +108,9 @@ export function lineFeature(points: readonly Point[], properties?: Feature['prop
   );
 }
 
+/** Shapes are simplified for `maxzoom` and enlarged beyond it, so a lower one would bring corners back. */
 export function sourceOf(features: Feature[]): SceneSource {
-  return { type: 'geojson', data: { type: 'FeatureCollection', features }, maxzoom: 10 };
+  return { type: 'geojson', data: { type: 'FeatureCollection', features }, maxzoom: 12 };
 }
 
 /** Clockwise from the north-west. */

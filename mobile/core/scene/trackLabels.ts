@@ -42,8 +42,8 @@ const PLATE = { height: 19, sides: 12, perLetter: 7.2 };
 const NAME = { above: 10, below: 22, perLetter: 8.5 };
 /** Another track stays this far from a label, so that it is plain whose the label is. */
 const CLEARANCE_PX = 12;
-/** With marks closer than this, a label could be either's, so only the end has one. */
-const SHORT_LEG_PX = 15;
+/** On a shorter arrow a label could be any mark's, so only the end has one; a stub has none. */
+const LEG_PX = { forAll: 15, forEnd: 6 };
 /** Of a track's four marks: its end, its middle, and then the rest. */
 const MARK_ORDER = [3, 1, 0, 2];
 /** The anchor that puts a label east of its point, then south-east, and so on clockwise. */
@@ -140,8 +140,9 @@ export const labelsOf = weakMapMemoize(
         place(track, { lat: cell.centroidLat, lon: cell.centroidLon }, stillText, [2, 6]);
         return;
       }
-      const short = Math.hypot(path[1]!.x - path[0]!.x, path[1]!.y - path[0]!.y) < SHORT_LEG_PX;
-      for (const index of short && !selected ? MARK_ORDER.slice(0, 1) : MARK_ORDER) {
+      const legPx = Math.hypot(path[1]!.x - path[0]!.x, path[1]!.y - path[0]!.y);
+      const count = selected || legPx >= LEG_PX.forAll ? Infinity : legPx >= LEG_PX.forEnd ? 1 : 0;
+      for (const index of MARK_ORDER.slice(0, count)) {
         const [mark, from, to] = [cell.track[index]!, path[index]!, path[index + 1]!];
         const heading = Math.round((4 * Math.atan2(to.y - from.y, to.x - from.x)) / Math.PI);
         const text = selected

@@ -19,7 +19,7 @@ import {
 } from './group.ts';
 
 /** How much of its ink an arrow has lost by its end. */
-const FADE = 0.5;
+const FADE = 0.4;
 /** Marks that would be closer than this are left out, or a slow cell's arrow would be a blot. */
 const LEAST_LEG_PX = 7;
 
@@ -61,21 +61,13 @@ function sized(far: number, near: number): ExpressionSpecification {
 }
 
 /** Strength is in the colour, so that the opacity stays one number and can change in an instant. */
-function inked(colour: string, most = 1): ExpressionSpecification {
-  return [
-    'interpolate',
-    ['linear'],
-    ['get', 'ink'],
-    0,
-    translucent(colour, 0),
-    1,
-    translucent(colour, most),
-  ];
+function inked(colour: string): ExpressionSpecification {
+  return ['interpolate', ['linear'], ['get', 'ink'], 0, translucent(colour, 0), 1, colour];
 }
 
 const arrowLook = weakMapMemoize((theme: MapTheme) => ({
-  rim: { 'line-color': inked(theme.halo, 0.8), 'line-width': sized(3.2, 4.6) },
-  line: { 'line-color': inked(theme.ink), 'line-width': sized(1.6, 2.4) },
+  rim: { 'line-color': inked(theme.halo), 'line-width': sized(4, 4.6) },
+  line: { 'line-color': inked(theme.ink), 'line-width': sized(2, 2.4) },
   mark: {
     'circle-color': theme.halo,
     'circle-radius': sized(1.5, 2.8),
@@ -118,11 +110,11 @@ export const arrowsGroup = weakMapMemoize(
           layout: {
             'icon-image': theme.arrow,
             'icon-rotate': ['get', 'bearing'],
-            'icon-size': sized(0.32, 0.48),
+            'icon-size': sized(0.38, 0.48),
             'icon-allow-overlap': true,
             'icon-ignore-placement': true,
           },
-          paint: { 'icon-opacity': 0.8 * opacity, 'icon-opacity-transition': INSTANT },
+          paint: { 'icon-opacity': 0.85 * opacity, 'icon-opacity-transition': INSTANT },
         },
       ],
     };

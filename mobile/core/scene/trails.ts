@@ -1,4 +1,10 @@
-import { haversineKm, HOUR_MS, type Point, type StormCell } from '@storm-alert/domain';
+import {
+  centroidAt,
+  haversineKm,
+  MINUTE_MS,
+  type Point,
+  type StormCell,
+} from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
 import type { Featured } from './featured.ts';
@@ -12,8 +18,8 @@ import {
   type SceneSource,
 } from './group.ts';
 
-/** A centroid that seems to move faster than this was shifted by a merge or a split. */
-const FASTEST_KMH = 180;
+/** A centroid this far from where its motion says it came from was shifted by a merge or a split. */
+const JUMP_KM = 4;
 
 type Sighting = Point & { timeMs: number };
 
@@ -40,7 +46,8 @@ function pathOf(id: string, frames: readonly (readonly StormCell[] | null)[]): S
     };
     const last = path.at(-1);
     const follows =
-      last && haversineKm(last, here) <= (FASTEST_KMH * (here.timeMs - last.timeMs)) / HOUR_MS;
+      last &&
+      haversineKm(last, centroidAt(cell, (last.timeMs - here.timeMs) / MINUTE_MS)) <= JUMP_KM;
     path = follows ? [...path, here] : [here];
   }
   return path;

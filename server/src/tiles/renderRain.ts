@@ -7,8 +7,10 @@ import { lookUp, soften, tableOf } from './soften.ts';
 
 // Clear pixels have the rain's colour, or a map that blends them would darken its edge.
 const PALETTE = [{ ...RAIN_RAMP[0]!, opacity: 0 }, ...RAIN_RAMP];
-/** A forecast is blurrier, as it is less certain, and so needs only half the pixels each way. */
-const LOOK = { observed: { passes: 2, scale: 1 }, forecast: { passes: 5, scale: 0.5 } };
+/** A forecast is blurrier, as it is less certain. */
+const PASSES = { observed: 3, forecast: 6 };
+/** Rain so soft needs only half the grid's pixels each way, which spares a phone bytes and memory. */
+const SIZE = { width: Math.ceil(GRID.width / 2), height: Math.ceil(GRID.height / 2) };
 const [DRY, WETTEST] = [encodeDbz(0), encodeDbz(INTENSITY_DBZ[2])];
 const RAIN_OF_CODE = tableOf((code) =>
   isEcho(code) ? Math.max(DRY, Math.min(WETTEST, code)) : DRY,
@@ -17,19 +19,25 @@ const SHADE_OF_CODE = tableOf(
   (code) => 1 + RAIN_RAMP.findLastIndex(({ fromDbz }) => decodeDbz(code) >= fromDbz),
 );
 
+/** The grid's value at the centre of one of the picture's pixels, from the four around it. */
+function valueUnder(values: Float32Array, x: number, y: number): number {
+  const col = ((x + 0.5) * GRID.width) / SIZE.width - 0.5;
+  const row = ((y + 0.5) * GRID.height) / SIZE.height - 0.5;
+  const i = Math.floor(row) * GRID.width + Math.floor(col);
+  const across = (at: number): number => values[at]! + (values[at + 1]! - values[at]!) * (col % 1);
+  return across(i) + (across(i + GRID.width) - across(i)) * (row % 1);
+}
+
 /** The grid's rain alone, soft enough to be enlarged. Storms and unobserved ground are contours. */
 export function renderRain(field: Field, kind: RadarFrame['kind']): Promise<Buffer> {
-  const { passes, scale } = LOOK[kind];
-  const soft = soften(lookUp(field, RAIN_OF_CODE), passes);
-  const [width, height] = [Math.ceil(GRID.width * scale), Math.ceil(GRID.height * scale)];
-  const stride = rowBytes(width);
-  const rows = new Uint8Array(stride * height);
-  for (let y = 0; y < height; y++) {
-    const first = Math.floor(((y + 0.5) * GRID.height) / height) * GRID.width;
-    for (let x = 0; x < width; x++) {
-      const shade = SHADE_OF_CODE[soft[first + Math.floor(((x + 0.5) * GRID.width) / width)]! | 0]!;
+  const soft = soften(lookUp(field, RAIN_OF_CODE), PASSES[kind]);
+  const stride = rowBytes(SIZE.width);
+  const rows = new Uint8Array(stride * SIZE.height);
+  for (let y = 0; y < SIZE.height; y++) {
+    for (let x = 0; x < SIZE.width; x++) {
+      const shade = SHADE_OF_CODE[valueUnder(soft, x, y) | 0]!;
       rows[y * stride + 1 + (x >> 1)]! |= shade << (x & 1 ? 0 : 4);
     }
   }
-  return palettePng(rows, { width, height }, PALETTE);
+  return palettePng(rows, SIZE, PALETTE);
 }

@@ -13,10 +13,10 @@ import { GRID, latOf, lonOf } from '../radar/grid.ts';
 import { coarseOutlines } from '../radar/unobserved.ts';
 import { lookUp, soften, tableOf } from './soften.ts';
 
-/** How far a curve may be cut short. For a storm it is about 35 m. */
-const TOLERANCE_PX = { storm: 0.04, unobserved: 0.12 };
+/** How far a curve may be cut short between the points that are sent. The app curves it again. */
+const TOLERANCE_PX = { storm: 0.1, unobserved: 0.2 };
 /** A pixel that belongs inside weighs at least this against its lowest neighbour's shortfall. */
-const FOOTHOLD = 0.35;
+const FOOTHOLD = 0.45;
 /** The window that is traced has this much ground around the pixels that are inside. */
 const MARGIN_PX = 3;
 
@@ -142,6 +142,9 @@ function unobservedArea(field: Field): PackedArea {
   return area;
 }
 
+/** About a kilometre. Round figures compress better. */
+const toKm = (degrees: number): number => Math.round(degrees * 100) / 100;
+
 /** A frame's four levels and its unobserved ground, as curves that stay smooth when enlarged. */
 export function traceContours(field: Field): Contours {
   const strength = lookUp(field, STRENGTH_OF_CODE);
@@ -159,7 +162,9 @@ export function traceContours(field: Field): Contours {
     }),
     unobserved: unobservedArea(field),
     rain: coarseOutlines(field, RAINING, UNOBSERVED - 1).map(({ coordinates }) =>
-      coordinates.map((ring) => packRing(ring.slice(1))),
+      coordinates.map((ring) =>
+        packRing(ring.slice(1).map(([lon, lat]) => [toKm(lon), toKm(lat)])),
+      ),
     ),
   };
 }

@@ -3,8 +3,9 @@ import {
   INTENSITIES,
   INTENSITY_DBZ,
   isInside,
+  offsetByKm,
   RAIN_RAMP,
-  roundCorners,
+  curveThrough,
   unpackArea,
 } from '@storm-alert/domain';
 import fc from 'fast-check';
@@ -25,8 +26,18 @@ const centreOf = (i) => ({
   lat: latOf(Math.floor(i / GRID.width) + 0.5),
 });
 
+/** A pixel is 870 m wide. A curve may pass within 100 m of the centre of one at its edge. */
+const around = (i) =>
+  [
+    [0, 0],
+    [0.1, 0],
+    [-0.1, 0],
+    [0, 0.1],
+    [0, -0.1],
+  ].map((km) => offsetByKm(centreOf(i), ...km));
+
 /** As the Map draws it. */
-const drawn = (area) => unpackArea(area).map((rings) => rings.map(roundCorners));
+const drawn = (area) => unpackArea(area).map((rings) => rings.map(curveThrough));
 
 function covers(area) {
   const polygons = drawn(area).map((coordinates) => ({ coordinates }));
@@ -39,7 +50,8 @@ function pixelsDrawnTooWeak(field) {
     const [isCovered, least] = [covers(levels[level - 1]), encodeDbz(INTENSITY_DBZ[level])];
     const missed = [];
     field.forEach((code, i) => {
-      if (code >= least && code !== UNOBSERVED && !isCovered(centreOf(i))) missed.push([level, i]);
+      if (code >= least && code !== UNOBSERVED && !around(i).some(isCovered))
+        missed.push([level, i]);
     });
     return missed;
   });
