@@ -113,6 +113,7 @@ it('lets no all-clear outlive an alert, and goes from the alert to its storm', a
   await status().toContain('Strong storm: alert at 16:05');
   await button(page, 'Open').click();
   await expect.poll(() => held.length).toBeGreaterThan(0);
+  for (const route of held) await route.continue().catch(() => {});
   await page.unrouteAll();
   await page
     .getByText(/^Strong storm 1[456] km east, barely moving$/)
@@ -138,12 +139,12 @@ it('opens an alert 50 minutes later on the outlook of now, and still opens it on
     await button(page, 'Alert history').click();
     const spell = page.getByTestId('alert-spell');
     await spell
-      .getByRole('button', { name: new RegExp(`${name}.*2 alerts · Logged only`, 's') })
+      .getByRole('button', { name: new RegExp(`${name}.*2 alerts.*Logged, not pushed`, 's') })
       .click();
     await spell.getByRole('button', { name: /^Strong thunderstorm/ }).click();
   }
   await openFirstAlert('Home');
-  await page.getByText('Was within 20 km at 16:05').waitFor();
+  await page.getByText('Was within 20 km at 16:05').last().waitFor();
   await expect
     .poll(() => page.getByTestId('outlook-card').last().textContent())
     .toContain('No storm on the way');

@@ -54,6 +54,7 @@ export const en: Phrases = {
   possible: (storm, when) => `${storm} possible, ${when}`,
   mayPass: (storm, where) => `${storm} may pass ${where}`,
   approaching: (storm, side) => `${storm} may come from the ${SIDE[side]}`,
+  mayArrive: (storm, where, when) => `${storm} ${where}, may arrive ${when}`,
   possibleWithin: (storm, km, when) => `${storm} possible within ${km} km, ${when}`,
 
   within: (km, when) => `Within ${km} km ${when}`,

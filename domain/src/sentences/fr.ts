@@ -40,7 +40,7 @@ export const fr: Phrases = {
 
   about: (clock) => `vers ${clock}`,
   now: 'dès maintenant',
-  countdown: (minutes, clock) => `dans environ ${minutes} min (${clock})`,
+  countdown: (minutes, clock) => `dans env. ${minutes} min (${clock})`,
   gap: (km, side) => `à ${km} km ${at(side)}`,
   percent: (percent) => `${percent}\u00A0%`,
   under: 'moins de',
@@ -57,12 +57,13 @@ export const fr: Phrases = {
   possible: (storm, when) => `${storm} possible ${when}`,
   mayPass: (storm, where) => `${storm} possible ${where}`,
   approaching: (storm, side) => `${storm} possible par ${the(side)}`,
-  possibleWithin: (storm, km, when) => `${storm} possible à moins de ${km} km ${when}`,
+  mayArrive: (storm, where, when) => `${storm} ${where}, attendu ${when}`,
+  possibleWithin: (storm, km, when) => `${storm} à moins de ${km} km ${when}`,
 
   within: (km, when) => `À moins de ${km} km ${when}`,
   chance: (percent) => `risque ${percent}`,
   chanceWithin: (percent, km) => `risque ${percent} à moins de ${km} km`,
-  nowAt: (where) => `Actuellement ${where}`,
+  nowAt: (where) => `Il est ${where}`,
   closest: (where, when) => `Peut passer ${where} ${when}`,
   overOrNear: 'Sur place ou tout près',
   clears: {

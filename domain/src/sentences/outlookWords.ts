@@ -71,10 +71,10 @@ function spellLine(lead: Mention, outlook: Outlook, reader: Reader): string {
 function threatWords(lead: Mention, outlook: Outlook, reader: Reader): Words {
   const { name, another } = PHRASES[reader.language];
   const level = lead.cell.intensity;
-  const others = outlook.others.map((other) => {
-    const { intensity } = other.cell;
-    return asideLine(intensity === level ? another : name[intensity], other, outlook, reader);
-  });
+  const alike = outlook.others.every(({ cell }) => cell.intensity === level);
+  const others = outlook.others.map((other) =>
+    asideLine(alike ? another : name[other.cell.intensity], other, outlook, reader),
+  );
   const [first, ...own] = textLines(wayOf(lead, outlook, reader), spellLine(lead, outlook, reader));
   const risk = riskLines(outlook, reader);
   const { shower } = outlook;

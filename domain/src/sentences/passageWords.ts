@@ -50,15 +50,17 @@ export function headlineOf(storm: string, mention: Mention, reader: Reader): str
 
 /** A storm beside the lead, in one line. */
 export function asideOf(storm: string, mention: Mention, setting: Setting, reader: Reader): string {
-  const { chance, inRing, inside } = mention;
-  const words =
-    inside || mayHit(mention)
-      ? headlineOf(storm, mention, reader)
-      : PHRASES[reader.language].possibleWithin(
-          storm,
-          setting.radiusKm,
-          whenOf(inRing!.fromMs, reader),
-        );
+  const say = PHRASES[reader.language];
+  const { approach, chance, closestMs, gap, inRing, inside } = mention;
+  if (approach === 'overhead') return say.overhead(storm);
+  if (inside) {
+    return approach === 'over'
+      ? say.mayArrive(storm, whereOf(gap, reader), whenOf(closestMs, reader))
+      : positionOf(storm, mention, reader);
+  }
+  const words = mayHit(mention)
+    ? headlineOf(storm, mention, reader)
+    : say.possibleWithin(storm, setting.radiusKm, whenOf(inRing!.fromMs, reader));
   return lineOf(words, chance && percentOf(chance.value, reader));
 }
 

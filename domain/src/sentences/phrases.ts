@@ -35,6 +35,7 @@ export interface Phrases {
   possible: (storm: string, when: string) => string;
   mayPass: (storm: string, where: string) => string;
   approaching: (storm: string, side: CompassPoint) => string;
+  mayArrive: (storm: string, where: string, when: string) => string;
   possibleWithin: (storm: string, km: number, when: string) => string;
 
   within: (km: number, when: string) => string;

@@ -24,7 +24,7 @@ import { strongestFirst, touchesCoverage } from '../radar/outlook.ts';
 const LANDMARKS = TOWNS.slice(0, 300);
 /** A town ten times as large may be this much further off and still be the one to name. */
 const FAME_KM = 12;
-const NEAR_KM = 2;
+const NEAR_KM = 4;
 
 interface Whereabouts {
   cell: StormCell;

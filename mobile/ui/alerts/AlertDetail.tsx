@@ -85,6 +85,7 @@ export function AlertDetail({ id }: { id: string }): ReactElement {
 
   const place = alert && placeOf(alert, watched, detail.data?.place);
   const report = place && reportOf(knowledge, place);
+  const map = <IssuedMap alert={alert} detail={detail} />;
   const seeRadar = (): void =>
     showOnMap(alert && report && { watchedId: report.place.id, cellId: cellToShow(alert, report) });
   return (
@@ -96,8 +97,7 @@ export function AlertDetail({ id }: { id: string }): ReactElement {
         <Notice icon="time-outline" message={t('alert.expired')} />
       )}
       {report && <PlaceNow words={report.words} />}
-      {alert && <AlertFacts alert={alert} />}
-      <IssuedMap alert={alert} detail={detail} />
+      {alert ? <AlertFacts alert={alert}>{map}</AlertFacts> : map}
       <OtherAlerts id={id} />
     </StackPage>
   );

@@ -12,6 +12,7 @@ import { gap } from '../../theme/index.ts';
 import { Icon } from '../kit/Icon.tsx';
 import { LevelBadge } from '../kit/LevelBadge.tsx';
 import { ButtonRow } from '../kit/Row.tsx';
+import { distanceOf } from './AlertFacts.tsx';
 
 export function openAlert({ id }: Alert): void {
   router.push({ pathname: '/alert/[id]', params: { id } });
@@ -47,7 +48,7 @@ export function SpellRows({ spell }: { spell: Spell }): ReactElement {
       <ButtonRow
         icon={<LevelBadge level={level} />}
         label={name}
-        hint={`${dotted(fullName[level], since)}\n${dotted(...fates(spell), expired)}`.trim()}
+        hint={`${fullName[level]}\n${dotted(since, ...fates(spell), expired)}`}
         onPress={() => openAlert(last)}
       />
     );
@@ -58,7 +59,13 @@ export function SpellRows({ spell }: { spell: Spell }): ReactElement {
       <ButtonRow
         icon={<LevelBadge level={level} />}
         label={name}
-        hint={`${dotted(fullName[level], period)}\n${dotted(t('alert.count', { count: spell.length }), ...fates(spell))}`}
+        hint={[
+          dotted(fullName[level], t('alert.count', { count: spell.length })),
+          period,
+          dotted(...fates(spell)),
+        ]
+          .join('\n')
+          .trim()}
         aria-expanded={open}
         onPress={() => setOpen(!open)}
       >
@@ -71,7 +78,11 @@ export function SpellRows({ spell }: { spell: Spell }): ReactElement {
               key={alert.id}
               icon={<LevelBadge level={alert.intensity} size={24} />}
               label={fullName[alert.intensity]}
-              hint={dotted(clockOf(alert), ...fates([alert]))}
+              hint={dotted(
+                clockOf(alert),
+                !alert.erased && distanceOf(alert, t),
+                ...fates([alert]),
+              )}
               onPress={() => openAlert(alert)}
             />
           ))}

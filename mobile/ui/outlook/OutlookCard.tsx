@@ -14,7 +14,7 @@ export function OutlookCard({ words, large }: { words: Words; large?: boolean })
       calm={large ? 'card' : 'inset'}
       style={large ? styles.large : styles.row}
     >
-      <View accessible testID="outlook-card" style={styles.words}>
+      <View accessible testID="outlook-card" style={large ? styles.airy : styles.words}>
         <View style={styles.head}>
           <MoodMark words={words} size={large ? 36 : 24} />
           <AppText
@@ -36,7 +36,8 @@ export function OutlookCard({ words, large }: { words: Words; large?: boolean })
 const styles = StyleSheet.create({
   row: { borderRadius: corner.menu, paddingHorizontal: gap.md, paddingVertical: gap.sm + 2 },
   large: { borderRadius: corner.card, padding: gap.gutter },
-  words: { gap: 2 },
-  head: { flexDirection: 'row', alignItems: 'center', gap: gap.sm, paddingBottom: 2 },
+  words: { gap: 3 },
+  airy: { gap: gap.sm },
+  head: { flexDirection: 'row', alignItems: 'center', gap: gap.sm },
   headline: { flex: 1 },
 });
