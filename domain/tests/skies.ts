@@ -27,7 +27,7 @@ export function toldOf(cells, { target = HOME, unobserved = [], reader = readerA
 }
 
 /** Unobserved ground from so far west of Turin onwards. */
-export function unseenWestOf(km) {
+export function unobservedWestOf(km) {
   const corners = [
     [-km, -90],
     [-km, 90],

@@ -1,8 +1,9 @@
 import { offsetByKm, outlookOf, packRing, skyOf, toIso } from '@storm-alert/domain';
 import { describe, expect, it } from 'vitest';
 
-import { ALERT, at, HOME, readerAt, stormAt, unseenWestOf } from '../../domain/tests/skies.ts';
+import { ALERT, at, HOME, readerAt, stormAt, unobservedWestOf } from '../../domain/tests/skies.ts';
 import { areaOf, areaWords } from '../core/outlook/area.ts';
+import { arrivalsOf, townsOnPath } from '../core/outlook/cellReport.ts';
 import { fateOf, spellsOf } from '../core/outlook/history.ts';
 import {
   cellToShow,
@@ -12,9 +13,8 @@ import {
   reportOf,
   threatElsewhere,
 } from '../core/outlook/report.ts';
-import { stripOf } from '../core/outlook/strip.ts';
+import { spellTimes, stripOf } from '../core/outlook/strip.ts';
 import { voiceLine } from '../core/push/voiceLine.ts';
-import { arrivalsOf, townsOnPath } from '../core/radar/cellReport.ts';
 import { loadedRun, NOON, roundCell, TURIN } from './support/runs.ts';
 
 const place = (name, eastKm = 0, northKm = 0) => ({
@@ -149,8 +149,8 @@ describe('with no place', () => {
     expect([shown(135), shown(315)]).toEqual(['cell', undefined]);
   });
 
-  it('gives no all-clear for an area that is partly unseen', () => {
-    expect([toldOf([])[1], toldOf([], unseenWestOf(0))[1]]).toEqual([
+  it('gives no all-clear for an area that is partly unobserved', () => {
+    expect([toldOf([])[1], toldOf([], unobservedWestOf(0))[1]]).toEqual([
       'No storms in the area',
       'No storms seen',
     ]);
@@ -169,22 +169,23 @@ describe('the strip', () => {
       outlook,
       bars,
       drawn,
-      minutes: spell && [spell.fromMs, spell.untilMs].map((ms) => Math.round((ms - NOON) / 60_000)),
+      times: spell && spellTimes(spell, outlook.sky, readerAt()),
     };
   }
 
   it('has the strongest cell in the radius at each stop, and the storm’s start and end', () => {
+    expect(stripUnder(() => [stormAt(0, 0, { speedKmh: 0 })]).times).toBe('…–15:00+');
     const coming = (minutes) => [
-      stormAt(minutes - 36),
+      stormAt(minutes - 35.8),
       stormAt(minutes - 36, 0, { intensity: 1, radiusKm: 9 }),
     ];
     expect(stripUnder(coming)).toMatchObject({
-      drawn: '________________13333331_',
-      minutes: [22, 50],
+      drawn: '________________13333311_',
+      times: '14:20–14:50',
     });
     expect(stripUnder((minutes) => [stormAt(minutes + 2)])).toMatchObject({
       drawn: '_________333333__________',
-      minutes: [-15, 12],
+      times: '13:45–14:15',
     });
   });
 
@@ -211,8 +212,8 @@ describe('the strip', () => {
   });
 
   it('is blank where nothing is known', () => {
-    expect(stripUnder(() => [], unseenWestOf(32)).drawn).toBe('_'.repeat(19).padEnd(25));
-    expect(stripUnder(() => [], unseenWestOf(-5)).drawn.trim()).toBe('');
+    expect(stripUnder(() => [], unobservedWestOf(32)).drawn).toBe('_'.repeat(19).padEnd(25));
+    expect(stripUnder(() => [], unobservedWestOf(-5)).drawn.trim()).toBe('');
     const { frames, outlook } = stripUnder(() => []);
     const gaps = [undefined, { ...frames[1], cells: 'failed' }];
     expect(stripOf(gaps, HOME, outlook).bars).toEqual([null, null]);

@@ -24,9 +24,9 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { at, stormAt } from '../../domain/tests/skies.ts';
+import { arrivalsOf } from '../core/outlook/cellReport.ts';
 import { reportOf } from '../core/outlook/report.ts';
 import { stripOf } from '../core/outlook/strip.ts';
-import { arrivalsOf } from '../core/radar/cellReport.ts';
 import { loadedRun, NOON, TURIN } from './support/runs.ts';
 
 const between = (min, max) =>

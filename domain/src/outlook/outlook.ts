@@ -7,7 +7,7 @@ import { mayBeWithin } from './ground.ts';
 import { passageOf, type Passage } from './passage.ts';
 import { best, leadOf, othersOf, spellEndMs, weightOf } from './priority.ts';
 import type { Sky } from './sky.ts';
-import { unseenAt, type Unseen } from './unseen.ts';
+import { unobservedAirAt, type UnobservedAir } from './unobservedAir.ts';
 
 /** From this chance of a storm there is no all-clear. */
 export const NOTABLE_CHANCE = 0.1;
@@ -45,7 +45,7 @@ export interface Outlook {
   source: Passage | null;
   shower: Passage | null;
   /** Only asked where no storm is on its way. */
-  unseen: Unseen | null;
+  unobservedAir: UnobservedAir | null;
 }
 
 /**
@@ -101,7 +101,7 @@ export function outlookOf(sky: Sky, target: Target): Outlook {
     risks,
     source: source ? passageOf(sky, source, target) : null,
     shower: leadOf(sky, showers) ?? null,
-    unseen: lead ? null : unseenAt(sky, target),
+    unobservedAir: lead ? null : unobservedAirAt(sky, target),
   };
 }
 

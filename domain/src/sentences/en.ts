@@ -60,6 +60,7 @@ export const en: Phrases = {
   within: (km, when) => `Within ${km} km ${when}`,
   chance: (percent) => `${percent} chance`,
   chanceWithin: (percent, km) => `${percent} chance within ${km} km`,
+  chanceFromNow: (percent, km) => `${percent} chance within ${km} km, from now on`,
   nowAt: (where) => `Now ${where}`,
   closest: (where, when) => `May pass ${where}, ${when}`,
   overOrNear: 'Over or near',
@@ -86,10 +87,10 @@ export const en: Phrases = {
   clear: 'No storm on the way',
   noneUntil: (km, clock) => `None expected within ${km} km until ${clock}`,
   noStormUntil: (km, clock) => `No storm expected within ${km} km until ${clock}`,
-  thenUnseen: (side) => `No outlook after that: no radar to the ${SIDE[side]}`,
+  thenUnobserved: (side) => `No outlook after that: no radar to the ${SIDE[side]}`,
   noneSeen: 'No storm seen, but radar is limited',
-  unseenSide: (side) => `The radar cannot see to the ${SIDE[side]}`,
-  unseenPlace: 'The radar cannot see this place',
+  unobservedSide: (side) => `The radar cannot see to the ${SIDE[side]}`,
+  unobservedPlace: 'The radar cannot see this place',
   notRuledOut: 'Storms cannot be ruled out',
 
   cell: {
@@ -113,7 +114,7 @@ export const en: Phrases = {
     strongestOf: (count) => `The strongest of ${count} storms in the area`,
     quiet: 'No storms in the area',
     noneSeen: 'No storms seen',
-    partlySeen: 'The radar does not see the whole area',
+    partlyUnobserved: 'The radar does not see the whole area',
   },
 
   alert: {

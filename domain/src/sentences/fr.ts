@@ -63,6 +63,7 @@ export const fr: Phrases = {
   within: (km, when) => `À moins de ${km} km ${when}`,
   chance: (percent) => `risque ${percent}`,
   chanceWithin: (percent, km) => `risque ${percent} à moins de ${km} km`,
+  chanceFromNow: (percent, km) => `risque ${percent} à moins de ${km} km, à tout moment`,
   nowAt: (where) => `Il est ${where}`,
   closest: (where, when) => `Peut passer ${where} ${when}`,
   overOrNear: 'Sur place ou tout près',
@@ -89,10 +90,10 @@ export const fr: Phrases = {
   clear: 'Aucun orage en approche',
   noneUntil: (km, clock) => `Aucun n’est prévu à moins de ${km} km d’ici ${clock}`,
   noStormUntil: (km, clock) => `Aucun orage prévu à moins de ${km} km d’ici ${clock}`,
-  thenUnseen: (side) => `Pas de prévision ensuite\u00A0: pas de radar ${at(side)}`,
+  thenUnobserved: (side) => `Pas de prévision ensuite\u00A0: pas de radar ${at(side)}`,
   noneSeen: 'Aucun orage vu, mais radar partiel',
-  unseenSide: (side) => `Le radar ne voit pas ${at(side)}`,
-  unseenPlace: 'Le radar ne voit pas ce lieu',
+  unobservedSide: (side) => `Le radar ne voit pas ${at(side)}`,
+  unobservedPlace: 'Le radar ne voit pas ce lieu',
   notRuledOut: 'Des orages ne sont pas exclus',
 
   cell: {
@@ -116,7 +117,7 @@ export const fr: Phrases = {
     strongestOf: (count) => `Le plus fort des ${count} orages de la zone`,
     quiet: 'Aucun orage dans la zone',
     noneSeen: 'Aucun orage vu',
-    partlySeen: 'Le radar ne voit pas toute la zone',
+    partlyUnobserved: 'Le radar ne voit pas toute la zone',
   },
 
   alert: {

@@ -67,6 +67,7 @@ export const it: Phrases = {
   within: (km, when) => `Entro ${km} km ${when}`,
   chance: (percent) => `probabilità ${percent}`,
   chanceWithin: (percent, km) => `probabilità ${percent} entro ${km} km`,
+  chanceFromNow: (percent, km) => `probabilità ${percent} entro ${km} km, da adesso in poi`,
   nowAt: (where) => `Ora ${where}`,
   closest: (where, when) => `Può passare ${where} ${when}`,
   overOrNear: 'Sul posto o vicino',
@@ -93,10 +94,10 @@ export const it: Phrases = {
   clear: 'Nessun temporale in arrivo',
   noneUntil: (km, clock) => `Nessuno previsto entro ${km} km fino alle ${clock}`,
   noStormUntil: (km, clock) => `Nessun temporale previsto entro ${km} km fino alle ${clock}`,
-  thenUnseen: (side) => `Poi nessuna previsione: il radar non vede a ${SIDE[side]}`,
+  thenUnobserved: (side) => `Poi nessuna previsione: il radar non vede a ${SIDE[side]}`,
   noneSeen: 'Nessun temporale visto, radar parziale',
-  unseenSide: (side) => `Il radar non vede a ${SIDE[side]}`,
-  unseenPlace: 'Il radar non vede questo luogo',
+  unobservedSide: (side) => `Il radar non vede a ${SIDE[side]}`,
+  unobservedPlace: 'Il radar non vede questo luogo',
   notRuledOut: 'Non si possono escludere temporali',
 
   cell: {
@@ -120,7 +121,7 @@ export const it: Phrases = {
     strongestOf: (count) => `Il più forte di ${count} temporali nella zona`,
     quiet: 'Nessun temporale nella zona',
     noneSeen: 'Nessun temporale visto',
-    partlySeen: 'Il radar non vede tutta la zona',
+    partlyUnobserved: 'Il radar non vede tutta la zona',
   },
 
   alert: {

@@ -100,7 +100,7 @@ function threatWords(lead: Mention, outlook: Outlook, reader: Reader): Words {
 /** With no storm on a track. Under a shower's headline, the lines have to say "storm" themselves. */
 function calmWords(outlook: Outlook, reader: Reader, underShower: boolean): Words {
   const say = PHRASES[reader.language];
-  const { source, unseen, radiusKm, sky } = outlook;
+  const { source, unobservedAir, radiusKm, sky } = outlook;
   if (source) {
     const { intensity } = source.cell;
     const [risk, ...strongRisk] = riskLines(outlook, reader);
@@ -113,12 +113,15 @@ function calmWords(outlook: Outlook, reader: Reader, underShower: boolean): Word
       cellId: source.cell.id,
     };
   }
-  if (unseen && (unseen.side === null || minutesLeft(unseen.fromMs, reader.nowMs) === 0)) {
-    const why = unseen.side && say.unseenSide(unseen.side);
+  if (
+    unobservedAir &&
+    (unobservedAir.side === null || minutesLeft(unobservedAir.fromMs, reader.nowMs) === 0)
+  ) {
+    const why = unobservedAir.side && say.unobservedSide(unobservedAir.side);
     return {
       mood: 'unknown',
-      headline: why ? say.noneSeen : say.unseenPlace,
-      lines: textLines(why ?? (underShower ? say.unseenPlace : null), say.notRuledOut),
+      headline: why ? say.noneSeen : say.unobservedPlace,
+      lines: textLines(why ?? (underShower ? say.unobservedPlace : null), say.notRuledOut),
     };
   }
   const until = underShower ? say.noStormUntil : say.noneUntil;
@@ -126,8 +129,8 @@ function calmWords(outlook: Outlook, reader: Reader, underShower: boolean): Word
     mood: 'clear',
     headline: say.clear,
     lines: textLines(
-      until(radiusKm, endClock(unseen?.fromMs ?? sky.horizonMs, reader)),
-      unseen && say.thenUnseen(unseen.side!),
+      until(radiusKm, endClock(unobservedAir?.fromMs ?? sky.horizonMs, reader)),
+      unobservedAir && say.thenUnobserved(unobservedAir.side!),
     ),
   };
 }

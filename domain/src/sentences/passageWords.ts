@@ -6,6 +6,7 @@ import {
   endOf,
   isLikely,
   lineOf,
+  minutesLeft,
   percentOf,
   PHRASES,
   whenOf,
@@ -70,6 +71,9 @@ export function wayOf(mention: Mention, { radiusKm }: Setting, reader: Reader): 
   const { approach, chance, inRing, inside } = mention;
   const percent = chance && percentOf(chance.value, reader);
   if (!inside) {
+    // The chance is the hour's, and beside "now" it would read as this minute's.
+    if (percent && minutesLeft(inRing!.fromMs, reader.nowMs) === 0)
+      return lineOf(say.chanceFromNow(percent, radiusKm));
     const entry = say.within(radiusKm, countdownTo(inRing!.fromMs, reader));
     return lineOf(entry, percent && say.chance(percent));
   }

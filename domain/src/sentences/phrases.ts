@@ -41,6 +41,7 @@ export interface Phrases {
   within: (km: number, when: string) => string;
   chance: (percent: string) => string;
   chanceWithin: (percent: string, km: number) => string;
+  chanceFromNow: (percent: string, km: number) => string;
   nowAt: (where: string) => string;
   closest: (where: string, when: string) => string;
   overOrNear: string;
@@ -55,10 +56,10 @@ export interface Phrases {
   clear: string;
   noneUntil: (km: number, clock: string) => string;
   noStormUntil: (km: number, clock: string) => string;
-  thenUnseen: (side: CompassPoint) => string;
+  thenUnobserved: (side: CompassPoint) => string;
   noneSeen: string;
-  unseenSide: (side: CompassPoint) => string;
-  unseenPlace: string;
+  unobservedSide: (side: CompassPoint) => string;
+  unobservedPlace: string;
   notRuledOut: string;
 
   /** About one cell, with the place named. */
@@ -84,7 +85,7 @@ export interface Phrases {
     strongestOf: (count: number) => string;
     quiet: string;
     noneSeen: string;
-    partlySeen: string;
+    partlyUnobserved: string;
   };
 
   alert: {

@@ -18,7 +18,7 @@ import {
 } from '@storm-alert/domain';
 import { townName, TOWNS, type Town } from '@storm-alert/domain/towns';
 
-import { strongestFirst, touchesCoverage } from '../radar/outlook.ts';
+import { strongestFirst, touchesCoverage } from '../radar/cells.ts';
 
 /** Towns that people from elsewhere in the region have heard of. They also stand for the area. */
 const LANDMARKS = TOWNS.slice(0, 300);
@@ -71,7 +71,7 @@ export function areaOf(sky: Sky): Area {
 export function areaWords({ strongest, storms, partlyUnobserved }: Area, reader: Reader): Words {
   const { language } = reader;
   const { area: say, name } = PHRASES[language];
-  const limit = partlyUnobserved ? [{ text: say.partlySeen }] : [];
+  const limit = partlyUnobserved ? [{ text: say.partlyUnobserved }] : [];
   if (!strongest) {
     return partlyUnobserved
       ? { mood: 'unknown', headline: say.noneSeen, lines: limit }

@@ -13,7 +13,7 @@ import {
 } from '@storm-alert/domain';
 
 import { hasExpired } from '../push/voiceLine.ts';
-import { outlookAt } from '../radar/outlook.ts';
+import { outlookAt } from './sky.ts';
 
 /** A saved place, or the current position, which has no name. */
 export interface Watched extends Target {

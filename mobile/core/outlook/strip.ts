@@ -1,23 +1,28 @@
 import {
   best,
+  clockTime,
   distanceKm,
+  endClock,
   gapToGround,
   groundOf,
   isLikely,
   mayBeWithin,
   MINUTE_MS,
   SLOT_MS,
+  slotOf,
   unpackArea,
   type Intensity,
   type Outlook,
   type PackedArea,
   type Passage,
+  type Reader,
+  type Sky,
   type Span,
   type Target,
 } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
-import { coursesOf } from '../radar/outlook.ts';
+import { coursesOf } from '../radar/cells.ts';
 import { ready, type Frame } from '../radar/run.ts';
 
 /** A storm that is already in the ring is counted on for this long. */
@@ -110,19 +115,27 @@ export function stripOf(
   target: Target,
   outlook: Outlook | null,
 ): Strip {
-  const unseen = outlook?.unseen;
+  const unobservedAir = outlook?.unobservedAir;
   const bars = frames.map((frame): Bar | null => {
     if (!frame || !ready(frame.cells)) return null;
     if (frame.kind === 'observed') {
       const level = observedLevel(frame, target);
       if (level) return { level, doubtful: false };
-      return unseen?.side === null ? null : { level: calmLevel(frame, target), doubtful: false };
+      return unobservedAir?.side === null
+        ? null
+        : { level: calmLevel(frame, target), doubtful: false };
     }
     if (!outlook) return null;
     const bar = forecastBar(outlook, frame.timeMs);
     if (bar) return bar;
-    if (unseen && frame.timeMs > unseen.fromMs) return null;
+    if (unobservedAir && frame.timeMs > unobservedAir.fromMs) return null;
     return { level: calmLevel(frame, target), doubtful: !outlook.lead && outlook.risks.length > 0 };
   });
   return { bars, spell: outlook && spellOf(outlook, frames, bars) };
+}
+
+/** Such as "23:20–00:15". An end that lies off the strip is left open. */
+export function spellTimes({ fromMs, untilMs }: Span, { horizonMs }: Sky, reader: Reader): string {
+  const from = fromMs === -Infinity ? '…' : clockTime(slotOf(fromMs), reader.timeZone);
+  return `${from}–${endClock(Math.min(untilMs, horizonMs), reader)}${untilMs > horizonMs ? '+' : ''}`;
 }

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { reportOf, type Knowledge, type Report, type Watched } from '../../core/outlook/report.ts';
-import { skyIn } from '../../core/radar/outlook.ts';
+import { skyIn } from '../../core/outlook/sky.ts';
 import { freshnessIn, type Timeline } from '../../core/timeline/timeline.ts';
 import { useServerMinute } from '../clock.ts';
 import { useLanguage } from '../device/language.ts';

@@ -1,7 +1,7 @@
 import type { Credit, FeedMode, Freshness, Course } from '@storm-alert/domain';
 import { useShallow } from 'zustand/react/shallow';
 
-import { coursesOf } from '../../core/radar/outlook.ts';
+import { coursesOf } from '../../core/radar/cells.ts';
 import { ready } from '../../core/radar/run.ts';
 import { freshnessIn, type Timeline } from '../../core/timeline/timeline.ts';
 import { useTimeline } from './timelineStore.ts';

@@ -48,7 +48,8 @@ export const en = {
     showStrip: 'Show the two hours',
     hideStrip: 'Hide the two hours',
     showCell: 'Show this storm',
-    within: 'Within {{km}} km',
+    within: 'Rain and storms within {{km}} km',
+    spell: '{{storm}} within {{km}} km: ',
   },
   cell: {
     close: 'Close',

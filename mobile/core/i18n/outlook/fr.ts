@@ -50,7 +50,8 @@ export const fr: typeof en = {
     showStrip: 'Afficher les deux heures',
     hideStrip: 'Masquer les deux heures',
     showCell: 'Voir cet orage',
-    within: 'Rayon de {{km}} km',
+    within: 'Pluie et orages à moins de {{km}} km',
+    spell: '{{storm}} à moins de {{km}} km\u00A0: ',
   },
   cell: {
     close: 'Fermer',

@@ -50,7 +50,8 @@ export const it: typeof en = {
     showStrip: 'Mostra le due ore',
     hideStrip: 'Nascondi le due ore',
     showCell: 'Mostra questo temporale',
-    within: 'Entro {{km}} km',
+    within: 'Pioggia e temporali entro {{km}} km',
+    spell: '{{storm}} entro {{km}} km: ',
   },
   cell: {
     close: 'Chiudi',

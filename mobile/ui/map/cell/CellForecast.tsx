@@ -4,7 +4,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { arrivalsOf, townsOnPath } from '../../../core/radar/cellReport.ts';
+import { arrivalsOf, townsOnPath } from '../../../core/outlook/cellReport.ts';
 import { useReader } from '../../../state/radar/useOutlook.ts';
 import { useChosenPlace, useWatched } from '../../../state/radar/useWatched.ts';
 import { corner, gap, themedStyles } from '../../../theme/index.ts';

@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { lastSighting } from '../../../core/radar/cellReport.ts';
+import { lastSighting } from '../../../core/outlook/cellReport.ts';
 import { choose, useMapChoices } from '../../../state/radar/mapChoices.ts';
 import { useTimeline } from '../../../state/radar/timelineStore.ts';
 import { corner, depth, gap, motionMs, themedStyles } from '../../../theme/index.ts';

@@ -11,9 +11,9 @@ import {
 } from '@storm-alert/domain';
 import { TOWNS, type Town } from '@storm-alert/domain/towns';
 
-import type { Watched } from '../outlook/report.ts';
-import { outlookAt } from './outlook.ts';
-import { ready, type Run } from './run.ts';
+import { ready, type Run } from '../radar/run.ts';
+import type { Watched } from './report.ts';
+import { outlookAt } from './sky.ts';
 
 const TOWNS_LISTED = 5;
 

@@ -13,7 +13,7 @@ const FASTEST_DRIFT_KMH = 120;
 const HALF_SAY_KM = 30;
 
 /** When air that the radar has not seen comes within a target's radius, and where from. */
-export interface Unseen {
+export interface UnobservedAir {
   fromMs: number;
   /** Null when the place itself is not seen. */
   side: CompassPoint | null;
@@ -34,7 +34,7 @@ function driftAt({ cells }: Sky, point: Point): [number, number] | null {
 }
 
 /** Null if the radar has seen all the air that will cross the radius within the hour. */
-export function unseenAt(sky: Sky, target: Target): Unseen | null {
+export function unobservedAirAt(sky: Sky, target: Target): UnobservedAir | null {
   const { observedMs, unobserved } = sky;
   const { radiusKm } = target;
   if (!isInCoverage(target)) return { fromMs: observedMs, side: null };
