@@ -14,10 +14,16 @@ import { choose, useMapChoices } from '../../state/radar/mapChoices.ts';
 import { dispatch, useTimeline } from '../../state/radar/timelineStore.ts';
 import { useStations } from '../../state/radar/useStations.ts';
 import { useChosenPlace, useWatched } from '../../state/radar/useWatched.ts';
-import { gap } from '../../theme/index.ts';
+import { gap, TOUCH_SIZE } from '../../theme/index.ts';
 import { MapSurface } from './surface/MapSurface';
 import type { SurfaceHandle } from './surface/surfaceTypes.ts';
 import { useCamera } from './useCamera.ts';
+
+/** The second map button and the folded legend, as width and height within the uncovered map. */
+const CORNERS = {
+  topRight: [gap.float + TOUCH_SIZE, gap.sm + TOUCH_SIZE],
+  bottomLeft: [gap.float + 130, TOUCH_SIZE],
+} as const;
 
 const onView = (view: MapView): void => choose({ view });
 
@@ -57,7 +63,7 @@ export function LiveMap(props: Omit<Window, 'side'>): ReactElement {
     cells.find(({ id }) => id === cellId),
   );
   const viewport = useMemo(
-    () => ({ bounds: uncoveredBounds(view, window), zoom: view.zoom }),
+    () => ({ bounds: uncoveredBounds(view, window), zoom: view.zoom, corners: CORNERS }),
     [view, window],
   );
   const { stations } = useStations();

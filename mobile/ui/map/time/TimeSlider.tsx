@@ -42,6 +42,9 @@ const KEYBOARD = Platform.select({
   web: { tabIndex: 0 as const, onKeyDown: ({ key }: { key: string }) => step(key) },
 });
 
+/** The browser's slider can miss its own position as it is laid out. A resize makes it look again. */
+const REMEASURE = Platform.select({ web: () => void dispatchEvent(new Event('resize')) });
+
 /** The platform's slider, unseen, and stretched to take a touch anywhere on the band. */
 function TouchBand({ minutes, disabled }: { minutes: number; disabled: boolean }): ReactElement {
   // After a cancelled drag, the browser's slider reports each new value as the finger's.
@@ -51,7 +54,7 @@ function TouchBand({ minutes, disabled }: { minutes: number; disabled: boolean }
     release();
   };
   return (
-    <View testID="time-band" style={styles.band}>
+    <View testID="time-band" style={styles.band} onLayout={REMEASURE}>
       <Slider
         testID="time-slider"
         aria-hidden
