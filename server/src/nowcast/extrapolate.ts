@@ -2,7 +2,8 @@ import { HORIZON_SLOTS, SLOT_MINUTES } from '@storm-alert/domain';
 
 import { UNOBSERVED, type Field } from '../radar/field.ts';
 import { GRID } from '../radar/grid.ts';
-import { speedAt, type Motion } from './motionField.ts';
+import { speedAt, type EchoMotion } from './motionField.ts';
+import { lift } from './standing.ts';
 
 const { width, height } = GRID;
 const BLOCK_PX = 4;
@@ -66,19 +67,28 @@ function carry(ranks: Uint8Array, xs: Int32Array, ys: Int32Array): Uint8Array {
   return carried;
 }
 
-/** The 12 forecast frames. Each is moved from the observation, not from the frame before, so errors do not add up. */
-export function extrapolate(latest: Field, motion: Motion): Field[] {
-  const ranks = rotated(latest, 256 - UNOBSERVED);
+const EVERY_SLOT = Array.from({ length: HORIZON_SLOTS }, (_, slot) => (slot + 1) * SLOT_MINUTES);
+
+/** The forecast frames. Each is moved from the observation, not from the frame before, so errors do not add up. */
+export function extrapolate(
+  latest: Field,
+  motion: EchoMotion,
+  leadsMinutes: readonly number[] = EVERY_SLOT,
+): Field[] {
+  const { rest, lifted } = lift(latest, motion.standing);
+  const ranks = rotated(rest, 256 - UNOBSERVED);
   const [east, south] = [motion.east, motion.south].map((component) =>
     CORNER_X.map((x, i) =>
       speedAt(component, Math.min(x, width - 1), Math.min(CORNER_Y[i]!, height - 1)),
     ),
   );
-  return Array.from({ length: HORIZON_SLOTS }, (_, slot) => {
-    const minutes = (slot + 1) * SLOT_MINUTES;
-    return rotated(
-      carry(ranks, cornersAfter(CORNER_X, east!, minutes), cornersAfter(CORNER_Y, south!, minutes)),
-      UNOBSERVED,
+  return leadsMinutes.map((minutes) => {
+    const carried = carry(
+      ranks,
+      cornersAfter(CORNER_X, east!, minutes),
+      cornersAfter(CORNER_Y, south!, minutes),
     );
+    for (const i of lifted) carried[i] = Math.max(carried[i]!, latest[i]! + 1);
+    return rotated(carried, UNOBSERVED);
   });
 }

@@ -27,6 +27,8 @@ export interface Region {
   row: number;
   areaKm2: number;
   maxDbz: number;
+  /** What `LEAST_CORE_KM2` of it reach, which sets its level. */
+  coreDbz: number;
   level: Intensity;
 }
 
@@ -98,7 +100,11 @@ function hasRainBeside(field: Field, pixels: number[]): boolean {
 }
 
 /** Null for a speck or a spoke. */
-function measure(field: Field, pixels: number[], maxDbz: number, level: Intensity): Region | null {
+function measure(
+  field: Field,
+  pixels: number[],
+  strength: Pick<Region, 'maxDbz' | 'coreDbz' | 'level'>,
+): Region | null {
   let [x, y, xx, xy, yy] = [0, 0, 0, 0, 0];
   for (const i of pixels) {
     const col = (i % width) + 0.5;
@@ -122,7 +128,7 @@ function measure(field: Field, pixels: number[], maxDbz: number, level: Intensit
     short < SPOKE.widestSpreadKm &&
     long > SPOKE.leastElongation * short &&
     !hasRainBeside(field, pixels);
-  return areaKm2 < LEAST_AREA_KM2 || spoke ? null : { pixels, col, row, areaKm2, maxDbz, level };
+  return areaKm2 < LEAST_AREA_KM2 || spoke ? null : { pixels, col, row, areaKm2, ...strength };
 }
 
 /** The frame's cells, strongest first. Each pixel belongs to at most one. */
@@ -148,14 +154,14 @@ export function findRegions(field: Field): Region[] {
       if (claimed[seed] || (coreCode < STRONG_CODE && !isOwnPeak(echo, claimed, seed))) continue;
       const pixels = cellAround(echo, claimed, seed, coreCode);
       const codes = Uint8Array.from(pixels, (i) => echo[i]!).sort();
-      const heldDbz = decodeDbz(
+      const coreDbz = decodeDbz(
         codes.at(-Math.ceil(LEAST_CORE_KM2 / pixelKm(seed / width) ** 2)) ?? 0,
       );
-      const level = intensityOf(heldDbz);
+      const level = intensityOf(coreDbz);
       // Too small a core for this level; it may yet be the peak of a weaker cell.
       if (!level || level < coreLevel) continue;
       for (const i of pixels) claimed[i] = 1;
-      const region = measure(field, pixels, decodeDbz(codes.at(-1)!), level);
+      const region = measure(field, pixels, { maxDbz: decodeDbz(codes.at(-1)!), coreDbz, level });
       if (region) regions.push(region);
     }
   }

@@ -3,7 +3,7 @@ import KDBush from 'kdbush';
 
 import { GRID } from '../radar/grid.ts';
 import type { Ancestor } from './ancestry.ts';
-import { speedAt, type Motion } from './motionField.ts';
+import { speedAt, type Motion, type Velocity } from './motionField.ts';
 import type { Region } from './regions.ts';
 import type { Tracked } from './trackerState.ts';
 
@@ -17,6 +17,11 @@ const NEAR_PX = 6;
 const HALVING_DB = 5;
 const SIGHTINGS_KEPT = 4;
 
+export interface MovingRegion extends Region, Velocity {
+  /** It stays where it is, whatever the motion around it. */
+  standing: boolean;
+}
+
 interface Link {
   old: Tracked;
   region: number;
@@ -26,7 +31,7 @@ interface Link {
 
 function linksOf(
   known: readonly Tracked[],
-  regions: readonly Region[],
+  regions: readonly MovingRegion[],
   motion: Motion,
   timeMs: number,
 ): Link[] {
@@ -52,16 +57,23 @@ function linksOf(
         : [east * minutes, south * minutes];
     const shift = Math.round(shiftY) * GRID.width + Math.round(shiftX);
     const shared = new Map<number, number>();
+    const share = (region: number): unknown => shared.set(region, (shared.get(region) ?? 0) + 1);
     for (const i of old.pixels) {
-      const region = owner[i + shift] ?? -1;
-      if (region >= 0) shared.set(region, (shared.get(region) ?? 0) + 1);
+      const [moved, stayed] = [owner[i + shift] ?? -1, owner[i]!];
+      if (moved >= 0 && !regions[moved]!.standing) share(moved);
+      if (stayed >= 0 && regions[stayed]!.standing) share(stayed);
     }
-    const [col, row] = [old.col + shiftX, old.row + shiftY];
-    const near = centres.within(col, row, NEAR_PX).map((region) => ({
-      old,
-      region,
-      score: -1 - Math.hypot(regions[region]!.col - col, regions[region]!.row - row),
-    }));
+    const nearTo = (col: number, row: number, px: number, best: number): Link[] =>
+      centres.within(col, row, px).map((region) => ({
+        old,
+        region,
+        score: best - Math.hypot(regions[region]!.col - col, regions[region]!.row - row),
+      }));
+    const near = [
+      ...nearTo(old.col + shiftX, old.row + shiftY, NEAR_PX, -1),
+      // The last resort is that it has stalled, which the motion takes a few frames to learn.
+      ...nearTo(old.col, old.row, NEAR_PX / 2, -1 - NEAR_PX),
+    ];
     const overlapping = [...shared]
       .filter(
         ([region, count]) =>
@@ -89,20 +101,13 @@ function ancestorsOf(id: string, parents: readonly Tracked[], timeMs: number): A
   return [...untilMs].map(([cellId, until]) => ({ cellId, untilMs: until }));
 }
 
-function meanSpeed(component: Float32Array, pixels: readonly number[]): number {
-  let sum = 0;
-  for (const i of pixels)
-    sum += speedAt(component, (i % GRID.width) + 0.5, Math.floor(i / GRID.width) + 0.5);
-  return sum / pixels.length;
-}
-
 /**
  * Names each region after the cell that it continues. In a split the main part keeps the id, and in
  * a merge the main parent's; the others become ancestors. `missing` are still being looked for.
  */
 export function follow(
   previous: readonly Tracked[],
-  regions: readonly Region[],
+  regions: readonly MovingRegion[],
   motion: Motion,
   timeMs: number,
 ): { seen: Tracked[]; missing: Tracked[] } {
@@ -124,21 +129,23 @@ export function follow(
     if (free || score > 0) parents[region]!.push(old);
   }
 
-  const seen = regions.map(({ pixels, col, row, maxDbz, areaKm2, level }, index): Tracked => {
-    const old = continues.get(index);
-    const id = old?.id ?? `${(timeMs / SLOT_MS).toString(36)}-${index.toString(36)}`;
-    return {
-      id,
-      sightings: [...(old?.sightings ?? []), { timeMs, maxDbz, areaKm2, level }].slice(
-        -SIGHTINGS_KEPT,
-      ),
-      pixels,
-      col,
-      row,
-      east: meanSpeed(motion.east, pixels),
-      south: meanSpeed(motion.south, pixels),
-      ancestors: ancestorsOf(id, parents[index]!, timeMs),
-    };
-  });
+  const seen = regions.map(
+    ({ pixels, col, row, east, south, maxDbz, areaKm2, level }, index): Tracked => {
+      const old = continues.get(index);
+      const id = old?.id ?? `${(timeMs / SLOT_MS).toString(36)}-${index.toString(36)}`;
+      return {
+        id,
+        sightings: [...(old?.sightings ?? []), { timeMs, maxDbz, areaKm2, level }].slice(
+          -SIGHTINGS_KEPT,
+        ),
+        pixels,
+        col,
+        row,
+        east,
+        south,
+        ancestors: ancestorsOf(id, parents[index]!, timeMs),
+      };
+    },
+  );
   return { seen, missing: known.filter((old) => !continued.has(old)) };
 }

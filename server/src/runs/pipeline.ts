@@ -1,12 +1,19 @@
 import { promisify } from 'node:util';
 import { constants, deflate } from 'node:zlib';
 
-import { cellsReplySchema, FRAME_TILE, HOUR_MS, SLOT_MS, type FeedMode } from '@storm-alert/domain';
+import {
+  cellsReplySchema,
+  FRAME_TILE,
+  HOUR_MS,
+  SLOT_MS,
+  type FeedMode,
+  type StormCell,
+} from '@storm-alert/domain';
 
 import type { Log } from '../log.ts';
 import { extrapolate } from '../nowcast/extrapolate.ts';
-import { analyse, type Analysis } from '../nowcast/nowcast.ts';
-import { retrack } from '../nowcast/retrack.ts';
+import { analyseAll, type Analysis } from '../nowcast/nowcast.ts';
+import { reanalyse, spotOf, type Announced } from '../nowcast/reanalyse.ts';
 import { storedTrackerSchema, type TrackerState } from '../nowcast/trackerState.ts';
 import type { Observation } from '../radar/field.ts';
 import { unobservedOf } from '../radar/unobserved.ts';
@@ -14,7 +21,6 @@ import { renderTile } from '../tiles/renderTile.ts';
 import {
   jsonOf,
   keyOf,
-  latestOf,
   partsOf,
   type FrameRecord,
   type ObservedRecord,
@@ -24,6 +30,12 @@ import {
 import { observationsOf, readJson, type Stored } from './stored.ts';
 
 const byTime = (a: { timeMs: number }, b: { timeMs: number }): number => a.timeMs - b.timeMs;
+
+interface Analysed {
+  /** Those that are new or revised, by the frame's place in the history. */
+  cells: Map<number, StormCell[]>;
+  newest: Analysis;
+}
 
 /** Turns observations into runs, carrying on from a stored one if there is one. */
 export class Pipeline {
@@ -53,8 +65,7 @@ export class Pipeline {
       return undefined;
     }
     rebuilding('tracker state');
-    const { cells } = cellsReplySchema.parse(jsonOf(parts.get(latestOf(run).cells)!));
-    this.tracker = retrack(history, { cells, ancestry: run.ancestry });
+    this.tracker = reanalyse(history, this.announced()).newest.tracker;
     return this.adopt({ ...run, tracker: this.keep(Buffer.from(JSON.stringify(this.tracker))) });
   }
 
@@ -62,7 +73,7 @@ export class Pipeline {
     return this.history.map(({ timeMs }) => timeMs);
   }
 
-  /** The next run, or undefined if the observations add nothing. A published frame never changes. */
+  /** The next run, or undefined if the observations add nothing. A published picture never changes. */
   async add(observations: readonly Observation[]): Promise<Publication | undefined> {
     const publishedMs = Math.max(...this.heldMs);
     const sinceMs = Math.max(publishedMs, ...observations.map(({ timeMs }) => timeMs)) - HOUR_MS;
@@ -74,28 +85,56 @@ export class Pipeline {
       byTime,
     );
 
-    const added: Promise<ObservedRecord>[] = [];
-    let newest: Analysis | undefined;
-    // Frames that fill a gap in the past are followed apart, since the tracker cannot go back.
-    let pastTracker: TrackerState | null = null;
-    for (const observation of fresh) {
-      const past = observation.timeMs < publishedMs;
-      const analysis = analyse(
-        this.history.slice(0, this.history.indexOf(observation) + 1),
-        past ? pastTracker : this.tracker,
-      );
-      if (past) pastTracker = analysis.tracker;
-      else [this.tracker, newest] = [analysis.tracker, analysis];
-      const cells = this.keep(Buffer.from(JSON.stringify({ cells: analysis.cells })));
-      added.push(this.record(observation).then((record) => ({ ...record, cells })));
-    }
+    const first = this.history.indexOf(fresh[0]!);
+    const { cells, newest } =
+      fresh[0]!.timeMs < publishedMs ? this.revise(first) : this.advance(first);
+    this.tracker = newest.tracker;
+    const observed = this.history.map(async (observation, index): Promise<ObservedRecord> => {
+      const known = this.run?.observed.find(({ timeMs }) => timeMs === observation.timeMs);
+      const revised = cells.get(index);
+      return {
+        ...(known ?? (await this.record(observation))),
+        cells: revised ? this.keep(Buffer.from(JSON.stringify({ cells: revised }))) : known!.cells,
+      };
+    });
+    const [ahead, ...records] = await Promise.all([this.forecastFrom(newest), ...observed]);
+    return this.adopt({ ...ahead, version: 1, mode: this.mode, observed: records });
+  }
 
-    const ahead = newest ? await this.forecastFrom(newest) : this.run!;
-    const observed = [
-      ...(this.run?.observed.filter(({ timeMs }) => timeMs >= sinceMs) ?? []),
-      ...(await Promise.all(added)),
-    ];
-    return this.adopt({ ...ahead, version: 1, mode: this.mode, observed: observed.sort(byTime) });
+  /** Follows the cells into the newest frames, which start at `first`. */
+  private advance(first: number): Analysed {
+    const analyses = [...analyseAll(this.history, first, this.tracker)];
+    return {
+      cells: new Map(analyses.map(({ cells }, index) => [first + index, cells])),
+      newest: analyses.at(-1)!,
+    };
+  }
+
+  /**
+   * Follows the cells through the whole hour again, since a frame has come late, at `first`. Earlier
+   * frames were measured with a past that is gone by now, so only their ids change.
+   */
+  private revise(first: number): Analysed {
+    const announced = this.announced();
+    const { cells, newest } = reanalyse(this.history, announced);
+    const revised = cells.map((fresh, index): [number, StormCell[]] => {
+      if (index >= first) return [index, fresh];
+      const before = new Map(
+        announced.cells.get(this.history[index]!.timeMs)!.map((cell) => [spotOf(cell), cell]),
+      );
+      return [index, fresh.map((cell) => ({ ...(before.get(spotOf(cell)) ?? cell), id: cell.id }))];
+    });
+    return { cells: new Map(revised), newest };
+  }
+
+  private announced(): Announced {
+    const { observed, ancestry } = this.run!;
+    const cellsIn = (key: string): StormCell[] =>
+      cellsReplySchema.parse(jsonOf(this.parts.get(key)!)).cells;
+    return {
+      cells: new Map(observed.map(({ timeMs, cells }) => [timeMs, cellsIn(cells)])),
+      ancestry,
+    };
   }
 
   private adopt(run: Run): Publication {

@@ -1,7 +1,6 @@
 import {
   centroidAt,
   haversineKm,
-  MINUTE_MS,
   offsetByKm,
   stormCellSchema,
   courseOf,
@@ -15,42 +14,11 @@ import { noise } from '../../src/feeds/standIn/noise.ts';
 import { paintAround } from '../../src/feeds/standIn/paint.ts';
 import { standInField } from '../../src/feeds/standIn/weather.ts';
 import { extrapolate } from '../../src/nowcast/extrapolate.ts';
-import { analyse } from '../../src/nowcast/nowcast.ts';
-import { storedTrackerSchema } from '../../src/nowcast/trackerState.ts';
 import { decodeDbz, encodeDbz, isEcho, NO_ECHO, UNOBSERVED } from '../../src/radar/field.ts';
 import { colOf, GRID, rowOf } from '../../src/radar/grid.ts';
 import { paintStorms } from '../support/paintStorms.ts';
 import { codeAt } from '../support/radarFiles.ts';
-
-const storm = (eastKm, northKm = 0, more = {}) => ({
-  ...offsetByKm(TURIN, eastKm, northKm),
-  radiusKm: 6,
-  peakDbz: 52,
-  ...more,
-});
-
-/** A storm that reaches `eastKm`, `northKm` at minute 0. */
-function moving(minutes, speedKmh, directionDeg, [eastKm, northKm] = [0, 0], more = {}) {
-  const [km, angle] = [(speedKmh * minutes) / 60, (directionDeg * Math.PI) / 180];
-  return storm(eastKm + km * Math.sin(angle), northKm + km * Math.cos(angle), more);
-}
-
-/** Analyses each frame in turn, with the tracker's state stored and read back in between. */
-function replay(times, skyAt) {
-  const frames = times.map((minutes) => {
-    const sky = skyAt(minutes);
-    return {
-      timeMs: NOON + minutes * MINUTE_MS,
-      field: Array.isArray(sky) ? paintStorms(sky) : sky,
-    };
-  });
-  let tracker = null;
-  return frames.map((frame, index) => {
-    const analysis = analyse(frames.slice(0, index + 1), tracker);
-    tracker = storedTrackerSchema.parse(JSON.parse(JSON.stringify(analysis.tracker)));
-    return { ...analysis, ...frame };
-  });
-}
+import { moving, replay, storm } from './skies.ts';
 
 const cellsIn = (sky) => replay([0], () => sky)[0].cells;
 const idsOf = ({ cells }) => cells.map(({ id }) => id);
@@ -226,6 +194,13 @@ describe('identity', () => {
     );
     expect(idsOf(frames[3])).toEqual(idsOf(frames[0]));
     expect(idsOf(frames[4])).not.toEqual(idsOf(frames[0]));
+  });
+
+  it('survives when a storm stalls', () => {
+    const frames = replay([0, 10, 20, 30, 40], (minutes) => [
+      moving(Math.min(minutes, 30), 70, 90, [0, 0], { radiusKm: 3 }),
+    ]);
+    expect(new Set(frames.flatMap(idsOf)).size).toBe(1);
   });
 
   it('is not passed to a storm elsewhere', () => {
