@@ -1,33 +1,45 @@
-// `npm run verify -- DIR`: forecast scores on a recorded event.
-import { resolve } from 'node:path';
+// `npm run verify -- DIR…`: forecast scores on recorded radar.
+import { parseArgs } from 'node:util';
 
-import { messageOf } from '../log.ts';
-import { readEvent } from '../verify/readEvent.ts';
+import { CHANCE_WEIGHTS } from '@storm-alert/domain';
+
+import { scoreChance } from '../verify/chanceScore.ts';
+import { weightsWithoutEach } from '../verify/crossValidate.ts';
+import { COVERAGE_BOX, MAIN_QUESTION, QUESTIONS, WHOLE_GRID } from '../verify/replay.ts';
 import { reportOf } from '../verify/report.ts';
-import { scoreEvent } from '../verify/score.ts';
+import { addScores, noScores, type Scores } from '../verify/score.ts';
+import { study } from '../verify/study.ts';
+import { pathAsTyped, print, showProgress } from './terminal.ts';
 
-function showProgress(done: number, total: number): void {
-  const step = process.stderr.isTTY || done % 20 === 0 || done === total;
-  if (step)
-    process.stderr.write(
-      `\rScoring… ${Math.round((100 * done) / total)}%${done === total ? '\n' : ''}`,
-    );
+async function verify(): Promise<string> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { box: { type: 'boolean' }, shipped: { type: 'boolean' } },
+  });
+  if (positionals.length === 0)
+    throw new Error('Name folders of radar files: npm run verify -- [--box] [--shipped] DIR…');
+  const scores = new Map<string, Scores>();
+  const episodes = await study(
+    positionals.map(pathAsTyped),
+    values.box ? COVERAGE_BOX : WHOLE_GRID,
+    {
+      log: console,
+      onProgress: showProgress,
+      onReplay: (name, replayed) =>
+        scores.set(name, addScores(scores.get(name) ?? noScores(), replayed)),
+    },
+  );
+  const leftOut = episodes.length > 1 && !values.shipped;
+  const weights = leftOut
+    ? weightsWithoutEach(episodes, (done) => showProgress('Fitting', done, episodes.length))
+    : episodes.map(() => CHANCE_WEIGHTS);
+  const results = episodes.map(({ name, issues }, at) => ({
+    name,
+    scores: scores.get(name)!,
+    chances: QUESTIONS.map((question) => scoreChance(issues, question, weights[at]!)),
+    shipped: scoreChance(issues, MAIN_QUESTION, CHANCE_WEIGHTS),
+  }));
+  return reportOf(results, leftOut);
 }
 
-async function verify(folderArgument: string | undefined): Promise<string> {
-  if (!folderArgument) throw new Error('Name a folder of radar files: npm run verify -- DIR');
-  const folder = resolve(process.env.INIT_CWD ?? '', folderArgument);
-  const frames = await readEvent(folder, console);
-  const scores = scoreEvent(frames, showProgress);
-  if (scores.issues === 0) {
-    throw new Error(
-      `${folder} has ${frames.length} radar frames; scoring needs one with 3 before it and an hour after it.`,
-    );
-  }
-  return reportOf(scores);
-}
-
-await verify(process.argv[2]).then(console.log, (error) => {
-  console.error(messageOf(error));
-  process.exitCode = 1;
-});
+await print(verify());
