@@ -43,6 +43,19 @@ it.each([
     'with its zone',
   ],
   ['--pace without a folder', () => run(['--pace', '1']), 'need --feed with a folder'],
+  ['an archive in a file', () => run(['--archive', aFile()]), 'Cannot use the archive folder'],
+  ['an archive with no name', () => run(['--archive', '']), 'Cannot use the archive folder'],
+  [
+    'an archive in the feed’s folder',
+    (folder = scratchFolder()) => run(['--feed', folder, '--archive', `${folder}/`]),
+    'folders of their own',
+  ],
+  [
+    'a size that may be 1 or 1000',
+    () => run(['--archive', scratchFolder(), '--archive-mb', '1.000']),
+    'in digits alone',
+  ],
+  ['a size with no archive', () => run(['--archive-mb', '5']), 'needs --archive'],
   [
     'a busy port',
     async () => run(['--port', String(await listen(createServer()))]),

@@ -1,4 +1,4 @@
-import { readdir, rename, rm, stat } from 'node:fs/promises';
+import { readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { COVERAGE_BOUNDS, HOUR_MS, INTENSITY_DBZ } from '@storm-alert/domain';
@@ -19,14 +19,15 @@ export interface ArchiveChoice {
 /** Only files with such a name are ever counted or deleted. They sort by time. */
 const OWN_NAME = /^storm-alert_\d{8}T\d{4}Z\.h5$/;
 const DRAFT_NAME = '.storm-alert.h5';
-/** A file takes whole blocks of the disk. */
-const BLOCK_BYTES = 4096;
 const STRONG = encodeDbz(INTENSITY_DBZ[3]);
 const ORIGINS = {
   live: 'A mosaic of live radar, under CC BY-SA 4.0',
   'stand-in': 'Simulated storms',
   replay: 'Recorded radar',
 };
+
+/** A file takes whole blocks of the disk. */
+const onDisk = (bytes: number): number => Math.ceil(bytes / 4096) * 4096;
 
 /** Whether a square of 3 km², in the box around the coverage, has a strong storm's echo. */
 function holdsStorm(field: Field): boolean {
@@ -90,9 +91,10 @@ export class Archive {
     const sizes = (this.sizes ??= await this.measure());
     const name = `storm-alert_${compactTime(observation.timeMs)}Z.h5`;
     if (sizes.has(name)) return;
-    await decoder.run('writeOdim', join(folder, DRAFT_NAME), observation, this.comment);
-    sizes.set(name, await this.sizeOf(DRAFT_NAME));
+    const bytes = await decoder.run('encodeOdim', observation, this.comment);
+    await writeFile(join(folder, DRAFT_NAME), bytes);
     await rename(join(folder, DRAFT_NAME), join(folder, name));
+    sizes.set(name, onDisk(bytes.length));
 
     let total = [...sizes.values()].reduce((sum, size) => sum + size);
     for (const oldest of total > mostBytes ? [...sizes.keys()].sort() : []) {
@@ -106,12 +108,8 @@ export class Archive {
   private async measure(): Promise<Map<string, number>> {
     const sizes = new Map<string, number>();
     for (const name of await readdir(this.choice.folder))
-      if (OWN_NAME.test(name)) sizes.set(name, await this.sizeOf(name));
+      if (OWN_NAME.test(name))
+        sizes.set(name, onDisk((await stat(join(this.choice.folder, name))).size));
     return sizes;
-  }
-
-  private async sizeOf(name: string): Promise<number> {
-    const { size } = await stat(join(this.choice.folder, name));
-    return Math.ceil(size / BLOCK_BYTES) * BLOCK_BYTES;
   }
 }

@@ -1,7 +1,5 @@
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
-import { basename, resolve } from 'node:path';
-import { buffer } from 'node:stream/consumers';
+import { readFile, stat } from 'node:fs/promises';
+import { basename } from 'node:path';
 
 import { slotOf } from '@storm-alert/domain';
 
@@ -25,29 +23,46 @@ export interface RadarFile {
 }
 
 /** Throws an error that names the cause, in words that follow the file's name. */
-export async function openRadarFile(file: string): Promise<RadarFile> {
-  const path = resolve(file);
-  const { size } = await stat(path);
-  if (size === 0) throw new Error('it is empty');
-  if (size > MAX_FILE_BYTES)
-    throw new Error(`it is larger than the limit of ${MAX_FILE_BYTES / 2 ** 20} MB`);
-  const signature = (await buffer(createReadStream(path, { end: 3 }))).toString('latin1');
-  const opened = (exactMs: number, job: 'readOdim' | 'readGeoTiff'): RadarFile => {
-    const timeMs = slotOf(exactMs);
-    return { timeMs, read: async () => ({ timeMs, ...(await decoder.run(job, path)) }) };
-  };
-
-  if (signature === '\x89HDF') return opened(await decoder.run('readOdimTime', path), 'readOdim');
+async function open(name: string, load: () => Promise<Buffer>): Promise<RadarFile> {
+  const bytes = await load();
+  if (bytes.length === 0) throw new Error('it is empty');
+  const signature = bytes.toString('latin1', 0, 4);
+  if (signature === '\x89HDF')
+    return opened(await decoder.run('readOdimTime', bytes), 'readOdim', load);
   if (!['II*\0', 'MM\0*', 'II+\0', 'MM\0+'].includes(signature))
     throw new Error('it is neither ODIM HDF5 nor GeoTIFF');
 
-  const product = OTHER_PRODUCT.exec(basename(path))?.[0];
+  const product = OTHER_PRODUCT.exec(name)?.[0];
   if (product) throw new Error(`its name says that it holds ${product}, not reflectivity`);
-  const namedMs = timeInName(basename(path));
+  const namedMs = timeInName(name);
   if (namedMs === undefined) throw new Error('its name has no UTC time, such as 20250315T1300Z');
-  return opened(namedMs, 'readGeoTiff');
+  return opened(namedMs, 'readGeoTiff', load);
+}
+
+function opened(
+  exactMs: number,
+  job: 'readOdim' | 'readGeoTiff',
+  load: () => Promise<Buffer>,
+): RadarFile {
+  const timeMs = slotOf(exactMs);
+  return { timeMs, read: async () => ({ timeMs, ...(await decoder.run(job, await load())) }) };
+}
+
+export function openRadarFile(path: string): Promise<RadarFile> {
+  return open(basename(path), async () => {
+    const stats = await stat(path);
+    // Reading a pipe or a device might never end.
+    if (!stats.isFile()) throw new Error('it is not a plain file');
+    if (stats.size > MAX_FILE_BYTES)
+      throw new Error(`it is larger than the limit of ${MAX_FILE_BYTES / 2 ** 20} MB`);
+    return readFile(path);
+  });
 }
 
 export async function readRadarFile(path: string): Promise<Scan> {
   return (await openRadarFile(path)).read();
+}
+
+export async function readRadarBytes(name: string, bytes: Buffer): Promise<Scan> {
+  return (await open(name, async () => bytes)).read();
 }

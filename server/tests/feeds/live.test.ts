@@ -1,102 +1,31 @@
 import { execFile } from 'node:child_process';
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 
-import {
-  haversineKm,
-  isInside,
-  KM_PER_DEGREE,
-  kmPerDegreeLon,
-  MINUTE_MS,
-  offsetByKm,
-  slotOf,
-  toIso,
-} from '@storm-alert/domain';
+import { haversineKm, isInside, MINUTE_MS, toIso } from '@storm-alert/domain';
 import { describe, expect, it } from 'vitest';
 
 import { ROOT } from '../../../scripts/expo.ts';
 import { wallClock } from '../../src/clock.ts';
 import { createDownload } from '../../src/feeds/live/download.ts';
-import { watchSources } from '../../src/feeds/live/sources.ts';
-import { stormDbz } from '../../src/feeds/standIn/paint.ts';
-import { encodeDbz, NO_ECHO } from '../../src/radar/field.ts';
-import { readSettings } from '../../src/settings.ts';
 import { serveAgencies } from '../support/agencies.ts';
 import { deviceWith, getJson } from '../support/client.ts';
 import { serveHere, START_MS } from '../support/inProcess.ts';
+import {
+  at,
+  down,
+  LOOPS,
+  meteoHubStation,
+  SITES,
+  stormAt,
+  watching,
+  weatherOn,
+} from '../support/liveWeather.ts';
 import { manualClock } from '../support/manualClock.ts';
 import { paintStorms } from '../support/paintStorms.ts';
-import { geoTiffOf, writeVolume } from '../support/radarFiles.ts';
+import { geoTiffOf } from '../support/radarFiles.ts';
 import { hasRealRadar, REAL_RADAR } from '../support/realRadar.ts';
-import { recordingLog, scratchFolder } from '../support/scratch.ts';
 
-const SITES = { bric: { lat: 45.0342, lon: 7.7327 }, sett: { lat: 44.245, lon: 8.1978 } };
 const TOULON = { lat: 43.124, lon: 5.928 };
-/** Four radars, two station services, and the clock that finds slots overdue. */
-const LOOPS = 7;
-
-const at = (minutes) => START_MS + minutes * MINUTE_MS;
-const stormAt = (timeMs) => ({
-  ...offsetByKm({ lat: 44.7, lon: 7.7 }, (24 * (timeMs - START_MS)) / 3_600_000, 0),
-  radiusKm: 6,
-  peakDbz: 52,
-});
-
-const meteoHubStation = (name, point, values) => ({
-  stat: { ...point, net: 'dpcn-piemonte', details: [{ var: 'B01019', val: name }] },
-  prod: [
-    {
-      var: 'B12101',
-      lev: '103,2000,0,0',
-      trange: '254,0,0',
-      val: values.map(([timeMs, val, rel = 1]) => ({ val, rel, ref: toIso(timeMs).slice(0, 19) })),
-    },
-  ],
-});
-
-const esohStation = (timeMs) => ({
-  'metocean:wigosId': 'nice',
-  domain: {
-    axes: {
-      x: { values: [7.21] },
-      y: { values: [43.65] },
-      t: { values: [toIso(timeMs - 3_600_000), toIso(timeMs)] },
-    },
-  },
-  ranges: {
-    'air_temperature:2.0:minimum:PT1H': { values: [9, 9] },
-    'air_temperature:0.1:point:PT0S': { values: [8, 8] },
-    'air_temperature:2.0:point:PT0S': { values: [20, 26.44] },
-  },
-});
-
-/** One storm, seen by every radar. The national composite does not reach Toulon. */
-function weatherOn(clock) {
-  const folder = scratchFolder();
-  return {
-    dpc: (timeMs) => geoTiffOf(paintStorms([stormAt(timeMs)]), [6.6, 43.3, 10.8, 46.8]),
-    opera: (timeMs) => geoTiffOf(paintStorms([stormAt(timeMs)])),
-    async volume(radar, timeMs) {
-      const [storm, site] = [stormAt(timeMs), SITES[radar]];
-      const [x, y] = [
-        (storm.lon - site.lon) * kmPerDegreeLon(storm.lat),
-        (storm.lat - site.lat) * KM_PER_DEGREE,
-      ];
-      const codeOf = (dbz) => (dbz < 10 ? NO_ECHO : encodeDbz(dbz));
-      return readFileSync(
-        await writeVolume(join(folder, `${radar}.h5`), timeMs + 2000, site, (east, north) =>
-          codeOf(stormDbz(storm, Math.hypot(east - x, north - y))),
-        ),
-      );
-    },
-    meteoHub: () => ({
-      data: [meteoHubStation('Torino', SITES.bric, [[slotOf(clock.now()), 296.55]])],
-    }),
-    esoh: () => ({ coverages: [esohStation(slotOf(clock.now()))] }),
-  };
-}
-
-const down = (response) => response.writeHead(503).end();
 
 it(
   'serves an hour of live radar through an outage of each feed',
@@ -221,24 +150,6 @@ it('never mixes invented storms with live ones in one database', async () => {
   );
 });
 
-async function watching(nowMs, changes = () => ({}), settings = {}) {
-  const clock = { now: () => nowMs };
-  const weather = weatherOn(clock);
-  const agencies = await serveAgencies(clock, Object.assign(weather, changes({ ...weather })));
-  const context = {
-    settings: readSettings({ ...agencies.env, ...settings }),
-    log: recordingLog(),
-    clock,
-  };
-  return {
-    ...watchSources(context),
-    ...agencies,
-    ...context,
-    weather,
-    advance: (minutes) => (nowMs += minutes * MINUTE_MS),
-  };
-}
-
 describe('the national composite', () => {
   it.each([
     ['half a file', (good) => good(at(5)).subarray(0, 50_000), 'truncated'],
@@ -320,6 +231,16 @@ it('keeps each nearby station’s newest plausible reading', async () => {
     { name: 'Torino', tempC: 23.4, observedAt: toIso(at(0)) },
     { name: 'Nice', tempC: 26.4, observedAt: toIso(at(5)) },
   ]);
+});
+
+it('reads E-SOH’s single result, and asks only for our stations’ names', async () => {
+  const { stations, requests } = await watching(at(8), ({ esoh }) => ({
+    esoh: () => esoh().coverages[0],
+  }));
+  await stations[1].poll();
+  expect(stations[1].readings).toMatchObject([{ name: 'Nice', tempC: 26.4 }]);
+  const box = requests.at(-1).url.searchParams.get('bbox').split(',').map(Number);
+  expect(box).toEqual([5.5, 42.8, 10.7, 46.7].map((degrees) => expect.closeTo(degrees, 0)));
 });
 
 describe.skipIf(!hasRealRadar)('with recorded replies (needs ../shared/radar)', () => {

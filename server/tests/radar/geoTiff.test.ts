@@ -5,11 +5,12 @@ import { describe, expect, it } from 'vitest';
 
 import { UNOBSERVED } from '../../src/radar/field.ts';
 import { unpackLzw } from '../../src/radar/formats/lzw.ts';
-import { DRY, expectOneStorm, readBytes, stormTiff } from '../support/oneStorm.ts';
+import { readRadarBytes } from '../../src/radar/readRadarFile.ts';
+import { DRY, expectOneStorm, stormTiff } from '../support/oneStorm.ts';
 import { codeAt } from '../support/radarFiles.ts';
 import { packLzw, tiedAt, transformed, withNoData } from '../support/tiffFiles.ts';
 
-const read = (options) => readBytes('20260711T1200Z.tif', stormTiff(options));
+const read = (options) => readRadarBytes('20260711T1200Z.tif', stormTiff(options));
 const UTM_32 = '+proj=utm +zone=32 +datum=WGS84';
 
 describe.each([false, true])('with bigEndian %s', (bigEndian) => {

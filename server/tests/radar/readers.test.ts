@@ -10,8 +10,7 @@ import { encodeDbz, NO_ECHO, UNOBSERVED } from '../../src/radar/field.ts';
 import { placementOf } from '../../src/radar/formats/placement.ts';
 import { GRID } from '../../src/radar/grid.ts';
 import { MAX_FILE_BYTES } from '../../src/radar/limits.ts';
-import { readRadarFile } from '../../src/radar/readRadarFile.ts';
-import { readBytes } from '../support/oneStorm.ts';
+import { readRadarBytes, readRadarFile } from '../../src/radar/readRadarFile.ts';
 import { paintStorms } from '../support/paintStorms.ts';
 import { codeAt, geoTiffOf, writeFieldFrame, writeVolume } from '../support/radarFiles.ts';
 import { scratchFolder } from '../support/scratch.ts';
@@ -40,7 +39,7 @@ it('shows no clear sky where a composite has one value for no echo and no data',
 it('leaves ground beyond a GeoTIFF, and its missing pixels, not observed', async () => {
   const box = [7, 44, 9, 46];
   const codes = async (code) => {
-    const { field } = await readBytes(TIFF_NAME, geoTiffOf(flat(code), box));
+    const { field } = await readRadarBytes(TIFF_NAME, geoTiffOf(flat(code), box));
     return [TURIN, { lat: 43.7, lon: 7.26 }].map((point) => codeAt(field, point));
   };
   expect(await codes(NO_ECHO)).toEqual([NO_ECHO, UNOBSERVED]);
@@ -65,16 +64,20 @@ it('places a volume’s strongest sweep around its site', async () => {
 describe('names the cause for', () => {
   const odim = (options) => writeFieldFrame(scratchFolder(), NOON, FIELD, options);
   it.each([
-    ['an empty file', () => readBytes('a.h5', ''), 'empty'],
-    ['a web page', () => readBytes('a.h5', '<html></html>'), 'neither ODIM HDF5 nor GeoTIFF'],
+    ['an empty file', () => readRadarBytes('a.h5', Buffer.alloc(0)), 'empty'],
+    [
+      'a web page',
+      () => readRadarBytes('a.h5', Buffer.from('<html></html>')),
+      'neither ODIM HDF5 nor GeoTIFF',
+    ],
     [
       'half an HDF5 file',
-      async () => readBytes('a.h5', readFileSync(await odim()).subarray(0, 9000)),
+      async () => readRadarBytes('a.h5', readFileSync(await odim()).subarray(0, 9000)),
       'truncated',
     ],
     [
       'half a GeoTIFF',
-      () => readBytes(TIFF_NAME, geoTiffOf(FIELD).subarray(0, 200_000)),
+      () => readRadarBytes(TIFF_NAME, geoTiffOf(FIELD).subarray(0, 200_000)),
       'truncated',
     ],
     [
@@ -84,15 +87,15 @@ describe('names the cause for', () => {
     ],
     [
       'another product’s GeoTIFF',
-      () => readBytes('SRI_20260711T1200Z.tif', geoTiffOf(FIELD)),
+      () => readRadarBytes('SRI_20260711T1200Z.tif', geoTiffOf(FIELD)),
       'SRI, not reflectivity',
     ],
     [
       'a grid elsewhere',
-      () => readBytes(TIFF_NAME, geoTiffOf(FIELD, [20, 44, 22, 46])),
+      () => readRadarBytes(TIFF_NAME, geoTiffOf(FIELD, [20, 44, 22, 46])),
       'misses the area',
     ],
-    ['a GeoTIFF with no time', () => readBytes('radar.tif', geoTiffOf(FIELD)), 'no UTC time'],
+    ['a GeoTIFF with no time', () => readRadarBytes('radar.tif', geoTiffOf(FIELD)), 'no UTC time'],
   ])('%s', (_, read, cause) => expect(read()).rejects.toThrow(cause));
 
   it('too many bytes or pixels', async () => {

@@ -7,8 +7,8 @@ import { decodeDbz, isEcho, NO_ECHO, UNOBSERVED } from '../../src/radar/field.ts
 import { withOdimFile } from '../../src/radar/formats/odimFile.ts';
 import { columnAt, readVolume } from '../../src/radar/formats/odimVolume.ts';
 import { GRID, latOf, lonOf } from '../../src/radar/grid.ts';
-import { readRadarFile } from '../../src/radar/readRadarFile.ts';
-import { expectOneStorm, readBytes } from '../support/oneStorm.ts';
+import { readRadarBytes, readRadarFile } from '../../src/radar/readRadarFile.ts';
+import { expectOneStorm } from '../support/oneStorm.ts';
 import { codeAt } from '../support/radarFiles.ts';
 import { hasRealRadar, REAL_RADAR } from '../support/realRadar.ts';
 
@@ -92,7 +92,9 @@ describe.skipIf(!hasRealRadar)('recorded radar (needs ../shared/radar)', () => {
   it('refuses files that unpack without end', async () => {
     const flipped = readFileSync(`${REAL_RADAR}/formats/dpc_vmi_2026layout_20250315T1300Z.tif`);
     flipped[26883] ^= 1 << 4;
-    await expect(readBytes('20250315T1300Z.tif', flipped)).rejects.toThrow('pixels are damaged');
+    await expect(readRadarBytes('20250315T1300Z.tif', flipped)).rejects.toThrow(
+      'pixels are damaged',
+    );
     await expect(read('faults/overlong_strips_20260711T1405Z.tif')).rejects.toThrow(
       'pixels are damaged',
     );
@@ -109,7 +111,7 @@ describe.skipIf(!hasRealRadar)('recorded radar (needs ../shared/radar)', () => {
     'turns %s into the listed column maximum',
     async (name) => {
       const { maxDbz, thresholdDbz, totalAreaKm2, largestAreas } = expected().volumes[name];
-      const volume = await withOdimFile(`${REAL_RADAR}/formats/${name}`, readVolume);
+      const volume = await withOdimFile(readFileSync(`${REAL_RADAR}/formats/${name}`), readVolume);
       const around = (centre, reachKm) => {
         const steps = Array.from({ length: 2 * reachKm + 1 }, (_, i) => i - reachKm);
         return steps

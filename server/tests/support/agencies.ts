@@ -17,7 +17,8 @@ export const DELAY_MS = { dpc: 7.5 * MINUTE_MS, opera: 4 * MINUTE_MS, arpa: 3 * 
 export async function serveAgencies(clock, data) {
   const faults = {};
   const requests = [];
-  const newest = (service) => slotOf(clock.now() - DELAY_MS[service]);
+  const delaysMs = { ...DELAY_MS };
+  const newest = (service) => slotOf(clock.now() - delaysMs[service]);
 
   async function answer(request, service, url) {
     if (url.pathname === '/dpc/findLastProductByType')
@@ -27,7 +28,7 @@ export async function serveAgencies(clock, data) {
       };
     if (url.pathname === '/dpc/downloadProduct') {
       const { productDate } = JSON.parse(await text(request));
-      if (!data.dpc(productDate)) return 500;
+      if (productDate > newest('dpc') || !data.dpc(productDate)) return 500;
       const [year, month, day, hour, minute] = toIso(productDate).split(/\D/);
       const key = `VMI/${day}-${month}-${year}-${hour}-${minute}.tif`;
       return {
@@ -81,5 +82,5 @@ export async function serveAgencies(clock, data) {
     if (typeof reply === 'number') response.writeHead(reply).end();
     else response.end(Buffer.isBuffer(reply) ? reply : JSON.stringify(reply));
   });
-  return { env: feedsAt(`http://127.0.0.1:${await listen(server)}`), faults, requests };
+  return { env: feedsAt(`http://127.0.0.1:${await listen(server)}`), faults, delaysMs, requests };
 }

@@ -1,5 +1,4 @@
 // Radar files in any layout, all showing one storm.
-import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { haversineKm } from '@storm-alert/domain';
@@ -32,11 +31,6 @@ export function expectOneStorm({ field }, withinKm = 0.3) {
   expect(haversineKm(centre, STORM)).toBeLessThan(withinKm);
   expect(echoes.length).toBeCloseTo(104, -1.5);
   expect(codeAt(field, DRY)).toBe(NO_ECHO);
-}
-
-export function readBytes(name, bytes, folder = scratchFolder()) {
-  writeFileSync(join(folder, name), bytes);
-  return readRadarFile(join(folder, name));
 }
 
 export const writeGroups = (object, groups) =>

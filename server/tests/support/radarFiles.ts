@@ -1,4 +1,4 @@
-import { renameSync } from 'node:fs';
+import { renameSync, writeFileSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 
 import { writeArrayBuffer } from 'geotiff';
@@ -9,7 +9,7 @@ import {
   FIELD_WHAT,
   GRID_WHERE,
   odimStamp,
-  writeOdimTree,
+  encodeOdim,
 } from '../../src/radar/formats/odimWriter.ts';
 import { colOf, GRID, rowOf } from '../../src/radar/grid.ts';
 import { paintStorms } from './paintStorms.ts';
@@ -20,7 +20,10 @@ export const codeAt = (field, { lat, lon }) =>
 /** Writes groups of attributes and arrays under a hidden name, then renames the file into place. */
 export async function writeOdim(path, timeMs, object, groups) {
   const draft = join(dirname(path), `.${basename(path)}`);
-  await writeOdimTree(draft, { ...groups, what: { object, ...odimStamp(timeMs), ...groups.what } });
+  writeFileSync(
+    draft,
+    await encodeOdim({ ...groups, what: { object, ...odimStamp(timeMs), ...groups.what } }),
+  );
   renameSync(draft, path);
   return path;
 }

@@ -1,4 +1,4 @@
-import { slotOf } from '@storm-alert/domain';
+import { SLOT_MS, slotOf } from '@storm-alert/domain';
 import { z } from 'zod';
 
 import { timeInName } from '../../radar/stamp.ts';
@@ -16,14 +16,25 @@ export function dpcSource(settings: Settings, download: Download): RadarSource {
   const base = settings.STORM_ALERT_DPC_URL;
   const headers = { origin: settings.STORM_ALERT_DPC_ORIGIN };
 
-  async function fetchFrame(productDate: number): Promise<Buffer | null> {
-    const reply = await download(`${base}/downloadProduct`, {
+  const askFor = (productDate: number): Promise<Buffer | null> =>
+    download(`${base}/downloadProduct`, {
       method: 'POST',
       headers: { ...headers, 'content-type': 'application/json' },
       body: JSON.stringify({ productType: 'VMI', productDate }),
       // This service answers 500 for a frame that it does not have.
       absent: [500],
     });
+
+  /** If the latest is dated ahead, it is a stray that must not hide the rest, or our clock is behind. */
+  async function slotsFor(latestMs: number, nowMs: number): Promise<number[]> {
+    if (latestMs <= nowMs) return slotsBackFrom(latestMs);
+    const isStray = !(await askFor(latestMs - SLOT_MS));
+    // By a clock that is behind, old frames would pass for new.
+    return [latestMs, ...(isStray ? slotsBackFrom(slotOf(nowMs)) : [])];
+  }
+
+  async function fetchFrame(productDate: number): Promise<Buffer | null> {
+    const reply = await askFor(productDate);
     if (!reply) return null;
     const { key, url } = jsonIn(reply, linkSchema);
     if (timeInName(key) !== productDate)
@@ -39,10 +50,8 @@ export function dpcSource(settings: Settings, download: Download): RadarSource {
         await download(`${base}/findLastProductByType?type=VMI`, { headers }),
         latestSchema,
       );
-      const latestMs = slotOf(lastProducts[0]!.time);
-      // A latest frame that is dated ahead must not hide the real ones.
-      const slots = new Set([latestMs, ...slotsBackFrom(Math.min(latestMs, slotOf(nowMs)))]);
-      return [...slots].map((slotMs) => ({
+      const slots = await slotsFor(slotOf(lastProducts[0]!.time), nowMs);
+      return slots.map((slotMs) => ({
         name: `VMI_${compactTime(slotMs)}.tif`,
         slotMs,
         fetch: () => fetchFrame(slotMs),

@@ -1,10 +1,4 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import { HORIZON_SLOTS, SLOT_MS } from '@storm-alert/domain';
-
-import { readRadarFile, type Scan } from '../../radar/readRadarFile.ts';
 
 export interface RemoteFrame {
   /** Unique within its source, and fit for a log line. */
@@ -25,17 +19,6 @@ export interface RadarSource {
 
 export function slotsBackFrom(newestMs: number, extra = 0): number[] {
   return Array.from({ length: HORIZON_SLOTS + 1 + extra }, (_, back) => newestMs - back * SLOT_MS);
-}
-
-/** The HDF5 library reads only from a path, so every download takes the same way as a folder's file. */
-export async function readDownloaded(name: string, bytes: Buffer): Promise<Scan> {
-  const folder = await mkdtemp(join(tmpdir(), 'storm-alert-'));
-  try {
-    await writeFile(join(folder, name), bytes);
-    return await readRadarFile(join(folder, name));
-  } finally {
-    await rm(folder, { recursive: true });
-  }
 }
 
 /** Such as 20250315T1300. */

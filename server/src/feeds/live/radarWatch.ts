@@ -4,10 +4,10 @@ import { HOUR_MS, MINUTE_MS, SLOT_MS, toIso } from '@storm-alert/domain';
 
 import { messageOf } from '../../log.ts';
 import { isEcho, type Field, type Picture } from '../../radar/field.ts';
-import type { Scan } from '../../radar/readRadarFile.ts';
+import { readRadarBytes, type Scan } from '../../radar/readRadarFile.ts';
 import type { FeedContext } from '../feed.ts';
 import type { LiveClock } from './liveClock.ts';
-import { readDownloaded, type RadarSource, type RemoteFrame } from './radarSource.ts';
+import type { RadarSource, RemoteFrame } from './radarSource.ts';
 import { SourceHealth } from './sourceHealth.ts';
 
 export const POLL_MS = 30_000;
@@ -27,9 +27,8 @@ const isSameRain = (a: Field, b: Field): boolean => Buffer.compare(a, b) === 0 &
 interface Tries {
   taken: boolean;
   missing: number;
-  refused: number;
-  /** The hash of the bytes that were last refused, which are never decoded again. */
-  refusedHash?: string;
+  /** The hash of each refused file. The same bytes are never decoded again. */
+  refused: string[];
   /** The time in a file that was dated ahead. It is asked for again when that time comes. */
   datedMs?: number;
   reported?: boolean;
@@ -68,7 +67,7 @@ export class RadarWatch {
   /** Whether the frame of this slot, which it lacks, may still come. */
   expects(slotMs: number): boolean {
     const tries = this.tries.get(slotMs);
-    if (this.failures > 1 || tries?.refused) return false;
+    if (this.failures > 1 || tries?.refused.length) return false;
     return tries ? this.isWanted(tries) : slotMs > this.newestMs;
   }
 
@@ -87,7 +86,7 @@ export class RadarWatch {
   }
 
   private isWanted({ taken, missing, refused, datedMs = 0 }: Tries): boolean {
-    const isSpent = missing >= MOST_TRIES.missing || refused >= MOST_TRIES.refused;
+    const isSpent = missing >= MOST_TRIES.missing || refused.length >= MOST_TRIES.refused;
     return !taken && !isSpent && !this.context.clock.isFuture(datedMs);
   }
 
@@ -98,13 +97,12 @@ export class RadarWatch {
     const keptFromMs = Math.min(clock.now() - 1.5 * HOUR_MS, this.newestMs);
     for (const timeMs of this.pictures.keys())
       if (timeMs < keptFromMs) this.pictures.delete(timeMs);
-    const isAhead = ({ slotMs }: RemoteFrame): number => Number(clock.isFuture(slotMs));
-    const frames = (await this.source.list(clock.now())).sort(
-      (a, b) => isAhead(a) - isAhead(b) || b.slotMs - a.slotMs,
-    );
-    const untried = { taken: false, missing: 0, refused: 0 };
+    const frames = (await this.source.list(clock.now())).sort((a, b) => b.slotMs - a.slotMs);
     this.tries = new Map(
-      frames.map(({ slotMs }) => [slotMs, this.tries.get(slotMs) ?? { ...untried }]),
+      frames.map(({ slotMs }) => [
+        slotMs,
+        this.tries.get(slotMs) ?? { taken: false, missing: 0, refused: [] },
+      ]),
     );
 
     const enough = this.pictures.size + most;
@@ -113,7 +111,7 @@ export class RadarWatch {
       if (this.pictures.size >= enough || failedInARow >= MOST_FAILED_DOWNLOADS) break;
       const tries = this.tries.get(frame.slotMs)!;
       if (!this.isWanted(tries)) continue;
-      const isNews = frame.slotMs > this.newestMs && !isAhead(frame);
+      const isNews = frame.slotMs > this.newestMs && !clock.isFuture(frame.slotMs);
       let bytes: Buffer | null | undefined;
       try {
         // The newest frames are asked for until they come.
@@ -137,19 +135,22 @@ export class RadarWatch {
   }
 
   private async take({ name }: RemoteFrame, bytes: Buffer, tries: Tries): Promise<void> {
-    const { clock } = this.context;
     const digest = hash('sha1', bytes);
-    tries.refused++;
-    if (digest === tries.refusedHash) return;
-    tries.refusedHash = digest;
-    const scan = await readDownloaded(name, bytes);
-    if (!clock.admits(this.source.service, scan.timeMs)) {
-      Object.assign(tries, { refused: 0, refusedHash: undefined, datedMs: scan.timeMs });
-      throw new Error(`it is dated in the future, ${toIso(scan.timeMs)}`);
+    try {
+      if (tries.refused.includes(digest)) throw new Error('it is unchanged');
+      const scan = await readRadarBytes(name, bytes);
+      if (this.context.clock.admits(this.source.service, scan.timeMs)) {
+        // One scan can have two names.
+        if (!this.pictures.has(scan.timeMs)) this.hold(scan);
+        tries.taken = true;
+        return;
+      }
+      tries.datedMs = scan.timeMs;
+    } catch (error) {
+      tries.refused.push(digest);
+      throw error;
     }
-    // One scan can have two names.
-    if (!this.pictures.has(scan.timeMs)) this.hold(scan);
-    tries.taken = true;
+    throw new Error(`it is dated in the future, ${toIso(tries.datedMs)}`);
   }
 
   private hold(scan: Scan): void {

@@ -10,24 +10,35 @@ import type { Reply, Request } from './decoderMain.ts';
 
 interface Running {
   child: ChildProcess;
-  /** Resolves, to the cause, when the process has gone. */
-  ended: Promise<string>;
+  /** Resolves when the process has gone: to what its guard says, if that ended it. */
+  ended: Promise<{ byGuard: boolean; cause: string }>;
 }
 
 function start(limits: DecoderLimits): Running {
   const child = startProcess('radar/decoder/decoderMain.ts', {
-    // Without a small nursery V8 lets garbage pile up in proportion to the machine's memory.
-    execArgv: ['--max-semi-space-size=1'],
-    env: { LIMITS: JSON.stringify(limits) },
+    // Left alone, V8 and glibc let garbage pile up in proportion to the machine's memory.
+    execArgv: ['--max-semi-space-size=1', '--max-old-space-size=128'],
+    env: {
+      LIMITS: JSON.stringify(limits),
+      MALLOC_ARENA_MAX: '1',
+      MALLOC_MMAP_THRESHOLD_: '131072',
+    },
     stdio: ['ignore', 'ignore', 'ignore', 'pipe', 'ipc'],
     serialization: 'advanced',
   });
   let lastWords = '';
   child.stdio[3]?.on('data', (chunk) => (lastWords += chunk));
-  const ended = new Promise<string>((resolve) => {
-    child.on('error', ({ message }) => resolve(`its decoder could not run (${message})`));
+  const ended: Running['ended'] = new Promise((resolve) => {
+    const end = (cause: string): void =>
+      resolve({ byGuard: lastWords !== '', cause: lastWords || cause });
+    child.on('error', ({ message }) => end(`its decoder could not run (${message})`));
     child.on('close', (code, signal) =>
-      resolve(lastWords || `it ended its decoder (${signal ?? code})`),
+      // That is how V8 ends when its heap is full.
+      end(
+        signal === 'SIGABRT'
+          ? 'it needs more than the decoder’s heap'
+          : `it ended its decoder (${signal ?? code})`,
+      ),
     );
   });
   return { child, ended };
@@ -77,21 +88,28 @@ export class Decoder {
     ...args: Parameters<Jobs[Name]>
   ): Promise<Awaited<ReturnType<Jobs[Name]>>> {
     return this.inTurn(async () => {
-      const { child, ended } = this.warm();
-      hold(child, true);
-      child.send({ name, args } satisfies Request, () => undefined);
-      const reply = await replyOf(child);
-      if (!reply) throw new Error(await ended);
-      hold(child, false);
-      if (reply.spent) this.replace(child);
+      const reply = await this.ask({ name, args });
       if ('fault' in reply) throw new Error(reply.fault);
       return reply.result as never;
     });
   }
 
-  private replace(child: ChildProcess): void {
-    child.kill('SIGKILL');
-    this.running = undefined;
-    this.warm();
+  private async ask(request: Request, isRepeat = false): Promise<Reply> {
+    const { child, ended } = this.warm();
+    hold(child, true);
+    child.send(request, () => undefined);
+    const reply = await replyOf(child);
+    if (!reply) {
+      const { byGuard, cause } = await ended;
+      // Something else may have killed it, and the file be sound.
+      return byGuard || isRepeat ? { fault: cause, spent: true } : this.ask(request, true);
+    }
+    hold(child, false);
+    if (reply.spent) {
+      child.kill('SIGKILL');
+      this.running = undefined;
+      this.warm();
+    }
+    return reply;
   }
 }

@@ -1,4 +1,4 @@
-import h5wasm, { Group, type File } from 'h5wasm/node';
+import h5wasm, { Group, type File } from 'h5wasm';
 
 import { timeInName } from '../stamp.ts';
 
@@ -51,12 +51,21 @@ export class OdimNode {
 
 type AttributePath = `${'what' | 'where' | 'how'}/${string}`;
 
-export async function withOdimFile<T>(path: string, read: (root: OdimNode) => T): Promise<T> {
+/** The library's files are all in its own memory, so no file can refer it to one on the disk. */
+export const IN_MEMORY = '/radar.h5';
+
+export async function hdf5Memory(): Promise<Awaited<typeof h5wasm.ready>['FS']> {
+  const library = await h5wasm.ready;
   // Without this, a truncated file reads as an empty one.
-  (await h5wasm.ready).activate_throwing_error_handler();
+  library.activate_throwing_error_handler();
+  return library.FS;
+}
+
+export async function withOdimFile<T>(bytes: Uint8Array, read: (root: OdimNode) => T): Promise<T> {
+  (await hdf5Memory()).writeFile(IN_MEMORY, bytes);
   let file: File;
   try {
-    file = new h5wasm.File(path, 'r');
+    file = new h5wasm.File(IN_MEMORY, 'r');
   } catch (cause) {
     throw new Error(
       /truncated/.test(String(cause)) ? 'it is truncated' : 'it is not readable HDF5',

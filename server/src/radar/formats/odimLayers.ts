@@ -1,5 +1,5 @@
 import { INTENSITY_DBZ } from '@storm-alert/domain';
-import { Dataset } from 'h5wasm/node';
+import { Dataset } from 'h5wasm';
 
 import { encodeDbz, NO_ECHO, UNOBSERVED } from '../field.ts';
 import { checkPixelCount, checkUnpackedSize } from '../limits.ts';

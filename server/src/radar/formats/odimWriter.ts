@@ -1,8 +1,9 @@
 import { toIso } from '@storm-alert/domain';
-import h5wasm, { type Group } from 'h5wasm/node';
+import h5wasm, { type Group } from 'h5wasm';
 
 import { decodeDbz, NO_ECHO, UNOBSERVED, type Observation } from '../field.ts';
 import { GRID, GRID_BOUNDS, lonOf } from '../grid.ts';
+import { hdf5Memory, IN_MEMORY } from './odimFile.ts';
 
 const SPHERE_M = 6378137;
 const PIXEL_M = (SPHERE_M * Math.PI * (lonOf(1) - lonOf(0))) / 180;
@@ -54,14 +55,15 @@ function writeTree(group: Group, tree: OdimTree): void {
   }
 }
 
-export async function writeOdimTree(path: string, tree: OdimTree): Promise<void> {
-  (await h5wasm.ready).activate_throwing_error_handler();
-  const file = new h5wasm.File(path, 'w');
+export async function encodeOdim(tree: OdimTree): Promise<Uint8Array> {
+  const memory = await hdf5Memory();
+  const file = new h5wasm.File(IN_MEMORY, 'w');
   try {
     writeTree(file, tree);
   } finally {
     file.close();
   }
+  return memory.readFile(IN_MEMORY);
 }
 
 export function odimStamp(timeMs: number): { date: string; time: string } {
@@ -70,20 +72,23 @@ export function odimStamp(timeMs: number): { date: string; time: string } {
 }
 
 /** An ODIM 2.2 composite that reads back as exactly this observation. */
-export function writeComposite(
-  path: string,
+export function encodeComposite(
   { timeMs, field }: Observation,
   comment: string,
-): Promise<void> {
+): Promise<Uint8Array> {
   const { date, time } = odimStamp(timeMs);
-  return writeOdimTree(path, {
+  return encodeOdim({
     Conventions: 'ODIM_H5/V2_2',
     what: { object: 'COMP', version: 'H5rad 2.2', date, time, source: 'CMT:Storm Alert' },
     where: GRID_WHERE,
     how: { comment },
     dataset1: {
       what: { product: 'MAX', startdate: date, starttime: time, enddate: date, endtime: time },
-      data1: { what: FIELD_WHAT, data: { data: field, shape: [GRID.height, GRID.width] } },
+      // The library takes no Buffer.
+      data1: {
+        what: FIELD_WHAT,
+        data: { data: new Uint8Array(field), shape: [GRID.height, GRID.width] },
+      },
     },
   });
 }
