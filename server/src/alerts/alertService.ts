@@ -63,7 +63,7 @@ export class AlertService {
       this.services.set(platform, service);
       this.lanes.push(
         new Lane({
-          db: store.db,
+          store,
           platform,
           service,
           pushFor: (row) => pushFor(row, this.sky, time.nowMs),

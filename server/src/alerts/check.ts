@@ -1,7 +1,6 @@
-import { setImmediate as yieldTurn } from 'node:timers/promises';
-
 import { ALERT_INTENSITIES, courseOf, type Course, type StormCell } from '@storm-alert/domain';
 
+import { nextTurn } from '../nextTurn.ts';
 import { addAlerts, saveAlertCells } from '../store/newAlerts.ts';
 import type { Store } from '../store/store.ts';
 import { activeTargetsAfter } from '../store/targets.ts';
@@ -9,7 +8,7 @@ import { alertsFor, type Moment } from './issue.ts';
 import { matchTargets, PAGE_SIZE } from './match.ts';
 
 /** About this many matches are decided in one transaction, and requests are served in between. */
-const BATCH = 300;
+const BATCH = 200;
 
 /** The cells that reach any of a device's targets, by device. */
 type Threatened = Map<string, Set<Course>>;
@@ -36,7 +35,7 @@ async function* threatenedDevices(
       batch.set(deviceId, new Set([...(batch.get(deviceId) ?? []), ...found]));
       size += found.length;
     }
-    await yieldTurn();
+    await nextTurn();
     page = await activeTargetsAfter(db, page.at(-1)!.deviceId, PAGE_SIZE, wallMs);
   }
   if (size > 0) yield batch;
@@ -58,6 +57,6 @@ export async function* checkFrame(
     yield await addAlerts(store, [...batch.keys()], moment, (device) =>
       alertsFor(device, batch.get(device.id)!, moment),
     );
-    await yieldTurn();
+    await nextTurn();
   }
 }

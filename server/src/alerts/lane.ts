@@ -1,12 +1,11 @@
-import { setImmediate as yieldTurn } from 'node:timers/promises';
-
 import { MINUTE_MS, type AlertOutcome, type DeviceBody } from '@storm-alert/domain';
 
 import { wallClock } from '../clock.ts';
 import { messageOf, type Log } from '../log.ts';
+import { nextTurn } from '../nextTurn.ts';
 import type { ServiceState } from '../push/serviceState.ts';
 import { saveAnswers, waitingAlerts, type Answer, type WaitingAlert } from '../store/alertQueue.ts';
-import type { Db } from '../store/tables.ts';
+import type { Store } from '../store/store.ts';
 import type { pushFor } from './payload.ts';
 
 /** Pushes whose outcome is not yet stored, and which a kill therefore repeats. */
@@ -17,7 +16,7 @@ const RETRY_MS = 250;
 const LOG_EVERY_MS = 10_000;
 
 interface Deps {
-  db: Db;
+  store: Store;
   platform: DeviceBody['platform'];
   service: ServiceState;
   pushFor(row: WaitingAlert): ReturnType<typeof pushFor>;
@@ -59,7 +58,7 @@ export class Lane {
       this.report(errors[0]);
       const idle = drained && this.taken.size === 0;
       if (!last) await wallClock.sleep(idle ? MINUTE_MS : RETRY_MS, this.bell.signal);
-      await yieldTurn();
+      await nextTurn();
     }
     this.storeError = null;
   }
@@ -75,7 +74,7 @@ export class Lane {
   private async save(): Promise<void> {
     while (this.unsaved.length > 0) {
       const answers = this.unsaved.slice(0, SLOW.inFlight);
-      await saveAnswers(this.deps.db, answers);
+      await saveAnswers(this.deps.store, answers);
       this.unsaved.splice(0, answers.length);
       for (const { serial } of answers) this.taken.delete(serial);
     }
@@ -83,8 +82,9 @@ export class Lane {
 
   /** Resolves to whether the queue was empty. */
   private async send(room: number): Promise<boolean> {
-    const { db, platform, service } = this.deps;
-    const rows = await waitingAlerts(db, platform, room, this.taken);
+    const { store, platform, service } = this.deps;
+    const rows = await waitingAlerts(store.db, platform, room, this.taken);
+    if (rows.length > 0) await nextTurn();
     if (service.pauseMs > 0) return false;
     for (const row of rows) {
       const { serial, pushToken } = row;

@@ -2,6 +2,7 @@ import type { AlertOutcome, Point } from '@storm-alert/domain';
 import { sql, type RawBuilder } from 'kysely';
 
 import { forgetTokens } from './devices.ts';
+import type { Store } from './store.ts';
 import type { AlertRow, Db, DeviceRow } from './tables.ts';
 
 export type WaitingAlert = AlertRow &
@@ -67,8 +68,8 @@ export async function waitingAlerts(
 }
 
 /** A token that the push service calls dead is forgotten. */
-export async function saveAnswers(db: Db, answers: readonly Answer[]): Promise<void> {
-  await db.transaction().execute(async (trx) => {
+export async function saveAnswers(store: Store, answers: readonly Answer[]): Promise<void> {
+  await store.writeInBulk(async (trx) => {
     const dead = answers.filter(({ outcome }) => outcome === 'dead_token');
     if (dead.length > 0)
       await forgetTokens(

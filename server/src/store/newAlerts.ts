@@ -47,12 +47,12 @@ export interface Subscriber extends Pick<DeviceRow, (typeof DEVICE_COLUMNS)[numb
  * devices are held meanwhile, so that a spot which is being erased cannot come back in an alert.
  */
 export function addAlerts(
-  { db, dialect }: Store,
+  { writeInBulk, dialect }: Store,
   deviceIds: string[],
   { frameMs, wallMs }: { frameMs: number; wallMs: number },
   alertsFor: (subscriber: Subscriber) => NewAlert[],
 ): Promise<number> {
-  return db.transaction().execute(async (trx) => {
+  return writeInBulk(async (trx) => {
     const devices = await trx
       .selectFrom('devices')
       .select(DEVICE_COLUMNS)

@@ -56,14 +56,16 @@ export function openPostgres(connectionString: string, heartbeatMs = HEARTBEAT_M
     // A server that stalls in a transaction loses its rows before it loses the lead.
     idle_in_transaction_session_timeout: 2 * heartbeatMs,
   };
+  const db = connect({ ...config, query_timeout: 6 * HEARTBEAT_MS });
   return {
-    db: connect({ ...config, query_timeout: 6 * HEARTBEAT_MS }),
+    db,
     dialect: 'postgres',
     async migrate() {
       // Copying a large table takes longer than a query is otherwise given.
-      const db = connect(config);
-      await migrate(db, 'postgres').finally(() => db.destroy());
+      const patient = connect(config);
+      await migrate(patient, 'postgres').finally(() => patient.destroy());
     },
+    writeInBulk: (work) => db.transaction().execute(work),
     tryLock: () => tryLock(config, heartbeatMs),
     // Its own vacuum frees erased rows, and nothing can overwrite its files from here.
     scrub: async () => undefined,

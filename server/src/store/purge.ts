@@ -1,7 +1,6 @@
-import { setImmediate as yieldTurn } from 'node:timers/promises';
-
 import { HOUR_MS, POSITION_LIFETIME_MS } from '@storm-alert/domain';
 
+import { nextTurn } from '../nextTurn.ts';
 import { NO_SPOT } from './erase.ts';
 import type { Db } from './tables.ts';
 
@@ -16,7 +15,7 @@ async function drain<Row>(
   due: { limit(count: number): { execute(): Promise<Row[]> } },
   remove: (rows: Row[]) => { execute(): Promise<unknown> },
 ): Promise<void> {
-  for (let rows; (rows = await due.limit(BATCH).execute()).length > 0; await yieldTurn())
+  for (let rows; (rows = await due.limit(BATCH).execute()).length > 0; await nextTurn())
     await remove(rows).execute();
 }
 

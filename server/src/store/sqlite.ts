@@ -41,6 +41,15 @@ export function openSqlite(folder: string): Store {
       if (database.pragma('user_version', { simple: true }) === 0)
         database.exec('vacuum; pragma user_version = 1');
     },
+    writeInBulk: (work) =>
+      db.connection().execute(async (connection) => {
+        database.exec('pragma synchronous = normal');
+        try {
+          return await connection.transaction().execute(work);
+        } finally {
+          database.exec('pragma synchronous = full');
+        }
+      }),
     tryLock: async () => tryLock(join(folder, 'ingest.lock')),
     // The write-ahead log keeps earlier copies of pages. A backup that is reading it is not waited for.
     scrub: () =>

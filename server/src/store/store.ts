@@ -11,6 +11,8 @@ export interface Store {
   db: Db;
   dialect: Dialect;
   migrate(): Promise<void>;
+  /** A transaction that survives a kill, but may wait for the next `scrub` to survive a power cut. */
+  writeInBulk<T>(work: (trx: Db) => Promise<T>): Promise<T>;
   /** The right to ingest and alert, or undefined while another server has it. */
   tryLock(): Promise<Lock | undefined>;
   /** Removes erased data from the files too, as far as the database allows. */
