@@ -26,8 +26,9 @@ function hostOf({ published, alerts, log, onStarted }: Deps): IngestHost {
       const before = await published.current();
       await published.publish(publication, cycleMs);
       onStarted();
-      const { timeMs } = latestOf(publication.run);
-      if (before && latestOf(before).timeMs === timeMs) return;
+      const { timeMs, cells } = latestOf(publication.run);
+      // Radar that comes late can revise the latest frame's cells, which are then checked again.
+      if (before && latestOf(before).timeMs === timeMs && latestOf(before).cells === cells) return;
       const issued = await alerts.check(publication.run);
       log.info(
         `Published ${toIso(timeMs)} in ${cycleMs} ms; ${issued} new alert${issued === 1 ? '' : 's'}.`,

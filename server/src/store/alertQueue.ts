@@ -67,7 +67,7 @@ export async function waitingAlerts(
   return serials.flatMap((serial) => bySerial.get(serial) ?? []);
 }
 
-/** A token that the push service calls dead is forgotten. */
+/** The first outcome stands, even against a stalled leader's. A dead token is forgotten. */
 export async function saveAnswers(store: Store, answers: readonly Answer[]): Promise<void> {
   await store.writeInBulk(async (trx) => {
     const dead = answers.filter(({ outcome }) => outcome === 'dead_token');
@@ -78,7 +78,12 @@ export async function saveAnswers(store: Store, answers: readonly Answer[]): Pro
       );
     for (const outcome of new Set(answers.map((answer) => answer.outcome))) {
       const serials = answers.filter((answer) => answer.outcome === outcome).map((a) => a.serial);
-      await trx.updateTable('alerts').set({ outcome }).where('serial', 'in', serials).execute();
+      await trx
+        .updateTable('alerts')
+        .set({ outcome })
+        .where('serial', 'in', serials)
+        .where('outcome', '=', 'waiting')
+        .execute();
     }
   });
 }

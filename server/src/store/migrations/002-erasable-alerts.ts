@@ -84,7 +84,7 @@ export function erasableAlerts(dialect: Dialect): Migration {
     update "alertCells" set "storedMs" = case when ${LIVE} then "frameMs" else ${wallMs} end;
 
     create unique index "devicesToken" on devices ("pushToken");
-    create index "devicesUnreachable" on devices ("heardMs") where "pushToken" is null;
+    create index "devicesUnreachable" on devices ("pushToken", "heardMs") where "pushToken" is null;
     create unique index "targetsId" on targets (id);
     create index "targetsReported" on targets ("reportedMs") where "reportedMs" is not null;
     create unique index "alertsOnce" on alerts ("deviceId", "frameMs", "targetId", "cellId");
