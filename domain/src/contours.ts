@@ -53,8 +53,9 @@ export function unpackArea(area: PackedArea): Ring[][] {
 /** How far a handle may stand off its side. The curve then strays from the side by about 100 m at most. */
 const SWAY_DEGREES = 0.0016;
 /** A side gets a point for each such turn, and more if it is long, where a slight corner would show. */
-const TURN_RADIANS = 20 * RADIANS_PER_DEGREE;
-const BOW_DEGREES = 0.0008;
+const TURN_RADIANS = 24 * RADIANS_PER_DEGREE;
+const BOW_DEGREES = 0.001;
+const MOST_PARTS = 6;
 
 /** A side counts by the root of its length: a long one neither bulges nor kinks a short one beside it. */
 function leanTowards(from: Ring[number], to: Ring[number]): { x: number; y: number } {
@@ -82,7 +83,8 @@ export function curveThrough(ring: Ring): Ring {
     const side = Math.atan2(dy, dx);
     const turn = Math.acos(Math.cos(leaving - side)) + Math.acos(Math.cos(arriving - side));
     const length = Math.sqrt(dx * dx + dy * dy);
-    const parts = Math.round(turn / TURN_RADIANS + Math.sqrt((turn * length) / BOW_DEGREES));
+    const wanted = turn / TURN_RADIANS + Math.sqrt((turn * length) / BOW_DEGREES);
+    const parts = Math.min(MOST_PARTS, Math.round(wanted));
     const outward = Math.min(length / 3, SWAY_DEGREES / Math.abs(Math.sin(leaving - side)));
     const inward = Math.min(length / 3, SWAY_DEGREES / Math.abs(Math.sin(arriving - side)));
     curve.push(from);

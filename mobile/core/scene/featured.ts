@@ -1,7 +1,7 @@
 import { contactMinutes, waypointsOf, type StormCell, type Target } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
-import { coursesOf, strongestFirst, touchesCoverage } from '../radar/outlook.ts';
+import { coursesOf, strongestFirst, touchesCoverage } from '../radar/cells.ts';
 import type { Viewport } from './group.ts';
 import { boxAround, crosses, screenOf, type Pixel } from './screenSpace.ts';
 import { worldPixel } from './view.ts';

@@ -95,7 +95,7 @@ export function mapScene(input: SceneInput): Scene {
     corridorGroup(featured.find(({ selected }) => selected)?.cell, theme, ahead),
     coverageGroup(theme),
     ringsGroup(input.targets, chosen, theme),
-    trailsGroup(trails, theme),
+    trailsGroup(trails, theme, ahead || selectedId !== null),
     ...trackGroups(featured, pins, input, ahead),
     stationsGroup(input.stations, theme),
     ...pinGroups(pins, chosen, theme),

@@ -10,6 +10,7 @@ import { weakMapMemoize } from 'reselect';
 import type { Featured } from './featured.ts';
 import {
   byZoom,
+  INSTANT,
   lineFeature,
   ROUND,
   sourceOf,
@@ -70,23 +71,25 @@ export const trailsOf = weakMapMemoize(
   },
 );
 
-const trailLayers = weakMapMemoize((theme: MapTheme): Group['layers'] => [
-  {
-    id: 'trails',
-    type: 'line',
-    layout: ROUND,
-    paint: {
-      'line-color': theme.ink,
-      'line-width': byZoom(1.7, 2.8),
-      'line-dasharray': [0.1, 2],
-      'line-opacity': 0.7,
-    },
-  },
-]);
+const DOTS = { 'line-width': byZoom(1.7, 2.8), 'line-dasharray': [0.1, 2] };
 
-export const trailsGroup = weakMapMemoize((source: SceneSource, theme: MapTheme): Group => ({
-  id: 'trails',
-  source,
-  below: theme.weatherBelow,
-  layers: trailLayers(theme),
-}));
+export const trailsGroup = weakMapMemoize(
+  (source: SceneSource, theme: MapTheme, shown: boolean): Group => ({
+    id: 'trails',
+    source,
+    below: theme.weatherBelow,
+    layers: [
+      {
+        id: 'trails',
+        type: 'line',
+        layout: ROUND,
+        paint: {
+          ...DOTS,
+          'line-color': theme.ink,
+          'line-opacity': shown ? 0.7 : 0,
+          'line-opacity-transition': INSTANT,
+        },
+      },
+    ],
+  }),
+);

@@ -26,10 +26,10 @@ const STRENGTH_OF_CODE = tableOf((code) => (isEcho(code) ? Math.max(FAINTEST, co
 const UNSEEN_OF_CODE = tableOf((code) => (code === UNOBSERVED ? 1 : 0));
 const RAINING = encodeDbz(20);
 const WORLD = packRing([
-  [-180, -85],
-  [180, -85],
-  [180, 85],
-  [-180, 85],
+  [-179, -84],
+  [179, -84],
+  [179, 84],
+  [-179, 84],
 ]);
 
 interface Pixel {
