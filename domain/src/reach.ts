@@ -41,7 +41,8 @@ export function courseOf(cell: StormCell): Course {
     ([lon, lat]) => [lon - cell.centroidLon, lat - cell.centroidLat] as const,
   );
   const waypoints = turningPoints(waypointsOf(cell));
-  const ring = Float64Array.from(offsets.flat());
+  const ring = new Float64Array(2 * offsets.length);
+  offsets.forEach((offset, index) => ring.set(offset, 2 * index));
   const kmEast = kmPerDegreeLon(cell.centroidLat);
   const [outline, centres] = [
     boundsOf(offsets),

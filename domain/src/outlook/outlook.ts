@@ -4,7 +4,7 @@ import { contactMinutes } from '../reach.ts';
 import { RADII_KM } from '../subscription.ts';
 import type { Target } from './gap.ts';
 import { mayBeWithin } from './ground.ts';
-import { passageOf, type Passage } from './passage.ts';
+import { mayHit, passageOf, type Chance, type Passage } from './passage.ts';
 import { best, leadOf, othersOf, spellEndMs, weightOf } from './priority.ts';
 import type { Sky } from './sky.ts';
 import { unobservedAirAt, type UnobservedAir } from './unobservedAir.ts';
@@ -14,19 +14,8 @@ export const NOTABLE_CHANCE = 0.1;
 /** Level 1 is a shower. */
 export const STORM_LEVEL = 2;
 const STRONG_LEVEL = 3;
+const WEAKER_MARGIN = 0.25;
 const NARROWEST_KM = RADII_KM[0];
-
-/** That a storm of at least the level comes within the radius in the hour. */
-export interface Chance {
-  value: number;
-  level: Intensity;
-  radiusKm: number;
-}
-
-/** A passage that the outlook speaks of. Its chance is null where there is nothing left to doubt. */
-export interface Mention extends Passage {
-  chance: Chance | null;
-}
 
 /** One target's next hour: all that the Map, Places, the alert page and notifications say of it. */
 export interface Outlook {
@@ -35,12 +24,14 @@ export interface Outlook {
   /** Every cell that is inside the radius or will be, showers included. */
   passages: Passage[];
   /** The storm to speak of first. Null if none is on a track into the radius. */
-  lead: Mention | null;
-  others: Mention[];
+  lead: Passage | null;
+  others: Passage[];
   /** When the lead, and any storm right behind it, has left the place itself. */
   spellEndMs: number | null;
   /** Notable chances of more than the tracks bring: of any storm, then of a strong one. */
   risks: Chance[];
+  /** The chance of a storm one level below the lead's, where that is much higher. */
+  weaker: Chance | null;
   /** Without a lead, the cell that most of the risk comes from. */
   source: Passage | null;
   shower: Passage | null;
@@ -48,22 +39,39 @@ export interface Outlook {
   unobservedAir: UnobservedAir | null;
 }
 
-/**
- * A storm outside the ring has the chance of its level in the ring. One inside it can only come
- * nearer, so it has that of the narrowest ring. Where another has already made either certain,
- * the cell's own share stands in.
- */
-function mentionOf(sky: Sky, passage: Passage, passages: Passage[], target: Target): Mention {
-  const { cell, inside, gap, closest } = passage;
-  const radiusKm = inside ? NARROWEST_KM : target.radiusKm;
-  if (inside && (gap.km <= radiusKm || closest.km > radiusKm)) return { ...passage, chance: null };
-  const level = cell.intensity;
-  const ring = { lat: target.lat, lon: target.lon, radiusKm };
-  const certain = passages.some(
-    (other) => other.cell.intensity >= level && other.gap.km <= radiusKm,
+/** Null if such a storm is within the radius already. */
+function openChance(
+  sky: Sky,
+  storms: readonly Passage[],
+  { lat, lon }: Target,
+  { level, radiusKm }: Omit<Chance, 'value'>,
+): Chance | null {
+  if (storms.some(({ cell, gap }) => cell.intensity >= level && gap.km <= radiusKm)) return null;
+  return { value: stormChance(sky.cells, { lat, lon, radiusKm }, level), level, radiusKm };
+}
+
+/** That of its level in the ring or, once that is certain and it comes close, in the narrowest ring. */
+function chanceFor(sky: Sky, storms: Passage[], target: Target, passage: Passage): Chance | null {
+  const level = passage.cell.intensity;
+  const within = (radiusKm: number): Chance | null =>
+    openChance(sky, storms, target, { level, radiusKm });
+  return (
+    (passage.inside ? null : within(target.radiusKm)) ??
+    (mayHit(passage) ? within(NARROWEST_KM) : null)
   );
-  const value = certain ? cellChance(cell, ring, level) : stormChance(sky.cells, ring, level);
-  return { ...passage, chance: { value, level, radiusKm } };
+}
+
+/** A small chance of the lead at full strength must not pass for a small chance of any storm. */
+function weakerChance(
+  sky: Sky,
+  storms: Passage[],
+  target: Target,
+  { chance }: Passage,
+): Chance | null {
+  if (!chance || chance.level === STORM_LEVEL || chance.value > 1 - WEAKER_MARGIN) return null;
+  const level = (chance.level - 1) as Intensity;
+  const weaker = openChance(sky, storms, target, { level, radiusKm: chance.radiusKm });
+  return weaker && weaker.value >= chance.value + WEAKER_MARGIN ? weaker : null;
 }
 
 export function outlookOf(sky: Sky, target: Target): Outlook {
@@ -81,6 +89,8 @@ export function outlookOf(sky: Sky, target: Target): Outlook {
   const lead = leadOf(sky, storms);
   const endMs = lead ? spellEndMs(lead, storms) : null;
   const others = lead ? othersOf(sky, lead, storms, endMs) : [];
+  for (const told of lead ? [lead, ...others] : [])
+    told.chance = chanceFor(sky, storms, target, told);
 
   const risks = ([STORM_LEVEL, STRONG_LEVEL] as const)
     .filter((level) => storms.every(({ cell }) => cell.intensity < level))
@@ -95,10 +105,11 @@ export function outlookOf(sky: Sky, target: Target): Outlook {
     sky,
     radiusKm,
     passages,
-    lead: lead ? mentionOf(sky, lead, storms, target) : null,
-    others: others.map((other) => mentionOf(sky, other, storms, target)),
+    lead: lead ?? null,
+    others,
     spellEndMs: endMs,
     risks,
+    weaker: lead ? weakerChance(sky, storms, target, lead) : null,
     source: source ? passageOf(sky, source, target) : null,
     shower: leadOf(sky, showers) ?? null,
     unobservedAir: lead ? null : unobservedAirAt(sky, target),

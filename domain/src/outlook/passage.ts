@@ -1,4 +1,5 @@
 import { KM_PER_DEGREE, kmPerDegreeLon } from '../geo.ts';
+import type { Intensity } from '../intensity.ts';
 import { contactMinutes, nearestEdge, type Course } from '../reach.ts';
 import { HORIZON_MINUTES, MINUTE_MS } from '../time.ts';
 import { centroidAt, trackErrorKm } from '../track.ts';
@@ -16,6 +17,13 @@ const LEAVING_MINUTES = 15;
 export interface Span {
   fromMs: number;
   untilMs: number;
+}
+
+/** That a storm of at least the level comes within the radius in the hour. */
+export interface Chance {
+  value: number;
+  level: Intensity;
+  radiusKm: number;
 }
 
 /** How a cell stands to the place itself, whatever its radius. */
@@ -48,6 +56,8 @@ export interface Passage {
   /** By the rule that raises alerts. */
   inRing: Span | null;
   overPlace: Span | null;
+  /** Only for a storm that an outlook names, and only while it is in doubt. */
+  chance: Chance | null;
 }
 
 /** When the outline is within the radius of the point. A radius of 0 asks when it covers it. */
@@ -114,7 +124,7 @@ export function passageOf(sky: Sky, trip: RoundTrip, target: Target): Passage {
     approach = laterKm > gap.km + NOTICEABLE_KM ? 'leaving' : 'abreast';
   }
   const closestMs = sky.observedMs + minute * MINUTE_MS;
-  return { cell, approach, gap, closest, closestMs, inside, inRing, overPlace };
+  return { cell, approach, gap, closest, closestMs, inside, inRing, overPlace, chance: null };
 }
 
 /** Whether someone at the place should expect to be under it. */

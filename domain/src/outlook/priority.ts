@@ -74,5 +74,7 @@ export function othersOf(
       ? lead.approach === 'leaving' && storm.approach !== 'leaving' && !sooner
       : mayHit(storm) && storm.closestMs > endMs + LULL_MS,
   );
-  return [...new Set([worse, sooner, present, later])].filter((storm) => storm !== undefined);
+  return [...new Set([worse, sooner?.inside ? sooner : present, sooner, present, later])].filter(
+    (storm) => storm !== undefined,
+  );
 }

@@ -1,5 +1,5 @@
 import { compassPoint } from '../outlook/gap.ts';
-import type { Mention, Outlook } from '../outlook/outlook.ts';
+import type { Outlook } from '../outlook/outlook.ts';
 import type { Passage } from '../outlook/passage.ts';
 import type { Language } from '../subscription.ts';
 import type { StormCell } from '../weather.ts';
@@ -30,7 +30,7 @@ function titleOf(passage: Passage, place: string | null, reader: Reader): string
 
 /**
  * What one cell means for one named place. The times are those of the place's outlook, and so is
- * the chance, which only a cell that the outlook mentions has.
+ * the chance, which only a cell that the outlook names has.
  */
 export function arrivalWords(
   passage: Passage,
@@ -46,9 +46,7 @@ export function arrivalWords(
       lines: [`${say.nowAt(whereOf(passage.gap, reader))}, ${motionOf(passage, reader)}`],
     };
   }
-  const mention: Mention = [outlook.lead, ...outlook.others].find(
-    (told) => told?.cell === passage.cell,
-  ) ?? { ...passage, chance: null };
-  const lines = [wayOf(mention, outlook, reader), lineOf(goingOf(passage, outlook, reader))];
+  const named = outlook.passages.find(({ cell }) => cell === passage.cell) ?? passage;
+  const lines = [wayOf(named, outlook, reader), lineOf(goingOf(passage, outlook, reader))];
   return { title: titleOf(passage, place, reader), lines: lines.filter((line) => line !== null) };
 }

@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 
 import { MINUTE_MS, SLOT_MS, toIso } from '../time.ts';
 
@@ -9,7 +9,7 @@ const SLOTS_KEPT = 64;
 
 /** A 24-hour clock time, in the given IANA zone or else the machine's. */
 export function clockTime(timeMs: number, timeZone?: string): string {
-  if (!timeZone) return format(timeMs, 'HH:mm');
+  if (!timeZone) return lightFormat(timeMs, 'HH:mm');
   const known = slotClocks.get(timeZone) ?? new Map<number, string>();
   let clock = known.get(timeMs);
   if (clock) return clock;

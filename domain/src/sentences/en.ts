@@ -83,6 +83,7 @@ export const en: Phrases = {
   stormsPossible: 'Storms possible',
   risk: (percent, strong, km, clock) =>
     `${percent} chance of a ${strong ? 'strong ' : ''}storm within ${km} km by ${clock}`,
+  anyRisk: (percent) => `${percent} chance of a storm of any strength`,
   strongRisk: (percent) => `${percent} chance of a strong one`,
   clear: 'No storm on the way',
   noneUntil: (km, clock) => `None expected within ${km} km until ${clock}`,

@@ -86,6 +86,7 @@ export const fr: Phrases = {
   stormsPossible: 'Orages possibles',
   risk: (percent, strong, km, clock) =>
     `${percent} de risque d’orage ${strong ? 'fort ' : ''}à moins de ${km} km d’ici ${clock}`,
+  anyRisk: (percent) => `${percent} de risque d’orage, quelle que soit sa force`,
   strongRisk: (percent) => `${percent} de risque d’orage fort`,
   clear: 'Aucun orage en approche',
   noneUntil: (km, clock) => `Aucun n’est prévu à moins de ${km} km d’ici ${clock}`,

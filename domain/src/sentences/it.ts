@@ -90,6 +90,7 @@ export const it: Phrases = {
   stormsPossible: 'Possibili temporali',
   risk: (percent, strong, km, clock) =>
     `Rischio ${percent} di temporale ${strong ? 'forte ' : ''}entro ${km} km fino alle ${clock}`,
+  anyRisk: (percent) => `Rischio ${percent} di un temporale di qualsiasi intensità`,
   strongRisk: (percent) => `Rischio ${percent} di un temporale forte`,
   clear: 'Nessun temporale in arrivo',
   noneUntil: (km, clock) => `Nessuno previsto entro ${km} km fino alle ${clock}`,

@@ -1,5 +1,5 @@
 import type { Intensity } from '../intensity.ts';
-import { STORM_LEVEL, type Mention, type Outlook } from '../outlook/outlook.ts';
+import { STORM_LEVEL, type Outlook } from '../outlook/outlook.ts';
 import { mayHit, type Passage } from '../outlook/passage.ts';
 import { asideOf, goingOf, headlineOf, positionOf, wayOf } from './passageWords.ts';
 import {
@@ -36,10 +36,8 @@ const NEARBY_KM = 30;
 const textLines = (...texts: (string | null)[]): Line[] =>
   texts.flatMap((text) => (text ? [{ text }] : []));
 
-const undoubted = (passage: Passage): Mention => ({ ...passage, chance: null });
-
-function asideLine(storm: string, mention: Mention, outlook: Outlook, reader: Reader): Line {
-  return { text: asideOf(storm, mention, outlook, reader), level: mention.cell.intensity };
+function asideLine(storm: string, passage: Passage, outlook: Outlook, reader: Reader): Line {
+  return { text: asideOf(storm, passage, outlook, reader), level: passage.cell.intensity };
 }
 
 /** The chance of any storm, then that of a strong one. Where the two round alike, only the second. */
@@ -57,7 +55,7 @@ function riskLines({ risks, radiusKm, sky }: Outlook, reader: Reader): Line[] {
 }
 
 /** How bad it is, and until when. */
-function spellLine(lead: Mention, outlook: Outlook, reader: Reader): string {
+function spellLine(lead: Passage, outlook: Outlook, reader: Reader): string {
   const say = PHRASES[reader.language];
   const hazards = say.hazards[lead.cell.intensity];
   if (lead.approach === 'overOrNear') return lineOf(say.overOrNear, hazards.toLowerCase());
@@ -68,8 +66,8 @@ function spellLine(lead: Mention, outlook: Outlook, reader: Reader): string {
   return lineOf(hazards, endOf(ending, spellEndMs, sky.horizonMs, reader));
 }
 
-function threatWords(lead: Mention, outlook: Outlook, reader: Reader): Words {
-  const { name, another } = PHRASES[reader.language];
+function threatWords(lead: Passage, outlook: Outlook, reader: Reader): Words {
+  const { name, another, anyRisk, strongRisk } = PHRASES[reader.language];
   const level = lead.cell.intensity;
   const alike = outlook.others.every(({ cell }) => cell.intensity === level);
   const others = outlook.others.map((other) =>
@@ -77,7 +75,8 @@ function threatWords(lead: Mention, outlook: Outlook, reader: Reader): Words {
   );
   const [first, ...own] = textLines(wayOf(lead, outlook, reader), spellLine(lead, outlook, reader));
   const risk = riskLines(outlook, reader);
-  const { shower } = outlook;
+  const { shower, weaker } = outlook;
+  const weakerRisk = weaker?.level === STORM_LEVEL ? anyRisk : strongRisk;
   return {
     mood: 'threat',
     headline: headlineOf(name[level], lead, reader),
@@ -85,11 +84,12 @@ function threatWords(lead: Mention, outlook: Outlook, reader: Reader): Words {
       ...others.filter((line) => line.level! > level),
       first!,
       ...others.filter((line) => line.level! <= level),
+      ...textLines(weaker && weakerRisk(percentOf(weaker.value, reader))),
       ...(outlook.risks.some(({ value }) => isLikely(value))
         ? [...risk, ...own]
         : [...own, ...risk]),
       ...(shower?.approach === 'overhead' && lead.approach !== 'overhead'
-        ? [asideLine(name[1], undoubted(shower), outlook, reader)]
+        ? [asideLine(name[1], shower, outlook, reader)]
         : []),
     ],
     level,
@@ -141,7 +141,7 @@ export function outlookWords(outlook: Outlook, reader: Reader): Words {
   if (lead) return threatWords(lead, outlook, reader);
 
   const { name, hazards } = PHRASES[reader.language];
-  const wet = shower?.approach === 'overhead' ? undoubted(shower) : null;
+  const wet = shower?.approach === 'overhead' ? shower : null;
   const words = calmWords(outlook, reader, wet !== null);
   if (wet) {
     return {
@@ -152,7 +152,11 @@ export function outlookWords(outlook: Outlook, reader: Reader): Words {
       cellId: wet.cell.id,
     };
   }
-  if (shower && shower.cell !== outlook.source?.cell && (shower.inside || mayHit(shower)))
-    words.lines.push(asideLine(name[1], undoubted(shower), outlook, reader));
+  if (
+    shower &&
+    shower.cell !== outlook.source?.cell &&
+    ((shower.inside && !outlook.source) || mayHit(shower))
+  )
+    words.lines.push(asideLine(name[1], shower, outlook, reader));
   return words;
 }

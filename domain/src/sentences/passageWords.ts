@@ -1,4 +1,4 @@
-import type { Mention, Outlook } from '../outlook/outlook.ts';
+import type { Outlook } from '../outlook/outlook.ts';
 import { mayHit, type Passage } from '../outlook/passage.ts';
 import { MINUTE_MS } from '../time.ts';
 import {
@@ -32,45 +32,48 @@ export function positionOf(storm: string, passage: Passage, reader: Reader): str
 }
 
 /** Whether it will hit, and when. */
-export function headlineOf(storm: string, mention: Mention, reader: Reader): string {
+export function headlineOf(storm: string, passage: Passage, reader: Reader): string {
   const say = PHRASES[reader.language];
-  const { approach, cell, chance, closestMs, inside } = mention;
+  const { approach, cell, chance, closestMs, inside } = passage;
   if (approach === 'overhead') return say.overhead(storm);
-  if (mayHit(mention)) {
+  if (mayHit(passage)) {
     const sure = chance
       ? isLikely(chance.value)
       : inside && closestMs - Date.parse(cell.frameTime) <= SURE_WITHIN_MS;
     const phrase = !sure ? say.possible : approach === 'over' ? say.likely : say.likelyNear;
     return phrase(storm, whenOf(closestMs, reader));
   }
-  if (inside) return positionOf(storm, mention, reader);
+  if (inside) return positionOf(storm, passage, reader);
   return approach === 'passing'
-    ? say.mayPass(storm, whereOf(mention.closest, reader))
-    : say.approaching(storm, mention.gap.side);
+    ? say.mayPass(storm, whereOf(passage.closest, reader))
+    : say.approaching(storm, passage.gap.side);
 }
 
 /** A storm beside the lead, in one line. */
-export function asideOf(storm: string, mention: Mention, setting: Setting, reader: Reader): string {
+export function asideOf(storm: string, passage: Passage, setting: Setting, reader: Reader): string {
   const say = PHRASES[reader.language];
-  const { approach, chance, closestMs, gap, inRing, inside } = mention;
+  const { approach, chance, closestMs, gap, inRing, inside } = passage;
   if (approach === 'overhead') return say.overhead(storm);
   if (inside) {
     return approach === 'over'
       ? say.mayArrive(storm, whereOf(gap, reader), whenOf(closestMs, reader))
-      : positionOf(storm, mention, reader);
+      : positionOf(storm, passage, reader);
   }
-  const words = mayHit(mention)
-    ? headlineOf(storm, mention, reader)
+  const words = mayHit(passage)
+    ? headlineOf(storm, passage, reader)
     : say.possibleWithin(storm, setting.radiusKm, whenOf(inRing!.fromMs, reader));
-  return lineOf(words, chance && percentOf(chance.value, reader));
+  return lineOf(
+    words,
+    chance?.radiusKm === setting.radiusKm ? percentOf(chance.value, reader) : null,
+  );
 }
 
 /** What the headline leaves out of its way here: when it enters the ring, or how near it comes. */
-export function wayOf(mention: Mention, { radiusKm }: Setting, reader: Reader): string | null {
+export function wayOf(passage: Passage, { radiusKm }: Setting, reader: Reader): string | null {
   const say = PHRASES[reader.language];
-  const { approach, chance, inRing, inside } = mention;
+  const { approach, chance, inRing, inside } = passage;
   const percent = chance && percentOf(chance.value, reader);
-  if (!inside) {
+  if (!inside && (chance?.radiusKm ?? radiusKm) === radiusKm) {
     // The chance is the hour's, and beside "now" it would read as this minute's.
     if (percent && minutesLeft(inRing!.fromMs, reader.nowMs) === 0)
       return lineOf(say.chanceFromNow(percent, radiusKm));
@@ -78,9 +81,9 @@ export function wayOf(mention: Mention, { radiusKm }: Setting, reader: Reader): 
     return lineOf(entry, percent && say.chance(percent));
   }
   if (approach === 'passing')
-    return say.closest(whereOf(mention.closest, reader), whenOf(mention.closestMs, reader));
+    return say.closest(whereOf(passage.closest, reader), whenOf(passage.closestMs, reader));
   if (approach !== 'over' && approach !== 'overOrNear') return null;
-  const now = say.nowAt(whereOf(mention.gap, reader));
+  const now = say.nowAt(whereOf(passage.gap, reader));
   return percent
     ? lineOf(now, say.chanceWithin(percent, chance.radiusKm))
     : `${now}, ${say.motion.closing}`;

@@ -52,6 +52,7 @@ export interface Phrases {
   stormsNearby: string;
   stormsPossible: string;
   risk: (percent: string, strong: boolean, km: number, clock: string) => string;
+  anyRisk: (percent: string) => string;
   strongRisk: (percent: string) => string;
   clear: string;
   noneUntil: (km: number, clock: string) => string;

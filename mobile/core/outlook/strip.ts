@@ -68,11 +68,9 @@ function isAt({ inRing }: Passage, timeMs: number, observedMs: number): boolean 
 }
 
 function forecastBar(outlook: Outlook, timeMs: number): Bar | undefined {
-  const { sky, lead, others, passages } = outlook;
-  const isFirm = ({ cell, inside }: Passage): boolean =>
-    inside
-      ? timeMs - sky.observedMs <= FIRM_MS
-      : [lead, ...others].some((told) => told?.cell === cell && isLikely(told.chance!.value));
+  const { sky, passages } = outlook;
+  const isFirm = ({ inside, chance }: Passage): boolean =>
+    inside ? timeMs - sky.observedMs <= FIRM_MS : isLikely(chance?.value ?? 0);
   const top = best(
     passages.filter((passage) => isAt(passage, timeMs, sky.observedMs)),
     (passage) => 2 * passage.cell.intensity + Number(isFirm(passage)),
