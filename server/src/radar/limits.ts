@@ -9,7 +9,7 @@ export interface DecoderLimits {
   seconds: number;
 }
 
-/** The largest real file takes a quarter of this memory, and half a second. */
+/** Real files take under a third of this memory, and under a second. */
 export const DECODER_LIMITS: DecoderLimits = { memoryMb: 512, seconds: 10 };
 
 export function checkPixelCount(count: number): void {

@@ -36,37 +36,29 @@ function place(layout: RasterLayout): Placement {
   const knots = Array.from({ length: across * (Math.ceil(GRID.height / KNOT_PX) + 1) }, (_, i) =>
     project(lonOf((i % across) * KNOT_PX + 0.5), latOf(Math.floor(i / across) * KNOT_PX + 0.5)),
   );
-  const window = { left: Infinity, top: Infinity, right: 0, bottom: 0 };
+  const window = { left: layout.width, top: layout.height, right: 0, bottom: 0 };
   const sourceIndex = new Int32Array(GRID.size).fill(-1);
   let covered = 0;
-  for (let i = 0; i < GRID.size; i++) {
-    const x = (i % GRID.width) / KNOT_PX;
-    const y = Math.floor(i / GRID.width) / KNOT_PX;
-    const knot = Math.floor(y) * across + Math.floor(x);
-    const corner = knots[knot]!;
-    const east = knots[knot + 1]!;
-    const south = knots[knot + across]!;
-    const col = Math.floor(
-      (corner[0] +
-        (east[0] - corner[0]) * (x % 1) +
-        (south[0] - corner[0]) * (y % 1) -
-        layout.left) /
-        layout.pixelWidth,
-    );
-    const row = Math.floor(
-      (layout.top -
-        corner[1] -
-        (east[1] - corner[1]) * (x % 1) -
-        (south[1] - corner[1]) * (y % 1)) /
-        layout.pixelHeight,
-    );
-    if (!(col >= 0 && col < layout.width && row >= 0 && row < layout.height)) continue;
-    covered++;
-    sourceIndex[i] = row * layout.width + col;
-    window.left = Math.min(window.left, col);
-    window.top = Math.min(window.top, row);
-    window.right = Math.max(window.right, col + 1);
-    window.bottom = Math.max(window.bottom, row + 1);
+  for (let y = 0; y < GRID.height; y++) {
+    const down = (y % KNOT_PX) / KNOT_PX;
+    for (let x = 0; x < GRID.width; x++) {
+      const along = (x % KNOT_PX) / KNOT_PX;
+      const knot = Math.floor(y / KNOT_PX) * across + Math.floor(x / KNOT_PX);
+      const corner = knots[knot]!;
+      const east = knots[knot + 1]!;
+      const south = knots[knot + across]!;
+      const sourceX = corner[0] + (east[0] - corner[0]) * along + (south[0] - corner[0]) * down;
+      const sourceY = corner[1] + (east[1] - corner[1]) * along + (south[1] - corner[1]) * down;
+      const col = Math.floor((sourceX - layout.left) / layout.pixelWidth);
+      const row = Math.floor((layout.top - sourceY) / layout.pixelHeight);
+      if (!(col >= 0 && col < layout.width && row >= 0 && row < layout.height)) continue;
+      covered++;
+      sourceIndex[y * GRID.width + x] = row * layout.width + col;
+      window.left = Math.min(window.left, col);
+      window.top = Math.min(window.top, row);
+      window.right = Math.max(window.right, col + 1);
+      window.bottom = Math.max(window.bottom, row + 1);
+    }
   }
   if (window.right === 0) throw new Error('its grid misses the area');
   if (covered > (window.right - window.left) * (window.bottom - window.top) * COARSEST_PX ** 2)
