@@ -204,7 +204,7 @@ it('draws the strip as the cells move on the map, with the lead inside its times
 it('writes whole sentences, whose clock times lie between now and the end of the forecast', () => {
   holds(LANGUAGES, ({ reader, text }) => {
     expect(text).not.toMatch(
-      /undefined|null|NaN|Infinity|\b(0|100)\s?%|\b0 (km|min)|^[^\p{Lu}\d]/mu,
+      /undefined|null|NaN|Infinity|\b(0|100)\s?%|\b0 (km|min)|^[^\p{Lu}\d<]/mu,
     );
     const ahead = [];
     for (let timeMs = slotOf(reader.nowMs) + 300_000; timeMs <= at(60); timeMs += 300_000)

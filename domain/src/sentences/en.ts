@@ -80,6 +80,7 @@ export const en: Phrases = {
   }),
 
   stormsNearby: 'Storms nearby',
+  stormsLikely: 'Storms likely',
   stormsPossible: 'Storms possible',
   risk: (percent, strong, km, clock) =>
     `${percent} chance of a ${strong ? 'strong ' : ''}storm within ${km} km by ${clock}`,

@@ -43,7 +43,7 @@ export const fr: Phrases = {
   countdown: (minutes, clock) => `dans env. ${minutes} min (${clock})`,
   gap: (km, side) => `à ${km} km ${at(side)}`,
   percent: (percent) => `${percent}\u00A0%`,
-  under: 'moins de',
+  under: '<',
   motion: {
     closing: 'en approche',
     abreast: 'de passage',
@@ -83,6 +83,7 @@ export const fr: Phrases = {
   }),
 
   stormsNearby: 'Orages dans les environs',
+  stormsLikely: 'Orages probables',
   stormsPossible: 'Orages possibles',
   risk: (percent, strong, km, clock) =>
     `${percent} de risque d’orage ${strong ? 'fort ' : ''}à moins de ${km} km d’ici ${clock}`,

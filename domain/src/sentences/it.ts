@@ -47,7 +47,7 @@ export const it: Phrases = {
   countdown: (minutes, clock) => `tra circa ${minutes} min (${clock})`,
   gap: (km, side) => `${km} km a ${SIDE[side]}`,
   percent: (percent) => `${percent}%`,
-  under: 'sotto il',
+  under: '<',
   motion: {
     closing: 'si avvicina',
     abreast: 'in transito',
@@ -87,6 +87,7 @@ export const it: Phrases = {
   }),
 
   stormsNearby: 'Temporali nei dintorni',
+  stormsLikely: 'Temporali probabili',
   stormsPossible: 'Possibili temporali',
   risk: (percent, strong, km, clock) =>
     `Rischio ${percent} di temporale ${strong ? 'forte ' : ''}entro ${km} km fino alle ${clock}`,

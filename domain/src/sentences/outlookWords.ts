@@ -105,10 +105,11 @@ function calmWords(outlook: Outlook, reader: Reader, underShower: boolean): Word
     const { intensity } = source.cell;
     const [risk, ...strongRisk] = riskLines(outlook, reader);
     const origin = { text: positionOf(say.name[intensity], source, reader), level: intensity };
+    const forming = isLikely(outlook.risks[0]!.value) ? say.stormsLikely : say.stormsPossible;
     const nearby = intensity >= STORM_LEVEL && source.gap.km <= NEARBY_KM;
     return {
       mood: 'watch',
-      headline: nearby ? say.stormsNearby : say.stormsPossible,
+      headline: nearby ? say.stormsNearby : forming,
       lines: [risk!, ...strongRisk, ...(source.approach === 'overhead' ? [] : [origin])],
       cellId: source.cell.id,
     };

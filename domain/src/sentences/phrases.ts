@@ -51,6 +51,7 @@ export interface Phrases {
 
   stormsNearby: string;
   stormsPossible: string;
+  stormsLikely: string;
   risk: (percent: string, strong: boolean, km: number, clock: string) => string;
   anyRisk: (percent: string) => string;
   strongRisk: (percent: string) => string;
