@@ -94,7 +94,8 @@ export function hazardOf(cell: StormCell, w: ChanceWeights): Hazard {
     w.rainBehind * signs.rainBehind;
   const moderate =
     strong + Math.max(0, w.moderate + w.moderateArea * area + w.moderateRain * signs.rainAround);
-  const severe = strong + Math.min(0, w.severe + (w.severeCore * (coreDbz - INTENSITY_DBZ[4])) / 5);
+  const severe =
+    strong + Math.min(0, w.severe + (w.severeCore * Math.min(0, coreDbz - INTENSITY_DBZ[4])) / 5);
   const strength = [NaN, moderate, moderate, strong, severe];
 
   const edgeKm = Math.exp(
