@@ -157,7 +157,8 @@ export function hazardAt(hazard: Hazard, ring: Ring, level: Intensity): number {
     Math.abs(hazard.xx * x * x + 2 * hazard.xy * x * y + hazard.yy * y * y) / squared,
   );
   const gapKm = Math.sqrt(squared) - hazard.outline * reachKm - ring.radiusKm;
-  return Math.max(0, Math.exp(hazard.strength[level]! - gapKm / hazard.edgeKm) - NEGLIGIBLE);
+  const threat = Math.exp(hazard.strength[level]! - gapKm / hazard.edgeKm) - NEGLIGIBLE;
+  return within(threat, 0, PRESENT.threat);
 }
 
 export function chanceOf(threat: number, { steepness }: ChanceWeights): number {
