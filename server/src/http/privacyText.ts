@@ -28,7 +28,7 @@ export const PRIVACY_TEXT: Readonly<Record<Language, PrivacyText>> = {
       ],
       [
         'Erasing everything',
-        'In Settings, “Delete my data” erases all of the above from the server. Removing the app does not: the data then stays until a notification can no longer reach the phone and the app has been silent for 400 days. Erased data can remain in the operator’s backups and database recovery files until those are overwritten.',
+        'In Settings, “Delete my data” erases all of the above from the server. Removing the app does not: the data then stays until a notification can no longer reach the phone and the app has been silent for 400 days. Erased data can remain in the operator’s backups, and as traces in the database’s files, until those are overwritten.',
       ],
     ],
     operator: 'Who runs this server',
@@ -53,7 +53,7 @@ export const PRIVACY_TEXT: Readonly<Record<Language, PrivacyText>> = {
       ],
       [
         'Cancellare tutto',
-        'In Impostazioni, «Elimina i miei dati» cancella tutto questo dal server. Disinstallare l’app non basta: i dati restano finché una notifica non può più raggiungere il telefono e l’app tace da 400 giorni. I dati cancellati possono restare nei backup del gestore e nei file di ripristino del database finché non vengono sovrascritti.',
+        'In Impostazioni, «Elimina i miei dati» cancella tutto questo dal server. Disinstallare l’app non basta: i dati restano finché una notifica non può più raggiungere il telefono e l’app tace da 400 giorni. I dati cancellati possono restare nei backup del gestore e, come tracce, nei file del database finché non vengono sovrascritti.',
       ],
     ],
     operator: 'Chi gestisce questo server',
@@ -78,7 +78,7 @@ export const PRIVACY_TEXT: Readonly<Record<Language, PrivacyText>> = {
       ],
       [
         'Tout effacer',
-        'Dans Réglages, « Supprimer mes données » efface tout cela du serveur. Désinstaller l’application ne suffit pas : les données restent jusqu’à ce qu’une notification ne puisse plus atteindre le téléphone et que l’application soit muette depuis 400 jours. Les données effacées peuvent subsister dans les sauvegardes de l’exploitant et les fichiers de reprise de la base jusqu’à leur écrasement.',
+        'Dans Réglages, « Supprimer mes données » efface tout cela du serveur. Désinstaller l’application ne suffit pas : les données restent jusqu’à ce qu’une notification ne puisse plus atteindre le téléphone et que l’application soit muette depuis 400 jours. Les données effacées peuvent subsister dans les sauvegardes de l’exploitant et, à l’état de traces, dans les fichiers de la base jusqu’à leur écrasement.',
       ],
     ],
     operator: 'Qui exploite ce serveur',

@@ -80,7 +80,7 @@ export async function saveAnswers(store: Store, answers: readonly Answer[]): Pro
       const serials = answers.filter((answer) => answer.outcome === outcome).map((a) => a.serial);
       await trx
         .updateTable('alerts')
-        .set({ outcome })
+        .set({ outcome, platform: null })
         .where('serial', 'in', serials)
         .where('outcome', '=', 'waiting')
         .execute();

@@ -72,7 +72,11 @@ interface Alerts
   issuedMs: number;
   /** By the wall clock. */
   storedMs: number;
-  platform: DeviceBody['platform'];
+  /**
+   * The lane that it waits in. Clearing it makes room for the outcome: a row that grew would be
+   * moved, which is slow, and SQLite can leave a stale copy of a moved row behind.
+   */
+  platform: DeviceBody['platform'] | null;
   quiet: Flag;
   outcome: AlertOutcome;
 }

@@ -69,7 +69,7 @@ onEachStore((emptyStore) => {
     // As a kill between the sending and the marking leaves it.
     await first.db
       .updateTable('alerts')
-      .set({ outcome: 'waiting', issuedMs: START_MS - ageMinutes * MINUTE_MS })
+      .set({ outcome: 'waiting', platform: 'ios', issuedMs: START_MS - ageMinutes * MINUTE_MS })
       .execute();
     await first.stop();
 

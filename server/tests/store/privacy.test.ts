@@ -46,7 +46,7 @@ onEachStore((emptyStore) => {
         .sort()
         .join(' '),
     ).toBe(
-      'delivery deviceId frameMs id intensity issuedMs outcome platform quiet radiusKm serial storedMs targetId',
+      'delivery deviceId frameMs id intensity issuedMs outcome quiet radiusKm serial storedMs targetId',
     );
   }
 

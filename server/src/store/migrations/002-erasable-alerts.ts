@@ -48,7 +48,7 @@ export function erasableAlerts(dialect: Dialect): Migration {
 
     create table alerts (
       serial ${serial}, "deviceId" text not null references devices (id) on delete cascade,
-      id text not null, "targetId" text not null, platform text not null,
+      id text not null, "targetId" text not null, platform text,
       intensity integer not null, "radiusKm" integer not null, delivery text not null,
       quiet integer not null, outcome text not null, "frameMs" double precision not null,
       "issuedMs" double precision not null, "storedMs" double precision not null,
