@@ -57,7 +57,7 @@ test('on a small phone in French, every control has a name and a 44-point target
   await check('Déjà à moins de 10 km');
   await button(page, 'Retour').click();
   await button(page, 'Historique des alertes').click();
-  await check('Seulement consignée');
+  await check('Consignée, non envoyée');
   await button(page, 'Retour').click();
   await openTab(page, 'Réglages');
   await page.getByRole('switch', { name: 'Mode nuit' }).click();
