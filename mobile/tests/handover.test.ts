@@ -27,11 +27,10 @@ describe('a new observation', () => {
     expect(shownFrame(after(start, partly(5, [5]), adopt)).timeMs).toBe(at(5));
   });
 
-  it('lends the earlier forecast’s pictures the new cells, until their own pictures come', () => {
+  it('has the earlier forecast’s frames stand in, until its own come', () => {
     const half = after(start, partly(5, [5, 10]), adopt);
-    expect(frameAt(half, 10).standIn).toBeUndefined();
-    expect(frameAt(half, 30)).toMatchObject({ standIn: true, key: frameAt(start, 30).key });
-    expect(frameAt(half, 30).cells).toBe(frameAt({ run: half.incoming }, 30).cells);
+    expect(frameAt(half, 10).basisMs).toBe(at(5));
+    expect(frameAt(half, 30)).toBe(frameAt(start, 30));
     expect(canAdopt(half)).toBe(false);
 
     const whole = loadedRun(5);
@@ -42,7 +41,7 @@ describe('a new observation', () => {
   it('shows only the pictures that the map has had time to decode', () => {
     const first = partly(5, [5]);
     const timeline = after(start, first, partly(5, [5, 30]), { ...adopt, decoded: first.run });
-    expect([frameAt(timeline, 30).standIn, canAdopt(timeline)]).toEqual([true, true]);
+    expect([frameAt(timeline, 30).basisMs, canAdopt(timeline)]).toEqual([at(0), true]);
   });
 
   it('waits for the instant on show, where a forecast has since been observed', () => {
@@ -52,7 +51,7 @@ describe('a new observation', () => {
   });
 
   it('never lends a forecast that is over 10 minutes behind', () => {
-    expect(frameAt(after(start, partly(10, [10]), adopt), 30).standIn).toBe(true);
+    expect(frameAt(after(start, partly(10, [10]), adopt), 30).basisMs).toBe(at(0));
     expect(frameAt(after(start, partly(15, [15]), adopt), 30).picture).toBe('loading');
   });
 });

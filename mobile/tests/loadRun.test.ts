@@ -114,7 +114,7 @@ it('loads, keeps and fails a picture together with its contours', async () => {
     ...frame,
     smooth: { rainUrl: `/radar/${index}/rain.png`, contoursUrl: `/radar/${index}/contours.json` },
   }));
-  const contours = { levels: [[[[70000, 450000, 100, 0, 0, 100]]]], unobserved: [] };
+  const contours = { levels: [[[[70000, 450000, 100, 0, 0, 100]]]], rain: [], unobserved: [] };
   broken = (url) =>
     url.endsWith('.json')
       ? Response.json(contours, { status: url.includes('/3/') ? 503 : 200 })

@@ -2,7 +2,7 @@ import { SLOT_MS, type FramesReply } from '@storm-alert/domain';
 
 import { isWhole, mapFrames, ready, type Frame, type Run } from './run.ts';
 
-/** How far behind the newest radar a picture may be and still hold another's place. */
+/** How far behind the newest radar a frame may be and still hold another's place. */
 const STAND_IN_MS = 2 * SLOT_MS;
 
 /** An empty listing, or one from a server that lags, never turns time back. A replay may. */
@@ -35,7 +35,7 @@ export function canSucceed(shown: Run, { latest }: Run): boolean {
   return !!ready(latest.cells) && !worthKeeping;
 }
 
-/** `next`, with the picture that `shown` has for the same instant wherever its own is missing. */
+/** `next`, with the frame that `shown` has for the same instant wherever its own is missing. */
 export function withStandIns(shown: Run, next: Run): Run {
   return mapFrames(next, (frame): Frame => {
     if (isWhole(frame)) return frame;
@@ -46,11 +46,7 @@ export function withStandIns(shown: Run, next: Run): Run {
         isWhole(other) &&
         frame.basisMs - other.basisMs <= STAND_IN_MS,
     );
-    if (!earlier) return frame;
-    const cells = ready(frame.cells) ?? earlier.cells;
-    return earlier.standIn && earlier.cells === cells
-      ? earlier
-      : { ...earlier, cells, standIn: true };
+    return earlier ?? frame;
   });
 }
 

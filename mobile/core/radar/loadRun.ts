@@ -1,16 +1,9 @@
+import { MINUTE_MS, moveCell } from '@storm-alert/domain';
 import pLimit from 'p-limit';
 
 import type { Picture } from '../scene/picture.ts';
 import { fetchCells, fetchPicture, type FrameSource } from './fetchFrame.ts';
-import {
-  mapFrames,
-  pictureUrlOf,
-  ready,
-  withForecastCells,
-  type Frame,
-  type Loadable,
-  type Run,
-} from './run.ts';
+import { mapFrames, pictureUrlOf, ready, type Frame, type Loadable, type Run } from './run.ts';
 
 const PARALLEL_FRAMES = 4;
 
@@ -31,7 +24,7 @@ export async function loadRun(
   start: Run,
   { onProgress, signal, ...source }: Loading,
 ): Promise<Run> {
-  let run = withForecastCells(start);
+  let run = start;
   // Frames of a dry sky share one address.
   const pictures = new Map<string, Promise<Picture>>();
 
@@ -41,18 +34,22 @@ export async function loadRun(
     return pictures.get(url)!;
   }
 
+  /** A forecast's cells are the latest observation's, moved along their tracks. */
+  async function cellsOf(frame: Frame): Promise<Frame['cells']> {
+    if (frame.kind === 'observed') return attempt(frame.cells, () => fetchCells(frame, source));
+    const minutes = (frame.timeMs - frame.basisMs) / MINUTE_MS;
+    const latest = ready(run.latest.cells);
+    return ready(frame.cells) ?? latest?.map((cell) => moveCell(cell, minutes)) ?? 'failed';
+  }
+
   async function load(frame: Frame): Promise<void> {
     if (signal?.aborted) return;
     const [picture, cells] = await Promise.all([
       attempt(frame.picture, () => pictureOf(frame)),
-      frame.kind === 'observed'
-        ? attempt(frame.cells, () => fetchCells(frame, source))
-        : frame.cells,
+      cellsOf(frame),
     ]);
     if (signal?.aborted || (picture === frame.picture && cells === frame.cells)) return;
-    run = withForecastCells(
-      mapFrames(run, (other) => (other === frame ? { ...frame, picture, cells } : other)),
-    );
+    run = mapFrames(run, (other) => (other === frame ? { ...frame, picture, cells } : other));
     onProgress?.(run);
   }
 

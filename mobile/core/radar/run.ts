@@ -1,7 +1,5 @@
 import {
   frameTileUrl,
-  MINUTE_MS,
-  moveCell,
   type FramesReply,
   type RadarFrame,
   type StormCell,
@@ -26,8 +24,6 @@ export interface Frame {
   listed: RadarFrame;
   picture: Loadable<Picture>;
   cells: Loadable<StormCell[]>;
-  /** The picture is an earlier run's, and holds the place of one that has not loaded. */
-  standIn?: true;
 }
 
 /** One observation with its past hour and its forecast, as far as they have loaded. */
@@ -58,7 +54,7 @@ export function runOf(listing: FramesReply, known: readonly Frame[]): Run | null
     // The server may revise a frame's cells when a late frame arrives. Their address ends in a hash.
     const revision = basis.cellsUrl ? `-${fileNameOf(basis.cellsUrl).slice(-16)}` : '';
     const key = `${timeMs}-${kind === 'forecast' ? basisMs : kind}-${fileNameOf(pictureUrlOf(listed))}${revision}`;
-    const same = known.find((frame) => frame.key === key && !frame.standIn);
+    const same = known.find((frame) => frame.key === key);
     return same ?? { key, timeMs, basisMs, kind, listed, picture: 'loading', cells: 'loading' };
   });
   return { listing, frames, latest: frames[listing.frames.indexOf(observed)]! };
@@ -67,16 +63,6 @@ export function runOf(listing: FramesReply, known: readonly Frame[]): Run | null
 export function mapFrames(run: Run, change: (frame: Frame) => Frame): Run {
   const frames = run.frames.map(change);
   return { ...run, frames, latest: frames[run.frames.indexOf(run.latest)]! };
-}
-
-/** A forecast's cells are the latest observation's, moved along their tracks. */
-export function withForecastCells(run: Run): Run {
-  const { timeMs, cells } = run.latest;
-  return mapFrames(run, (frame) => {
-    if (frame.kind === 'observed' || ready(frame.cells) || frame.cells === cells) return frame;
-    const minutes = (frame.timeMs - timeMs) / MINUTE_MS;
-    return { ...frame, cells: ready(cells)?.map((cell) => moveCell(cell, minutes)) ?? cells };
-  });
 }
 
 export function isSettled(frame: Frame): boolean {

@@ -6,7 +6,7 @@ import {
   type StormCell,
 } from '@storm-alert/domain';
 
-import { coursesOf } from '../radar/outlook.ts';
+import { coursesOf } from '../radar/cells.ts';
 import { kmPerPixel } from './view.ts';
 
 const FINGER_PX = 22;

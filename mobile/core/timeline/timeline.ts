@@ -111,6 +111,10 @@ function withLivePin(timeline: Timeline): Timeline {
     : show(timeline, shownFrame(timeline));
 }
 
+function haveSameFrames(a: Run, b: Run): boolean {
+  return a.frames.every((frame, index) => frame === b.frames[index]);
+}
+
 /** The timeline with as much of `next` as has loaded, or the same one if that has to wait. */
 function adopt(timeline: Timeline, next: Run | null): Timeline {
   const { run, incoming } = timeline;
@@ -119,9 +123,8 @@ function adopt(timeline: Timeline, next: Run | null): Timeline {
     return timeline;
 
   const merged = withStandIns(run, next);
-  const complete = next === incoming && !merged.frames.some(({ standIn }) => standIn);
-  if (!complete && merged.frames.every((frame, index) => frame === run.frames[index]))
-    return timeline;
+  const complete = next === incoming && haveSameFrames(merged, next);
+  if (!complete && haveSameFrames(merged, run)) return timeline;
   const adopted = withLivePin({ ...timeline, run: merged, incoming: complete ? null : incoming });
   const goesBlank = isWhole(shownFrame(timeline)!) && !isSettled(shownFrame(adopted)!);
   return goesBlank ? timeline : adopted;

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { request } from '../../core/api/request.ts';
 import { filesOf } from '../../core/radar/fetchFrame.ts';
@@ -47,15 +47,20 @@ function useRestored(): boolean {
 function useLoading(): void {
   const [polled, restored] = [usePolledListing(), useRestored()];
   const [foreground, online] = [useInForeground(), useOnline()];
+  // A poll that brings nothing new must not interrupt the downloads.
+  const news = polled && JSON.stringify([polled.mode, polled.frames]);
+  const runToLoad = useEffectEvent((): Run | null => {
+    const { run, incoming } = useTimeline.getState();
+    const listing = listingToLoad(polled, incoming ?? run);
+    return listing && runOf(listing, heldFrames());
+  });
   useEffect(() => {
     if (!restored || !foreground) return;
     const stop = new AbortController();
     const { signal } = stop;
     let retry: ReturnType<typeof setTimeout> | undefined;
     const load = async (): Promise<void> => {
-      const { run, incoming } = useTimeline.getState();
-      const listing = listingToLoad(polled, incoming ?? run);
-      const start = listing && runOf(listing, heldFrames());
+      const start = runToLoad();
       if (!start) return;
       const loaded = await loadRun(start, {
         files: frameFiles,
@@ -71,7 +76,7 @@ function useLoading(): void {
       stop.abort();
       clearTimeout(retry);
     };
-  }, [polled, restored, foreground, online]);
+  }, [news, restored, foreground, online]);
 }
 
 function useAdoption(): void {

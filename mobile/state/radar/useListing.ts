@@ -29,7 +29,8 @@ export function usePolledListing(): FramesReply | undefined {
 
 /** Asks for `/frames` at once, as when an alert shows that there is newer radar. */
 export function refreshRadar(): void {
-  void queryClient.refetchQueries({ queryKey: listingQuery.queryKey });
+  // One frame may bring an alert for each place, and they all share one request.
+  void queryClient.refetchQueries({ queryKey: listingQuery.queryKey }, { cancelRefetch: false });
 }
 
 export function useListingStatus(): 'waiting' | 'unreachable' | 'empty' | 'listed' {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { hasFailed, isSettled, type Frame } from '../../../core/radar/run.ts';
 import { offsetLabel } from '../../../core/timeline/axis.ts';
-import { shownFrame } from '../../../core/timeline/timeline.ts';
+import { shownFrame, type Timeline } from '../../../core/timeline/timeline.ts';
 import { useMapChoices } from '../../../state/radar/mapChoices.ts';
 import { dispatch, useTimeline } from '../../../state/radar/timelineStore.ts';
 import { corner, gap, themedStyles } from '../../../theme/index.ts';
@@ -23,18 +23,21 @@ const ROW_TEXT_SCALE = 1.15;
 const OVERLAP = 8;
 const DISC_SIZE = 40;
 
-function stateOf(frame: Frame): Frame['kind'] | 'loading' | 'failed' | 'earlier' {
-  if (hasFailed(frame)) return 'failed';
-  if (!isSettled(frame)) return 'loading';
-  return frame.standIn && frame.kind === 'forecast' ? 'earlier' : frame.kind;
+function stateOf(timeline: Timeline): Frame['kind'] | 'loading' | 'failed' | 'earlier' {
+  const frame = shownFrame(timeline);
+  if (frame && hasFailed(frame)) return 'failed';
+  if (!frame || !isSettled(frame)) return 'loading';
+  const superseded = frame.kind === 'forecast' && frame.basisMs < timeline.run!.latest.timeMs;
+  return superseded ? 'earlier' : frame.kind;
 }
 
 function useInstant(): { clock: string; offset: string; state: string } {
   const { t } = useTranslation();
   const frame = useTimeline(shownFrame);
+  const state = useTimeline(stateOf);
   const offset = offsetLabel(useShownMinutes());
   return frame
-    ? { clock: clockTime(frame.timeMs), offset, state: t(`time.${stateOf(frame)}`) }
+    ? { clock: clockTime(frame.timeMs), offset, state: t(`time.${state}`) }
     : { clock: '–', offset: '', state: '' };
 }
 
