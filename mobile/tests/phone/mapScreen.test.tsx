@@ -197,7 +197,7 @@ it('contains a screen’s fault, leaves the tabs working, and tries again', asyn
   expect(screen.getByLabelText('Settings')).toBeOnTheScreen();
   mapScene.mockImplementation(real);
   fireEvent.press(screen.getByText('Retry'));
-  expect(await screen.findByText('0 min')).toBeOnTheScreen();
+  expect(await screen.findByText('+5 min')).toBeOnTheScreen();
 });
 
 it('says what to set when there is no token', async () => {
