@@ -105,6 +105,57 @@ it('opens a tapped cell, names the place it misses and the one it reaches, and f
   await expect.poll(() => sheet.count()).toBe(0);
 });
 
+it('in a crowded sky with three places in one town, draws every heading, few labels and the towns’ names', async () => {
+  const storms = (minutes) =>
+    Array.from({ length: 25 }, (_, i) => ({
+      ...offsetByKm(
+        ASTI,
+        17 * (i % 5) - 40 + 0.4 * minutes,
+        17 * Math.floor(i / 5) - 42 + 0.3 * minutes,
+      ),
+      radiusKm: 3 + (i % 3),
+      peakDbz: 38 + ((i * 7) % 22),
+    }));
+  const places = ['Home', 'School', 'Work'].map((name, km) => ({
+    name,
+    ...offsetByKm(ASTI, km, km / 2),
+  }));
+  const page = await openMap(await serveStorm({ frames: 3, storms }), { places });
+  await waitForPictures(page, 15);
+  await setView(page, ASTI, 8);
+
+  const drawn = async (layer, property) =>
+    new Set((await drawnIn(page, layer)).map((one) => one[property]));
+  await expect.poll(() => drawn('town-names', 'name')).toContain('Asti');
+  await expect
+    .poll(async () => (await drawnIn(page, 'track-labels')).length)
+    .toSatisfy((count) => count >= 3 && count <= 8);
+  const { radarMs } = await onScreen(page);
+  const layers = await (await drawnMap(page)).evaluate((map) => map.getLayersOrder());
+  const shown = (prefix) => layers.find((id) => id.startsWith(prefix + radarMs[0]));
+  expect([...(await drawn(shown('cells-fill-'), 'level'))]).toEqual(
+    expect.arrayContaining([1, 2, 3, 4]),
+  );
+  expect((await drawn(shown('cells-heading-'), 'id')).size).toBeGreaterThan(15);
+  expect((await drawn('track-heads', 'id')).size).toBeLessThan(8);
+});
+
+it('folds the legend away, and explains arrows, dashes and dots when it is open', async () => {
+  const page = await openMap(await serveStorm({ frames: 1 }), {
+    viewport: { width: 360, height: 640 },
+  });
+  const [legend, toggle] = [
+    page.getByTestId('legend'),
+    page.getByRole('button', { name: 'Legend' }),
+  ];
+  expect(await legend.textContent()).toBe('Legend');
+  await toggle.click();
+  for (const words of ['Very strong', 'No radar', 'as forecast', 'a dot every 15 min', 'past hour'])
+    await legend.getByText(words).waitFor();
+  await toggle.click();
+  await expect.poll(() => legend.textContent()).toBe('Legend');
+});
+
 it('hides the radar but not the cells, and opens Add Place on a long press', async () => {
   const page = await openMap(await serveStorm({ frames: 2 }));
   await waitForPictures(page, 14);

@@ -31,9 +31,9 @@ import {
 import { townNamesIn } from './townNames.ts';
 import { worldPixel } from './view.ts';
 
-export const MOST_LABELS = 8;
+const MOST_LABELS = 8;
 /** No label takes the place of the name of a town with this many people. */
-export const LARGE_TOWN = 45_000;
+const LARGE_TOWN = 45_000;
 
 const TEXT_PX = 12;
 const OFFSET_EM = 1;
@@ -93,9 +93,9 @@ function plateBox({ x, y }: Pixel, eighth: number, text: string): Box {
 }
 
 /**
- * At most eight labels, each where it is under no control and covers no pin, large town, label or other track. The selected
- * cell is served first, with clock times. The others then take turns, so each gets one before any has two;
- * beside a selected cell they stop at one.
+ * At most eight labels, each clear of controls, pins, large towns and other labels. The selected cell
+ * is served first, with clock times. The others keep clear of each other's tracks and take turns, so
+ * each gets one before any has two. Beside a selected cell they stop at one.
  */
 export const labelsOf = weakMapMemoize(
   (
