@@ -106,6 +106,13 @@ describe('several storms', () => {
     expect(told[1]).toMatch(/^Now 20 km west · .*0% chance within 5 km$/);
   });
 
+  it('a worse one in the ring is named beside a worse one that is coming', () => {
+    const told = toldOf([stormAt(0, 0, { intensity: 2 }), stormAt(13), stormAt(-24)]);
+    expect(told.slice(1, 3)).toEqual(
+      matching(/^Strong storm \w+, about 14:\d\d$/, /^Strong storm 9 km east, moving away$/),
+    );
+  });
+
   it('a weaker one that hits first is not hidden by a worse one', () => {
     const told = toldOf([stormAt(-45, 0, { intensity: 4 }), stormAt(-20, 0, { intensity: 2 })]);
     expect(told.slice(0, 3)).toEqual(

@@ -68,7 +68,10 @@ export function othersOf(
     (storm) => mayHit(storm) && storm.closestMs < leadMs - LULL_MS,
     ({ closestMs }) => -closestMs,
   );
-  const present = first(({ inside }) => inside && !lead.inside, worstFirst);
+  const present = first(
+    ({ inside, cell }) => inside && (!lead.inside || cell.intensity > lead.cell.intensity),
+    worstFirst,
+  );
   const later = first((storm) =>
     endMs === null
       ? lead.approach === 'leaving' && storm.approach !== 'leaving' && !sooner
