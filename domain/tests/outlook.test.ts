@@ -65,10 +65,22 @@ describe('one storm', () => {
   });
 
   it('that may weaken on its way is not told as a small chance of any storm', () => {
+    const told = [2, 3, 4, 6, 8].flatMap((radiusKm) =>
+      [-20, -30, -45].flatMap((eastKm) => toldOf([stormAt(eastKm, 0, { radiusKm })])),
+    );
+    expect(told).toContainEqual(expect.stringMatching(/^\d0% chance of a storm of any strength$/));
+  });
+
+  it('that is very strong has only the chance of a strong one or worse', () => {
     const cell = stormAt(-30, 0, { intensity: 4, radiusKm: 7 });
-    const { lead, weaker } = outlookUnder([cell]);
-    expect(weaker.value).toBeGreaterThan(lead.chance.value);
-    expect(toldOf([cell])[2]).toMatch(/^\d0% chance of a strong one$/);
+    expect(outlookUnder([cell]).lead.chance.level).toBe(3);
+    expect(toldOf([cell]).slice(0, 3)).toEqual(
+      matching(
+        /^Very strong storm possible, about 14:20$/,
+        /^Within 10 km in about 10 min \(14:10\)$/,
+        /^\d0% chance of a strong storm or worse within 10 km$/,
+      ),
+    );
   });
 
   it('counts down from now, not from the frame, and never names a time that has gone', () => {

@@ -30,7 +30,7 @@ export interface Outlook {
   spellEndMs: number | null;
   /** Notable chances of more than the tracks bring: of any storm, then of a strong one. */
   risks: Chance[];
-  /** The chance of a storm one level below the lead's, where that is much higher. */
+  /** The chance of a storm of any level, where that is much higher than the lead's. */
   weaker: Chance | null;
   /** Without a lead, the cell that most of the risk comes from. */
   source: Passage | null;
@@ -52,7 +52,8 @@ function openChance(
 
 /** That of its level in the ring or, once that is certain and it comes close, in the narrowest ring. */
 function chanceFor(sky: Sky, storms: Passage[], target: Target, passage: Passage): Chance | null {
-  const level = passage.cell.intensity;
+  // The chance of level 4 has no measured skill, so such a storm has that of a strong one or worse.
+  const level = Math.min(passage.cell.intensity, STRONG_LEVEL) as Intensity;
   const within = (radiusKm: number): Chance | null =>
     openChance(sky, storms, target, { level, radiusKm });
   return (
@@ -69,8 +70,7 @@ function weakerChance(
   { chance }: Passage,
 ): Chance | null {
   if (!chance || chance.level === STORM_LEVEL || chance.value > 1 - WEAKER_MARGIN) return null;
-  const level = (chance.level - 1) as Intensity;
-  const weaker = openChance(sky, storms, target, { level, radiusKm: chance.radiusKm });
+  const weaker = openChance(sky, storms, target, { level: STORM_LEVEL, radiusKm: chance.radiusKm });
   return weaker && weaker.value >= chance.value + WEAKER_MARGIN ? weaker : null;
 }
 

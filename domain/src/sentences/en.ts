@@ -84,6 +84,7 @@ export const en: Phrases = {
   stormsPossible: 'Storms possible',
   risk: (percent, strong, km, clock) =>
     `${percent} chance of a ${strong ? 'strong ' : ''}storm within ${km} km by ${clock}`,
+  strongOrWorse: (percent, km) => `${percent} chance of a strong storm or worse within ${km} km`,
   anyRisk: (percent) => `${percent} chance of a storm of any strength`,
   strongRisk: (percent) => `${percent} chance of a strong one`,
   clear: 'No storm on the way',

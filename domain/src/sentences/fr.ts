@@ -87,6 +87,7 @@ export const fr: Phrases = {
   stormsPossible: 'Orages possibles',
   risk: (percent, strong, km, clock) =>
     `${percent} de risque d’orage ${strong ? 'fort ' : ''}à moins de ${km} km d’ici ${clock}`,
+  strongOrWorse: (percent, km) => `risque ${percent} d’orage fort ou pire à moins de ${km} km`,
   anyRisk: (percent) => `${percent} de risque d’orage, quelle que soit sa force`,
   strongRisk: (percent) => `${percent} de risque d’orage fort`,
   clear: 'Aucun orage en approche',

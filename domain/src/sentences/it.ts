@@ -91,6 +91,7 @@ export const it: Phrases = {
   stormsPossible: 'Possibili temporali',
   risk: (percent, strong, km, clock) =>
     `Rischio ${percent} di temporale ${strong ? 'forte ' : ''}entro ${km} km fino alle ${clock}`,
+  strongOrWorse: (percent, km) => `rischio ${percent} di temporale almeno forte entro ${km} km`,
   anyRisk: (percent) => `Rischio ${percent} di un temporale di qualsiasi intensità`,
   strongRisk: (percent) => `Rischio ${percent} di un temporale forte`,
   clear: 'Nessun temporale in arrivo',

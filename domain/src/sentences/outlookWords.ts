@@ -67,7 +67,7 @@ function spellLine(lead: Passage, outlook: Outlook, reader: Reader): string {
 }
 
 function threatWords(lead: Passage, outlook: Outlook, reader: Reader): Words {
-  const { name, another, anyRisk, strongRisk } = PHRASES[reader.language];
+  const { name, another, anyRisk, strongOrWorse } = PHRASES[reader.language];
   const level = lead.cell.intensity;
   const alike = outlook.others.every(({ cell }) => cell.intensity === level);
   const others = outlook.others.map((other) =>
@@ -76,7 +76,11 @@ function threatWords(lead: Passage, outlook: Outlook, reader: Reader): Words {
   const [first, ...own] = textLines(wayOf(lead, outlook, reader), spellLine(lead, outlook, reader));
   const risk = riskLines(outlook, reader);
   const { shower, weaker } = outlook;
-  const weakerRisk = weaker?.level === STORM_LEVEL ? anyRisk : strongRisk;
+  const { chance } = lead;
+  const orWorse =
+    chance && chance.level < level
+      ? lineOf(strongOrWorse(percentOf(chance.value, reader), chance.radiusKm))
+      : null;
   return {
     mood: 'threat',
     headline: headlineOf(name[level], lead, reader),
@@ -84,7 +88,7 @@ function threatWords(lead: Passage, outlook: Outlook, reader: Reader): Words {
       ...others.filter((line) => line.level! > level),
       first!,
       ...others.filter((line) => line.level! <= level),
-      ...textLines(weaker && weakerRisk(percentOf(weaker.value, reader))),
+      ...textLines(orWorse, weaker && anyRisk(percentOf(weaker.value, reader))),
       ...(outlook.risks.some(({ value }) => isLikely(value))
         ? [...risk, ...own]
         : [...own, ...risk]),

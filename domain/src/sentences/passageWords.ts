@@ -1,5 +1,5 @@
 import type { Outlook } from '../outlook/outlook.ts';
-import { mayHit, type Passage } from '../outlook/passage.ts';
+import { mayHit, type Chance, type Passage } from '../outlook/passage.ts';
 import { MINUTE_MS } from '../time.ts';
 import {
   countdownTo,
@@ -18,6 +18,11 @@ import {
 const SURE_WITHIN_MS = 15 * MINUTE_MS;
 
 type Setting = Pick<Outlook, 'sky' | 'radiusKm'>;
+
+/** A chance of a lower level says nothing of the storm as it is named, and needs a line of its own. */
+function ownChance({ chance, cell }: Passage): Chance | null {
+  return chance?.level === cell.intensity ? chance : null;
+}
 
 export function motionOf({ approach }: Passage, { language }: Reader): string {
   const { motion } = PHRASES[language];
@@ -38,7 +43,7 @@ export function headlineOf(storm: string, passage: Passage, reader: Reader): str
   if (approach === 'overhead') return say.overhead(storm);
   if (mayHit(passage)) {
     const sure = chance
-      ? isLikely(chance.value)
+      ? isLikely(ownChance(passage)?.value ?? 0)
       : inside && closestMs - Date.parse(cell.frameTime) <= SURE_WITHIN_MS;
     const phrase = !sure ? say.possible : approach === 'over' ? say.likely : say.likelyNear;
     return phrase(storm, whenOf(closestMs, reader));
@@ -52,7 +57,8 @@ export function headlineOf(storm: string, passage: Passage, reader: Reader): str
 /** A storm beside the lead, in one line. */
 export function asideOf(storm: string, passage: Passage, setting: Setting, reader: Reader): string {
   const say = PHRASES[reader.language];
-  const { approach, chance, closestMs, gap, inRing, inside } = passage;
+  const { approach, closestMs, gap, inRing, inside } = passage;
+  const chance = ownChance(passage);
   if (approach === 'overhead') return say.overhead(storm);
   if (inside) {
     return approach === 'over'
@@ -71,7 +77,8 @@ export function asideOf(storm: string, passage: Passage, setting: Setting, reade
 /** What the headline leaves out of its way here: when it enters the ring, or how near it comes. */
 export function wayOf(passage: Passage, { radiusKm }: Setting, reader: Reader): string | null {
   const say = PHRASES[reader.language];
-  const { approach, chance, inRing, inside } = passage;
+  const { approach, inRing, inside } = passage;
+  const chance = ownChance(passage);
   const percent = chance && percentOf(chance.value, reader);
   if (!inside && (chance?.radiusKm ?? radiusKm) === radiusKm) {
     // The chance is the hour's, and beside "now" it would read as this minute's.

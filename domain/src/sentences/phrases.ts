@@ -53,6 +53,7 @@ export interface Phrases {
   stormsPossible: string;
   stormsLikely: string;
   risk: (percent: string, strong: boolean, km: number, clock: string) => string;
+  strongOrWorse: (percent: string, km: number) => string;
   anyRisk: (percent: string) => string;
   strongRisk: (percent: string) => string;
   clear: string;
