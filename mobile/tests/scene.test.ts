@@ -246,7 +246,7 @@ it('picks out the selected cell in every frame’s own outlines', () => {
   );
 });
 
-it('draws three places in one town as lines with no veil, and brings the chosen one forward', () => {
+it('draws three places in one town as lines with no fill, and brings the chosen one forward', () => {
   const places = [0, 1, 2].map((km) => ({ ...HOME, ...offsetByKm(TURIN, km, 0) }));
   const scene = sceneOf(start, { pins: places, targets: places, chosen: { ...places[1] } });
   expect(scene.find(({ id }) => id === 'rings').layers.map(({ type }) => type)).toEqual([

@@ -74,7 +74,7 @@ describe.each([0, 45, 90, 160, 225, 300])('a lone cell heading %i°', (direction
   it('selected, has clock times and a corridor as wide as its outline and the track’s error', () => {
     const scene = sceneOf([cell], { selectedId: 'cell' });
     expect(labelsIn(scene, 'cell')).toEqual([15, 30, 45, 60].map((m) => clockTime(at(m))));
-    const veilsOver = (aheadKm, asideKm) => {
+    const fillsOver = (aheadKm, asideKm) => {
       const [east, north] = [Math.sin, Math.cos].map((f) => f((directionDeg * Math.PI) / 180));
       const point = near(aheadKm * east + asideKm * north, aheadKm * north - asideKm * east);
       return featuresIn(scene, 'corridor').filter(({ geometry }) => isInside(geometry, point))
@@ -82,14 +82,14 @@ describe.each([0, 45, 90, 160, 225, 300])('a lone cell heading %i°', (direction
     };
     const reachKm = 4 + trackErrorKm(60);
     expect([
-      veilsOver(0, 0),
-      veilsOver(28 + reachKm - 0.5, 0),
-      veilsOver(28, reachKm - 0.5),
+      fillsOver(0, 0),
+      fillsOver(28 + reachKm - 0.5, 0),
+      fillsOver(28, reachKm - 0.5),
     ]).toEqual([12, 1, 1]);
     expect([
-      veilsOver(28 + reachKm + 0.5, 0),
-      veilsOver(28, -reachKm - 2),
-      veilsOver(-6, 0),
+      fillsOver(28 + reachKm + 0.5, 0),
+      fillsOver(28, -reachKm - 2),
+      fillsOver(-6, 0),
     ]).toEqual([0, 0, 0]);
     expect(featuresIn(sceneOf([cell]), 'corridor')).toEqual([]);
   });

@@ -57,8 +57,8 @@ export const fr: Phrases = {
   possible: (storm, when) => `${storm} possible ${when}`,
   mayPass: (storm, where) => `${storm} possible ${where}`,
   approaching: (storm, side) => `${storm} possible par ${the(side)}`,
-  mayArrive: (storm, where, when) => `${storm} ${where}, attendu ${when}`,
-  possibleWithin: (storm, km, when) => `${storm} à moins de ${km} km ${when}`,
+  mayArrive: (storm, where, when) => `${storm} ${where}, peut arriver ${when}`,
+  possibleWithin: (storm, km, when) => `${storm} possible à moins de ${km} km ${when}`,
 
   within: (km, when) => `À moins de ${km} km ${when}`,
   chance: (percent) => `risque ${percent}`,

@@ -61,8 +61,8 @@ export const it: Phrases = {
   possible: (storm, when) => `${storm} possibile ${when}`,
   mayPass: (storm, where) => `${storm} possibile ${where}`,
   approaching: (storm, side) => `${storm} possibile da ${SIDE[side]}`,
-  mayArrive: (storm, where, when) => `${storm} ${where}, atteso ${when}`,
-  possibleWithin: (storm, km, when) => `${storm} entro ${km} km ${when}`,
+  mayArrive: (storm, where, when) => `${storm} ${where}, può arrivare ${when}`,
+  possibleWithin: (storm, km, when) => `${storm} possibile entro ${km} km ${when}`,
 
   within: (km, when) => `Entro ${km} km ${when}`,
   chance: (percent) => `probabilità ${percent}`,

@@ -303,13 +303,13 @@ export const it: typeof en = {
       trail: 'Il percorso dell’ultima ora',
       corridor: 'Dove può passare la cella scelta',
       ring: 'Un luogo e il suo raggio',
-      coverage: 'Area coperta dalle allerte',
+      coverage: 'Area coperta dagli avvisi',
     },
   },
   credits: 'Dati: {{names}}',
   token: {
     title: 'La mappa richiede un token Mapbox',
-    advice: 'Imposta {{setting}} e ricompila l’app. Le allerte funzionano anche senza.',
+    advice: 'Imposta {{setting}} e ricompila l’app. Gli avvisi funzionano anche senza.',
   },
   alert: {
     title: 'Avviso di temporale',

@@ -17,13 +17,13 @@ import { nearestTown } from './nearestTown.ts';
 const SAME_TOWN_KM = 8;
 
 /** Marks that come unseen with pasted text. The joiner stays, since emoji are built with it. */
-const UNSEEN = /(?!\u200D)[\p{Cc}\p{Cf}]/gu;
+const INVISIBLE = /(?!\u200D)[\p{Cc}\p{Cf}]/gu;
 
 /** One line, with nothing in it that cannot be seen. */
 function tidy(name: string): string {
   const line = name
     .replace(/[^\S\uFEFF]/g, ' ')
-    .replace(UNSEEN, '')
+    .replace(INVISIBLE, '')
     .replace(/ +/g, ' ');
   return /[\p{L}\p{N}\p{P}\p{S}]/u.test(line) ? line : '';
 }

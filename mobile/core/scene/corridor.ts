@@ -58,7 +58,7 @@ const corridorSource = weakMapMemoize((cell: StormCell | undefined) =>
 );
 
 /**
- * Where the selected cell may pass. The slots' veils lie on one another, so it fades with time. It
+ * Where the selected cell may pass. The slots' fills lie on one another, so it fades with time. It
  * goes under the storms, which keep their colours.
  */
 export const corridorGroup = weakMapMemoize(
@@ -73,7 +73,7 @@ export const corridorGroup = weakMapMemoize(
         paint: {
           'fill-color': byLevel((level) => theme.levels[level]),
           'fill-antialias': false,
-          'fill-opacity': shown ? theme.veilOpacity : 0,
+          'fill-opacity': shown ? theme.corridorOpacity : 0,
           'fill-opacity-transition': INSTANT,
         },
       },

@@ -54,8 +54,8 @@ export interface MapTheme {
   /** What a forecast's colours fade towards. */
   haze: string;
   rainOpacity: number;
-  /** Of each of the corridor's twelve veils. */
-  veilOpacity: number;
+  /** Of each of the corridor's twelve fills. */
+  corridorOpacity: number;
   font: string[];
   arrow: 'arrow-light' | 'arrow-dark';
   /** The plates under a track's labels: in the halo's colour and, for the selected cell, the ink's. */

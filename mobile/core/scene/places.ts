@@ -56,7 +56,7 @@ function ringOf(target: Target, chosen: boolean): Feature {
   return feature({ type: 'Polygon', coordinates: [ring] }, { chosen });
 }
 
-/** Lines alone: the veils of several rings would add up and wash out the storm within them. */
+/** Lines alone: the fills of several rings would add up and wash out the storm within them. */
 export const ringsGroup = weakMapMemoize(
   (targets: readonly Target[], chosen: Target | null, theme: MapTheme): Group => ({
     id: 'rings',

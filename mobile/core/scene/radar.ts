@@ -20,7 +20,7 @@ export const UNOBSERVED_OPACITY = 0.85 * UNOBSERVED_SHADE.opacity;
 const READY_OPACITY = 0.0001;
 
 /** A picture is the one on show, a step away from it, or further. */
-export type Standing = 'shown' | 'next' | 'hidden';
+export type Exposure = 'shown' | 'next' | 'hidden';
 
 /** Pictures go under this layer and cells under the next, whenever they are mounted. */
 export const ABOVE_RADAR = 'unobserved-beyond';
@@ -85,7 +85,7 @@ const pictureSource = weakMapMemoize(({ uri, smooth }: Picture): SceneSource => 
 
 /** Every frame stays mounted and a step changes opacity only, so the loop never blinks. */
 export const pictureGroup = weakMapMemoize(
-  (picture: Picture, key: string, theme: MapTheme, standing: Standing): Group => ({
+  (picture: Picture, key: string, theme: MapTheme, exposure: Exposure): Group => ({
     id: `radar-${key}`,
     source: pictureSource(picture),
     below: ABOVE_RADAR,
@@ -94,7 +94,7 @@ export const pictureGroup = weakMapMemoize(
         id: `radar-${key}`,
         type: 'raster',
         paint: {
-          'raster-opacity': { shown: theme.rainOpacity, next: READY_OPACITY, hidden: 0 }[standing],
+          'raster-opacity': { shown: theme.rainOpacity, next: READY_OPACITY, hidden: 0 }[exposure],
           'raster-opacity-transition': INSTANT,
           'raster-fade-duration': 0,
         },

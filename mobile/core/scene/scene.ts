@@ -62,7 +62,7 @@ function frameGroups({ timeline, theme, selectedId, radarOn }: SceneInput): Scen
   function groupsOf(frame: Frame): Scene {
     const { key, timeMs, basisMs } = frame;
     const [picture, cells] = [ready(frame.picture), ready(frame.cells)];
-    const standing = frame === shown ? 'shown' : neighbours.includes(frame) ? 'next' : 'hidden';
+    const exposure = frame === shown ? 'shown' : neighbours.includes(frame) ? 'next' : 'hidden';
     const storms = {
       key,
       cells: cells ?? NO_CELLS,
@@ -70,7 +70,7 @@ function frameGroups({ timeline, theme, selectedId, radarOn }: SceneInput): Scen
       lead: (timeMs - basisMs) / MINUTE_MS,
     };
     return [
-      ...(picture ? [pictureGroup(picture, key, theme, radarOn ? standing : 'hidden')] : []),
+      ...(picture ? [pictureGroup(picture, key, theme, radarOn ? exposure : 'hidden')] : []),
       ...(picture || cells ? [stormsGroup(storms, theme, selectedId, frame === shown)] : []),
     ];
   }

@@ -10,6 +10,7 @@ import {
 import { QueryClientProvider } from '@tanstack/react-query';
 import { selectionAsync } from 'expo-haptics';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { BackHandler } from 'react-native';
 
 import { mapScene } from '../../core/scene/scene.ts';
 import { freshState } from '../../core/stored/schema.ts';
@@ -129,6 +130,18 @@ it('opens the sheet on a tap, and Add Place on a long press', async () => {
   expect(screen.getByText('Heading east at 40 km/h')).toBeOnTheScreen();
   act(() => mapView().props.onLongPress(press));
   expect(screen).toHavePathnameWithParams('/place?lat=45.07050&lon=7.68680');
+});
+
+it('closes the sheet on the back button, and then lets go of the button', async () => {
+  await openMap();
+  const remove = jest.fn();
+  const listen = jest.spyOn(BackHandler, 'addEventListener').mockReturnValue({ remove });
+  act(() => mapView().props.onPress({ geometry: { coordinates: [TURIN.lon, TURIN.lat] } }));
+  expect(screen.getByText('Heading east at 40 km/h')).toBeOnTheScreen();
+  act(() => expect(listen.mock.lastCall[1]()).toBe(true));
+  expect(screen.queryByText('Heading east at 40 km/h')).toBeNull();
+  expect(remove).toHaveBeenCalledTimes(1);
+  listen.mockRestore();
 });
 
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));

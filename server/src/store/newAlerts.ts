@@ -1,8 +1,8 @@
 // What the alert check reads and writes.
 import { HOUR_MS, type StormCell } from '@storm-alert/domain';
-import type { NotNull } from 'kysely';
+import { CompiledQuery, type NotNull } from 'kysely';
 
-import type { Store } from './store.ts';
+import type { Dialect, Store } from './store.ts';
 import type { Db, DeviceRow, LocatedAlert, TargetRow } from './tables.ts';
 import { activeTargets } from './targets.ts';
 
@@ -40,6 +40,26 @@ export interface Subscriber extends Pick<DeviceRow, (typeof DEVICE_COLUMNS)[numb
   targets: Target[];
   /** Its alerts from the hour up to the frame, but for those whose spot is erased. */
   past: PastAlert[];
+}
+
+/** By dialect, columns and number of rows. Building the text costs more than running it. */
+const insertTexts = new Map<string, string>();
+
+/** Resolves to how many were not stored already. */
+async function insertAlerts(db: Db, dialect: Dialect, alerts: NewAlert[]): Promise<number> {
+  const columns = Object.keys(alerts[0]!) as (keyof NewAlert)[];
+  const shape = `${dialect} ${columns.join()} ${alerts.length}`;
+  if (!insertTexts.has(shape)) {
+    const query = db
+      .insertInto('alerts')
+      .values(alerts)
+      .onConflict((conflict) => conflict.doNothing());
+    insertTexts.set(shape, query.compile().sql);
+  }
+  const parameters = [];
+  for (const alert of alerts) for (const column of columns) parameters.push(alert[column]);
+  const inserted = await db.executeQuery(CompiledQuery.raw(insertTexts.get(shape)!, parameters));
+  return Number(inserted.numAffectedRows);
 }
 
 /**
@@ -81,14 +101,8 @@ export function addAlerts(
 
     const alerts = [...subscribers.values()].flatMap(alertsFor);
     let stored = 0;
-    for (let from = 0; from < alerts.length; from += ROWS_PER_INSERT) {
-      const { numInsertedOrUpdatedRows } = await trx
-        .insertInto('alerts')
-        .values(alerts.slice(from, from + ROWS_PER_INSERT))
-        .onConflict((conflict) => conflict.doNothing())
-        .executeTakeFirst();
-      stored += Number(numInsertedOrUpdatedRows);
-    }
+    for (let from = 0; from < alerts.length; from += ROWS_PER_INSERT)
+      stored += await insertAlerts(trx, dialect, alerts.slice(from, from + ROWS_PER_INSERT));
     return stored;
   });
 }

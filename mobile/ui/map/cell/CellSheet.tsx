@@ -1,8 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
 
 import { lastSighting } from '../../../core/outlook/cellReport.ts';
+import { useInSight } from '../../../state/platform/inSight.ts';
 import { choose, useMapChoices } from '../../../state/radar/mapChoices.ts';
 import { useTimeline } from '../../../state/radar/timelineStore.ts';
 import { corner, depth, gap, motionMs, themedStyles } from '../../../theme/index.ts';
@@ -30,6 +32,17 @@ export function CellSheet({ maxHeight, onHeight }: Props): ReactElement | null {
   useEffect(() => {
     if (cellId && !lastSeen) close();
   }, [cellId, lastSeen]);
+
+  // Android's back button closes the sheet before it closes the app.
+  const takesBack = useInSight() && !!lastSeen && Platform.OS !== 'web';
+  useEffect(() => {
+    if (!takesBack) return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => back.remove();
+  }, [takesBack]);
 
   if (!lastSeen) return null;
   return (
