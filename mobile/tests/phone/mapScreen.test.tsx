@@ -137,9 +137,9 @@ it('closes the sheet on the back button, and then lets go of the button', async 
   const remove = jest.fn();
   const listen = jest.spyOn(BackHandler, 'addEventListener').mockReturnValue({ remove });
   act(() => mapView().props.onPress({ geometry: { coordinates: [TURIN.lon, TURIN.lat] } }));
-  expect(screen.getByText('Heading east at 40 km/h')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Close')).toBeOnTheScreen();
   act(() => expect(listen.mock.lastCall[1]()).toBe(true));
-  expect(screen.queryByText('Heading east at 40 km/h')).toBeNull();
+  expect(screen.queryByLabelText('Close')).toBeNull();
   expect(remove).toHaveBeenCalledTimes(1);
   listen.mockRestore();
 });
