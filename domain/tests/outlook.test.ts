@@ -20,6 +20,18 @@ describe('one storm', () => {
     );
   });
 
+  it('that may only graze the place does not hide a hit that follows', () => {
+    const [grazing, hitting] = [
+      stormAt(-14, 7, { id: 'grazing' }),
+      stormAt(-55, 0, { id: 'hitting' }),
+    ];
+    const { lead, others } = outlookUnder([grazing, hitting]);
+    expect([lead.approach, ...others.map(({ cell }) => cell.id)]).toEqual([
+      'overOrNear',
+      'hitting',
+    ]);
+  });
+
   it('that only enters the ring is never said to arrive', () => {
     const told = toldOf([stormAt(-36, -19)], { target: { ...TURIN, radiusKm: 20 } });
     expect(told).toEqual(
@@ -208,6 +220,15 @@ describe('ground that the radar does not see', () => {
 
   it('counts from every side while no cell shows the wind', () => {
     expect(toldOf([], { unobserved: unobservedWestOf(32) })[1]).toMatch(/14:30$/);
+  });
+
+  it('is named beside a chance, which knows nothing of it', () => {
+    const nearby = [stormAt(0, 20, { speedKmh: 0, radiusKm: 7 })];
+    const told = (unobserved) => toldOf(nearby, { unobserved });
+    expect(told(unobservedWestOf(5)).slice(0, 3)).toEqual(
+      matching(/^Storms nearby$/, /% chance of a/, /^The radar cannot see to the west$/),
+    );
+    expect(told([]).join()).not.toMatch(/radar/);
   });
 
   it('is seen through a hole in it', () => {

@@ -60,7 +60,6 @@ export async function openMap(
   await page.goto(server.url);
   return Object.assign(page, {
     radarRequests: () => requests.filter((url) => /^\/(tiles|radar|cells)/.test(url)),
-    seen: requests,
   });
 }
 

@@ -122,8 +122,19 @@ describe('an alert that is newer than the radar', () => {
 
   it('has no outlook once its place is deleted or its position erased', () => {
     const current = alertWith({ placeId: null });
-    expect([placeOf(newer, [], HOME), placeOf(current, [], null)]).toEqual([undefined, undefined]);
-    expect(placeOf(current, [], HOME)).toEqual({ id: HERE_ID, ...HOME });
+    const nowMs = Date.parse(current.issuedAt);
+    expect([placeOf(newer, [], HOME, nowMs), placeOf(current, [], null, nowMs)]).toEqual([
+      undefined,
+      undefined,
+    ]);
+    expect(placeOf(current, [], HOME, nowMs)).toEqual({ id: HERE_ID, ...HOME });
+  });
+
+  it('does not pass an old alert’s spot off as the position', () => {
+    const current = alertWith({ placeId: null });
+    const placeAfter = (minutes) =>
+      placeOf(current, [], HOME, Date.parse(current.issuedAt) + minutes * 60_000);
+    expect([placeAfter(10)?.id, placeAfter(11)]).toEqual([HERE_ID, undefined]);
   });
 });
 
@@ -215,8 +226,18 @@ describe('the strip', () => {
     expect(stripUnder(() => [], unobservedWestOf(32)).drawn).toBe('_'.repeat(19).padEnd(25));
     expect(stripUnder(() => [], unobservedWestOf(-5)).drawn.trim()).toBe('');
     const { frames, outlook } = stripUnder(() => []);
-    const gaps = [undefined, { ...frames[1], cells: 'failed' }];
-    expect(stripOf(gaps, HOME, outlook).bars).toEqual([null, null]);
+    const gaps = [
+      undefined,
+      { ...frames[1], cells: 'failed' },
+      { ...frames[2], picture: 'failed' },
+    ];
+    expect(stripOf(gaps, HOME, outlook).bars).toEqual([null, null, null]);
+  });
+
+  it('is blank behind a leaving storm too, once unobserved air arrives', () => {
+    const lastBar = (unobserved) =>
+      stripUnder((minutes) => [stormAt(minutes + 8)], unobserved).drawn.at(-1);
+    expect([lastBar(unobservedWestOf(32)), lastBar([])]).toEqual([' ', '_']);
   });
 });
 

@@ -138,7 +138,7 @@ it('keeps only the shown picture and its neighbours in the loop above zero', () 
   ]);
 });
 
-it('holds fewer layers than release 0.1’s 130, and its 182 during a refresh', () => {
+it('holds few layers, during a refresh too', () => {
   const refreshing = after(start, {
     type: 'loaded',
     run: smoothRun(5, { known: start.run.frames }),

@@ -36,6 +36,7 @@ function aFile() {
 it.each([
   ['an unknown option', () => run(['--prot', '80']), "unknown option '--prot'"],
   ['a wrong port', () => run(['--port', 'http']), 'from 0 to 65535'],
+  ['an empty host', () => run(['--host', '']), 'Give an address'],
   ['a missing folder', () => run(['--feed', 'standin']), '--feed standin is not'],
   [
     'a time with no zone',

@@ -74,7 +74,8 @@ export function othersOf(
   );
   const later = first((storm) =>
     endMs === null
-      ? lead.approach === 'leaving' && storm.approach !== 'leaving' && !sooner
+      ? (lead.approach === 'leaving' && storm.approach !== 'leaving' && !sooner) ||
+        (mayHit(storm) && storm.closestMs > leadMs + LULL_MS)
       : mayHit(storm) && storm.closestMs > endMs + LULL_MS,
   );
   return [...new Set([worse, sooner?.inside ? sooner : present, sooner, present, later])].filter(

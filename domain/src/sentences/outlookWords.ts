@@ -105,6 +105,10 @@ function threatWords(lead: Passage, outlook: Outlook, reader: Reader): Words {
 function calmWords(outlook: Outlook, reader: Reader, underShower: boolean): Words {
   const say = PHRASES[reader.language];
   const { source, unobservedAir, radiusKm, sky } = outlook;
+  const unobservedNow =
+    unobservedAir &&
+    (unobservedAir.side === null || minutesLeft(unobservedAir.fromMs, reader.nowMs) === 0);
+  const why = unobservedNow && unobservedAir.side ? say.unobservedSide(unobservedAir.side) : null;
   if (source) {
     const { intensity } = source.cell;
     const [risk, ...strongRisk] = riskLines(outlook, reader);
@@ -114,15 +118,16 @@ function calmWords(outlook: Outlook, reader: Reader, underShower: boolean): Word
     return {
       mood: 'watch',
       headline: nearby ? say.stormsNearby : forming,
-      lines: [risk!, ...strongRisk, ...(source.approach === 'overhead' ? [] : [origin])],
+      lines: [
+        risk!,
+        ...textLines(unobservedNow ? (why ?? say.unobservedPlace) : null),
+        ...strongRisk,
+        ...(source.approach === 'overhead' ? [] : [origin]),
+      ],
       cellId: source.cell.id,
     };
   }
-  if (
-    unobservedAir &&
-    (unobservedAir.side === null || minutesLeft(unobservedAir.fromMs, reader.nowMs) === 0)
-  ) {
-    const why = unobservedAir.side && say.unobservedSide(unobservedAir.side);
+  if (unobservedNow) {
     return {
       mood: 'unknown',
       headline: why ? say.noneSeen : say.unobservedPlace,

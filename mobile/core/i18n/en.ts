@@ -75,6 +75,7 @@ export const en = {
     unknown: 'Position unknown',
     unknownHint: 'No alerts for your position until it is found again.',
     outsideHint: 'No alerts for your position until you are back inside.',
+    asOf: 'For where you were at {{time}}',
     lastKnown: 'While the app is closed, alerts follow your last known position.',
     allowAlways: 'Allow always',
     service: {
@@ -211,7 +212,7 @@ export const en = {
       confirm: 'Delete all',
       done: 'Your data has been deleted.',
       failed:
-        'The server did not confirm, so your data is still kept. Check your connection and try again.',
+        'The server did not confirm, so your data may still be kept. Check your connection and try again.',
     },
   },
   storage: {

@@ -84,6 +84,7 @@ export const fr: typeof en = {
     unknown: 'Position inconnue',
     unknownHint: 'Aucune alerte pour votre position tant qu’elle n’est pas retrouvée.',
     outsideHint: 'Aucune alerte pour votre position avant votre retour dans la zone.',
+    asOf: 'Pour votre position de {{time}}',
     lastKnown: 'Quand l’app est fermée, les alertes suivent votre dernière position connue.',
     allowAlways: 'Toujours autoriser',
     service: {
@@ -222,7 +223,7 @@ export const fr: typeof en = {
       confirm: 'Tout supprimer',
       done: 'Vos données ont été supprimées.',
       failed:
-        'Le serveur n’a pas confirmé\u00A0: vos données sont conservées. Vérifiez votre connexion et réessayez.',
+        'Le serveur n’a pas confirmé\u00A0: vos données sont peut-être encore conservées. Vérifiez votre connexion et réessayez.',
     },
   },
   storage: {

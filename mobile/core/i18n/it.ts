@@ -83,6 +83,7 @@ export const it: typeof en = {
     unknown: 'Posizione sconosciuta',
     unknownHint: 'Nessun avviso per la tua posizione finché non viene ritrovata.',
     outsideHint: 'Nessun avviso per la tua posizione finché non rientri nell’area.',
+    asOf: 'Per la tua posizione delle {{time}}',
     lastKnown: 'Ad app chiusa, gli avvisi seguono l’ultima posizione nota.',
     allowAlways: 'Consenti sempre',
     service: {
@@ -221,7 +222,7 @@ export const it: typeof en = {
       confirm: 'Elimina tutto',
       done: 'I tuoi dati sono stati eliminati.',
       failed:
-        'Il server non ha confermato, quindi i tuoi dati restano. Controlla la connessione e riprova.',
+        'Il server non ha confermato, quindi i tuoi dati potrebbero esserci ancora. Controlla la connessione e riprova.',
     },
   },
   storage: {

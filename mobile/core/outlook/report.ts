@@ -1,6 +1,7 @@
 import {
   alertWords,
   best,
+  MINUTE_MS,
   outlookWords,
   PHRASES,
   urgencyOf,
@@ -22,6 +23,9 @@ export interface Watched extends Target {
 }
 
 export const HERE_ID = 'here';
+
+/** Later than this, the reader may be far from where an alert found them. */
+const ISSUED_SPOT_MS = 10 * MINUTE_MS;
 
 /** All that the app knows at one moment. */
 export interface Knowledge {
@@ -102,14 +106,16 @@ export function threatElsewhere(reports: readonly Report[], chosen: Report): Rep
   return best(others, ({ urgency }) => urgency);
 }
 
-/** An alert's place as it is now. With no fix yet, a position is where the server last had it. */
+/** An alert's place as it is now. With no fix yet, a fresh alert's own spot stands in for the position. */
 export function placeOf(
   alert: Alert,
   watched: readonly Watched[],
   issuedFor: Target | null | undefined,
+  nowMs: number,
 ): Watched | undefined {
   const place = watched.find(({ id }) => id === watchedIdOf(alert));
-  if (place || alert.placeId !== null || !issuedFor) return place;
+  const fresh = nowMs - Date.parse(alert.issuedAt) <= ISSUED_SPOT_MS;
+  if (place || alert.placeId !== null || !issuedFor || !fresh) return place;
   return { id: HERE_ID, lat: issuedFor.lat, lon: issuedFor.lon, radiusKm: issuedFor.radiusKm };
 }
 

@@ -10,6 +10,7 @@ import {
   MINUTE_MS,
   SLOT_MS,
   slotOf,
+  unobservedAirAt,
   unpackArea,
   type Intensity,
   type Outlook,
@@ -45,9 +46,12 @@ const rainOf = weakMapMemoize((area: PackedArea) =>
   groundOf(unpackArea(area).map((coordinates) => ({ type: 'Polygon', coordinates }))),
 );
 
-function calmLevel(frame: Frame, target: Target): 'rain' | 'dry' {
-  const rain = ready(frame.picture)?.smooth?.contours.rain;
-  return rain && gapToGround(rainOf(rain), target, target.radiusKm) ? 'rain' : 'dry';
+/** Null without the picture, which alone tells rain from dry. */
+function calmBar(frame: Frame, target: Target, doubtful: boolean): Bar | null {
+  const picture = ready(frame.picture);
+  const rain = picture?.smooth?.contours.rain;
+  const wet = rain && gapToGround(rainOf(rain), target, target.radiusKm);
+  return picture && { level: wet ? 'rain' : 'dry', doubtful };
 }
 
 function observedLevel(frame: Frame, target: Target): Intensity | undefined {
@@ -69,8 +73,10 @@ function isAt({ inRing }: Passage, timeMs: number, observedMs: number): boolean 
 
 function forecastBar(outlook: Outlook, timeMs: number): Bar | undefined {
   const { sky, passages } = outlook;
-  const isFirm = ({ inside, chance }: Passage): boolean =>
-    inside ? timeMs - sky.observedMs <= FIRM_MS : isLikely(chance?.value ?? 0);
+  const isFirm = ({ inside, chance, cell }: Passage): boolean =>
+    inside
+      ? timeMs - sky.observedMs <= FIRM_MS
+      : chance?.level === cell.intensity && isLikely(chance.value);
   const top = best(
     passages.filter((passage) => isAt(passage, timeMs, sky.observedMs)),
     (passage) => 2 * passage.cell.intensity + Number(isFirm(passage)),
@@ -113,21 +119,19 @@ export function stripOf(
   target: Target,
   outlook: Outlook | null,
 ): Strip {
-  const unobservedAir = outlook?.unobservedAir;
+  const unobservedAir = outlook && unobservedAirAt(outlook.sky, target);
   const bars = frames.map((frame): Bar | null => {
     if (!frame || !ready(frame.cells)) return null;
     if (frame.kind === 'observed') {
       const level = observedLevel(frame, target);
       if (level) return { level, doubtful: false };
-      return unobservedAir?.side === null
-        ? null
-        : { level: calmLevel(frame, target), doubtful: false };
+      return unobservedAir?.side === null ? null : calmBar(frame, target, false);
     }
     if (!outlook) return null;
     const bar = forecastBar(outlook, frame.timeMs);
     if (bar) return bar;
     if (unobservedAir && frame.timeMs > unobservedAir.fromMs) return null;
-    return { level: calmLevel(frame, target), doubtful: !outlook.lead && outlook.risks.length > 0 };
+    return calmBar(frame, target, outlook.risks.length > 0);
   });
   return { bars, spell: outlook && spellOf(outlook, frames, bars) };
 }

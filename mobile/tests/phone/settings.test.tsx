@@ -54,7 +54,7 @@ test('if the server fails to delete, the app says so and keeps everything', asyn
   const owner = await credential();
   await deleteMyData();
 
-  await screen.findByText(/your data is still kept/);
+  await screen.findByText(/your data may still be kept/);
   expect((await onDisk()).places).toMatchObject([{ name: 'Home' }]);
   expect(await credential()).toBe(owner);
 });

@@ -83,7 +83,7 @@ export function AlertDetail({ id }: { id: string }): ReactElement {
     );
   }
 
-  const place = alert && placeOf(alert, watched, detail.data?.place);
+  const place = alert && placeOf(alert, watched, detail.data?.place, nowMs);
   const report = place && reportOf(knowledge, place);
   const map = <IssuedMap alert={alert} detail={detail} />;
   const seeRadar = (): void =>

@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LOCALE_TAG } from '../../core/i18n/locales.ts';
 import { useLanguage } from '../../state/device/language.ts';
 import { useOnline } from '../../state/platform/connection.ts';
 import { useMapChoices } from '../../state/radar/mapChoices.ts';
@@ -15,8 +16,11 @@ import { gap, TOUCH_SIZE } from '../../theme/index.ts';
 import { Capsule, type Status } from './Capsule.tsx';
 
 function dateOf(timeMs: number, language: Language, year?: 'numeric'): string {
-  const locale = language === 'en' ? 'en-GB' : language;
-  return new Date(timeMs).toLocaleDateString(locale, { day: 'numeric', month: 'short', year });
+  return new Date(timeMs).toLocaleDateString(LOCALE_TAG[language], {
+    day: 'numeric',
+    month: 'short',
+    year,
+  });
 }
 
 /** The one thing that matters most about the radar's age and the link to it. */

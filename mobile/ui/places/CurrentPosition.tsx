@@ -1,3 +1,4 @@
+import { clockTime } from '@storm-alert/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -20,6 +21,7 @@ import {
   canBecomeAlways,
   useLocationAccess,
 } from '../../state/position/locationAccess.ts';
+import { AppText } from '../kit/AppText.tsx';
 import { Card, CardBody } from '../kit/Card.tsx';
 import { Confirm } from '../kit/Confirm.tsx';
 import { Notice } from '../kit/Notice.tsx';
@@ -35,14 +37,22 @@ function PositionStatus(): ReactElement {
   const { currentPosRadiusKm } = useSettings();
   const report = useStored((state) => state.lastReport);
   const status = reportStatus(report, usePhoneNow());
-  const point = useUserPosition() ?? report;
+  const fix = useUserPosition();
+  const point = fix ?? report;
   if (status === 'outside') {
     return <Notice message={t('form.pointError.outside')} hint={t('position.outsideHint')} />;
   }
   if (status === 'unknown' || !point) {
     return <Notice message={t('position.unknown')} hint={t('position.unknownHint')} />;
   }
-  return <ThreatStatus lat={point.lat} lon={point.lon} radiusKm={currentPosRadiusKm} />;
+  return (
+    <>
+      {!fix && report && (
+        <AppText kind="caption">{t('position.asOf', { time: clockTime(report.atMs) })}</AppText>
+      )}
+      <ThreatStatus lat={point.lat} lon={point.lon} radiusKm={currentPosRadiusKm} />
+    </>
+  );
 }
 
 function FollowWarning({ onAllowAlways }: { onAllowAlways: () => void }): ReactElement | null {

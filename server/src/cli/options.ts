@@ -73,7 +73,12 @@ export function readOptions(argv: string[]): Options {
       parsed(z.coerce.number().int().min(0).max(65_535), 'Give a number from 0 to 65535.'),
       8080,
     )
-    .option('--host <address>', 'the address to listen on', '127.0.0.1')
+    .option(
+      '--host <address>',
+      'the address to listen on',
+      parsed(z.string(), 'Give an address, such as 127.0.0.1.'),
+      '127.0.0.1',
+    )
     .option(
       '--data <folder>',
       'where the database is kept (default: ./data when live, otherwise a fresh temporary folder)',

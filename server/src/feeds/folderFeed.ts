@@ -96,6 +96,7 @@ export function folderFeed(
       if (dates.isStray(file.timeMs)) return skipStray(file);
       const observation = await readOrSkip(file, log);
       if (!observation) return;
+      status.lastError = null;
       if (file.timeMs > dates.latestMs) return deliver([observation]);
       if (!dates.isResumedBy(file.timeMs))
         return log.warn(skipLine(file.name, `it is not newer than ${toIso(dates.latestMs)}`));

@@ -23,11 +23,14 @@ export function limitOf(
   api: Api,
   { max, what, period, from }: Limit,
 ): (request: FastifyRequest, reply: FastifyReply) => Promise<void> {
-  const count = api.createRateLimit({
+  // The library reads `cache` here too, though its type for this call leaves it out.
+  const options = {
     max,
     timeWindow: period,
+    cache: CLIENTS_COUNTED,
     ...(from === 'device' && byDevice),
-  });
+  };
+  const count = api.createRateLimit(options);
   return async (request, reply) => {
     const limit = await count(request);
     if (limit.isAllowed || !limit.isExceeded) return;

@@ -93,6 +93,7 @@ function cellAround(echo: Field, claimed: Uint8Array, seed: number, coreCode: nu
   );
 }
 
+/** Unobserved ground counts as rain: a line that cannot be told from a storm is kept as one. */
 function hasRainBeside(field: Field, pixels: number[]): boolean {
   const inside = new Set(pixels);
   const beside = pixels.flatMap((i) => SIDES.map((side) => i + side)).filter((i) => !inside.has(i));

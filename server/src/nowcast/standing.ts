@@ -11,11 +11,7 @@ const LEAST_OVERLAP = 0.02;
 const SKIRT_PX = 16;
 
 /** The mean cosine between the slopes at these pixels and where they were, had they come at this velocity. */
-export function fitOf(
-  pixels: readonly number[],
-  pairs: readonly Pair[],
-  velocity: Velocity,
-): number {
+function fitOf(pixels: readonly number[], pairs: readonly Pair[], velocity: Velocity): number {
   let [along, shared, all] = [0, 0, 0];
   for (const { before, after, minutes } of pairs) {
     const { scale, width, height, east, south } = after.fine;

@@ -5,7 +5,7 @@ import simplify from 'simplify-js';
 import { UNOBSERVED, type Field } from './field.ts';
 import { GRID, latOf, lonOf } from './grid.ts';
 
-/** Blocks of about 3.5 km. A smaller hole cannot hide a storm, and is left out. */
+/** Blocks of about 3.5 km. A smaller hole is left out. */
 const BLOCK_PX = 4;
 const ACROSS = Math.ceil(GRID.width / BLOCK_PX);
 const DOWN = Math.ceil(GRID.height / BLOCK_PX);

@@ -88,8 +88,8 @@ export class Published {
   /** Takes the lead, and returns what there is to carry on from. */
   async resume(): Promise<Stored | undefined> {
     await this.refresh();
-    this.leading = true;
     const stored = await loadStored(this.store.db, this.mode);
+    this.leading = true;
     if (stored && !stored.run) this.runs = [];
     return stored;
   }

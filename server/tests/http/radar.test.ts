@@ -159,6 +159,9 @@ it('describes every route in its OpenAPI document', async () => {
       '/position',
       '/alerts',
       '/alerts/{id}',
+      '/alerts/test',
+      '/places',
+      '/privacy',
       '/health',
     ]),
   );

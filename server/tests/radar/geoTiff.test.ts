@@ -8,7 +8,7 @@ import { unpackLzw } from '../../src/radar/formats/lzw.ts';
 import { readRadarBytes } from '../../src/radar/readRadarFile.ts';
 import { DRY, expectOneStorm, stormTiff } from '../support/oneStorm.ts';
 import { codeAt } from '../support/radarFiles.ts';
-import { packLzw, tiedAt, transformed, withNoData } from '../support/tiffFiles.ts';
+import { packLzw, tiedAt, transformed, withNoData, withScale } from '../support/tiffFiles.ts';
 
 const read = (options) => readRadarBytes('20260711T1200Z.tif', stormTiff(options));
 const UTM_32 = '+proj=utm +zone=32 +datum=WGS84';
@@ -104,6 +104,15 @@ it('takes a no-data value for not observed, though float32 rounds it', async () 
     return codeAt((await read({ dry: -31.9, tagsOf })).field, DRY);
   };
   expect([await codeOf(withNoData('-31.9')), await codeOf({})]).toEqual([UNOBSERVED, 1]);
+});
+
+it('takes −9999 for not observed, whatever the scale', async () => {
+  const scaled = withScale(0.005);
+  const codeOf = async (dry) => {
+    const tagsOf = ({ left, top, step }) => ({ ...tiedAt(left, top, step), ...scaled });
+    return codeAt((await read({ dry, tagsOf })).field, DRY);
+  };
+  expect([await codeOf(-9999), await codeOf(-9000)]).toEqual([UNOBSERVED, 1]);
 });
 
 const tenfold = (bytes) => Buffer.concat(Array(10).fill(bytes));

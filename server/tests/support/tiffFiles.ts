@@ -145,4 +145,7 @@ export const tiedAt = (x, y, step, [col, row] = [0, 0]) => ({
 export const transformed = ([a, b, c], [d, e, f]) => ({
   34264: [DOUBLE, [a, b, 0, c, d, e, 0, f, 0, 0, 0, 0, 0, 0, 0, 1]],
 });
+export const withScale = (scale) => ({
+  42112: [ASCII, `<GDALMetadata><Item name="SCALE" sample="0">${scale}</Item></GDALMetadata>`],
+});
 export const withNoData = (text) => ({ 42113: [ASCII, text] });

@@ -37,7 +37,7 @@ function Mark(props: { minutes: number; text: string; present?: boolean }): Reac
   const styles = useStyles();
   const { minutes, text, present } = props;
   return (
-    <View testID={present ? 'present-mark' : undefined} style={[styles.mark, atMinutes(minutes)]}>
+    <View style={[styles.mark, atMinutes(minutes)]}>
       <View style={present ? styles.pointer : styles.tick} />
       <AppText
         kind="caption"

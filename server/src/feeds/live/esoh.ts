@@ -56,7 +56,7 @@ export function esohSource(settings: Settings, download: Download): StationSourc
       const coverages = jsonIn(reply, replySchema).flatMap(
         (entry) => coverageSchema.safeParse(entry).data ?? [],
       );
-      // The Map shows no names, so readings do not wait for them.
+      // The Map shows no names, so failing to get them costs no reading.
       names ??= await fetchNames(box).catch(() => undefined);
       return coverages.flatMap(({ 'metocean:wigosId': stationId, domain: { axes }, ranges }) =>
         Object.entries(ranges)

@@ -5,6 +5,7 @@ import { placementOf, resample, type RasterLayout } from './placement.ts';
 import { systemOf, type GeoKeys } from './projection.ts';
 import { readWindow } from './tiffPixels.ts';
 
+const DPC_UNOBSERVED = -9999;
 const DPC_NO_ECHO = -9998;
 const OPERA_UNOBSERVED = -9999000;
 const FLOATING_POINT = 3;
@@ -57,7 +58,7 @@ export async function decodeGeoTiff(bytes: ArrayBuffer): Promise<Field> {
   const nanCode = noData === OPERA_UNOBSERVED ? NO_ECHO : UNOBSERVED;
   return resample(placement, values, (value) => {
     if (Number.isNaN(value)) return nanCode;
-    if (Math.fround(value) === noData) return UNOBSERVED;
+    if (Math.fround(value) === noData || value === DPC_UNOBSERVED) return UNOBSERVED;
     return value === DPC_NO_ECHO ? NO_ECHO : encodeDbz(value * gain + offset);
   });
 }
