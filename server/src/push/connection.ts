@@ -84,7 +84,9 @@ export class Connection {
     return new Promise((resolve, reject) => {
       const stream = this.session.request({ ':method': 'POST', ...headers });
       this.streams++;
-      let reply: Reply | undefined;
+      let head: Omit<Reply, 'body'> | undefined;
+      // Over TLS, Node can hand over a reply's body before its headers.
+      let text = '';
       let fault = 'the connection ended';
       const timer = setTimeout(() => {
         fault = 'no answer came';
@@ -95,15 +97,16 @@ export class Connection {
       stream
         .setEncoding('utf8')
         .on('response', ({ ':status': status = 0, 'retry-after': retryAfter }) => {
-          reply = { status, body: '', retryAfterMs: retryAfter ? delayMsOf(retryAfter) : 0 };
+          head = { status, retryAfterMs: retryAfter ? delayMsOf(retryAfter) : 0 };
           this.heardMs = performance.now();
         })
-        .on('data', (text) => (reply!.body += text))
+        .on('data', (chunk) => (text += chunk))
         .on('error', (error) => (fault = messageOf(error)))
         .on('close', () => {
           clearTimeout(timer);
           this.streams--;
-          if (reply || stream.rstCode === constants.NGHTTP2_REFUSED_STREAM) resolve(reply);
+          if (head) resolve({ ...head, body: text });
+          else if (stream.rstCode === constants.NGHTTP2_REFUSED_STREAM) resolve(undefined);
           else reject(new PushFault('service', fault));
           this.onChange();
         })

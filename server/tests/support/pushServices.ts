@@ -1,5 +1,5 @@
 // Apple's and Google's push services on loopback, as their documentation describes them.
-import { generateKeyPairSync, verify } from 'node:crypto';
+import { generateKeyPairSync, randomUUID, verify } from 'node:crypto';
 import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { createServer as createHttpServer } from 'node:http';
@@ -25,7 +25,7 @@ async function urlOf(server, scheme = 'http') {
  * `service.answer(push)` decides each request's fate, at once or as a promise: nothing to accept it,
  * 'hang', 'refuse', or `{status, reason, retryAfter}`. `seen` has every request that was read.
  */
-async function serve({ streams, tls, read, errorBody }) {
+async function serve({ streams, tls, read, errorBody, acceptedBody }) {
   const options = { settings: { maxConcurrentStreams: streams }, maxSessionMemory: 100 };
   const server = tls ? createSecureServer({ ...options, ...tls }) : createServer(options);
   const service = {
@@ -53,7 +53,7 @@ async function serve({ streams, tls, read, errorBody }) {
       if (!fate) service.accepted.push(push);
       if (fate === 'hang' || stream.destroyed || stream.closed) return;
       stream.respond({ ':status': fate?.status ?? 200, 'retry-after': fate?.retryAfter });
-      stream.end(fate && JSON.stringify(errorBody(fate)));
+      stream.end(JSON.stringify(fate ? errorBody(fate) : acceptedBody?.()));
     });
   });
   return service;
@@ -111,9 +111,11 @@ export async function loopbackApple({ tls } = {}) {
 }
 
 /** A connection has 100 streams, and only the latest access token is good. */
-export async function loopbackGoogle() {
+export async function loopbackGoogle({ tls } = {}) {
   const service = await serve({
     streams: 100,
+    tls,
+    acceptedBody: () => ({ name: `projects/storms/messages/0:${randomUUID()}` }),
     errorBody: ({ status, reason }) => ({
       error:
         status === 401
