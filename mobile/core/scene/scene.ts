@@ -1,14 +1,15 @@
-import { MINUTE_MS, type StationTemp, type StormCell, type Target } from '@storm-alert/domain';
+import type { StationTemp, StormCell, Target } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
-import { ready, type Frame } from '../radar/run.ts';
+import { ready } from '../radar/run.ts';
 import { freshnessIn, shownFrame, stopsOf, type Timeline } from '../timeline/timeline.ts';
 import { stormsGroup } from './cells.ts';
 import { corridorGroup } from './corridor.ts';
 import { featuredOf, type Featured } from './featured.ts';
+import { frameGroups, greyOver, NO_CELLS, type FramesInput } from './frames.ts';
 import type { MapTheme, Scene, Viewport } from './group.ts';
 import { pinGroups, ringsGroup, type Pin } from './places.ts';
-import { coverageGroup, pictureGroup, unobservedGroup, type Grey } from './radar.ts';
+import { coverageGroup, unobservedGroup } from './radar.ts';
 import { stationsGroup } from './stations.ts';
 import { labelsGroup, labelsOf, type Wording } from './trackLabels.ts';
 import { arrowsGroup, arrowsOf } from './tracks.ts';
@@ -19,23 +20,13 @@ interface Setting extends Wording {
   viewport: Viewport;
 }
 
-export interface SceneInput extends Setting {
-  timeline: Timeline;
+export interface SceneInput extends Setting, FramesInput {
   pins: readonly Pin[];
   /** The saved places and the current position: what has a ring. */
   targets: readonly Target[];
   /** The place that the panel speaks of. */
   chosen: Target | null;
   stations: readonly StationTemp[];
-  selectedId: string | null;
-  radarOn: boolean;
-}
-
-const NO_CELLS: readonly StormCell[] = [];
-
-function greyOver(shown: Frame | null): Grey {
-  const picture = shown && ready(shown.picture);
-  return !picture ? 'all' : picture.smooth ? 'none' : 'beyond';
 }
 
 function trackGroups(
@@ -48,35 +39,6 @@ function trackGroups(
     arrowsGroup(arrowsOf(featured), theme, shown),
     labelsGroup(labelsOf(featured, viewport, pins, clock, stillText), theme, shown),
   ];
-}
-
-/** Every stop's picture and storms and, out of sight, those of a run that is coming in. */
-function frameGroups({ timeline, theme, selectedId, radarOn }: SceneInput): Scene {
-  const { incoming } = timeline;
-  const shown = shownFrame(timeline);
-  if (!shown) return [];
-  const stops = stopsOf(timeline);
-  const at = stops.indexOf(shown);
-  const neighbours = [stops.at(at - 1), stops[(at + 1) % stops.length]];
-
-  function groupsOf(frame: Frame): Scene {
-    const { key, timeMs, basisMs } = frame;
-    const [picture, cells] = [ready(frame.picture), ready(frame.cells)];
-    const exposure = frame === shown ? 'shown' : neighbours.includes(frame) ? 'next' : 'hidden';
-    const storms = {
-      key,
-      cells: cells ?? NO_CELLS,
-      contours: radarOn ? picture?.smooth?.contours : undefined,
-      lead: (timeMs - basisMs) / MINUTE_MS,
-    };
-    return [
-      ...(picture ? [pictureGroup(picture, key, theme, radarOn ? exposure : 'hidden')] : []),
-      ...(picture || cells ? [stormsGroup(storms, theme, selectedId, frame === shown)] : []),
-    ];
-  }
-
-  const arriving = incoming?.frames.filter(({ key }) => !stops.some((stop) => stop.key === key));
-  return [...stops, ...(arriving ?? [])].flatMap(groupsOf);
 }
 
 /** The Map at the timeline's instant. Its groups are memoised, so a step costs next to nothing. */
