@@ -68,6 +68,10 @@ export const stormCellSchema = z.object({
   trend: z.enum(['new', 'growing', 'steady', 'weakening']),
   directionDeg: z.number().describe('Where the cell is heading, clockwise from north'),
   speedKmh: z.number().describe('0 for a cell that stands still'),
+  motionUnknown: z
+    .literal(true)
+    .optional()
+    .describe('Nothing shows yet how it moves. Its speed is then 0, and its track stays in place'),
   track: z
     .array(z.object({ minutes: z.literal(TRACK_MINUTES), lat: z.number(), lon: z.number() }))
     .describe('The centroid, in minutes after the observation that the cell comes from'),
