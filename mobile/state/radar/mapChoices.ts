@@ -18,6 +18,8 @@ export interface MapChoices {
   legendOpen: boolean;
   cellId: string | null;
   watchedId: string | null;
+  /** Open ground that was tapped for its outlook. It is neither stored nor sent. */
+  spot: Point | null;
   /** Where the camera last came to rest. */
   view: MapView | null;
   aim: Aim | null;
@@ -30,6 +32,7 @@ export const useMapChoices = create<MapChoices>(() => ({
   legendOpen: false,
   cellId: null,
   watchedId: null,
+  spot: null,
   view: null,
   aim: null,
 }));
