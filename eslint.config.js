@@ -11,12 +11,13 @@ const APP_LAYERS = {
 };
 
 const SERVER_LAYERS = {
-  cli: ['leader', 'verify', 'feeds', 'push', 'store', 'radar'],
-  http: ['alerts', 'runs', 'feeds', 'push', 'store', 'tiles', 'radar'],
+  cli: ['leader', 'verify', 'chance', 'feeds', 'push', 'store', 'radar'],
+  http: ['alerts', 'runs', 'chance', 'feeds', 'push', 'store', 'tiles', 'radar'],
   leader: ['alerts', 'runs', 'feeds', 'store'],
   alerts: ['runs', 'push', 'store', 'nowcast'],
-  runs: ['feeds', 'store', 'tiles', 'nowcast', 'radar'],
-  verify: ['feeds', 'nowcast', 'radar'],
+  runs: ['chance', 'feeds', 'store', 'tiles', 'nowcast', 'radar'],
+  verify: ['chance', 'feeds', 'tiles', 'nowcast', 'radar'],
+  chance: ['tiles', 'nowcast', 'radar'],
   feeds: ['radar'],
   tiles: ['radar'],
   nowcast: ['radar'],
