@@ -2,8 +2,8 @@ import { HORIZON_SLOTS, SLOT_MINUTES } from '@storm-alert/domain';
 
 import { UNOBSERVED, type Field } from '../radar/field.ts';
 import { GRID } from '../radar/grid.ts';
-import { speedAt, type EchoMotion } from './motionField.ts';
-import { lift } from './standing.ts';
+import { speedAt, type EchoMotion } from './motion/motionField.ts';
+import { lift } from './motion/standing.ts';
 
 const { width, height } = GRID;
 const BLOCK_PX = 4;

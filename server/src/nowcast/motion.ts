@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '@storm-alert/domain';
 
 import type { Observation } from '../radar/field.ts';
-import { Evidence } from './evidence.ts';
-import { bilinear, speedAt, stillMotion, type Motion } from './motionField.ts';
-import { reliefOf, type Relief, type Slopes } from './relief.ts';
-import { stepsOf, type Pair, type Step } from './steps.ts';
+import { Evidence } from './motion/evidence.ts';
+import { bilinear, speedAt, stillMotion, type Motion } from './motion/motionField.ts';
+import { reliefOf, type Relief, type Slopes } from './motion/relief.ts';
+import { stepsOf, type Pair, type Step } from './motion/steps.ts';
 
 /** Three pairs average out one frame's noise and still follow a storm that turns. */
 const PAIRS = 3;

@@ -2,14 +2,14 @@ import type { StormCell } from '@storm-alert/domain';
 
 import type { Observation } from '../radar/field.ts';
 import type { Ancestry } from './ancestry.ts';
-import { describe } from './describe.ts';
+import { describe } from './cells/describe.ts';
 import { estimateMotion, pairsOf } from './motion.ts';
-import { meanVelocity, type EchoMotion } from './motionField.ts';
-import { findRegions } from './regions.ts';
+import { meanVelocity, type EchoMotion } from './motion/motionField.ts';
+import { findRegions } from './cells/regions.ts';
 import { signsOf } from './signs.ts';
-import { isStanding } from './standing.ts';
-import type { Tracked, TrackerState } from './trackerState.ts';
-import { follow } from './tracking.ts';
+import { isStanding } from './motion/standing.ts';
+import type { Tracked, TrackerState } from './tracking/trackerState.ts';
+import { follow } from './tracking/follow.ts';
 
 export interface Analysis {
   cells: StormCell[];

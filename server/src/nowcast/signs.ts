@@ -3,7 +3,7 @@ import { MINUTE_MS, type Signs } from '@storm-alert/domain';
 import { encodeDbz, type Observation } from '../radar/field.ts';
 import { pixelKm } from '../radar/grid.ts';
 import { coverOf, measure, type Window } from './cover.ts';
-import type { Tracked } from './trackerState.ts';
+import type { Tracked } from './tracking/trackerState.ts';
 
 const CORE_CODE = encodeDbz(42);
 const LOOK_BACK_MS = 20 * MINUTE_MS;

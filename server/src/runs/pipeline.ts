@@ -14,7 +14,7 @@ import type { Log } from '../log.ts';
 import { extrapolate } from '../nowcast/extrapolate.ts';
 import { analyseAll, type Analysis } from '../nowcast/nowcast.ts';
 import { reanalyse, spotOf, type Announced } from '../nowcast/reanalyse.ts';
-import { storedTrackerSchema, type TrackerState } from '../nowcast/trackerState.ts';
+import { storedTrackerSchema, type TrackerState } from '../nowcast/tracking/trackerState.ts';
 import type { Observation } from '../radar/field.ts';
 import { unobservedOf } from '../radar/unobserved.ts';
 import { renderTile } from '../tiles/renderTile.ts';

@@ -2,7 +2,7 @@ import { MINUTE_MS, offsetByKm } from '@storm-alert/domain';
 
 import { NOON, TURIN } from '../../../domain/tests/cells.ts';
 import { analyse } from '../../src/nowcast/nowcast.ts';
-import { storedTrackerSchema } from '../../src/nowcast/trackerState.ts';
+import { storedTrackerSchema } from '../../src/nowcast/tracking/trackerState.ts';
 import { paintStorms } from '../support/paintStorms.ts';
 
 export const storm = (eastKm, northKm = 0, more = {}) => ({

@@ -1,4 +1,4 @@
-import { GRID } from '../radar/grid.ts';
+import { GRID } from '../../radar/grid.ts';
 
 /** Motion is held at nodes about 14 km apart, and is linear between them. */
 export const NODE_PX = 16;

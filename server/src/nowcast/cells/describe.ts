@@ -10,9 +10,9 @@ import {
   type StormCell,
 } from '@storm-alert/domain';
 
-import { latOf, lonOf, pixelKm } from '../radar/grid.ts';
+import { latOf, lonOf, pixelKm } from '../../radar/grid.ts';
 import { outlineOf } from './outline.ts';
-import type { Sighting, Tracked } from './trackerState.ts';
+import type { Sighting, Tracked } from '../tracking/trackerState.ts';
 
 /** Slower than this is within the noise of the motion, and is reported as standing still. */
 const STILL_KMH = 2;

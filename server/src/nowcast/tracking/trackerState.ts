@@ -1,7 +1,7 @@
 import { INTENSITIES } from '@storm-alert/domain';
 import { z } from 'zod';
 
-import { ancestorSchema } from './ancestry.ts';
+import { ancestorSchema } from '../ancestry.ts';
 
 const sightingSchema = z.object({
   timeMs: z.number(),

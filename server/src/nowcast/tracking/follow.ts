@@ -1,10 +1,10 @@
 import { HOUR_MS, MINUTE_MS, SLOT_MS } from '@storm-alert/domain';
 import KDBush from 'kdbush';
 
-import { GRID } from '../radar/grid.ts';
-import type { Ancestor } from './ancestry.ts';
-import { speedAt, type Motion, type Velocity } from './motionField.ts';
-import type { Region } from './regions.ts';
+import { GRID } from '../../radar/grid.ts';
+import type { Ancestor } from '../ancestry.ts';
+import { speedAt, type Motion, type Velocity } from '../motion/motionField.ts';
+import type { Region } from '../cells/regions.ts';
 import type { Tracked } from './trackerState.ts';
 
 /** A cell that is not seen is looked for this long: one missed frame, even at 10-minute steps. */

@@ -2,7 +2,7 @@ import { roundDegrees, type Polygon } from '@storm-alert/domain';
 import { contours } from 'd3-contour';
 import simplify from 'simplify-js';
 
-import { GRID, latOf, lonOf } from '../radar/grid.ts';
+import { GRID, latOf, lonOf } from '../../radar/grid.ts';
 
 const MARGIN_PX = 2;
 /** About 130 m: too little to see, and it spares two vertices in three. */

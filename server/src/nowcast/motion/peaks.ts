@@ -1,4 +1,4 @@
-import type { Heights } from './relief.ts';
+import type { Heights } from './heights.ts';
 
 /** A summit of the echo, in grid pixels, and its height in dB above the floor. */
 export interface Peak {

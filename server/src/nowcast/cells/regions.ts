@@ -1,7 +1,7 @@
 import { INTENSITY_DBZ, intensityOf, type Intensity } from '@storm-alert/domain';
 
-import { decodeDbz, encodeDbz, UNOBSERVED, type Field } from '../radar/field.ts';
-import { GRID, pixelKm } from '../radar/grid.ts';
+import { decodeDbz, encodeDbz, UNOBSERVED, type Field } from '../../radar/field.ts';
+import { GRID, pixelKm } from '../../radar/grid.ts';
 
 const { width, height } = GRID;
 const EDGE_CODE = encodeDbz(INTENSITY_DBZ[1]);

@@ -1,5 +1,5 @@
-import { isEcho, NO_ECHO, type Field } from '../radar/field.ts';
-import { GRID } from '../radar/grid.ts';
+import { isEcho, NO_ECHO, type Field } from '../../radar/field.ts';
+import { GRID } from '../../radar/grid.ts';
 import { bilinear, type Velocity } from './motionField.ts';
 import type { Pair } from './steps.ts';
 

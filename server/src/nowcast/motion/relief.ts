@@ -1,11 +1,10 @@
 import { LRUCache } from 'lru-cache';
 
-import { encodeDbz, UNOBSERVED, type Field } from '../radar/field.ts';
-import { GRID, pixelKm } from '../radar/grid.ts';
+import type { Field } from '../../radar/field.ts';
+import { GRID, pixelKm } from '../../radar/grid.ts';
+import { halve, heightsOf, type Heights } from './heights.ts';
 import { peaksOf, type Peak } from './peaks.ts';
 
-/** Weaker echo is mostly stratiform, and often drifts differently from the storms in it. */
-const FLOOR_CODE = encodeDbz(22);
 /** A slope gentler than this, in dB a km, has a doubtful direction and counts for less. */
 const GENTLE_DB_PER_KM = 0.5;
 const PIXEL_KM = pixelKm(GRID.height / 2);
@@ -35,36 +34,6 @@ export interface Relief {
   peaks: Peak[];
 }
 
-/** Echo in dB above the floor. NaN is not observed. */
-export interface Heights {
-  scale: number;
-  width: number;
-  height: number;
-  values: Float32Array;
-}
-
-/** Halves one axis with a binomial filter, and transposes, so that twice is a whole halving. */
-function halveRows(values: Float32Array, width: number, height: number): Float32Array {
-  const half = width >> 1;
-  const halved = new Float32Array(half * height);
-  for (let row = 0; row < height; row++) {
-    for (let col = 1, i = row * width + 2; col < half - 1; col++, i += 2)
-      halved[col * height + row] =
-        (values[i - 1]! + 3 * (values[i]! + values[i + 1]!) + values[i + 2]!) / 8;
-    halved[row] = halved[(half - 1) * height + row] = NaN;
-  }
-  return halved;
-}
-
-function halve({ scale, width, height, values }: Heights): Heights {
-  return {
-    scale: scale * 2,
-    width: width >> 1,
-    height: height >> 1,
-    values: halveRows(halveRows(values, width, height), height, width >> 1),
-  };
-}
-
 function slopesOf({ scale, width, height, values }: Heights): Slopes {
   const [east, south] = [new Float32Array(values.length), new Float32Array(values.length)];
   const gentle = 8 * GENTLE_DB_PER_KM * PIXEL_KM * scale;
@@ -89,11 +58,7 @@ const reliefs = new LRUCache<Field, Relief>({ max: 5 });
 export function reliefOf(field: Field): Relief {
   const known = reliefs.get(field);
   if (known) return known;
-  const values = new Float32Array(GRID.size);
-  for (let i = 0; i < GRID.size; i++)
-    if (field[i]! > FLOOR_CODE)
-      values[i] = field[i] === UNOBSERVED ? NaN : (field[i]! - FLOOR_CODE) / 2;
-  const fine = halve({ scale: 1, width: GRID.width, height: GRID.height, values });
+  const fine = heightsOf(field);
   const levels = [fine];
   while (levels.length <= COARSER_LEVELS) levels.push(halve(levels.at(-1)!));
   const relief = {
