@@ -103,6 +103,11 @@ export const framesReplySchema = z.object({
   unobserved: z
     .array(polygonSchema)
     .describe('Coarse outlines of the ground that the latest observation does not see'),
+  chanceUrl: z
+    .string()
+    .optional()
+    .describe('The planes of chance for the hour after the latest observation'),
+  zonesUrl: z.string().optional().describe('Their zones of 20, 40 and 60%, as GeoJSON'),
 });
 export type FramesReply = z.infer<typeof framesReplySchema>;
 

@@ -1,0 +1,106 @@
+import { z } from 'zod';
+
+import { mercator } from './tile.ts';
+import { HORIZON_SLOTS } from './time.ts';
+import { polygonSchema, type Bounds, type Point } from './weather.ts';
+
+/** Chances from 0 to 1, on Web Mercator pixels that fill `bounds`, north row first. */
+export interface ChancePlanes {
+  bounds: Bounds;
+  width: number;
+  height: number;
+  /** For each forecast stop, the chance that a storm is over the pixel then. */
+  at: readonly ArrayLike<number>[];
+  /** The chance that a storm passes over it at any of the stops. */
+  hour: ArrayLike<number>;
+}
+
+/** One place's chances, at +5 to +60 minutes. */
+export interface ChanceCurve {
+  /** That a storm is over the place at that stop. */
+  at: number[];
+  /** That one has been by then. The last is the one number that the app shows. */
+  by: number[];
+}
+
+/** The bounds as four 32-bit floats, then the width and height as 16-bit integers, big-endian. */
+const HEADER = { widthAt: 16, heightAt: 18, bytes: 20 };
+/** A byte is the chance's square root times this, so small chances have the finest steps. */
+const CERTAIN = 100;
+
+/** The header, then a byte a pixel for each plane of `at`, and for `hour`. */
+export function packChance({ bounds, width, height, at, hour }: ChancePlanes): Uint8Array {
+  const size = width * height;
+  const bytes = new Uint8Array(HEADER.bytes + (HORIZON_SLOTS + 1) * size);
+  const header = new DataView(bytes.buffer);
+  bounds.forEach((degrees, index) => header.setFloat32(4 * index, degrees));
+  header.setUint16(HEADER.widthAt, width);
+  header.setUint16(HEADER.heightAt, height);
+  [...at, hour].forEach((plane, index) => {
+    const start = HEADER.bytes + index * size;
+    for (let i = 0; i < size; i++) bytes[start + i] = CERTAIN * Math.sqrt(plane[i]!) + 0.5;
+  });
+  return bytes;
+}
+
+export interface ChanceReader extends Pick<ChancePlanes, 'bounds' | 'width' | 'height'> {
+  at: (stop: number, pixel: number) => number;
+  hour: (pixel: number) => number;
+}
+
+/** Reads the bytes where they lie. Null if they are not whole planes. */
+export function readChance(bytes: Uint8Array): ChanceReader | null {
+  if (bytes.length <= HEADER.bytes) return null;
+  const header = new DataView(bytes.buffer, bytes.byteOffset);
+  const [width, height] = [header.getUint16(HEADER.widthAt), header.getUint16(HEADER.heightAt)];
+  if (bytes.length !== HEADER.bytes + (HORIZON_SLOTS + 1) * width * height) return null;
+  const at = (plane: number, pixel: number): number =>
+    (bytes[HEADER.bytes + plane * width * height + pixel]! / CERTAIN) ** 2;
+  const bounds = [0, 4, 8, 12].map((offset) => header.getFloat32(offset)) as Bounds;
+  return { bounds, width, height, at, hour: (pixel) => at(HORIZON_SLOTS, pixel) };
+}
+
+/**
+ * Shares the hour's chance out among the stops. One storm is over a place for several stops, so
+ * their rates add up as squares, which leaves most to the highest.
+ */
+function byOf(at: readonly number[], hour: number): number[] {
+  let sum = 0;
+  const sums = at.map((chance) => (sum += Math.log(1.001 - chance) ** 2));
+  return sums.map((soFar) => 1 - (1 - hour) ** Math.sqrt(soFar / sum));
+}
+
+/** A place's curve, from the four pixels around it. Null without planes, or off them: never zeros. */
+export function chanceAt(bytes: Uint8Array | null | undefined, point: Point): ChanceCurve | null {
+  const planes = bytes && readChance(bytes);
+  if (!planes) return null;
+  const { width, height } = planes;
+  const [west, south, east, north] = planes.bounds;
+  const across = (point.lon - west) / (east - west);
+  const down =
+    (mercator.y(point.lat) - mercator.y(north)) / (mercator.y(south) - mercator.y(north));
+  if (!(across >= 0 && across <= 1 && down >= 0 && down <= 1)) return null;
+
+  const [x, y] = [Math.max(0, across * width - 0.5), Math.max(0, down * height - 0.5)];
+  const between = (at: number, last: number, valueAt: (index: number) => number): number =>
+    valueAt(Math.floor(at)) * (1 - (at % 1)) + valueAt(Math.min(last, Math.ceil(at))) * (at % 1);
+  const here = (plane: (pixel: number) => number): number =>
+    between(y, height - 1, (row) => between(x, width - 1, (col) => plane(row * width + col)));
+  const at = Array.from({ length: HORIZON_SLOTS }, (_, stop) => here((i) => planes.at(stop, i)));
+  return { at, by: byOf(at, here(planes.hour)) };
+}
+
+export const ZONE_PERCENTS = [20, 40, 60] as const;
+
+/** GeoJSON. Each zone is the ground where the hour's chance is its percent or more, lowest first. */
+export const zonesSchema = z.object({
+  type: z.literal('FeatureCollection'),
+  features: z.array(
+    z.object({
+      type: z.literal('Feature'),
+      properties: z.object({ percent: z.literal(ZONE_PERCENTS) }),
+      geometry: polygonSchema,
+    }),
+  ),
+});
+export type Zones = z.infer<typeof zonesSchema>;
