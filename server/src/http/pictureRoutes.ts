@@ -1,9 +1,9 @@
-import { FRAME_TILE, type RadarFrame } from '@storm-alert/domain';
+import type { RadarFrame } from '@storm-alert/domain';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
 import type { FrameRecord } from '../runs/run.ts';
-import { Gallery, MOST_TILES_WAITING, TooManyTiles } from '../tiles/gallery.ts';
+import { PaintCache, MOST_TILES_WAITING, TooManyTiles } from '../tiles/paintCache.ts';
 import type { Subject } from '../tiles/paint.ts';
 import { TILE_ZOOMS } from '../tiles/renderTile.ts';
 import { PaintThread } from '../tiles/thread.ts';
@@ -20,7 +20,7 @@ const SMOOTH_FILES = {
 } satisfies Record<string, Subject>;
 
 const wholeNumber = z.coerce.number().int().min(0);
-const tileSchema = z.object({ tile: z.string(), z: wholeNumber, x: wholeNumber, y: wholeNumber });
+const tileSchema = z.object({ field: z.string(), z: wholeNumber, x: wholeNumber, y: wholeNumber });
 const smoothSchema = z.object({
   field: z.string(),
   file: z.enum(Object.keys(SMOOTH_FILES) as (keyof typeof SMOOTH_FILES)[]),
@@ -30,11 +30,11 @@ export const notFound = (message: string): Refused =>
   new Refused(404, { code: 'not_found', message });
 
 export function pictureUrlsOf(
-  { tile, field }: FrameRecord,
+  { field }: FrameRecord,
   kind: RadarFrame['kind'],
 ): Pick<RadarFrame, 'tileUrlTemplate' | 'smooth'> {
   return {
-    tileUrlTemplate: `/tiles/${tile}/{z}/{x}/{y}.png`,
+    tileUrlTemplate: `/tiles/${field}/{z}/{x}/{y}.png`,
     smooth: {
       rainUrl: `/radar/${field}/${kind}.png`,
       contoursUrl: `/radar/${field}/contours.json`,
@@ -49,13 +49,13 @@ function sendPng(reply: FastifyReply, png: Uint8Array): FastifyReply {
 /** A frame's pictures. Each is named by what it is drawn from, so it never changes. */
 export function pictureRoutes(api: Api, { published }: ApiDeps): void {
   const thread = new PaintThread();
-  const gallery = new Gallery(async (field, subject) =>
+  const cache = new PaintCache(async (field, subject) =>
     thread.paint(await published.part(field), subject),
   );
   api.addHook('onClose', () => thread.stop());
 
-  async function listedFrame(part: 'tile' | 'field', key: string): Promise<FrameRecord> {
-    const frame = await published.frameWith(part, key);
+  async function listedFrame(key: string): Promise<FrameRecord> {
+    const frame = await published.frameWith('field', key);
     if (!frame) throw notFound('This frame is no longer listed');
     return frame;
   }
@@ -64,9 +64,9 @@ export function pictureRoutes(api: Api, { published }: ApiDeps): void {
     '/radar/:field/:file',
     { schema: { params: smoothSchema } },
     async ({ params }, reply) => {
-      const { field } = await listedFrame('field', params.field);
+      const { field } = await listedFrame(params.field);
       const subject = SMOOTH_FILES[params.file];
-      const bytes = await gallery.get(field, subject);
+      const bytes = await cache.get(field, subject);
       return subject.part === 'rain'
         ? sendPng(reply, bytes)
         : sendGzippedJson(reply.header('cache-control', IMMUTABLE), bytes);
@@ -74,18 +74,16 @@ export function pictureRoutes(api: Api, { published }: ApiDeps): void {
   );
 
   api.get(
-    '/tiles/:tile/:z/:x/:y.png',
+    '/tiles/:field/:z/:x/:y.png',
     { schema: { params: tileSchema } },
-    async ({ params: { tile, ...address } }, reply) => {
+    async ({ params: { field, ...address } }, reply) => {
       const { z: zoom, x, y } = address;
       if (zoom < TILE_ZOOMS.least || zoom > TILE_ZOOMS.most)
         throw notFound(`z: tiles are served at zooms ${TILE_ZOOMS.least} to ${TILE_ZOOMS.most}`);
       if (Math.max(x, y) >= 2 ** zoom) throw notFound('x, y: no such tile at this zoom');
-      const { field } = await listedFrame('tile', tile);
-      if (zoom === FRAME_TILE.z && x === FRAME_TILE.x && y === FRAME_TILE.y)
-        return sendPng(reply, await published.part(tile));
+      await listedFrame(field);
       try {
-        return sendPng(reply, await gallery.get(field, { part: 'tile', address }));
+        return sendPng(reply, await cache.get(field, { part: 'tile', address }));
       } catch (error) {
         if (!(error instanceof TooManyTiles)) throw error;
         reply.header('retry-after', 1);

@@ -4,6 +4,6 @@ import { parentPort } from 'node:worker_threads';
 import { paint } from './paint.ts';
 import type { PaintJob } from './thread.ts';
 
-parentPort!.on('message', async ({ packedField, subject, answer }: PaintJob) =>
-  answer.postMessage(await paint(packedField, subject)),
+parentPort!.on('message', async ({ stored, subject, answer }: PaintJob) =>
+  answer.postMessage(await paint(stored, subject)),
 );

@@ -4,7 +4,7 @@ import { startThread } from '../entries.ts';
 import type { Subject } from './paint.ts';
 
 export interface PaintJob {
-  packedField: Uint8Array;
+  stored: Uint8Array;
   subject: Subject;
   answer: MessagePort;
 }
@@ -16,7 +16,7 @@ const HEAP = { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 256 };
 export class PaintThread {
   private running: { worker: Worker; fault?: Error } | undefined;
 
-  paint(packedField: Uint8Array, subject: Subject): Promise<Uint8Array> {
+  paint(stored: Uint8Array, subject: Subject): Promise<Uint8Array> {
     const running = (this.running ??= this.start());
     const { port1: heard, port2: answer } = new MessageChannel();
     return new Promise((resolve, reject) => {
@@ -27,7 +27,7 @@ export class PaintThread {
         heard.close();
         resolve(bytes);
       });
-      running.worker.postMessage({ packedField, subject, answer } satisfies PaintJob, [answer]);
+      running.worker.postMessage({ stored, subject, answer } satisfies PaintJob, [answer]);
     });
   }
 

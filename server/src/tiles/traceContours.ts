@@ -6,17 +6,20 @@ import {
   type PackedArea,
 } from '@storm-alert/domain';
 import { contours } from 'd3-contour';
-import simplify from 'simplify-js';
 
 import { encodeDbz, isEcho, UNOBSERVED, type Field } from '../radar/field.ts';
 import { GRID, latOf, lonOf } from '../radar/grid.ts';
 import { coarseOutlines } from '../radar/unobserved.ts';
+import { roundRing } from './roundRing.ts';
 import { lookUp, soften, tableOf } from './soften.ts';
 
 /** How far a curve may be cut short between the points that are sent. The app curves it again. */
 const TOLERANCE_PX = { storm: 0.1, unobserved: 0.2 };
-/** A pixel that belongs inside weighs at least this against its lowest neighbour's shortfall. */
-const FOOTHOLD = 0.45;
+/**
+ * Softening can sink a small core below its level. Such a pixel is lifted above the level again, by
+ * this share of how far its lowest neighbour lies below, so the contour passes about 0.3 px from it.
+ */
+const CORE_LIFT = 0.45;
 /** The window that is traced has this much ground around the pixels that are inside. */
 const MARGIN_PX = 3;
 
@@ -31,11 +34,6 @@ const WORLD = packRing([
   [179, 84],
   [-179, 84],
 ]);
-
-interface Pixel {
-  x: number;
-  y: number;
-}
 
 /** What is traced: each pixel's own value, the same softened, and the value outside the grid. */
 interface Surface {
@@ -52,23 +50,10 @@ interface Window {
   height: number;
 }
 
-/** Chaikin's rounding: each side of a ring gives up its first and last quarter. */
-function cutCorners(ring: readonly Pixel[]): Pixel[] {
-  const cut: Pixel[] = [];
-  ring.forEach((a, index) => {
-    const b = ring[(index + 1) % ring.length]!;
-    cut.push(
-      { x: (3 * a.x + b.x) / 4, y: (3 * a.y + b.y) / 4 },
-      { x: (a.x + 3 * b.x) / 4, y: (a.y + 3 * b.y) / 4 },
-    );
-  });
-  return cut;
-}
-
 function packed(ring: number[][], { left, top }: Window, tolerancePx: number): number[] {
-  const round = cutCorners(cutCorners(ring.slice(1).map(([x, y]) => ({ x: x!, y: y! }))));
-  const kept = simplify([...round, round[0]!], tolerancePx, true).slice(1);
-  return packRing(kept.map(({ x, y }) => [lonOf(left + x), latOf(top + y)]));
+  return packRing(
+    roundRing(ring, tolerancePx).map(({ x, y }) => [lonOf(left + x), latOf(top + y)]),
+  );
 }
 
 /**
@@ -91,12 +76,12 @@ function trace(
       if (values[i]! > edge) inside.push(at);
     }
   }
-  const footholds = inside.map(
+  const lifted = inside.map(
     (at) =>
-      -FOOTHOLD *
+      -CORE_LIFT *
       Math.min(above[at - 1]!, above[at + 1]!, above[at - width]!, above[at + width]!, above[at]!),
   );
-  inside.forEach((at, index) => (above[at] = Math.max(above[at]!, footholds[index]!)));
+  inside.forEach((at, index) => (above[at] = Math.max(above[at]!, lifted[index]!)));
   return contours()
     .size([width, height])
     .contour(above as unknown as number[], 0)

@@ -11,40 +11,41 @@ const CACHE_BYTES = { tiles: 16 * 2 ** 20, smooth: 6 * 2 ** 20 };
 export class TooManyTiles extends Error {}
 
 interface Order {
-  field: string;
+  /** The key of the part to draw from. */
+  source: string;
   subject: Subject;
 }
 
-type Shelf = LRUCache<string, Uint8Array, Order>;
+type QueuedCache = LRUCache<string, Uint8Array, Order>;
 
 /**
- * What is drawn on demand from stored fields, each thing once. The app's pictures and other clients'
+ * What is drawn on demand from stored parts, each thing once. The app's pictures and other clients'
  * tiles have a queue and a cache each, so a flood of tiles neither delays nor evicts the app's.
  */
-export class Gallery {
-  private readonly tiles: Shelf;
-  private readonly smooth: Shelf;
+export class PaintCache {
+  private readonly tiles: QueuedCache;
+  private readonly smooth: QueuedCache;
 
-  constructor(paint: (field: string, subject: Subject) => Promise<Uint8Array>) {
-    const shelf = (maxSize: number, mostWaiting: number): Shelf => {
+  constructor(paint: (source: string, subject: Subject) => Promise<Uint8Array>) {
+    const queuedCache = (maxSize: number, mostWaiting: number): QueuedCache => {
       const inTurn = pLimit(1);
       return new LRUCache({
         maxSize,
         sizeCalculation: (bytes) => bytes.length,
         ignoreFetchAbort: true,
-        async fetchMethod(_key, _stale, { context: { field, subject } }) {
+        async fetchMethod(_key, _stale, { context: { source, subject } }) {
           if (inTurn.activeCount + inTurn.pendingCount >= mostWaiting) throw new TooManyTiles();
-          return inTurn(paint, field, subject);
+          return inTurn(paint, source, subject);
         },
       });
     };
-    this.tiles = shelf(CACHE_BYTES.tiles, MOST_TILES_WAITING);
+    this.tiles = queuedCache(CACHE_BYTES.tiles, MOST_TILES_WAITING);
     // Bounded by the frames that are listed: two runs, and two parts to a frame.
-    this.smooth = shelf(CACHE_BYTES.smooth, Infinity);
+    this.smooth = queuedCache(CACHE_BYTES.smooth, Infinity);
   }
 
-  get(field: string, subject: Subject): Promise<Uint8Array> {
-    const [key, options] = [field + JSON.stringify(subject), { context: { field, subject } }];
+  get(source: string, subject: Subject): Promise<Uint8Array> {
+    const [key, options] = [source + JSON.stringify(subject), { context: { source, subject } }];
     return subject.part === 'tile'
       ? this.tiles.forceFetch(touchesGrid(subject.address) ? key : 'all grey', options)
       : this.smooth.forceFetch(key, options);
