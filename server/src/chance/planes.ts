@@ -1,6 +1,6 @@
 import { HORIZON_SLOTS, MINUTE_MS, packChance, SLOT_MINUTES } from '@storm-alert/domain';
 
-import { bilinear, speedAt, type EchoMotion } from '../nowcast/motionField.ts';
+import { bilinear, speedAt, type EchoMotion } from '../nowcast/motion/motionField.ts';
 import { decodeDbz, isEcho, type Observation } from '../radar/field.ts';
 import { GRID } from '../radar/grid.ts';
 import { BLOCK_PX, blockMeans, blur, PLANE, type Plane } from './plane.ts';

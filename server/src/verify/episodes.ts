@@ -5,11 +5,11 @@ import { HOUR_MS, MINUTE_MS, toIso } from '@storm-alert/domain';
 
 import { namesIn, openFiles, readOrSkip, type NamedFile } from '../feeds/radarFolder.ts';
 import type { Log } from '../log.ts';
-import { LONGEST_GAP_MINUTES } from '../nowcast/motion.ts';
 import type { Observation } from '../radar/field.ts';
 
 /** A day, and some slack for storms that come back the next afternoon: that is still the same weather. */
 const LONGEST_LULL_MS = 27 * HOUR_MS;
+const LONGEST_GAP_MINUTES = 20;
 
 /** Files of one folder that follow each other with no long gap. */
 export type Sequence = NamedFile[];
