@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { listingOf, listingToLoad } from '../core/radar/handover.ts';
-import { isWhole, mapFrames, pictureUrlOf } from '../core/radar/run.ts';
+import { isWhole, mapFrames } from '../core/radar/run.ts';
 import { canAdopt, shownFrame } from '../core/timeline/timeline.ts';
 import { after, at, listingAt, loadedRun, timelineOf } from './support/runs.ts';
 
@@ -70,10 +70,11 @@ describe('a refresh that fails', () => {
 
   it('keeps the pictures that stand in, for a start offline', () => {
     const { run } = after(start, partly(5, [5], 'failed'), adopt);
-    expect(listingOf(run).frames.map(pictureUrlOf).slice(12, 14)).toEqual([
-      '/tiles/o5/5/16/11.png',
-      '/tiles/0f10/5/16/11.png',
-    ]);
+    expect(
+      listingOf(run)
+        .frames.map(({ smooth }) => smooth.rainUrl)
+        .slice(12, 14),
+    ).toEqual(['/radar/o5/observed.png', '/radar/0f10/forecast.png']);
   });
 });
 

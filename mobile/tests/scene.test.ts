@@ -3,12 +3,11 @@ import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
-import { COVERAGE_BOUNDS, haversineKm, offsetByKm, packRing } from '@storm-alert/domain';
+import { haversineKm, offsetByKm, packRing } from '@storm-alert/domain';
 import { lab } from 'culori';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { mapFrames } from '../core/radar/run.ts';
 import { BUNDLED_WEATHER_BELOW, bundledStyle } from '../core/scene/bundledStyle.ts';
 import { mapScene, placeScene } from '../core/scene/scene.ts';
 import { temperatureLabel } from '../core/scene/stations.ts';
@@ -39,15 +38,9 @@ const AREA = [
     ]),
   ],
 ];
-const SMOOTH = {
-  bounds: COVERAGE_BOUNDS,
-  contours: { levels: [AREA, AREA, AREA, []], unobserved: AREA },
-};
-const smoothRun = (...options) =>
-  mapFrames(loadedRun(...options), (frame) => ({
-    ...frame,
-    picture: { ...frame.picture, smooth: SMOOTH },
-  }));
+const CONTOURS = { levels: [AREA, AREA, AREA, []], unobserved: AREA };
+const smoothRun = (latest, options) =>
+  loadedRun(latest, { contoursAt: () => CONTOURS, ...options });
 const start = timelineOf(smoothRun(0, { cellsAt: eastbound }));
 const sceneOf = (timeline, more = {}) => mapScene({ ...SCENE_INPUT, timeline, ...more });
 const seek = (minutes) => after(start, { type: 'seek', minutes });
@@ -145,7 +138,7 @@ it('holds few layers, during a refresh too', () => {
   });
   expect(
     [start, refreshing].map((timeline) => sceneOf(timeline).flatMap(({ layers }) => layers).length),
-  ).toEqual([116, 168]);
+  ).toEqual([115, 167]);
 });
 
 it('draws a frame’s contours and outlines from one source, and fills the cells where it has no contours', () => {
@@ -156,7 +149,6 @@ it('draws a frame’s contours and outlines from one source, and fills the cells
   const cell = ['outline 3', 'heading 3'];
   expect(parts(start)).toEqual([0, 1, 2, 3, 4].map((level) => `area ${level}`).concat(cell));
   expect(parts(start, { radarOn: false })).toEqual(['area 3', ...cell]);
-  expect(parts(timelineOf(loadedRun()))).toEqual(['area 3', ...cell]);
 });
 
 it('draws a forecast paler than an observation, and more so at +60', () => {
@@ -220,21 +212,13 @@ it('draws forecast outlines dashed, and observed ones solid', () => {
 it('greys the sky whenever it has no picture', () => {
   const greyOpacity = (picture) => {
     const latest = { ...start.run.latest, picture };
-    return layerIn(
-      sceneOf(timelineOf({ ...start.run, frames: [latest], latest })),
-      'unobserved-tile',
-    ).paint['fill-opacity'];
+    return layerIn(sceneOf(timelineOf({ ...start.run, frames: [latest], latest })), 'unobserved')
+      .paint['fill-opacity'];
   };
   expect([greyOpacity('failed'), greyOpacity('loading')].every((opacity) => opacity > 0.3)).toBe(
     true,
   );
   expect(greyOpacity({ uri: 'file:///a.png' })).toBe(0);
-});
-
-it('greys the ground beyond a complete tile, which a kept listing of release 0.1 has', () => {
-  const beyond = (timeline) =>
-    layerIn(sceneOf(timeline), 'unobserved-beyond').paint['fill-opacity'] > 0;
-  expect([beyond(timelineOf(loadedRun())), beyond(start)]).toEqual([true, false]);
 });
 
 it('picks out the selected cell in every frame’s own outlines', () => {

@@ -1,10 +1,9 @@
-import { cellsReplySchema, contoursSchema, toIso, type StormCell } from '@storm-alert/domain';
+import { cellsReplySchema, contoursSchema, type StormCell } from '@storm-alert/domain';
 import type { ZodType } from 'zod';
 
 import { urlOf } from '../api/request.ts';
-import type { Picture } from '../scene/picture.ts';
 import type { FrameFiles } from './frameFiles.ts';
-import { fileNameOf, pictureUrlOf, type Frame } from './run.ts';
+import { fileNameOf, type Frame, type FramePicture } from './run.ts';
 
 /** The checksum of IEND, with which every whole PNG file ends. */
 const PNG_ENDING = [0xae, 0x42, 0x60, 0x82];
@@ -16,14 +15,14 @@ export interface FrameSource {
 }
 
 const absent = (): null => null;
-const cellsFileOf = (frame: Frame): string => `${frame.key}.json`;
+const cellsFileOf = ({ key, listed }: Frame): string =>
+  `${key}-${fileNameOf(listed.cellsUrl ?? '').slice(-16)}.json`;
 
 export function filesOf(frames: readonly Frame[]): Set<string> {
   return new Set(
     frames.flatMap((frame) => [
       cellsFileOf(frame),
-      fileNameOf(pictureUrlOf(frame.listed)),
-      ...(frame.listed.smooth ? [fileNameOf(frame.listed.smooth.contoursUrl)] : []),
+      ...Object.values(frame.listed.smooth!).map(fileNameOf),
     ]),
   );
 }
@@ -61,16 +60,16 @@ async function fetchJson<T>(
 }
 
 /** Both parts or neither: rain without its contours would hide the storms. */
-export async function fetchPicture({ listed }: Frame, source: FrameSource): Promise<Picture> {
-  const { smooth, bounds } = listed;
+export async function fetchPicture({ listed }: Frame, source: FrameSource): Promise<FramePicture> {
+  const { rainUrl, contoursUrl } = listed.smooth!;
   const [uri, contours] = await Promise.all([
-    fetchPng(pictureUrlOf(listed), source),
-    smooth && fetchJson(smooth.contoursUrl, fileNameOf(smooth.contoursUrl), contoursSchema, source),
+    fetchPng(rainUrl, source),
+    fetchJson(contoursUrl, fileNameOf(contoursUrl), contoursSchema, source),
   ]);
-  return contours ? { uri, smooth: { bounds, contours } } : { uri };
+  return { uri, contours, smooth: { contours } };
 }
 
 export async function fetchCells(frame: Frame, source: FrameSource): Promise<StormCell[]> {
-  const address = frame.listed.cellsUrl ?? `/cells?time=${toIso(frame.timeMs)}`;
+  const address = frame.listed.cellsUrl!;
   return (await fetchJson(address, cellsFileOf(frame), cellsReplySchema, source)).cells;
 }

@@ -1,6 +1,6 @@
 import { SLOT_MS, type FramesReply } from '@storm-alert/domain';
 
-import { isWhole, mapFrames, ready, type Frame, type Run } from './run.ts';
+import { isWhole, mapFrames, ready, type Frame, type LocalRun } from './run.ts';
 
 /** How far behind the newest radar a frame may be and still hold another's place. */
 const STAND_IN_MS = 2 * SLOT_MS;
@@ -8,7 +8,7 @@ const STAND_IN_MS = 2 * SLOT_MS;
 /** An empty listing, or one from a server that lags, never turns time back. A replay may. */
 export function listingToLoad(
   polled: FramesReply | undefined,
-  held: Run | null,
+  held: LocalRun | null,
 ): FramesReply | null {
   const observed = polled?.frames.findLast(({ kind }) => kind === 'observed');
   if (!polled || !observed) return held?.listing ?? null;
@@ -19,7 +19,7 @@ export function listingToLoad(
 }
 
 /** Whether `next` only fills in `shown`, or `shown` has nothing to lose. */
-export function takesNothingFrom(shown: Run, next: Run): boolean {
+export function losesNoFrame(shown: LocalRun, next: LocalRun): boolean {
   if (!ready(shown.latest.picture) && !ready(shown.latest.cells)) return true;
   return (
     next.latest.key === shown.latest.key &&
@@ -28,7 +28,7 @@ export function takesNothingFrom(shown: Run, next: Run): boolean {
 }
 
 /** Its observation is in. Cells without their picture count only once the picture on show is old. */
-export function canSucceed(shown: Run, { latest }: Run): boolean {
+export function canSucceed(shown: LocalRun, { latest }: LocalRun): boolean {
   if (latest.picture !== 'failed') return isWhole(latest);
   const worthKeeping =
     isWhole(shown.latest) && Math.abs(latest.timeMs - shown.latest.timeMs) <= STAND_IN_MS;
@@ -36,7 +36,7 @@ export function canSucceed(shown: Run, { latest }: Run): boolean {
 }
 
 /** `next`, with the frame that `shown` has for the same instant wherever its own is missing. */
-export function withStandIns(shown: Run, next: Run): Run {
+export function withStandIns(shown: LocalRun, next: LocalRun): LocalRun {
   return mapFrames(next, (frame): Frame => {
     if (isWhole(frame)) return frame;
     const earlier = shown.frames.find(
@@ -51,6 +51,6 @@ export function withStandIns(shown: Run, next: Run): Run {
 }
 
 /** The listing that gives the run back from its files, stand-ins included. */
-export function listingOf({ listing, frames }: Run): FramesReply {
+export function listingOf({ listing, frames }: LocalRun): FramesReply {
   return { ...listing, frames: frames.map(({ listed }) => listed) };
 }

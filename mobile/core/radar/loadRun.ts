@@ -1,14 +1,20 @@
 import { MINUTE_MS, moveCell } from '@storm-alert/domain';
 import pLimit from 'p-limit';
 
-import type { Picture } from '../scene/picture.ts';
 import { fetchCells, fetchPicture, type FrameSource } from './fetchFrame.ts';
-import { mapFrames, pictureUrlOf, ready, type Frame, type Loadable, type Run } from './run.ts';
+import {
+  mapFrames,
+  ready,
+  type Frame,
+  type FramePicture,
+  type Loadable,
+  type LocalRun,
+} from './run.ts';
 
 const PARALLEL_FRAMES = 4;
 
 interface Loading extends FrameSource {
-  onProgress?: (run: Run) => void;
+  onProgress?: (run: LocalRun) => void;
   signal?: AbortSignal;
 }
 
@@ -21,15 +27,15 @@ function attempt<T extends object>(
 
 /** Loads what a run lacks, the latest frame first and then outwards from it. */
 export async function loadRun(
-  start: Run,
+  start: LocalRun,
   { onProgress, signal, ...source }: Loading,
-): Promise<Run> {
+): Promise<LocalRun> {
   let run = start;
   // Frames of a dry sky share one address.
-  const pictures = new Map<string, Promise<Picture>>();
+  const pictures = new Map<string, Promise<FramePicture>>();
 
-  function pictureOf(frame: Frame): Promise<Picture> {
-    const url = pictureUrlOf(frame.listed);
+  function pictureOf(frame: Frame): Promise<FramePicture> {
+    const url = frame.listed.smooth!.rainUrl;
     if (!pictures.has(url)) pictures.set(url, fetchPicture(frame, source));
     return pictures.get(url)!;
   }

@@ -1,11 +1,4 @@
-import {
-  frameTileUrl,
-  type FramesReply,
-  type RadarFrame,
-  type StormCell,
-} from '@storm-alert/domain';
-
-import type { Picture } from '../scene/picture.ts';
+import type { Contours, FramesReply, RadarFrame, StormCell } from '@storm-alert/domain';
 
 /** Something that is fetched. `ready` tells a value from the two other states. */
 export type Loadable<T extends object> = T | 'loading' | 'failed';
@@ -13,6 +6,18 @@ export type Loadable<T extends object> = T | 'loading' | 'failed';
 export function ready<T extends object>(value: Loadable<T>): T | null {
   return typeof value === 'string' ? null : value;
 }
+
+/** A frame's radar, ready to draw. */
+export interface FramePicture {
+  /** A PNG of the rain. */
+  uri: string;
+  contours: Contours;
+  /** @deprecated Use `contours`. */
+  smooth: { contours: Contours };
+}
+
+/** @deprecated Use `LocalRun`. */
+export type Run = LocalRun;
 
 export interface Frame {
   /** Names the frame's contents, and its layers on the map. */
@@ -22,20 +27,16 @@ export interface Frame {
   basisMs: number;
   kind: 'observed' | 'forecast';
   listed: RadarFrame;
-  picture: Loadable<Picture>;
+  picture: Loadable<FramePicture>;
   cells: Loadable<StormCell[]>;
 }
 
 /** One observation with its past hour and its forecast, as far as they have loaded. */
-export interface Run {
+export interface LocalRun {
   listing: FramesReply;
   /** Oldest first. */
   frames: Frame[];
   latest: Frame;
-}
-
-export function pictureUrlOf({ smooth, tileUrlTemplate }: RadarFrame): string {
-  return smooth?.rainUrl ?? frameTileUrl(tileUrlTemplate);
 }
 
 export function fileNameOf(url: string): string {
@@ -43,24 +44,21 @@ export function fileNameOf(url: string): string {
 }
 
 /** The listing's frames, taken from `known` where they are there. Null if nothing is observed. */
-export function runOf(listing: FramesReply, known: readonly Frame[]): Run | null {
+export function runOf(listing: FramesReply, known: readonly Frame[]): LocalRun | null {
   const observed = listing.frames.findLast((frame) => frame.kind === 'observed');
   if (!observed) return null;
   const frames = listing.frames.map((listed): Frame => {
     const { kind } = listed;
     const timeMs = Date.parse(listed.time);
-    const basis = kind === 'forecast' ? observed : listed;
-    const basisMs = Date.parse(basis.time);
-    // The server may revise a frame's cells when a late frame arrives. Their address ends in a hash.
-    const revision = basis.cellsUrl ? `-${fileNameOf(basis.cellsUrl).slice(-16)}` : '';
-    const key = `${timeMs}-${kind === 'forecast' ? basisMs : kind}-${fileNameOf(pictureUrlOf(listed))}${revision}`;
+    const basisMs = Date.parse((kind === 'forecast' ? observed : listed).time);
+    const key = `${timeMs}-${kind === 'forecast' ? basisMs : kind}-${fileNameOf(listed.smooth!.rainUrl)}`;
     const same = known.find((frame) => frame.key === key);
     return same ?? { key, timeMs, basisMs, kind, listed, picture: 'loading', cells: 'loading' };
   });
   return { listing, frames, latest: frames[listing.frames.indexOf(observed)]! };
 }
 
-export function mapFrames(run: Run, change: (frame: Frame) => Frame): Run {
+export function mapFrames(run: LocalRun, change: (frame: Frame) => Frame): LocalRun {
   const frames = run.frames.map(change);
   return { ...run, frames, latest: frames[run.frames.indexOf(run.latest)]! };
 }

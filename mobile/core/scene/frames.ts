@@ -16,8 +16,7 @@ export interface FramesInput {
 export const NO_CELLS: readonly StormCell[] = [];
 
 export function greyOver(shown: Frame | null): Grey {
-  const picture = shown && ready(shown.picture);
-  return !picture ? 'all' : picture.smooth ? 'none' : 'beyond';
+  return shown && ready(shown.picture) ? 'none' : 'all';
 }
 
 /** Every stop's picture and storms and, out of sight, those of a run that is coming in. */
@@ -36,11 +35,13 @@ export function frameGroups({ timeline, theme, selectedId, radarOn }: FramesInpu
     const storms = {
       key,
       cells: cells ?? NO_CELLS,
-      contours: radarOn ? picture?.smooth?.contours : undefined,
+      contours: radarOn ? picture?.contours : undefined,
       lead: (timeMs - basisMs) / MINUTE_MS,
     };
     return [
-      ...(picture ? [pictureGroup(picture, key, theme, radarOn ? exposure : 'hidden')] : []),
+      ...(picture
+        ? [pictureGroup(picture, frame.listed.bounds, key, theme, radarOn ? exposure : 'hidden')]
+        : []),
       ...(picture || cells ? [stormsGroup(storms, theme, selectedId, frame === shown)] : []),
     ];
   }

@@ -1,6 +1,7 @@
-import { COVERAGE, FRAME_TILE_BOUNDS, UNOBSERVED_SHADE, type Bounds } from '@storm-alert/domain';
+import { COVERAGE, UNOBSERVED_SHADE, type Bounds } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
+import type { FramePicture } from '../radar/run.ts';
 import {
   byZoom,
   cornersOf,
@@ -12,7 +13,6 @@ import {
   type MapTheme,
   type SceneSource,
 } from './group.ts';
-import type { Picture } from './picture.ts';
 
 /** How much of the base map's colour the radar's grey hides. */
 export const UNOBSERVED_OPACITY = 0.85 * UNOBSERVED_SHADE.opacity;
@@ -23,42 +23,31 @@ const READY_OPACITY = 0.0001;
 export type Exposure = 'shown' | 'next' | 'hidden';
 
 /** Pictures go under this layer and cells under the next, whenever they are mounted. */
-export const ABOVE_RADAR = 'unobserved-beyond';
+export const ABOVE_RADAR = 'unobserved';
 export const ABOVE_CELLS = 'coverage';
 
-const WORLD: Bounds = [-180, -85, 180, 85];
+const WORLD = cornersOf([-180, -85, 180, 85]);
+const EVERYWHERE = sourceOf([feature({ type: 'Polygon', coordinates: [[...WORLD, WORLD[0]]] })]);
 
-function ringOf(bounds: Bounds): number[][] {
-  const corners = cornersOf(bounds);
-  return [...corners, corners[0]];
-}
+export type Grey = 'none' | 'all';
 
-const UNOBSERVED_GROUND = sourceOf([
-  feature(
-    { type: 'Polygon', coordinates: [ringOf(WORLD), ringOf(FRAME_TILE_BOUNDS).reverse()] },
-    { area: 'beyond' },
-  ),
-  feature({ type: 'Polygon', coordinates: [ringOf(FRAME_TILE_BOUNDS)] }, { area: 'tile' }),
-]);
-
-/** The grey that the shown frame does not bring with it: none, that beyond a complete tile, or all. */
-export type Grey = 'none' | 'beyond' | 'all';
-
+/** Greys the whole map while there is no picture, so that it cannot pass for a clear sky. */
 export const unobservedGroup = weakMapMemoize((theme: MapTheme, grey: Grey): Group => ({
   id: 'unobserved',
-  source: UNOBSERVED_GROUND,
+  source: EVERYWHERE,
   below: theme.weatherBelow,
-  layers: (['beyond', 'tile'] as const).map((area) => ({
-    id: `unobserved-${area}`,
-    type: 'fill',
-    filter: ['==', ['get', 'area'], area],
-    paint: {
-      'fill-color': UNOBSERVED_SHADE.colour,
-      'fill-antialias': false,
-      'fill-opacity': grey === 'all' || grey === area ? UNOBSERVED_OPACITY : 0,
-      'fill-opacity-transition': INSTANT,
+  layers: [
+    {
+      id: ABOVE_RADAR,
+      type: 'fill',
+      paint: {
+        'fill-color': UNOBSERVED_SHADE.colour,
+        'fill-antialias': false,
+        'fill-opacity': grey === 'all' ? UNOBSERVED_OPACITY : 0,
+        'fill-opacity-transition': INSTANT,
+      },
     },
-  })),
+  ],
 }));
 
 const OUTLINE = sourceOf([feature(COVERAGE)]);
@@ -77,17 +66,23 @@ export const coverageGroup = weakMapMemoize((theme: MapTheme): Group => ({
   ],
 }));
 
-const pictureSource = weakMapMemoize(({ uri, smooth }: Picture): SceneSource => ({
+const pictureSource = weakMapMemoize(({ uri }: FramePicture, bounds: Bounds): SceneSource => ({
   type: 'image',
   url: uri,
-  coordinates: cornersOf(smooth?.bounds ?? FRAME_TILE_BOUNDS),
+  coordinates: cornersOf(bounds),
 }));
 
 /** Every frame stays mounted and a step changes opacity only, so the loop never blinks. */
 export const pictureGroup = weakMapMemoize(
-  (picture: Picture, key: string, theme: MapTheme, exposure: Exposure): Group => ({
+  (
+    picture: FramePicture,
+    bounds: Bounds,
+    key: string,
+    theme: MapTheme,
+    exposure: Exposure,
+  ): Group => ({
     id: `radar-${key}`,
-    source: pictureSource(picture),
+    source: pictureSource(picture, bounds),
     below: ABOVE_RADAR,
     layers: [
       {

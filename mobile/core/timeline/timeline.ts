@@ -1,7 +1,7 @@
 import { freshnessOf, MINUTE_MS, type Freshness } from '@storm-alert/domain';
 
-import { canSucceed, takesNothingFrom, withStandIns } from '../radar/handover.ts';
-import { isSettled, isWhole, type Frame, type Run } from '../radar/run.ts';
+import { canSucceed, losesNoFrame, withStandIns } from '../radar/handover.ts';
+import { isSettled, isWhole, type Frame, type LocalRun } from '../radar/run.ts';
 
 export const FRAME_MS = 500;
 export const LAST_FRAME_MS = 1500;
@@ -12,9 +12,9 @@ const HOLD_MS = 15_000;
 
 /** The one owner of time: everything on the Map derives from this. */
 export interface Timeline {
-  run: Run | null;
+  run: LocalRun | null;
   /** The newest run, for as long as any of it waits out of sight. */
-  incoming: Run | null;
+  incoming: LocalRun | null;
   /** Null while following the latest observation. */
   pinnedMs: number | null;
   playing: boolean;
@@ -27,9 +27,9 @@ export interface Timeline {
 }
 
 export type TimelineEvent =
-  | { type: 'loaded'; run: Run }
+  | { type: 'loaded'; run: LocalRun }
   /** `decoded` is the incoming run as it was long enough ago for the map to have its pictures. */
-  | { type: 'adopt'; decoded?: Run | null }
+  | { type: 'adopt'; decoded?: LocalRun | null }
   | { type: 'clock' | 'leave' | 'return'; nowMs: number }
   | { type: 'seek'; minutes: number }
   | { type: 'step'; by: 1 | -1 }
@@ -64,7 +64,7 @@ export function shownFrame(timeline: Timeline): Frame | null {
   return run && (pinnedMs === null ? run.latest : nearest(stopsOf(timeline), pinnedMs, run.latest));
 }
 
-export function minutesOf(run: Run, timeMs: number): number {
+export function minutesOf(run: LocalRun, timeMs: number): number {
   return (timeMs - run.latest.timeMs) / MINUTE_MS;
 }
 
@@ -111,12 +111,12 @@ function withLivePin(timeline: Timeline): Timeline {
     : show(timeline, shownFrame(timeline));
 }
 
-function haveSameFrames(a: Run, b: Run): boolean {
+function haveSameFrames(a: LocalRun, b: LocalRun): boolean {
   return a.frames.every((frame, index) => frame === b.frames[index]);
 }
 
 /** The timeline with as much of `next` as has loaded, or the same one if that has to wait. */
-function adopt(timeline: Timeline, next: Run | null): Timeline {
+function adopt(timeline: Timeline, next: LocalRun | null): Timeline {
   const { run, incoming } = timeline;
   if (!run || !next || next.latest.key !== incoming?.latest.key) return timeline;
   if (!canSucceed(run, next) || (isHeld(timeline) && next.latest.key !== run.latest.key))
@@ -134,9 +134,9 @@ export function canAdopt(timeline: Timeline): boolean {
   return adopt(timeline, timeline.incoming) !== timeline;
 }
 
-function load(timeline: Timeline, next: Run): Timeline {
+function load(timeline: Timeline, next: LocalRun): Timeline {
   const { run, incoming } = timeline;
-  return !run || (!incoming && takesNothingFrom(run, next))
+  return !run || (!incoming && losesNoFrame(run, next))
     ? withLivePin({ ...timeline, run: next })
     : { ...timeline, incoming: next };
 }

@@ -11,7 +11,7 @@ import {
   isWhole,
   runOf,
   type Frame,
-  type Run,
+  type LocalRun,
 } from '../../core/radar/run.ts';
 import { canAdopt } from '../../core/timeline/timeline.ts';
 import { useClockTicks } from '../clock.ts';
@@ -25,7 +25,7 @@ import { usePolledListing } from './useListing.ts';
 /** New pictures are mounted out of sight this long before they show, for the map to decode them. */
 const DECODE_MS = 400;
 
-const onProgress = (run: Run): void => dispatch({ type: 'loaded', run });
+const onProgress = (run: LocalRun): void => dispatch({ type: 'loaded', run });
 
 function heldFrames(): Frame[] {
   const { run, incoming } = useTimeline.getState();
@@ -49,7 +49,7 @@ function useLoading(): void {
   const [foreground, online] = [useInForeground(), useOnline()];
   // A poll that brings nothing new must not interrupt the downloads.
   const news = polled && JSON.stringify([polled.mode, polled.frames]);
-  const runToLoad = useEffectEvent((): Run | null => {
+  const runToLoad = useEffectEvent((): LocalRun | null => {
     const { run, incoming } = useTimeline.getState();
     const listing = listingToLoad(polled, incoming ?? run);
     return listing && runOf(listing, heldFrames());

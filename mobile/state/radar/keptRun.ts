@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { listingOf } from '../../core/radar/handover.ts';
 import { loadRun } from '../../core/radar/loadRun.ts';
-import { isWhole, runOf, type Run } from '../../core/radar/run.ts';
+import { isWhole, runOf, type LocalRun } from '../../core/radar/run.ts';
 import { setClockOffset, useClockOffset } from '../clock.ts';
 import { frameFiles } from './frameFiles';
 
@@ -14,13 +14,13 @@ const keptSchema = z.object({ listing: framesReplySchema, clockOffsetMs: z.numbe
 const noDownload = (): Promise<never> => Promise.reject(new Error('Not kept on this device'));
 
 /** Only a run that has been shown is kept, so that its files are there for a start offline. */
-export function keepRun(run: Run): Promise<void> {
+export function keepRun(run: LocalRun): Promise<void> {
   const kept = { listing: listingOf(run), clockOffsetMs: useClockOffset.getState() };
   return AsyncStorage.setItem(KEY, JSON.stringify(kept));
 }
 
 /** It is only a copy of the server's, so one that is damaged or gone is simply fetched again. */
-export async function restoreRun(): Promise<Run | null> {
+export async function restoreRun(): Promise<LocalRun | null> {
   const kept = keptSchema.safeParse(JSON.parse((await AsyncStorage.getItem(KEY)) ?? 'null')).data;
   if (kept && useClockOffset.getState() === null) setClockOffset(kept.clockOffsetMs);
   const listed = kept && runOf(kept.listing, []);

@@ -21,7 +21,7 @@ import { forgetMapChoices } from '../../state/radar/keptChoices.ts';
 import { useMapChoices } from '../../state/radar/mapChoices.ts';
 import { useTimeline } from '../../state/radar/timelineStore.ts';
 import { MapSurface } from '../../ui/map/surface/MapSurface';
-import { at, listingAt, roundCell, TURIN } from '../support/runs.ts';
+import { at, listingAt, NO_CONTOURS, roundCell, TURIN } from '../support/runs.ts';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -46,7 +46,8 @@ function reply(url) {
   if (url.endsWith('/frames')) return json(listingAt());
   if (url.includes('/cells'))
     return json({ cells: [roundCell({ timeMs: Date.parse(url.split('=')[1]) })] });
-  if (url.includes('/tiles/')) return { ok: true, arrayBuffer: async () => PNG.buffer };
+  if (url.endsWith('/contours.json')) return json(NO_CONTOURS);
+  if (url.endsWith('.png')) return { ok: true, arrayBuffer: async () => PNG.buffer };
   throw new TypeError('Network request failed');
 }
 

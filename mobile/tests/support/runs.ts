@@ -1,11 +1,4 @@
-import {
-  clockTime,
-  COVERAGE_BOUNDS,
-  FRAME_TILE_BOUNDS,
-  MINUTE_MS,
-  moveCell,
-  toIso,
-} from '@storm-alert/domain';
+import { clockTime, COVERAGE_BOUNDS, MINUTE_MS, moveCell, toIso } from '@storm-alert/domain';
 
 import { NOON, roundCell } from '../../../domain/tests/cells.ts';
 import { runOf } from '../../core/radar/run.ts';
@@ -17,6 +10,25 @@ export { NOON, roundCell, TURIN } from '../../../domain/tests/cells.ts';
 
 export const at = (minutes) => NOON + minutes * MINUTE_MS;
 
+export const NO_CONTOURS = { levels: [[], [], [], []], unobserved: [], rain: [] };
+
+function listedAt(latest, minutes) {
+  const time = toIso(at(latest + minutes));
+  const kind = minutes > 0 ? 'forecast' : 'observed';
+  const field = `${minutes > 0 ? `${latest}f` : 'o'}${latest + minutes}`;
+  return {
+    time,
+    kind,
+    tileUrlTemplate: `/tiles/${field}/{z}/{x}/{y}.png`,
+    bounds: COVERAGE_BOUNDS,
+    smooth: {
+      rainUrl: `/radar/${field}/${kind}.png`,
+      contoursUrl: `/radar/${field}/contours.json`,
+    },
+    ...(kind === 'observed' && { cellsUrl: `/cells?time=${time}` }),
+  };
+}
+
 /** A `/frames` reply whose latest observation is `latest` minutes after noon. */
 export function listingAt(latest = 0, { gaps = [], unobserved = [] } = {}) {
   return {
@@ -25,19 +37,21 @@ export function listingAt(latest = 0, { gaps = [], unobserved = [] } = {}) {
     mode: 'live',
     credits: [],
     unobserved,
-    frames: STOP_MINUTES.filter((minutes) => !gaps.includes(latest + minutes)).map((minutes) => ({
-      time: toIso(at(latest + minutes)),
-      kind: minutes > 0 ? 'forecast' : 'observed',
-      tileUrlTemplate: `/tiles/${minutes > 0 ? `${latest}f` : 'o'}${latest + minutes}/{z}/{x}/{y}.png`,
-      bounds: FRAME_TILE_BOUNDS,
-    })),
+    frames: STOP_MINUTES.filter((minutes) => !gaps.includes(latest + minutes)).map((minutes) =>
+      listedAt(latest, minutes),
+    ),
   };
 }
 
-/** A fully loaded run. `cellsAt` gives an observed frame's cells. */
+/** A fully loaded run. `cellsAt` gives an observed frame's cells, and `contoursAt` any frame's contours. */
 export function loadedRun(
   latest = 0,
-  { known = [], cellsAt = (timeMs) => [roundCell({ timeMs })], ...options } = {},
+  {
+    known = [],
+    cellsAt = (timeMs) => [roundCell({ timeMs })],
+    contoursAt = () => NO_CONTOURS,
+    ...options
+  } = {},
 ) {
   const run = runOf(listingAt(latest, options), known);
   const frames = run.frames.map((frame) => {
@@ -45,7 +59,11 @@ export function loadedRun(
     const lead = (frame.timeMs - at(latest)) / MINUTE_MS;
     const cells =
       lead > 0 ? cellsAt(at(latest)).map((cell) => moveCell(cell, lead)) : cellsAt(frame.timeMs);
-    return { ...frame, cells, picture: { uri: `file:///${frame.key}` } };
+    return {
+      ...frame,
+      cells,
+      picture: { uri: `file:///${frame.key}`, contours: contoursAt(frame.timeMs) },
+    };
   });
   return { ...run, frames, latest: frames.find(({ timeMs }) => timeMs === at(latest)) };
 }
