@@ -1,9 +1,16 @@
-import { cellsReplySchema, contoursSchema, type StormCell } from '@storm-alert/domain';
+import {
+  cellsReplySchema,
+  contoursSchema,
+  readChance,
+  zonesSchema,
+  type StormCell,
+  type Zones,
+} from '@storm-alert/domain';
 import type { ZodType } from 'zod';
 
 import { urlOf } from '../api/request.ts';
 import type { FrameFiles } from './frameFiles.ts';
-import { fileNameOf, type Frame, type FramePicture } from './run.ts';
+import { fileNameOf, type Frame, type FramePicture, type LocalRun } from './run.ts';
 
 /** The checksum of IEND, with which every whole PNG file ends. */
 const PNG_ENDING = [0xae, 0x42, 0x60, 0x82];
@@ -16,15 +23,16 @@ export interface FrameSource {
 
 const absent = (): null => null;
 const cellsFileOf = ({ key, listed }: Frame): string =>
-  `${key}-${fileNameOf(listed.cellsUrl ?? '').slice(-16)}.json`;
+  `${key}-${fileNameOf(listed.cellsUrl!).slice(-16)}.json`;
 
-export function filesOf(frames: readonly Frame[]): Set<string> {
-  return new Set(
-    frames.flatMap((frame) => [
-      cellsFileOf(frame),
-      ...Object.values(frame.listed.smooth!).map(fileNameOf),
-    ]),
-  );
+export function filesOfFrame(frame: Frame): string[] {
+  const picture = Object.values(frame.listed.smooth!).map(fileNameOf);
+  return frame.kind === 'observed' ? [...picture, cellsFileOf(frame)] : picture;
+}
+
+export function filesOf({ frames, listing: { chanceUrl, zonesUrl } }: LocalRun): string[] {
+  const ofChance = [chanceUrl, zonesUrl].flatMap((url) => (url ? fileNameOf(url) : []));
+  return [...frames.flatMap(filesOfFrame), ...ofChance];
 }
 
 async function fetchPng(address: string, { files, download }: FrameSource): Promise<string> {
@@ -72,4 +80,21 @@ export async function fetchPicture({ listed }: Frame, source: FrameSource): Prom
 export async function fetchCells(frame: Frame, source: FrameSource): Promise<StormCell[]> {
   const address = frame.listed.cellsUrl!;
   return (await fetchJson(address, cellsFileOf(frame), cellsReplySchema, source)).cells;
+}
+
+export async function fetchChance(
+  address: string,
+  { files, download }: FrameSource,
+): Promise<Uint8Array> {
+  const name = fileNameOf(address);
+  const kept = await files.readBytes(name).catch(absent);
+  if (kept && readChance(kept)) return kept;
+  const bytes = new Uint8Array(await (await download(address)).arrayBuffer());
+  if (!readChance(bytes)) throw new Error(`${address} does not hold whole planes of chance`);
+  await files.write(name, bytes).catch(absent);
+  return bytes;
+}
+
+export function fetchZones(address: string, source: FrameSource): Promise<Zones> {
+  return fetchJson(address, fileNameOf(address), zonesSchema, source);
 }

@@ -28,7 +28,8 @@ export function losesNoFrame(shown: LocalRun, next: LocalRun): boolean {
 }
 
 /** Its observation is in. Cells without their picture count only once the picture on show is old. */
-export function canSucceed(shown: LocalRun, { latest }: LocalRun): boolean {
+export function canSucceed(shown: LocalRun, { latest, chance }: LocalRun): boolean {
+  if (chance === 'loading') return false;
   if (latest.picture !== 'failed') return isWhole(latest);
   const worthKeeping =
     isWhole(shown.latest) && Math.abs(latest.timeMs - shown.latest.timeMs) <= STAND_IN_MS;

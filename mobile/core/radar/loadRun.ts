@@ -1,7 +1,13 @@
 import { MINUTE_MS, moveCell } from '@storm-alert/domain';
 import pLimit from 'p-limit';
 
-import { fetchCells, fetchPicture, type FrameSource } from './fetchFrame.ts';
+import {
+  fetchCells,
+  fetchChance,
+  fetchPicture,
+  fetchZones,
+  type FrameSource,
+} from './fetchFrame.ts';
 import {
   mapFrames,
   ready,
@@ -25,7 +31,7 @@ function attempt<T extends object>(
   return ready(value) ? Promise.resolve(value) : load().catch(() => 'failed' as const);
 }
 
-/** Loads what a run lacks, the latest frame first and then outwards from it. */
+/** Loads what a run lacks, the latest frame and its chance first, and then outwards from it. */
 export async function loadRun(
   start: LocalRun,
   { onProgress, signal, ...source }: Loading,
@@ -59,8 +65,20 @@ export async function loadRun(
     onProgress?.(run);
   }
 
+  async function loadChance(): Promise<void> {
+    const { chanceUrl, zonesUrl } = run.listing;
+    if (!chanceUrl || !zonesUrl) return;
+    const [chance, zones] = await Promise.all([
+      attempt(run.chance, () => fetchChance(chanceUrl, source)),
+      attempt(run.zones, () => fetchZones(zonesUrl, source)),
+    ]);
+    if (signal?.aborted || (chance === run.chance && zones === run.zones)) return;
+    run = { ...run, chance, zones };
+    onProgress?.(run);
+  }
+
   onProgress?.(run);
-  await load(run.latest);
+  await Promise.all([load(run.latest), loadChance()]);
   const remoteness = (frame: Frame): number => Math.abs(frame.timeMs - start.latest.timeMs);
   const others = run.frames.filter((frame) => frame !== run.latest);
   const limit = pLimit(PARALLEL_FRAMES);

@@ -1,4 +1,4 @@
-import type { Contours, FramesReply, RadarFrame, StormCell } from '@storm-alert/domain';
+import type { Contours, FramesReply, RadarFrame, StormCell, Zones } from '@storm-alert/domain';
 
 /** Something that is fetched. `ready` tells a value from the two other states. */
 export type Loadable<T extends object> = T | 'loading' | 'failed';
@@ -37,16 +37,20 @@ export interface LocalRun {
   /** Oldest first. */
   frames: Frame[];
   latest: Frame;
+  /** The latest observation's planes of chance, and their zones. 'failed' too where none are listed. */
+  chance: Loadable<Uint8Array>;
+  zones: Loadable<Zones>;
 }
 
 export function fileNameOf(url: string): string {
   return url.replace(/[^\w.]+/g, '-').slice(-120);
 }
 
-/** The listing's frames, taken from `known` where they are there. Null if nothing is observed. */
-export function runOf(listing: FramesReply, known: readonly Frame[]): LocalRun | null {
+/** The listing's run, with whatever the `held` runs have loaded of it. Null if nothing is observed. */
+export function runOf(listing: FramesReply, held: readonly LocalRun[] = []): LocalRun | null {
   const observed = listing.frames.findLast((frame) => frame.kind === 'observed');
   if (!observed) return null;
+  const known = held.flatMap((run) => run.frames);
   const frames = listing.frames.map((listed): Frame => {
     const { kind } = listed;
     const timeMs = Date.parse(listed.time);
@@ -55,7 +59,10 @@ export function runOf(listing: FramesReply, known: readonly Frame[]): LocalRun |
     const same = known.find((frame) => frame.key === key);
     return same ?? { key, timeMs, basisMs, kind, listed, picture: 'loading', cells: 'loading' };
   });
-  return { listing, frames, latest: frames[listing.frames.indexOf(observed)]! };
+  const lacking = listing.chanceUrl ? 'loading' : 'failed';
+  const { chance = lacking, zones = lacking } =
+    held.find((run) => run.listing.chanceUrl === listing.chanceUrl) ?? {};
+  return { listing, frames, latest: frames[listing.frames.indexOf(observed)]!, chance, zones };
 }
 
 export function mapFrames(run: LocalRun, change: (frame: Frame) => Frame): LocalRun {
@@ -73,4 +80,9 @@ export function hasFailed(frame: Frame): boolean {
 
 export function isWhole(frame: Frame): boolean {
   return isSettled(frame) && !hasFailed(frame);
+}
+
+/** Whether anything that the server lists has failed to load. */
+export function hasFailures({ listing, frames, chance, zones }: LocalRun): boolean {
+  return frames.some(hasFailed) || (!!listing.chanceUrl && [chance, zones].includes('failed'));
 }

@@ -5,14 +5,7 @@ import { filesOf } from '../../core/radar/fetchFrame.ts';
 import { listingToLoad } from '../../core/radar/handover.ts';
 import { loadRun } from '../../core/radar/loadRun.ts';
 import { RETRY_MS } from '../../core/radar/polling.ts';
-import {
-  hasFailed,
-  isSettled,
-  isWhole,
-  runOf,
-  type Frame,
-  type LocalRun,
-} from '../../core/radar/run.ts';
+import { hasFailures, isSettled, isWhole, runOf, type LocalRun } from '../../core/radar/run.ts';
 import { canAdopt } from '../../core/timeline/timeline.ts';
 import { useClockTicks } from '../clock.ts';
 import { useOnline } from '../platform/connection.ts';
@@ -27,9 +20,9 @@ const DECODE_MS = 400;
 
 const onProgress = (run: LocalRun): void => dispatch({ type: 'loaded', run });
 
-function heldFrames(): Frame[] {
+function heldRuns(): LocalRun[] {
   const { run, incoming } = useTimeline.getState();
-  return [...(incoming?.frames ?? []), ...(run?.frames ?? [])];
+  return [incoming, run].filter((held) => held !== null);
 }
 
 /** The device's copy comes first, so that it is there whatever becomes of the download. */
@@ -52,7 +45,7 @@ function useLoading(): void {
   const runToLoad = useEffectEvent((): LocalRun | null => {
     const { run, incoming } = useTimeline.getState();
     const listing = listingToLoad(polled, incoming ?? run);
-    return listing && runOf(listing, heldFrames());
+    return listing && runOf(listing, heldRuns());
   });
   useEffect(() => {
     if (!restored || !foreground) return;
@@ -68,8 +61,7 @@ function useLoading(): void {
         onProgress,
         signal,
       });
-      if (!signal.aborted && online && loaded.frames.some(hasFailed))
-        retry = setTimeout(load, RETRY_MS);
+      if (!signal.aborted && online && hasFailures(loaded)) retry = setTimeout(load, RETRY_MS);
     };
     void load();
     return () => {
@@ -100,7 +92,7 @@ function useKeeping(): void {
   useEffect(() => {
     if (!keepable) return;
     keepRun(keepable)
-      .then(() => frameFiles.keepOnly(filesOf([...keepable.frames, ...heldFrames()])))
+      .then(() => frameFiles.keepOnly(new Set([keepable, ...heldRuns()].flatMap(filesOf))))
       .catch(console.warn);
   }, [keepable]);
 }

@@ -13,6 +13,10 @@ export const frameFiles: FrameFiles = {
     const file = new File(folder(), name);
     return file.exists ? file.text() : null;
   },
+  async readBytes(name) {
+    const file = new File(folder(), name);
+    return file.exists ? file.bytes() : null;
+  },
   async write(name, contents) {
     folder().create({ idempotent: true });
     const draft = new File(folder(), `${name}.part`);

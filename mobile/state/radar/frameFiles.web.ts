@@ -13,6 +13,7 @@ export const frameFiles: FrameFiles = {
     return uris.get(name) ?? null;
   },
   readText: async (name) => (await get<string>(name, store)) ?? null,
+  readBytes: async (name) => (await get<Uint8Array>(name, store)) ?? null,
   write: (name, contents) => set(name, contents, store),
   async keepOnly(names) {
     for (const [name, uri] of uris) {

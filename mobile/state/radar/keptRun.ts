@@ -23,7 +23,7 @@ export function keepRun(run: LocalRun): Promise<void> {
 export async function restoreRun(): Promise<LocalRun | null> {
   const kept = keptSchema.safeParse(JSON.parse((await AsyncStorage.getItem(KEY)) ?? 'null')).data;
   if (kept && useClockOffset.getState() === null) setClockOffset(kept.clockOffsetMs);
-  const listed = kept && runOf(kept.listing, []);
+  const listed = kept && runOf(kept.listing);
   const run = listed && (await loadRun(listed, { files: frameFiles, download: noDownload }));
   return run && isWhole(run.latest) ? run : null;
 }
