@@ -4,7 +4,7 @@ import { RADIANS_PER_DEGREE } from './geo.ts';
 import type { Polygon } from './weather.ts';
 
 /** A step is about 40 m, or a twentieth of a radar pixel. */
-const STEPS_PER_DEGREE = 2500;
+export const STEPS_PER_DEGREE = 2500;
 
 const packedRingSchema = z
   .array(z.number())

@@ -43,7 +43,12 @@ describe('the loop', () => {
 
   it('waits for a frame that is not ready', () => {
     const whole = loadedRun();
-    const waiting = after(timelineOf(runOf(listingAt(), [whole.latest])), play, tick, tick);
+    const waiting = after(
+      timelineOf(runOf(listingAt(), [{ ...whole, frames: [whole.latest] }])),
+      play,
+      tick,
+      tick,
+    );
     expect([offset(waiting), waiting.playing]).toEqual([0, true]);
     expect(offset(after(waiting, { type: 'loaded', run: whole }, tick))).toBe(5);
   });

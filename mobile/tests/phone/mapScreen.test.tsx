@@ -21,7 +21,7 @@ import { forgetMapChoices } from '../../state/radar/keptChoices.ts';
 import { useMapChoices } from '../../state/radar/mapChoices.ts';
 import { useTimeline } from '../../state/radar/timelineStore.ts';
 import { MapSurface } from '../../ui/map/surface/MapSurface';
-import { at, listingAt, NO_CONTOURS, roundCell, TURIN } from '../support/runs.ts';
+import { at, bodyAt, listingAt, TURIN } from '../support/runs.ts';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -32,7 +32,6 @@ jest.mock('../../core/scene/scene.ts', () => {
   return { ...actual, mapScene: jest.fn(actual.mapScene) };
 });
 
-const PNG = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0xae, 0x42, 0x60, 0x82);
 const PATIENT = { timeout: 60_000 };
 let mapboxLayers;
 
@@ -44,10 +43,8 @@ function reply(url) {
   });
   if (url.includes('/styles/v1/') && mapboxLayers) return json({ layers: mapboxLayers });
   if (url.endsWith('/frames')) return json(listingAt());
-  if (url.includes('/cells'))
-    return json({ cells: [roundCell({ timeMs: Date.parse(url.split('=')[1]) })] });
-  if (url.endsWith('/contours.json')) return json(NO_CONTOURS);
-  if (url.endsWith('.png')) return { ok: true, arrayBuffer: async () => PNG.buffer };
+  const body = bodyAt(url);
+  if (body) return { ...json(body), arrayBuffer: async () => body.buffer };
   throw new TypeError('Network request failed');
 }
 

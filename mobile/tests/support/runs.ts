@@ -1,4 +1,11 @@
-import { clockTime, COVERAGE_BOUNDS, MINUTE_MS, moveCell, toIso } from '@storm-alert/domain';
+import {
+  clockTime,
+  COVERAGE_BOUNDS,
+  MINUTE_MS,
+  moveCell,
+  packChance,
+  toIso,
+} from '@storm-alert/domain';
 
 import { NOON, roundCell } from '../../../domain/tests/cells.ts';
 import { runOf } from '../../core/radar/run.ts';
@@ -11,6 +18,30 @@ export { NOON, roundCell, TURIN } from '../../../domain/tests/cells.ts';
 export const at = (minutes) => NOON + minutes * MINUTE_MS;
 
 export const NO_CONTOURS = { levels: [[], [], [], []], unobserved: [], rain: [] };
+
+export const NO_ZONES = { type: 'FeatureCollection', features: [] };
+
+/** Planes that give the same chance everywhere in the coverage. */
+export const evenChance = (hour, atStops = Array(12).fill(hour / 2)) =>
+  packChance({
+    bounds: COVERAGE_BOUNDS,
+    width: 1,
+    height: 1,
+    at: atStops.map((chance) => [chance]),
+    hour: [hour],
+  });
+
+export const PNG = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0xae, 0x42, 0x60, 0x82);
+
+/** What the server sends for an address in `listingAt`: bytes, a value for JSON, or undefined. */
+export function bodyAt(url) {
+  const time = /\/cells\?time=(.*)/.exec(url)?.[1];
+  if (time) return { cells: [roundCell({ timeMs: Date.parse(time) })] };
+  if (url.endsWith('.png')) return PNG;
+  return { 'contours.json': NO_CONTOURS, 'zones.json': NO_ZONES, 'planes.bin': evenChance(0) }[
+    url.split('/').at(-1)
+  ];
+}
 
 function listedAt(latest, minutes) {
   const time = toIso(at(latest + minutes));
@@ -37,6 +68,8 @@ export function listingAt(latest = 0, { gaps = [], unobserved = [] } = {}) {
     mode: 'live',
     credits: [],
     unobserved,
+    chanceUrl: `/chance/${latest}/planes.bin`,
+    zonesUrl: `/chance/${latest}/zones.json`,
     frames: STOP_MINUTES.filter((minutes) => !gaps.includes(latest + minutes)).map((minutes) =>
       listedAt(latest, minutes),
     ),
@@ -50,10 +83,12 @@ export function loadedRun(
     known = [],
     cellsAt = (timeMs) => [roundCell({ timeMs })],
     contoursAt = () => NO_CONTOURS,
+    chance = evenChance(0),
+    zones = NO_ZONES,
     ...options
   } = {},
 ) {
-  const run = runOf(listingAt(latest, options), known);
+  const run = runOf(listingAt(latest, options), [{ frames: known, listing: {} }]);
   const frames = run.frames.map((frame) => {
     if (frame.cells !== 'loading') return frame;
     const lead = (frame.timeMs - at(latest)) / MINUTE_MS;
@@ -65,7 +100,13 @@ export function loadedRun(
       picture: { uri: `file:///${frame.key}`, contours: contoursAt(frame.timeMs) },
     };
   });
-  return { ...run, frames, latest: frames.find(({ timeMs }) => timeMs === at(latest)) };
+  return {
+    ...run,
+    chance,
+    zones,
+    frames,
+    latest: frames.find(({ timeMs }) => timeMs === at(latest)),
+  };
 }
 
 export const after = (timeline, ...events) => events.reduce(reduce, timeline);
