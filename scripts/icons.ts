@@ -1,15 +1,19 @@
 // Draws the pictures in mobile/assets. Run with `npx tsx scripts/icons.ts`.
 import { join } from 'node:path';
 
+import { INTENSITY_COLOUR } from '@storm-alert/domain';
+
 import { launchChromium } from './chromium.ts';
 
 const NAVY = '#0C2547';
 const BLUE = '#1C93C4';
 const SKY = '#8FDCF5';
 const AMBER = '#E9A13B';
+const SLATE = '#55657D';
 const WHITE = '#FFFFFF';
 
-/** Everything but the pin is drawn around the origin, with the outer ring at radius 380. */
+const DROP = 'M0 -14 Q10 -2 10 4 a10 10 0 0 1 -20 0 Q-10 -2 0 -14 Z';
+/** The app's mark is drawn around the origin, with the outer ring at radius 380. */
 const BOLT = 'M74 -268 L-158 44 H-18 L-70 268 L162 -52 H22 Z';
 const SWEEP_SLICES = 5;
 const SWEEP_SLICE_DEGREES = 15;
@@ -78,6 +82,17 @@ function plate(file: string, fill: string): Picture {
   return { file, width: 80, height: 40, viewBox: '0 0 80 40', drawing };
 }
 
+function stroke(path: string, colour: string): string {
+  return `<path d="${path}" fill="none" stroke="${colour}" stroke-width="5.5" stroke-linecap="round" stroke-linejoin="round"/>`;
+}
+
+/** A pin with a sign in its head, so that colour is never the only cue. */
+function pin(file: string, fill: string, sign: string, rim = WHITE): Picture {
+  const drawing = `<path d="M0 43 C-6 32 -24.5 18.5 -24.5 0 a24.5 24.5 0 0 1 49 0 C24.5 18.5 6 32 0 43 Z"
+    fill="${fill}" stroke="${rim}" stroke-width="4.5" stroke-linejoin="round"/>${sign}`;
+  return { file, width: 81, height: 109, viewBox: '-27 -27 54 72.6', drawing };
+}
+
 const PICTURES: Picture[] = [
   plate('plate-light.png', WHITE),
   plate('plate-dark.png', NAVY),
@@ -85,7 +100,7 @@ const PICTURES: Picture[] = [
     file: 'town.png',
     width: 20,
     viewBox: square(10),
-    drawing: `<circle r="8.5" fill="#55657D" stroke="${WHITE}" stroke-width="3"/>`,
+    drawing: `<circle r="8.5" fill="${SLATE}" stroke="${WHITE}" stroke-width="3"/>`,
   },
   arrow('arrow-light.png', NAVY, WHITE),
   arrow('arrow-dark.png', WHITE, NAVY),
@@ -115,15 +130,19 @@ const PICTURES: Picture[] = [
     viewBox: square(480),
     drawing: `<circle r="480" fill="${NAVY}"/>${silhouette(BLUE, AMBER)}`,
   },
-  {
-    file: 'pin.png',
-    width: 54,
-    height: 72,
-    viewBox: '0 0 54 72',
-    drawing: `<path d="M27 70 C21 59 2.5 45 2.5 26.5 a24.5 24.5 0 0 1 49 0 C51.5 45 33 59 27 70 Z"
-        fill="${BLUE}" stroke="${WHITE}" stroke-width="4" stroke-linejoin="round"/>
-      <circle cx="27" cy="26.5" r="8.5" fill="${WHITE}"/>`,
-  },
+  pin('pin.png', BLUE, `<circle r="8.5" fill="${WHITE}"/>`),
+  pin('pin-spot.png', NAVY, `${ring(11, WHITE, 4)}<circle r="4" fill="${WHITE}"/>`),
+  pin('pin-clear.png', BLUE, stroke('M-10 1 L-3 8 L10 -7', WHITE)),
+  pin('pin-shower.png', BLUE, `<path d="${DROP}" fill="${WHITE}"/>`),
+  pin('pin-unknown.png', SLATE, stroke('M-7 -6 A7 7 0 1 1 2 0.5 Q0 1.5 0 4 M0 13 v0', WHITE)),
+  pin('pin-watch.png', WHITE, stroke('M0 -11 V3 M0 12 v0', NAVY), AMBER),
+  ...([2, 3, 4] as const).map((level) =>
+    pin(
+      `pin-${level}.png`,
+      INTENSITY_COLOUR[level],
+      `<g transform="scale(0.058)">${bolt(level === 2 ? NAVY : WHITE)}</g>`,
+    ),
+  ),
 ];
 
 const browser = await launchChromium();

@@ -1,10 +1,10 @@
 import type { LineLayerSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { Language } from '@storm-alert/domain';
-import type { FeatureCollection } from 'geojson';
+import { townName, TOWNS } from '@storm-alert/domain/towns';
+import type { Feature, FeatureCollection } from 'geojson';
 
 import basemap from '../../assets/basemap.json';
-import { byZoom, pointFeature, ROUND, sourceOf } from './group.ts';
-import { townNamesIn } from './townNames.ts';
+import { byZoom, feature, pointFeature, ROUND, sourceOf } from './group.ts';
 
 /** Roads, shores, borders and names are thin and lie over the weather, so that rain cannot hide them. */
 export const BUNDLED_WEATHER_BELOW = 'roads';
@@ -21,6 +21,21 @@ export interface GroundColours {
 
 const GROUND = basemap as Record<keyof typeof basemap, FeatureCollection>;
 
+/** Pairs of a zoom and the least population of a town that is named from there on. */
+const NAMED_FROM = [6, 55_000, 7, 25_000, 8, 9_000, 9, 2_500, 10, 0] as const;
+
+/** The towns of the coverage, and the cities around it. */
+function townsIn(language: Language): Feature[] {
+  return [
+    ...TOWNS.map((town) =>
+      pointFeature(town, { name: townName(town, language), population: town.population }),
+    ),
+    ...GROUND.cities.features.map(({ geometry, properties }) =>
+      feature(geometry, { name: properties![language], population: properties!.population }),
+    ),
+  ];
+}
+
 /** The map that needs no network: the browser's, and a phone's when Mapbox's cannot load. */
 export function bundledStyle(
   colours: GroundColours,
@@ -28,9 +43,6 @@ export function bundledStyle(
   language: Language,
 ): StyleSpecification {
   const { land, lakes, rivers, roads, borders } = GROUND;
-  const names = townNamesIn(language).map(({ lat, lon, ...label }) =>
-    pointFeature({ lat, lon }, label),
-  );
   return {
     version: 8,
     sources: {
@@ -39,7 +51,7 @@ export function bundledStyle(
       rivers: sourceOf(rivers.features),
       roads: sourceOf(roads.features),
       borders: sourceOf(borders.features),
-      towns: sourceOf(names),
+      towns: sourceOf(townsIn(language)),
     },
     layers: [
       { id: 'sea', type: 'background', paint: { 'background-color': colours.water } },
@@ -84,7 +96,7 @@ export function bundledStyle(
         id: 'town-names',
         type: 'symbol',
         source: 'towns',
-        filter: ['>=', ['zoom'], ['get', 'fromZoom']],
+        filter: ['>=', ['get', 'population'], ['step', ['zoom'], 300_000, ...NAMED_FROM]],
         layout: {
           'text-field': ['get', 'name'],
           'text-font': font,
@@ -93,11 +105,12 @@ export function bundledStyle(
             ['step', ['get', 'population'], 11.5, 25_000, 14, 300_000, 16],
           ),
           'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
-          'text-radial-offset': 0.45,
-          'text-padding': 9,
+          'text-radial-offset': 0.7,
+          'text-padding': 4,
           'icon-image': 'town',
           'icon-size': ['step', ['get', 'population'], 0.22, 25_000, 0.3],
           'icon-padding': 0,
+          'icon-allow-overlap': true,
           'symbol-sort-key': ['-', 0, ['get', 'population']],
         },
         paint: {

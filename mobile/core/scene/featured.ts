@@ -1,17 +1,22 @@
-import { contactMinutes, waypointsOf, type StormCell, type Target } from '@storm-alert/domain';
+import {
+  contactMinutes,
+  waypointsOf,
+  type Point,
+  type StormCell,
+  type Target,
+} from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
 import { coursesOf, strongestFirst, touchesCoverage } from '../radar/cells.ts';
 import type { Viewport } from './group.ts';
-import { boxAround, crosses, screenOf, type Pixel } from './screenSpace.ts';
-import { worldPixel } from './view.ts';
+import { isWithin, worldPixel, type Pixel } from './view.ts';
 
-/** Arrows that are not owed are added while there are fewer than this in view. */
+/** Optional arrows are added while there are fewer than this in view. */
 const FEW = 3;
 /** From this level, a cell that is bound for the place has its arrow however many there are. */
 const ALWAYS_FROM_LEVEL = 3;
-/** An arrow that is not owed stays this far from the others. */
-const SPACING_PX = 20;
+/** An optional arrow stays this far from the others. */
+const SPACING_PX = 24;
 
 /** A cell that gets the full arrow, with its waypoints on the screen. */
 export interface Featured {
@@ -41,17 +46,17 @@ const ranked = weakMapMemoize((cells: readonly StormCell[]): StormCell[] =>
     .map(({ cell }) => cell),
 );
 
-function isInView(
-  { centroidLat: lat, centroidLon: lon }: StormCell,
-  { bounds }: Viewport,
-): boolean {
-  return lon >= bounds[0] && lat >= bounds[1] && lon <= bounds[2] && lat <= bounds[3];
+function pxToLeg({ x, y }: Pixel, from: Pixel, to: Pixel): number {
+  const [dx, dy] = [to.x - from.x, to.y - from.y];
+  const along = ((x - from.x) * dx + (y - from.y) * dy) / (dx * dx + dy * dy || 1);
+  const share = Math.max(0, Math.min(1, along));
+  return Math.hypot(from.x + share * dx - x, from.y + share * dy - y);
 }
 
 function areNear(a: readonly Pixel[], b: readonly Pixel[]): boolean {
-  const touches = (path: readonly Pixel[], points: readonly Pixel[]): boolean =>
-    points.some((point) => crosses(path, boxAround(point, 2 * SPACING_PX)));
-  return touches(a, b) || touches(b, a);
+  const passes = (path: readonly Pixel[], point: Pixel): boolean =>
+    path.slice(1).some((to, index) => pxToLeg(point, path[index]!, to) < SPACING_PX);
+  return b.some((point) => passes(a, point)) || a.some((point) => passes(b, point));
 }
 
 /** The selected cell, those bound for the chosen place, and the strongest few in view, in that order. */
@@ -62,14 +67,15 @@ export const featuredOf = weakMapMemoize(
     chosen: Target | null,
     viewport: Viewport,
   ): Featured[] => {
-    const screen = screenOf(viewport);
+    const isInView = (point: Point): boolean => isWithin(viewport.bounds, point);
     const featured: Featured[] = [];
     const offer = (cell: StormCell, wanted: (path: Pixel[]) => boolean): void => {
       if (featured.some((other) => other.cell === cell)) return;
       const path = waypointsOf(cell).map((point) => worldPixel(point, viewport.zoom));
       if (wanted(path)) featured.push({ cell, path, selected: cell.id === selectedId });
     };
-    const inView = (): Featured[] => featured.filter(({ path }) => crosses(path, screen));
+    const inView = (): Featured[] =>
+      featured.filter(({ cell }) => waypointsOf(cell).some(isInView));
     const hasRoom = (path: Pixel[], most: number): boolean =>
       inView().length < most && !inView().some((other) => areNear(other.path, path));
 
@@ -80,7 +86,7 @@ export const featuredOf = weakMapMemoize(
     const most = Math.max(FEW, inView().length + 1);
     for (const cell of ranked(cells)) {
       if (inView().length === most) break;
-      if (isInView(cell, viewport)) offer(cell, (path) => hasRoom(path, most));
+      if (isInView(waypointsOf(cell)[0]!)) offer(cell, (path) => hasRoom(path, most));
     }
     return featured;
   },

@@ -1,6 +1,7 @@
 import {
   KM_PER_DEGREE,
   kmPerDegreeLon,
+  offsetByKm,
   RADIANS_PER_DEGREE,
   type Point,
   type StormCell,
@@ -21,8 +22,5 @@ export function frontOf({ polygon, centroidLat, centroidLon, directionDeg }: Sto
     if (a.aside > 0 !== b.aside > 0)
       km = Math.max(km, a.ahead + ((b.ahead - a.ahead) * a.aside) / (a.aside - b.aside));
   });
-  return {
-    lat: centroidLat + (km * north) / KM_PER_DEGREE,
-    lon: centroidLon + (km * east) / kmPerLon,
-  };
+  return offsetByKm({ lat: centroidLat, lon: centroidLon }, km * east, km * north);
 }

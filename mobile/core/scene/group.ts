@@ -54,8 +54,9 @@ export interface MapTheme {
   /** What a forecast's colours fade towards. */
   haze: string;
   rainOpacity: number;
-  /** Of each of the corridor's twelve fills. */
-  corridorOpacity: number;
+  /** The lines and figures of the zones of chance, and the tint that each zone adds. */
+  chance: string;
+  chanceTint: string;
   font: string[];
   arrow: 'arrow-light' | 'arrow-dark';
   /** The plates under a track's labels: in the halo's colour and, for the selected cell, the ink's. */
@@ -71,8 +72,6 @@ export const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const;
 export interface Viewport {
   bounds: Bounds;
   zoom: number;
-  /** The width and height of the controls that float in two of its corners. */
-  corners?: Record<'topRight' | 'bottomLeft', readonly [number, number]>;
 }
 
 /** A source holds several kinds of feature, and each layer draws one. */

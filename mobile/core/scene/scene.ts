@@ -4,25 +4,27 @@ import { weakMapMemoize } from 'reselect';
 import { ready } from '../radar/run.ts';
 import { freshnessIn, shownFrame, stopsOf, type Timeline } from '../timeline/timeline.ts';
 import { stormsGroup } from './cells.ts';
-import { corridorGroup } from './corridor.ts';
 import { featuredOf, type Featured } from './featured.ts';
 import { frameGroups, greyOver, NO_CELLS, type FramesInput } from './frames.ts';
 import type { MapTheme, Scene, Viewport } from './group.ts';
-import { pinGroups, ringsGroup, type Pin } from './places.ts';
+import { pinGroups, type Pin } from './pins.ts';
 import { coverageGroup, unobservedGroup } from './radar.ts';
+import { ringsGroup } from './rings.ts';
 import { stationsGroup } from './stations.ts';
-import { labelsGroup, labelsOf, type Wording } from './trackLabels.ts';
+import { labelsGroup, labelsOf, type TrackWords } from './trackLabels.ts';
 import { arrowsGroup, arrowsOf } from './tracks.ts';
 import { trailsGroup, trailsOf } from './trails.ts';
+import { zoneLabelsGroup, zonesGroup } from './zones.ts';
 
-interface Setting extends Wording {
+interface Setting {
+  trackWords: TrackWords;
   theme: MapTheme;
   viewport: Viewport;
 }
 
 export interface SceneInput extends Setting, FramesInput {
   pins: readonly Pin[];
-  /** The saved places and the current position: what has a ring. */
+  /** The saved places, the current position and a tapped spot: what has a ring. */
   targets: readonly Target[];
   /** The place that the panel speaks of. */
   chosen: Target | null;
@@ -31,13 +33,12 @@ export interface SceneInput extends Setting, FramesInput {
 
 function trackGroups(
   featured: readonly Featured[],
-  pins: readonly Pin[],
-  { theme, viewport, clock, stillText }: Setting,
+  { theme, viewport, trackWords }: Setting,
   shown: boolean,
 ): Scene {
   return [
     arrowsGroup(arrowsOf(featured), theme, shown),
-    labelsGroup(labelsOf(featured, viewport, pins, clock, stillText), theme, shown),
+    labelsGroup(labelsOf(featured, viewport, trackWords), theme, shown),
   ];
 }
 
@@ -48,24 +49,29 @@ export function mapScene(input: SceneInput): Scene {
   const shown = shownFrame(timeline);
   const observed = stopsOf(timeline).filter(({ kind }) => kind === 'observed');
   const current = run && freshnessIn(timeline) !== 'outdated' ? ready(run.latest.cells) : null;
+  const zones = null;
   const featured = featuredOf(current ?? NO_CELLS, selectedId, chosen, input.viewport);
   const trails = trailsOf(featured, selectedId, ...observed.map(({ cells }) => ready(cells)));
   const ahead = !shown || shown.timeMs >= run!.latest.timeMs;
 
   return [
+    zonesGroup(zones, theme, ahead),
     unobservedGroup(theme, input.radarOn ? greyOver(shown) : 'none'),
-    corridorGroup(featured.find(({ selected }) => selected)?.cell, theme, ahead),
     coverageGroup(theme),
     ringsGroup(input.targets, chosen, theme),
     trailsGroup(trails, theme, ahead || selectedId !== null),
-    ...trackGroups(featured, pins, input, ahead),
+    zoneLabelsGroup(zones, theme, ahead),
+    ...trackGroups(featured, input, ahead),
     stationsGroup(input.stations, theme),
-    ...pinGroups(pins, chosen, theme),
+    ...pinGroups(pins, theme),
     ...frameGroups(input),
   ];
 }
 
 const listOf = weakMapMemoize(<T>(item: T | null | undefined): T[] => (item ? [item] : []));
+const plainPins = weakMapMemoize((places: readonly Target[]): Pin[] =>
+  places.map((place) => ({ ...place, id: 'place', image: 'pin', label: '', threatened: false })),
+);
 
 /** One place and, for an alert, the cell as it was then. */
 export function placeScene(
@@ -77,11 +83,10 @@ export function placeScene(
   const [places, cells] = [listOf(place), listOf(cell)];
   const selectedId = cell?.id ?? null;
   return [
-    corridorGroup(cell, theme, true),
     coverageGroup(theme),
     ringsGroup(places, null, theme),
-    ...trackGroups(featuredOf(cells, selectedId, null, viewport), places, setting, true),
-    ...pinGroups(places, null, theme),
+    ...trackGroups(featuredOf(cells, selectedId, null, viewport), setting, true),
+    ...pinGroups(plainPins(places), theme),
     stormsGroup({ key: 'alert', cells, contours: undefined, lead: 0 }, theme, selectedId, true),
   ];
 }

@@ -22,7 +22,7 @@ export interface Window {
   side: number;
 }
 
-interface Pixel {
+export interface Pixel {
   x: number;
   y: number;
 }
@@ -39,6 +39,10 @@ function viewAt({ x, y }: Pixel, zoom: number): MapView {
 
 export function kmPerPixel(lat: number, zoom: number): number {
   return (kmPerDegreeLon(lat) * 360) / (WORLD_PX_AT_ZOOM_0 * 2 ** zoom);
+}
+
+export function isWithin([west, south, east, north]: Bounds, { lat, lon }: Point): boolean {
+  return lon >= west && lat >= south && lon <= east && lat <= north;
 }
 
 function boxOf([west, south, east, north]: Bounds, zoom: number): [Pixel, Pixel] {

@@ -9,13 +9,12 @@ const KEY = 'storm-alert.map';
 
 // The radar's switch is left out: a Map that opened without radar would pass for a clear sky.
 const keptSchema = z.object({
-  view: z.object({ lat: z.number(), lon: z.number(), zoom: z.number() }).nullable(),
   temperaturesOn: z.boolean(),
   stripOpen: z.boolean(),
 });
 
-function keptOf({ view, temperaturesOn, stripOpen }: MapChoices): z.infer<typeof keptSchema> {
-  return { view, temperaturesOn, stripOpen };
+function keptOf({ temperaturesOn, stripOpen }: MapChoices): z.infer<typeof keptSchema> {
+  return { temperaturesOn, stripOpen };
 }
 
 async function restore(): Promise<void> {
@@ -40,7 +39,8 @@ export function useKeptChoices(): boolean {
   return restored;
 }
 
-/** The view tells where someone lives, so it goes with the rest of their data. */
+/** Release 0.2 also kept the view, which tells where someone lives, so the whole entry goes. */
 export function forgetMapChoices(): void {
   useMapChoices.setState(useMapChoices.getInitialState());
+  AsyncStorage.removeItem(KEY).catch(console.warn);
 }

@@ -5,6 +5,8 @@ import type { MapView } from '../../core/scene/view.ts';
 
 /** What the camera keeps in sight. The reader's own move ends it. */
 export type Aim =
+  /** The panel's place and its storm, while any place is threatened. The Map opens with it. */
+  | { kind: 'threat' }
   /** The selected cell with its track, then the cell alone once the time has moved. */
   | { kind: 'selection' | 'following' }
   | { kind: 'point'; point: Point }
@@ -34,14 +36,18 @@ export const useMapChoices = create<MapChoices>(() => ({
   watchedId: null,
   spot: null,
   view: null,
-  aim: null,
+  aim: { kind: 'threat' },
 }));
 
-/** Selecting a cell aims the camera at it, and closing its sheet lets the camera go. */
+/**
+ * Selecting a cell aims the camera at it, and closing its sheet lets the camera go. Choosing a
+ * place takes the tapped spot away.
+ */
 export function choose(changes: Partial<MapChoices>): void {
-  const { cellId } = changes;
+  const { cellId, watchedId } = changes;
   useMapChoices.setState({
     ...(cellId !== undefined && { aim: cellId ? { kind: 'selection' } : null }),
+    ...(watchedId !== undefined && { spot: null }),
     ...changes,
   });
 }

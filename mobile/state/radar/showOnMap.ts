@@ -19,6 +19,7 @@ export function showOnMap(subject: Subject = {}): void {
   choose({
     ...(subject.watchedId && { watchedId: subject.watchedId }),
     radarOn: true,
+    legendOpen: false,
     cellId: null,
     aim: { kind: 'subject', ...subject },
   });

@@ -122,9 +122,12 @@ export const SCENE_INPUT = {
   targets: NONE,
   chosen: null,
   viewport: { bounds: COVERAGE_BOUNDS, zoom: 7 },
-  clock: clockTime,
   stations: NONE,
   selectedId: null,
   radarOn: true,
-  stillText: 'not moving',
+  trackWords: {
+    clock: clockTime,
+    notMoving: 'not moving',
+    motionUnknown: 'movement not yet known',
+  },
 };

@@ -1,8 +1,14 @@
-import { INTENSITIES, RAIN_RAMP, UNOBSERVED_SHADE, type Shade } from '@storm-alert/domain';
+import {
+  INTENSITIES,
+  RAIN_RAMP,
+  UNOBSERVED_SHADE,
+  ZONE_PERCENTS,
+  type Shade,
+} from '@storm-alert/domain';
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { choose, useMapChoices } from '../../state/radar/mapChoices.ts';
 import { useRadar } from '../../state/radar/useRadar.ts';
@@ -22,8 +28,6 @@ import { TouchTarget } from '../kit/TouchTarget.tsx';
 import { LegendMark, MARKS } from './LegendMark.tsx';
 
 const RAIN = RAIN_RAMP.filter((_, step) => step % 3 === 2);
-/** Of the window's height. With large text the open legend scrolls, and stays clear of the header. */
-const MOST_SHARE = 0.33;
 
 function useScale(): {
   word: 'rain' | `level${(typeof INTENSITIES)[number]}` | 'unobserved';
@@ -51,6 +55,21 @@ function Swatch({ shades }: { shades: Shade[] }): ReactElement {
   );
 }
 
+/** Nested as on the map, so that the tints add up alike. */
+function ChanceScale({ percents }: { percents: readonly number[] }): ReactElement {
+  const styles = useStyles();
+  const { chance, chanceTint } = MAP_COLOURS[useScheme()].marks;
+  const [percent, ...higher] = percents;
+  return (
+    <View style={[styles.zone, { borderColor: chance, backgroundColor: chanceTint }]}>
+      <AppText tone="heading" maxFontSizeMultiplier={MAP_TEXT_SCALE} style={styles.percent}>
+        {percent}%
+      </AppText>
+      {higher.length > 0 && <ChanceScale percents={higher} />}
+    </View>
+  );
+}
+
 function Explanation(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -58,28 +77,26 @@ function Explanation(): ReactElement {
     .credits.map(({ name }) => name)
     .join(', ');
   return (
-    <ScrollView
-      style={{ maxHeight: MOST_SHARE * useWindowDimensions().height }}
-      contentContainerStyle={styles.body}
-    >
+    <ScrollView contentContainerStyle={styles.body}>
       <View style={styles.scale}>
         {useScale().map(({ word, shades }) => (
           <View key={word} style={styles.step}>
             <Swatch shades={shades} />
-            <AppText
-              tone="heading"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
-              style={styles.word}
-            >
+            <AppText tone="heading" maxFontSizeMultiplier={MAP_TEXT_SCALE} style={styles.word}>
               {t(`legend.${word}`)}
             </AppText>
           </View>
         ))}
       </View>
+      <View style={styles.row}>
+        <ChanceScale percents={ZONE_PERCENTS} />
+        <AppText maxFontSizeMultiplier={MAP_TEXT_SCALE} style={styles.meaning}>
+          {t('legend.chance')}
+        </AppText>
+      </View>
       <View style={styles.marks}>
         {MARKS.map((mark) => (
-          <View key={mark} style={styles.mark}>
+          <View key={mark} style={[styles.row, styles.mark]}>
             <LegendMark mark={mark} />
             <AppText maxFontSizeMultiplier={MAP_TEXT_SCALE} style={styles.meaning}>
               {t(`legend.marks.${mark}`)}
@@ -99,75 +116,82 @@ function Explanation(): ReactElement {
   );
 }
 
-/** Folded, a pill with the radar's colours. Open, a word for each colour and mark, and whose data it is. */
-export const Legend = memo(function Legend(): ReactElement {
+/** A pill with the radar's colours, which opens the legend. */
+export function LegendButton(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const open = useMapChoices(({ legendOpen }) => legendOpen);
   const colours = useScale().slice(0, -1);
   return (
-    <View testID="legend" style={[styles.legend, open ? styles.card : styles.folded]}>
+    <TouchTarget testID="legend" aria-expanded={false} onPress={() => choose({ legendOpen: true })}>
+      <View style={[styles.row, styles.pill]}>
+        <View style={styles.sample}>
+          <Swatch shades={colours.map(({ shades }) => shades.at(-1)!)} />
+        </View>
+        <AppText
+          kind="caption"
+          tone="heading"
+          maxFontSizeMultiplier={MAP_TEXT_SCALE}
+          style={styles.name}
+        >
+          {t('legend.title')}
+        </AppText>
+      </View>
+    </TouchTarget>
+  );
+}
+
+/** A word for each colour and mark, and whose data it is. It scrolls beyond `maxHeight`. */
+export function Legend({ maxHeight }: { maxHeight: number }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View testID="legend" style={[styles.sheet, { maxHeight }]}>
       <TouchTarget
         aria-label={t('legend.title')}
-        aria-expanded={open}
-        onPress={() => choose({ legendOpen: !open })}
+        aria-expanded
+        onPress={() => choose({ legendOpen: false })}
+        style={[styles.row, styles.title]}
       >
-        <View style={[styles.title, open ? styles.wide : styles.pill]}>
-          {!open && (
-            <View style={styles.sample}>
-              <Swatch shades={colours.map(({ shades }) => shades.at(-1)!)} />
-            </View>
-          )}
-          <AppText
-            kind={open ? 'label' : 'caption'}
-            tone="heading"
-            maxFontSizeMultiplier={MAP_TEXT_SCALE}
-            style={styles.name}
-          >
-            {t('legend.title')}
-          </AppText>
-          {open && <Icon name="chevron-down" size={18} tone="secondary" />}
-        </View>
+        <AppText kind="row" maxFontSizeMultiplier={MAP_TEXT_SCALE}>
+          {t('legend.title')}
+        </AppText>
+        <Icon name="close" size={20} tone="secondary" />
       </TouchTarget>
-      {open && <Explanation />}
+      <Explanation />
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((colours) => ({
-  legend: { marginHorizontal: gap.float, maxWidth: 420 },
-  folded: { alignSelf: 'flex-start' },
-  card: {
-    marginBottom: gap.sm,
-    borderRadius: corner.menu,
+  sheet: {
+    borderTopLeftRadius: corner.card,
+    borderTopRightRadius: corner.card,
+    borderBottomWidth: 1,
+    borderColor: colours.divider,
     backgroundColor: colours.card,
-    boxShadow: depth.control,
+    boxShadow: depth.card,
   },
-  title: { flexDirection: 'row', alignItems: 'center', gap: gap.sm, paddingHorizontal: gap.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: gap.sm },
+  title: { justifyContent: 'space-between', paddingHorizontal: gap.gutter },
   pill: {
     minHeight: 28,
+    paddingHorizontal: gap.md,
     borderRadius: corner.pill,
     backgroundColor: colours.floating,
     boxShadow: depth.control,
   },
-  wide: { alignSelf: 'stretch', justifyContent: 'space-between' },
   name: { fontFamily: face.semibold },
   sample: { width: 50 },
-  body: { paddingHorizontal: gap.md },
-  scale: { flexDirection: 'row', gap: 2 },
-  step: { flexGrow: 1, flexShrink: 1, gap: 3 },
+  body: { gap: gap.sm, paddingHorizontal: gap.gutter, paddingBottom: gap.xs },
+  scale: { flexDirection: 'row', flexWrap: 'wrap', gap: gap.xs },
+  step: { flexGrow: 1, gap: 3 },
   swatch: { flexDirection: 'row', height: 7, borderRadius: corner.pill, overflow: 'hidden' },
   shade: { flex: 1 },
   word: { fontFamily: face.semibold, fontSize: 11, lineHeight: 14, textAlign: 'center' },
-  marks: { flexDirection: 'row', flexWrap: 'wrap', marginVertical: 6 },
-  mark: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    width: '50%',
-    minHeight: 30,
-    paddingRight: gap.xs,
-  },
+  zone: { flexDirection: 'row', margin: -1, borderWidth: 1, borderRadius: corner.pill },
+  percent: { fontFamily: face.semibold, fontSize: 11, lineHeight: 20, paddingHorizontal: gap.sm },
+  marks: { flexDirection: 'row', flexWrap: 'wrap', rowGap: gap.xs },
+  mark: { width: '50%', minHeight: 27, paddingRight: gap.xs },
   meaning: { flexShrink: 1, fontSize: 11.5, lineHeight: 13.5 },
-  credits: { flexDirection: 'row', justifyContent: 'flex-start', gap: gap.xs, marginTop: -6 },
+  credits: { flexDirection: 'row', justifyContent: 'flex-start', gap: gap.xs, marginTop: -gap.sm },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 
-import { useScheme } from '../../theme/index.ts';
+import { useScheme, WHITE } from '../../theme/index.ts';
 import { MAP_COLOURS } from '../../theme/mapColours.ts';
 
 /** In reading order, two to a row. */
@@ -11,7 +11,7 @@ export const MARKS = [
   'heading',
   'track',
   'trail',
-  'corridor',
+  'threatened',
   'ring',
   'coverage',
 ] as const;
@@ -51,14 +51,11 @@ export function LegendMark({ mark }: { mark: Mark }): ReactElement {
         strokeLinecap="round"
       />
     ),
-    corridor: (
-      <Path
-        d="M4 7 L22 1.5 A8.6 8.6 0 1 1 22 18.5 L4 13 A3.1 3.1 0 0 1 4 7 Z"
-        fill={levels[3]}
-        fillOpacity={0.25}
-        stroke={outlines[3]}
-        strokeOpacity={0.55}
-      />
+    threatened: (
+      <G>
+        <Path d="M16 20 C14 16 9 13 9 7.5 a7 7 0 0 1 14 0 C23 13 18 16 16 20 Z" fill={levels[3]} />
+        <Path d="M17.3 3 L13.2 8.5 H15.7 L14.8 12.4 L18.8 6.8 H16.4 Z" fill={WHITE} />
+      </G>
     ),
     ring: (
       <G>

@@ -1,29 +1,25 @@
-import { clockTime, type Point } from '@storm-alert/domain';
+import { isInCoverage, type Point } from '@storm-alert/domain';
 import { router } from 'expo-router';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ready } from '../../core/radar/run.ts';
-import { cellUnder, pinUnder } from '../../core/scene/hit.ts';
+import { tapped } from '../../core/scene/hit.ts';
+import { pinsOf } from '../../core/scene/pins.ts';
 import { mapScene } from '../../core/scene/scene.ts';
 import { uncoveredBounds, type MapView, type Window } from '../../core/scene/view.ts';
 import { shownFrame } from '../../core/timeline/timeline.ts';
-import { usePlaces } from '../../state/device/places.ts';
 import { useUserPosition } from '../../state/position/location.ts';
 import { choose, useMapChoices } from '../../state/radar/mapChoices.ts';
 import { dispatch, useTimeline } from '../../state/radar/timelineStore.ts';
 import { useStations } from '../../state/radar/useStations.ts';
-import { useChosenPlace, useWatched } from '../../state/radar/useWatched.ts';
-import { gap, TOUCH_SIZE } from '../../theme/index.ts';
+import { useReports, useWatched } from '../../state/radar/useWatched.ts';
+import { gap } from '../../theme/index.ts';
+import { showLocalToast } from '../kit/Toast.tsx';
 import { MapSurface } from './surface/MapSurface';
 import type { SurfaceHandle } from './surface/surfaceTypes.ts';
 import { useCamera } from './useCamera.ts';
-
-/** The second map button and the folded legend, as width and height within the uncovered map. */
-const CORNERS = {
-  topRight: [gap.float + TOUCH_SIZE, gap.sm + TOUCH_SIZE],
-  bottomLeft: [gap.float + 130, TOUCH_SIZE],
-} as const;
+import { useTrackWords } from './useTrackWords.ts';
 
 const onView = (view: MapView): void => choose({ view });
 
@@ -49,10 +45,16 @@ export function LiveMap(props: Omit<Window, 'side'>): ReactElement {
   const surface = useRef<SurfaceHandle>(null);
 
   const timeline = useTimeline();
-  const { radarOn, cellId } = useMapChoices();
-  const pins = usePlaces();
-  const targets = useWatched();
-  const chosen = useChosenPlace() ?? null;
+  const { radarOn, cellId, legendOpen, spot } = useMapChoices();
+  const { reports, chosen } = useReports();
+  const pins = useMemo(() => pinsOf(reports, chosen), [reports, chosen]);
+  const watched = useWatched();
+  const spotPlace = spot && chosen?.place;
+  const targets = useMemo(
+    () => (spotPlace ? [...watched, spotPlace] : watched),
+    [watched, spotPlace],
+  );
+  const trackWords = useTrackWords();
   const userDot = useUserPosition();
   const shown = shownFrame(timeline);
   const cells = (shown && ready(shown.cells)) ?? [];
@@ -63,18 +65,20 @@ export function LiveMap(props: Omit<Window, 'side'>): ReactElement {
     cells.find(({ id }) => id === cellId),
   );
   const viewport = useMemo(
-    () => ({ bounds: uncoveredBounds(view, window), zoom: view.zoom, corners: CORNERS }),
+    () => ({ bounds: uncoveredBounds(view, window), zoom: view.zoom }),
     [view, window],
   );
   const { stations } = useStations();
 
-  // A pin is the smaller mark and lies on top, so it wins over a storm under the same finger.
   const onTap = (point: Point): void => {
-    const { zoom } = surface.current!.viewNow();
-    const pin = pinUnder(pins, point, zoom);
-    const cell = pin ? undefined : cellUnder(cells, point, zoom);
-    if (cell) dispatch({ type: 'pause' });
-    choose({ cellId: cell?.id ?? null, legendOpen: false, ...(pin && { watchedId: pin.id }) });
+    const { pin, cell } = tapped(point, surface.current!.viewNow().zoom, { pins, cells });
+    choose({ cellId: cell?.id ?? null, legendOpen: false });
+    if (cell) return dispatch({ type: 'pause' });
+    if (pin) return choose(pin.id === spotPlace?.id ? { spot: null } : { watchedId: pin.id });
+    // With a sheet or the legend open, a tap on open ground only closes it.
+    if (cellId || legendOpen) return;
+    if (isInCoverage(point)) choose({ spot: point });
+    else showLocalToast(t('spotOutside'));
   };
 
   return (
@@ -91,13 +95,12 @@ export function LiveMap(props: Omit<Window, 'side'>): ReactElement {
           theme,
           pins,
           targets,
-          chosen,
+          chosen: chosen?.place ?? null,
           viewport,
-          clock: clockTime,
           stations,
           radarOn,
           selectedId: cellId,
-          stillText: t('still'),
+          trackWords,
         })
       }
       onView={onView}

@@ -1,6 +1,5 @@
 import {
   boundsOf,
-  clockTime,
   COVERAGE_BOUNDS,
   offsetByKm,
   type Bounds,
@@ -19,6 +18,7 @@ import { gap } from '../../theme/index.ts';
 import { MapSurface } from './surface/MapSurface';
 import type { SurfaceHandle } from './surface/surfaceTypes.ts';
 import { useSize } from './useSize.ts';
+import { useTrackWords } from './useTrackWords.ts';
 
 interface Props {
   testID: string;
@@ -50,6 +50,7 @@ function boundsAround(place: Target, cell: StormCell | undefined): Bounds {
 /** A small map of one place, for picking it or for showing the cell that threatened it. */
 export function PlaceMap({ testID, place, cell, onPick }: Props): ReactElement {
   const { t } = useTranslation();
+  const trackWords = useTrackWords();
   const [size, onLayout] = useSize();
   const surface = useRef<SurfaceHandle>(null);
   const picked = useRef<Point>(null);
@@ -69,7 +70,7 @@ export function PlaceMap({ testID, place, cell, onPick }: Props): ReactElement {
       bounds: uncoveredBounds(seen, { ...size!, ...NO_MARGINS }),
       zoom: seen.zoom,
     };
-    return placeScene(target, cell, { theme, viewport, clock: clockTime, stillText: t('still') });
+    return placeScene(target, cell, { theme, viewport, trackWords });
   };
 
   // The map goes to a place chosen elsewhere, but stays put under the finger that picked one.

@@ -1,19 +1,32 @@
-import { COVERAGE_BOUNDS, type StormCell } from '@storm-alert/domain';
+import { COVERAGE_BOUNDS, HOUR_MS, type StormCell } from '@storm-alert/domain';
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 
 import { ready } from '../../core/radar/run.ts';
 import { followingView, framingView, selectionView } from '../../core/scene/framing.ts';
 import { fittedView, type MapView, type Window } from '../../core/scene/view.ts';
+import type { StoredState } from '../../core/stored/schema.ts';
 import type { Timeline } from '../../core/timeline/timeline.ts';
+import { useStored } from '../../state/device/stored.ts';
 import { choose, useMapChoices } from '../../state/radar/mapChoices.ts';
 import { useTimeline } from '../../state/radar/timelineStore.ts';
-import { useWatched } from '../../state/radar/useWatched.ts';
+import { useReports } from '../../state/radar/useWatched.ts';
 import type { SurfaceHandle } from './surface/surfaceTypes.ts';
 
 function followOnStep(timeline: Timeline, before: Timeline): void {
   const { aim, cellId } = useMapChoices.getState();
   const onCell = cellId !== null && (aim?.kind === 'selection' || aim?.kind === 'subject');
   if (onCell && timeline.pinnedMs !== before.pinnedMs) choose({ aim: { kind: 'following' } });
+}
+
+/** A phone keeps an app alive for days, so coming back after an hour counts as opening it. */
+function reopenAfterAnHour({ leftMs, nowMs }: Timeline, before: Timeline): void {
+  if (leftMs === null && before.leftMs !== null && nowMs - before.leftMs >= HOUR_MS)
+    choose({ watchedId: null, cellId: null, legendOpen: false, aim: { kind: 'threat' } });
+}
+
+function showAddedPlace({ places }: StoredState, before: StoredState): void {
+  const watchedId = places.find(({ id }) => !before.places.some((old) => old.id === id))?.id;
+  if (watchedId) choose({ watchedId });
 }
 
 /** Moves the camera to what it is aimed at. Returns where it last came to rest. */
@@ -25,20 +38,27 @@ export function useCamera(
   const [wholeCoverage] = useState(() => fittedView(COVERAGE_BOUNDS, window));
   const view = useMapChoices((choices) => choices.view) ?? wholeCoverage;
   const aim = useMapChoices((choices) => choices.aim);
+  useEffect(() => useTimeline.subscribe(followOnStep), []);
+  useEffect(() => useTimeline.subscribe(reopenAfterAnHour), []);
+  useEffect(() => useStored.subscribe(showAddedPlace), []);
 
+  const { reports, chosen } = useReports();
   const subject = aim?.kind === 'subject' ? aim : null;
-  const watched = useWatched().find(({ id }) => id === subject?.watchedId);
-  const place = aim?.kind === 'point' ? aim.point : watched;
+  const report =
+    aim?.kind === 'threat' && reports.some(({ words }) => words.mood === 'threat')
+      ? chosen
+      : reports.find(({ place }) => place.id === subject?.watchedId);
+  const place = aim?.kind === 'point' ? aim.point : report?.place;
+  const wantedId = subject?.cellId ?? report?.words.cellId;
   const cell = useTimeline(({ run }) =>
-    run && subject ? ready(run.latest.cells)?.find(({ id }) => id === subject.cellId) : undefined,
+    run ? ready(run.latest.cells)?.find(({ id }) => id === wantedId) : undefined,
   );
   const followed = aim?.kind === 'selection' || aim?.kind === 'following' ? selected : undefined;
-  useEffect(() => useTimeline.subscribe(followOnStep), []);
 
-  const [watchedId, cellId] = [watched?.id, cell?.id];
+  const [watchedId, cellId] = [report?.place.id, cell?.id];
   useEffect(() => {
-    if (cellId) choose({ cellId, aim });
-  }, [aim, cellId]);
+    if (cellId && subject?.cellId) choose({ cellId, aim: subject });
+  }, [subject, cellId]);
 
   const move = useEffectEvent(() => {
     const from = surface.current?.viewNow() ?? view;

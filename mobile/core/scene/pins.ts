@@ -1,0 +1,109 @@
+import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { Point } from '@storm-alert/domain';
+import { weakMapMemoize } from 'reselect';
+
+import { HERE_ID, type Report } from '../outlook/report.ts';
+import { pointFeature, sourceOf, textPaint, type Group, type MapTheme } from './group.ts';
+import { ON_PLATE } from './labelStyle.ts';
+
+/** From further out, only a threatened place is named. */
+const NAMES_ZOOM = 7;
+
+export interface Pin extends Point {
+  id: string;
+  /** One of `MAP_IMAGES`. */
+  image: string;
+  label: string;
+  /** It is drawn larger, and its label on a plate. */
+  threatened: boolean;
+}
+
+function pinOf({ place, words }: Report): Pin {
+  const threatened = words.mood === 'threat';
+  return {
+    id: place.id,
+    lat: place.lat,
+    lon: place.lon,
+    image: `pin-${threatened ? words.level : words.mood}`,
+    label: [place.name].filter(Boolean).join('\n'),
+    threatened,
+  };
+}
+
+/**
+ * Each place's state as a pin: the panel's place first, then the others by their rank. The
+ * position has its dot, and a pin only while it is threatened.
+ */
+export function pinsOf(reports: readonly Report[], chosen: Report | undefined): Pin[] {
+  const ranked = [...reports].sort((a, b) => b.urgency - a.urgency);
+  return [...new Set(chosen && [chosen, ...ranked])]
+    .map((report) => ({
+      ...pinOf(report),
+      ...(!reports.includes(report) && { image: 'pin-spot' }),
+    }))
+    .filter(({ id, threatened }) => id !== HERE_ID || threatened);
+}
+
+const THREATENED: ExpressionSpecification = ['get', 'threatened'];
+
+/**
+ * Earlier pins lie on top, and have the first claim to a label. Labels have a source of their own,
+ * so that pins still draw when a phone lacks the font.
+ */
+export const pinGroups = weakMapMemoize((pins: readonly Pin[], theme: MapTheme): Group[] => {
+  const source = sourceOf(pins.map((pin, rank) => pointFeature(pin, { ...pin, rank })));
+  const label = {
+    'text-field': ['get', 'label'] as ExpressionSpecification,
+    'text-font': theme.font,
+    'text-size': 12.5,
+    'text-line-height': 1.15,
+    'symbol-sort-key': ['get', 'rank'] as ExpressionSpecification,
+  };
+  return [
+    {
+      id: 'pin-labels',
+      source,
+      layers: [
+        {
+          id: 'pin-names',
+          type: 'symbol',
+          minzoom: NAMES_ZOOM,
+          filter: ['!', THREATENED],
+          layout: { ...label, 'text-anchor': 'bottom', 'text-radial-offset': 3 },
+          paint: { ...textPaint(theme), 'text-color': theme.accent, 'text-halo-width': 2 },
+        },
+        {
+          id: 'pin-threats',
+          type: 'symbol',
+          filter: THREATENED,
+          layout: {
+            ...label,
+            ...ON_PLATE,
+            'icon-image': theme.plates.selected,
+            'text-anchor': 'bottom',
+            'text-radial-offset': 3.7,
+          },
+          paint: { 'text-color': theme.halo },
+        },
+      ],
+    },
+    {
+      id: 'pins',
+      source,
+      layers: [
+        {
+          id: 'pins',
+          type: 'symbol',
+          layout: {
+            'icon-image': ['get', 'image'],
+            'icon-anchor': 'bottom',
+            'icon-size': ['case', THREATENED, 0.32, 0.26],
+            'icon-allow-overlap': true,
+            'icon-padding': 0,
+            'symbol-sort-key': ['-', 0, ['get', 'rank']],
+          },
+        },
+      ],
+    },
+  ];
+});

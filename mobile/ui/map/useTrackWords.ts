@@ -1,0 +1,13 @@
+import { clockTime } from '@storm-alert/domain';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TrackWords } from '../../core/scene/trackLabels.ts';
+
+export function useTrackWords(): TrackWords {
+  const { t } = useTranslation();
+  return useMemo(
+    () => ({ clock: clockTime, notMoving: t('notMoving'), motionUnknown: t('motionUnknown') }),
+    [t],
+  );
+}
