@@ -196,7 +196,7 @@ describe('"locate me"', () => {
 describe('without a picture', () => {
   const greyed = async (page) =>
     (await drawnMap(page)).evaluate(
-      (map) => map.getPaintProperty('unobserved-tile', 'fill-opacity') > 0,
+      (map) => map.getPaintProperty('unobserved', 'fill-opacity') > 0,
     );
 
   it('a failed tile is grey, raises a toast, and is tried again', async () => {

@@ -48,9 +48,10 @@ export function mapScene(input: SceneInput): Scene {
   const { run } = timeline;
   const shown = shownFrame(timeline);
   const observed = stopsOf(timeline).filter(({ kind }) => kind === 'observed');
-  const current = run && freshnessIn(timeline) !== 'outdated' ? ready(run.latest.cells) : null;
-  const zones = null;
-  const featured = featuredOf(current ?? NO_CELLS, selectedId, chosen, input.viewport);
+  const recent = freshnessIn(timeline) === 'outdated' ? null : run;
+  const cells = (recent && ready(recent.latest.cells)) ?? NO_CELLS;
+  const zones = recent && ready(recent.zones);
+  const featured = featuredOf(cells, selectedId, chosen, input.viewport);
   const trails = trailsOf(featured, selectedId, ...observed.map(({ cells }) => ready(cells)));
   const ahead = !shown || shown.timeMs >= run!.latest.timeMs;
 
