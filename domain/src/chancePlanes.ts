@@ -27,6 +27,10 @@ export interface ChanceCurve {
 const HEADER = { widthAt: 16, heightAt: 18, bytes: 20 };
 /** A byte is the chance's square root times this, so small chances have the finest steps. */
 const CERTAIN = 100;
+const CHANCE_OF_BYTE = Array.from({ length: CERTAIN }, (_, byte) => (byte / CERTAIN) ** 2);
+const STOPS = Array.from({ length: HORIZON_SLOTS }, (_, stop) => stop);
+/** It follows the stops' planes. */
+export const HOUR_PLANE = HORIZON_SLOTS;
 
 /** The header, then a byte a pixel for each plane of `at`, and for `hour`. */
 export function packChance({ bounds, width, height, at, hour }: ChancePlanes): Uint8Array {
@@ -43,9 +47,8 @@ export function packChance({ bounds, width, height, at, hour }: ChancePlanes): U
   return bytes;
 }
 
-export interface ChanceReader extends Pick<ChancePlanes, 'bounds' | 'width' | 'height'> {
-  at: (stop: number, pixel: number) => number;
-  hour: (pixel: number) => number;
+interface ChanceReader extends Pick<ChancePlanes, 'bounds' | 'width' | 'height'> {
+  valueAt: (plane: number, pixel: number) => number;
 }
 
 /** Reads the bytes where they lie. Null if they are not whole planes. */
@@ -54,10 +57,10 @@ export function readChance(bytes: Uint8Array): ChanceReader | null {
   const header = new DataView(bytes.buffer, bytes.byteOffset);
   const [width, height] = [header.getUint16(HEADER.widthAt), header.getUint16(HEADER.heightAt)];
   if (bytes.length !== HEADER.bytes + (HORIZON_SLOTS + 1) * width * height) return null;
-  const at = (plane: number, pixel: number): number =>
-    (bytes[HEADER.bytes + plane * width * height + pixel]! / CERTAIN) ** 2;
+  const valueAt = (plane: number, pixel: number): number =>
+    CHANCE_OF_BYTE[bytes[HEADER.bytes + plane * width * height + pixel]!] ?? 1;
   const bounds = [0, 4, 8, 12].map((offset) => header.getFloat32(offset)) as Bounds;
-  return { bounds, width, height, at, hour: (pixel) => at(HORIZON_SLOTS, pixel) };
+  return { bounds, width, height, valueAt };
 }
 
 /**
@@ -66,15 +69,19 @@ export function readChance(bytes: Uint8Array): ChanceReader | null {
  */
 function byOf(at: readonly number[], hour: number): number[] {
   let sum = 0;
-  const sums = at.map((chance) => (sum += Math.log(1.001 - chance) ** 2));
-  return sums.map((soFar) => 1 - (1 - hour) ** Math.sqrt(soFar / sum));
+  const sums = at.map((chance) => (sum += Math.log(1 - Math.min(0.99, chance)) ** 2 + 1e-12));
+  return sums.map((soFar) =>
+    soFar === sum ? hour : 1 - (1 - Math.min(0.99, hour)) ** Math.sqrt(soFar / sum),
+  );
 }
+
+const mix = (from: number, to: number, share: number): number => from + (to - from) * share;
 
 /** A place's curve, from the four pixels around it. Null without planes, or off them: never zeros. */
 export function chanceAt(bytes: Uint8Array | null | undefined, point: Point): ChanceCurve | null {
   const planes = bytes && readChance(bytes);
   if (!planes) return null;
-  const { width, height } = planes;
+  const { width, height, valueAt } = planes;
   const [west, south, east, north] = planes.bounds;
   const across = (point.lon - west) / (east - west);
   const down =
@@ -82,12 +89,14 @@ export function chanceAt(bytes: Uint8Array | null | undefined, point: Point): Ch
   if (!(across >= 0 && across <= 1 && down >= 0 && down <= 1)) return null;
 
   const [x, y] = [Math.max(0, across * width - 0.5), Math.max(0, down * height - 0.5)];
-  const between = (at: number, last: number, valueAt: (index: number) => number): number =>
-    valueAt(Math.floor(at)) * (1 - (at % 1)) + valueAt(Math.min(last, Math.ceil(at))) * (at % 1);
-  const here = (plane: (pixel: number) => number): number =>
-    between(y, height - 1, (row) => between(x, width - 1, (col) => plane(row * width + col)));
-  const at = Array.from({ length: HORIZON_SLOTS }, (_, stop) => here((i) => planes.at(stop, i)));
-  return { at, by: byOf(at, here(planes.hour)) };
+  const pixel = Math.floor(y) * width + Math.floor(x);
+  const [right, below] = [x < width - 1 ? 1 : 0, y < height - 1 ? width : 0];
+  const onRow = (plane: number, i: number): number =>
+    mix(valueAt(plane, i), valueAt(plane, i + right), x - Math.floor(x));
+  const here = (plane: number): number =>
+    mix(onRow(plane, pixel), onRow(plane, pixel + below), y - Math.floor(y));
+  const at = STOPS.map(here);
+  return { at, by: byOf(at, here(HOUR_PLANE)) };
 }
 
 export const ZONE_PERCENTS = [20, 40, 60] as const;

@@ -27,14 +27,10 @@ export const radarFrameSchema = z.object({
   kind: z.enum(['observed', 'forecast']),
   tileUrlTemplate: z.string(),
   bounds: boundsSchema,
-  cellsUrl: z
-    .string()
-    .optional()
-    .describe('An observed frame’s cells. It changes when frames that arrive late revise them'),
+  cellsUrl: z.string().optional().describe('An observed frame’s cells'),
   smooth: z
     .object({ rainUrl: z.string(), contoursUrl: z.string() })
-    .optional()
-    .describe('The same frame for close zooms: a PNG of its rain over `bounds`, and its contours'),
+    .describe('What the app draws: a PNG of its rain over `bounds`, and its contours'),
 });
 export type RadarFrame = z.infer<typeof radarFrameSchema>;
 

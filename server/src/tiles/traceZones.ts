@@ -1,27 +1,32 @@
-import { readChance, ZONE_PERCENTS, type Polygon, type Zones } from '@storm-alert/domain';
+import {
+  HOUR_PLANE,
+  mercator,
+  readChance,
+  roundDegrees,
+  ZONE_PERCENTS,
+  type Polygon,
+  type Zones,
+} from '@storm-alert/domain';
 import { contours } from 'd3-contour';
 
-import { BLOCK_PX } from '../chance/plane.ts';
-import { latOf, lonOf } from '../radar/grid.ts';
 import { roundRing } from './roundRing.ts';
 
 /** About 70 m. */
-const TOLERANCE_BLOCKS = 0.02;
-
-const toTenMetres = (degrees: number): number => Math.round(degrees * 1e4) / 1e4;
-
-function inDegrees(ring: number[][]): Polygon['coordinates'][number] {
-  const round = roundRing(ring, TOLERANCE_BLOCKS);
-  return [...round, round[0]!].map(({ x, y }) => [
-    toTenMetres(lonOf(x * BLOCK_PX)),
-    toTenMetres(latOf(y * BLOCK_PX)),
-  ]);
-}
+const TOLERANCE_PX = 0.02;
 
 /** The contours of the hour's chance, ready to draw. */
 export function traceZones(planes: Uint8Array): Zones {
-  const { width, height, hour } = readChance(planes)!;
-  const chances = Array.from({ length: width * height }, (_, pixel) => hour(pixel));
+  const { bounds, width, height, valueAt } = readChance(planes)!;
+  const [west, south, east, north] = bounds;
+  const [top, bottom] = [mercator.y(north), mercator.y(south)];
+  const inDegrees = (ring: number[][]): Polygon['coordinates'][number] => {
+    const round = roundRing(ring, TOLERANCE_PX);
+    return [...round, round[0]!].map(({ x, y }) => [
+      roundDegrees(west + ((east - west) * x) / width),
+      roundDegrees(mercator.lat(top + ((bottom - top) * y) / height)),
+    ]);
+  };
+  const chances = Array.from({ length: width * height }, (_, i) => valueAt(HOUR_PLANE, i));
   const features = ZONE_PERCENTS.flatMap((percent) =>
     contours()
       .size([width, height])
