@@ -1,6 +1,6 @@
 import { cellsReplySchema, skyOf, type Sky } from '@storm-alert/domain';
 
-import { jsonOf, latestOf, type Run } from '../runs/run.ts';
+import { jsonOf, latestOf, type Run } from './run.ts';
 
 /** A run's latest frame from the same parts that a phone fetches, so that both say the same. */
 export async function skyOfRun(run: Run, part: (key: string) => Promise<Uint8Array>): Promise<Sky> {
