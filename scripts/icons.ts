@@ -1,7 +1,7 @@
 // Draws the pictures in mobile/assets. Run with `npx tsx scripts/icons.ts`.
 import { join } from 'node:path';
 
-import { INTENSITY_COLOUR } from '@storm-alert/domain';
+import { INTENSITY_COLOUR, INTENSITY_COLOUR_ON_DARK } from '@storm-alert/domain';
 
 import { launchChromium } from './chromium.ts';
 
@@ -82,6 +82,10 @@ function plate(file: string, fill: string): Picture {
   return { file, width: 80, height: 40, viewBox: '0 0 80 40', drawing };
 }
 
+function smallBolt(colour: string): string {
+  return `<g transform="scale(0.058)">${bolt(colour)}</g>`;
+}
+
 function stroke(path: string, colour: string): string {
   return `<path d="${path}" fill="none" stroke="${colour}" stroke-width="5.5" stroke-linecap="round" stroke-linejoin="round"/>`;
 }
@@ -136,13 +140,10 @@ const PICTURES: Picture[] = [
   pin('pin-shower.png', BLUE, `<path d="${DROP}" fill="${WHITE}"/>`),
   pin('pin-unknown.png', SLATE, stroke('M-7 -6 A7 7 0 1 1 2 0.5 Q0 1.5 0 4 M0 13 v0', WHITE)),
   pin('pin-watch.png', WHITE, stroke('M0 -11 V3 M0 12 v0', NAVY), AMBER),
-  ...([2, 3, 4] as const).map((level) =>
-    pin(
-      `pin-${level}.png`,
-      INTENSITY_COLOUR[level],
-      `<g transform="scale(0.058)">${bolt(level === 2 ? NAVY : WHITE)}</g>`,
-    ),
-  ),
+  pin('pin-2.png', INTENSITY_COLOUR[2], smallBolt(NAVY)),
+  pin('pin-3.png', INTENSITY_COLOUR[3], smallBolt(WHITE)),
+  pin('pin-4.png', INTENSITY_COLOUR[4], smallBolt(WHITE)),
+  pin('pin-4-dark.png', INTENSITY_COLOUR_ON_DARK[4], smallBolt(NAVY), NAVY),
 ];
 
 const browser = await launchChromium();

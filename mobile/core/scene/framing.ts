@@ -12,17 +12,14 @@ import { centredView, fittedView, revealingView, type MapView, type Window } fro
 /** Near enough to read a place's ring, and wide enough to see what is coming. */
 const PLACE_ZOOM = 8;
 const MARGIN_PX = 24;
+/** Keeps a framed place clear of the buttons at the map's side. */
+const BUTTONS_PX = 56;
 
 const positionOf = ({ lat, lon }: Point): [number, number] => [lon, lat];
 
-function withMargin(window: Window): Window {
+function withMargin(window: Window, sidePx = MARGIN_PX): Window {
   const { top, bottom, side } = window;
-  return {
-    ...window,
-    top: top + MARGIN_PX / 2,
-    bottom: bottom + MARGIN_PX,
-    side: side + MARGIN_PX,
-  };
+  return { ...window, top: top + MARGIN_PX / 2, bottom: bottom + MARGIN_PX, side: side + sidePx };
 }
 
 /** The least pan that uncovers the cell, and as much of its track as fits. Null for none. */
@@ -55,5 +52,5 @@ export function framingView(
   if (!cell) return place ? centredView(place, Math.max(view.zoom, PLACE_ZOOM), window) : null;
   const beside = (place ? extentOf(place) : waypointsOf(cell)).map(positionOf);
   const bounds = boundsOf([...cell.polygon.coordinates[0]!, ...beside]);
-  return fittedView(bounds, withMargin(window), PLACE_ZOOM + 1);
+  return fittedView(bounds, withMargin(window, BUTTONS_PX), PLACE_ZOOM);
 }

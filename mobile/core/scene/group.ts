@@ -59,6 +59,7 @@ export interface MapTheme {
   chanceTint: string;
   font: string[];
   arrow: 'arrow-light' | 'arrow-dark';
+  veryStrongPin: 'pin-4' | 'pin-4-dark';
   /** The plates under a track's labels: in the halo's colour and, for the selected cell, the ink's. */
   plates: { plain: Plate; selected: Plate };
   /** The base style's layer that the weather goes under, so that borders and names stay on top. */

@@ -11,8 +11,8 @@ export const MARKS = [
   'heading',
   'track',
   'trail',
-  'threatened',
   'ring',
+  'threatened',
   'coverage',
 ] as const;
 type Mark = (typeof MARKS)[number];

@@ -65,7 +65,7 @@ export const en = {
       heading: 'Its heading',
       track: 'Its next hour, a dot every 15 min',
       trail: 'Its path in the past hour',
-      threatened: 'A place with a storm near or on its way',
+      threatened: 'A place under threat',
       ring: 'A place and its radius',
       coverage: 'Area with alerts',
     },

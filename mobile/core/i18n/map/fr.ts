@@ -67,7 +67,7 @@ export const fr: typeof en = {
       heading: 'Sa direction',
       track: 'L’heure à venir, un point par 15 min',
       trail: 'Son trajet depuis une heure',
-      threatened: 'Lieu avec un orage proche ou en approche',
+      threatened: 'Un lieu menacé',
       ring: 'Un lieu et son rayon',
       coverage: 'Zone couverte par les alertes',
     },

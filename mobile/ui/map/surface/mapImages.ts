@@ -2,6 +2,7 @@ import arrowDark from '../../../assets/arrow-dark.png';
 import arrowLight from '../../../assets/arrow-light.png';
 import pin2 from '../../../assets/pin-2.png';
 import pin3 from '../../../assets/pin-3.png';
+import pin4Dark from '../../../assets/pin-4-dark.png';
 import pin4 from '../../../assets/pin-4.png';
 import pinClear from '../../../assets/pin-clear.png';
 import pinShower from '../../../assets/pin-shower.png';
@@ -19,6 +20,7 @@ export const MAP_IMAGES = {
   'pin-2': pin2,
   'pin-3': pin3,
   'pin-4': pin4,
+  'pin-4-dark': pin4Dark,
   'pin-clear': pinClear,
   'pin-shower': pinShower,
   'pin-spot': pinSpot,
