@@ -26,3 +26,15 @@ export function boundsOf(positions: readonly (readonly [number, number])[]): Bou
   const lats = positions.map(([, lat]) => lat);
   return [Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats)];
 }
+
+/** The same for a flat ring: longitude, latitude, longitude… */
+export function boundsOfRing(ring: Float64Array): Bounds {
+  const bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
+  for (let i = 0; i < ring.length; i++) {
+    const degrees = ring[i]!;
+    const axis = i & 1;
+    if (degrees < bounds[axis]!) bounds[axis] = degrees;
+    if (degrees > bounds[axis + 2]!) bounds[axis + 2] = degrees;
+  }
+  return bounds;
+}

@@ -20,3 +20,7 @@ export function shownDbz(cell: { intensity: Intensity; maxDbz: number; coreDbz?:
   const measured = Math.floor(cell.coreDbz ?? cell.maxDbz);
   return Math.max(INTENSITY_DBZ[cell.intensity], Math.min(nextLevelDbz - 1, measured));
 }
+
+/** Level 1 is a shower, and no storm. */
+export const STORM_LEVEL = 2;
+export const HAIL_LEVEL = 4;

@@ -47,19 +47,3 @@ export function moveCell(cell: StormCell, minutes: number): StormCell {
     },
   };
 }
-
-/** Minutes ahead, and the median distance in km by which a track then misses the cell's centre. */
-const TRACK_ERRORS = [
-  [0, 0],
-  [15, 4],
-  [30, 6],
-  [60, 11],
-] as const;
-
-/** How far a track is typically out, this long after its observation. */
-export function trackErrorKm(minutes: number): number {
-  const next = TRACK_ERRORS.findIndex(([lead]) => lead >= minutes);
-  if (next <= 0) return TRACK_ERRORS.at(next)![1];
-  const [[fromMinutes, fromKm], [toMinutes, toKm]] = [TRACK_ERRORS[next - 1]!, TRACK_ERRORS[next]!];
-  return fromKm + ((toKm - fromKm) * (minutes - fromMinutes)) / (toMinutes - fromMinutes);
-}

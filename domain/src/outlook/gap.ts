@@ -5,7 +5,7 @@ export interface Target extends Point {
   radiusKm: number;
 }
 
-const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+export const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 export type CompassPoint = (typeof COMPASS)[number];
 
 export function compassPoint(bearingDeg: number): CompassPoint {

@@ -2,22 +2,17 @@ import { isInCoverage } from '../coverage.ts';
 import { haversineKm, offsetByKm, RADIANS_PER_DEGREE } from '../geo.ts';
 import { HORIZON_MINUTES, MINUTE_MS, SLOT_MINUTES } from '../time.ts';
 import type { Point } from '../weather.ts';
-import { compassPoint, type CompassPoint, type Target } from './gap.ts';
+import { compassPoint, type Target } from './gap.ts';
 import { gapToGround } from './ground.ts';
+import type { UnobservedAir } from './schema.ts';
 import type { Sky } from './sky.ts';
 
 /** With no moving cell to show the wind, air may come from any side at a storm's usual speed. */
 const UNKNOWN_DRIFT_KMH = 40;
-const FASTEST_DRIFT_KMH = 120;
+/** As far as the fastest storms go in an hour. */
+export const HOURS_REACH_KM = 100;
 /** A cell this far off has half the say in the wind at a place. */
 const HALF_SAY_KM = 30;
-
-/** When air that the radar has not seen comes within a target's radius, and where from. */
-export interface UnobservedAir {
-  fromMs: number;
-  /** Null when the place itself is not seen. */
-  side: CompassPoint | null;
-}
 
 /** The motion of the cells around a point, in km/h east and north. */
 function driftAt({ cells }: Sky, point: Point): [number, number] | null {
@@ -38,7 +33,7 @@ export function unobservedAirAt(sky: Sky, target: Target): UnobservedAir | null 
   const { observedMs, unobserved } = sky;
   const { radiusKm } = target;
   if (!isInCoverage(target)) return { fromMs: observedMs, side: null };
-  const nearest = gapToGround(unobserved, target, radiusKm + FASTEST_DRIFT_KMH);
+  const nearest = gapToGround(unobserved, target, radiusKm + HOURS_REACH_KM);
   if (!nearest) return null;
   if (nearest.km <= radiusKm)
     return { fromMs: observedMs, side: nearest.km > 0 ? nearest.side : null };

@@ -1,17 +1,18 @@
 import type { Alert } from '../alert.ts';
-import { outlookOf } from '../outlook/outlook.ts';
-import type { Sky } from '../outlook/sky.ts';
+import { HAIL_LEVEL } from '../intensity.ts';
+import type { Outlook } from '../outlook/schema.ts';
 import { MINUTE_MS, slotOf } from '../time.ts';
-import type { Point } from '../weather.ts';
 import { clockTime } from './clock.ts';
 import { outlookWords, type Words } from './outlookWords.ts';
-import { countdownTo, minutesLeft, PHRASES, plainName, type Reader } from './reader.ts';
+import { minutesLeft, percentOf, PHRASES, plainName, type Reader } from './reader.ts';
 
 /** For this long after its storm was due, or found inside the radius, an alert may say "now". */
 const PRESENT_MS = 10 * MINUTE_MS;
+const OTHERS_NAMED = 3;
 
 export type AlertFacts = Pick<
   Alert,
+  | 'placeId'
   | 'placeName'
   | 'radiusKm'
   | 'cellId'
@@ -20,72 +21,85 @@ export type AlertFacts = Pick<
   | 'contactAt'
   | 'issuedAt'
   | 'test'
->;
+> & { said?: Outlook | null };
 
-function isPast({ contactAt, issuedAt }: AlertFacts, nowMs: number): boolean {
-  return nowMs > Math.max(Date.parse(contactAt), Date.parse(issuedAt)) + PRESENT_MS;
+/** When the alert's storm was due inside the radius, in words that stay true later. */
+export function alertArrival(alert: AlertFacts, { language, timeZone }: Reader): string {
+  const { eta } = PHRASES[language];
+  const dueMs = slotOf(Date.parse(alert.contactAt));
+  if (alert.etaMinutes === 0) return eta.already(alert.radiusKm);
+  return dueMs > Date.parse(alert.issuedAt)
+    ? eta.about(alert.radiusKm, clockTime(dueMs, timeZone))
+    : eta.anyMinute(alert.radiusKm);
 }
 
-const issuedClock = ({ issuedAt }: AlertFacts, { timeZone }: Reader): string =>
-  clockTime(Date.parse(issuedAt), timeZone);
-
-/** When the alert's storm is due inside the radius, by the reader's clock and in its tense. */
-export function alertArrival(alert: AlertFacts, reader: Reader): string {
-  const say = PHRASES[reader.language];
-  const { radiusKm } = alert;
-  const contactMs = Date.parse(alert.contactAt);
-  const past = isPast(alert, reader.nowMs);
-  if (alert.etaMinutes === 0)
-    return past ? say.alert.was(radiusKm, issuedClock(alert, reader)) : say.alert.already(radiusKm);
-  return past
-    ? say.alert.wasDue(radiusKm, say.about(clockTime(slotOf(contactMs), reader.timeZone)))
-    : say.within(radiusKm, countdownTo(contactMs, reader));
+/** An alert from before release 0.3 kept no outlook, so it tells of its own cell. */
+function wordsAt(alert: AlertFacts, reader: Reader): Words {
+  if (alert.said) return outlookWords(alert.said, reader);
+  const { name, hazards } = PHRASES[reader.language];
+  const { intensity: level, cellId } = alert;
+  const lines = [{ text: alertArrival(alert, reader) }, { text: hazards[level], level }];
+  return { mood: 'threat', headline: name[level], lines, level, cellId };
 }
 
-/** What stands in for an outlook while the alert is newer than any radar at hand. */
-export function alertWords(alert: AlertFacts, reader: Reader): Words {
-  const say = PHRASES[reader.language];
-  const { intensity, cellId } = alert;
-  return {
-    mood: 'threat',
-    headline: say.alert.issued(say.name[intensity], issuedClock(alert, reader)),
-    lines: [{ text: alertArrival(alert, reader) }, { text: say.hazards[intensity] }],
-    level: intensity,
-    cellId,
-  };
+/** The three lines as they read when the alert was issued. */
+export function alertWords(alert: AlertFacts, { language, timeZone }: Reader): Words {
+  const words = wordsAt(alert, { language, timeZone, nowMs: Date.parse(alert.issuedAt) });
+  return { ...words, eta: undefined };
 }
 
-/** What voice mode speaks: the spec's sentence, with the minutes really left. */
+/** What voice mode speaks: the spec's sentence with the minutes really left, the radius, the chance. */
 export function alertSentence(alert: AlertFacts, reader: Reader): string {
   const { fullName, alert: say } = PHRASES[reader.language];
   if (alert.test) return `${say.testTitle}. ${say.testBody}`;
+  const { said, radiusKm } = alert;
   const [storm, place] = [fullName[alert.intensity], plainName(alert.placeName)];
-  if (isPast(alert, reader.nowMs)) return say.earlier(storm, place, issuedClock(alert, reader));
-  if (alert.etaMinutes === 0) return say.arrived(storm, place, alert.radiusKm);
-  return say.expected(storm, place, minutesLeft(Date.parse(alert.contactAt), reader.nowMs) || null);
+  const [contactMs, issuedMs] = [Date.parse(alert.contactAt), Date.parse(alert.issuedAt)];
+  if (reader.nowMs > Math.max(contactMs, issuedMs) + PRESENT_MS)
+    return say.earlier(storm, place, clockTime(issuedMs, reader.timeZone));
+
+  const arrival =
+    alert.etaMinutes === 0
+      ? say.arrived(storm, place, radiusKm)
+      : say.expected(storm, place, minutesLeft(contactMs, reader.nowMs), radiusKm);
+  if (!said) return arrival;
+  const { headline, lines } = outlookWords(said, reader);
+  if (said.state === 'overhead') return `${arrival}. ${headline}`;
+  const limited = said.chance === null || said.blind || said.storm?.motion === 'unknown';
+  return `${arrival}. ${limited ? lines[0]!.text : say.chance(percentOf(said.chance!, reader))}`;
 }
 
-/**
- * The place's outlook, as the Map words it at this moment. Without a sky, or under one that no
- * longer bears the alert out, it is the alert's own facts.
- */
+/** The other places of a push. Hail at any of them is never left out. */
+function othersLine(others: readonly AlertFacts[], { language }: Reader): string | undefined {
+  if (others.length === 0) return undefined;
+  const { alert: say, here } = PHRASES[language];
+  const places = [
+    ...new Map(others.map(({ placeId, placeName }) => [placeId, placeName])).values(),
+  ];
+  const names = places.slice(0, OTHERS_NAMED).map((name) => plainName(name) ?? here);
+  if (places.length > OTHERS_NAMED) names.push(`+${places.length - OTHERS_NAMED}`);
+  const hail = others.some(({ said, intensity }) => (said?.worst ?? intensity) === HAIL_LEVEL);
+  return say.others(names.join(', '), hail);
+}
+
+/** One push for a phone's new alerts, highest rank first: the first's place and lines, then the rest. */
+export function pushText(
+  alerts: readonly AlertFacts[],
+  reader: Reader,
+): { title: string; body: string } {
+  const say = PHRASES[reader.language];
+  const first = alerts[0]!;
+  if (first.test) return { title: say.alert.testTitle, body: say.alert.testBody };
+  const { headline, lines, asOf } = wordsAt(first, reader);
+  const others = alerts.filter(({ placeId }) => placeId !== first.placeId);
+  const texts = [headline, ...lines.map(({ text }) => text), othersLine(others, reader), asOf];
+  return { title: plainName(first.placeName) ?? say.here, body: texts.filter(Boolean).join('\n') };
+}
+
 export function notificationText(
   alert: AlertFacts,
   reader: Reader,
-  seen?: { sky: Sky; spot: Point },
+  _seen?: unknown,
 ): { title: string; body: string } {
-  const say = PHRASES[reader.language];
-  if (alert.test) return { title: say.alert.testTitle, body: say.alert.testBody };
-
-  const outlook =
-    seen &&
-    outlookOf(seen.sky, { lat: seen.spot.lat, lon: seen.spot.lon, radiusKm: alert.radiusKm });
-  const borneOut = outlook?.passages.some(({ cell }) => cell.intensity >= alert.intensity);
-  const { headline, lines } =
-    outlook && borneOut ? outlookWords(outlook, reader) : alertWords(alert, reader);
-  const texts = lines.map(({ text }) => text);
-  return {
-    title: `${say.fullName[alert.intensity]} · ${plainName(alert.placeName) ?? say.here}`,
-    body: (borneOut ? [headline, ...texts] : texts).join('\n'),
-  };
+  return pushText([alert], reader);
 }

@@ -2,4 +2,4 @@ export * from './alertWords.ts';
 export * from './cellWords.ts';
 export * from './clock.ts';
 export * from './outlookWords.ts';
-export { endClock, isLikely, PHRASES, startClock, whenOf, whereOf, type Reader } from './reader.ts';
+export { clockAhead, PHRASES, whereOf, type Reader } from './reader.ts';

@@ -1,172 +1,142 @@
+import { freshnessOf } from '../freshness.ts';
 import type { Intensity } from '../intensity.ts';
-import { STORM_LEVEL, type Outlook } from '../outlook/outlook.ts';
-import { mayHit, type Passage } from '../outlook/passage.ts';
-import { asideOf, goingOf, headlineOf, positionOf, wayOf } from './passageWords.ts';
-import {
-  endClock,
-  endOf,
-  isLikely,
-  lineOf,
-  minutesLeft,
-  percentOf,
-  PHRASES,
-  type Reader,
-} from './reader.ts';
+import { shownPercent } from '../outlook/outlook.ts';
+import type { Outlook } from '../outlook/schema.ts';
+import type { AlertIntensity } from '../subscription.ts';
+import { HOUR_MS, MINUTE_MS } from '../time.ts';
+import { clockTime } from './clock.ts';
+import { clockAhead, etaOf, percentOf, PHRASES, whereOf, type Reader } from './reader.ts';
 
 export interface Line {
   text: string;
-  /** Of the cell that the line is about, if that is not the headline's. */
+  /** On the line that says how bad it is. */
   level?: Intensity;
 }
 
 export interface Words {
-  /** Only `clear` is an all-clear. `watch` is a notable chance with no storm on a track. */
+  /** Only `clear` is an all-clear. `watch` is a chance of storms with none on a track. */
   mood: 'threat' | 'watch' | 'shower' | 'clear' | 'unknown';
+  /** What the radar shows. */
   headline: string;
-  /** Most important first: a small surface shows the first two. */
+  /** The forecast, then how bad it is. */
   lines: Line[];
   /** The level that the headline names, if it names one. */
   level?: Intensity;
   /** The cell to show for these words. */
   cellId?: string;
+  /** The forecast in a few characters, for a pin. */
+  brief?: string;
+  /** When the headline's storm is due inside the radius. */
+  eta?: string;
+  advice?: string;
+  /** The radar's time, once it is stale. */
+  asOf?: string;
 }
 
-const NEARBY_KM = 30;
+const MOODS: Record<Outlook['state'], Words['mood']> = {
+  overhead: 'threat',
+  edge: 'threat',
+  near: 'threat',
+  untracked: 'watch',
+  shower: 'shower',
+  possible: 'watch',
+  limited: 'unknown',
+  clear: 'clear',
+};
 
-const textLines = (...texts: (string | null)[]): Line[] =>
-  texts.flatMap((text) => (text ? [{ text }] : []));
+/** It is time to shelter within reach of lightning, or when a storm is this likely this soon. */
+const SHELTER = { km: 10, percent: 40, withinMs: 15 * MINUTE_MS };
 
-function asideLine(storm: string, passage: Passage, outlook: Outlook, reader: Reader): Line {
-  return { text: asideOf(storm, passage, outlook, reader), level: passage.cell.intensity };
-}
-
-/** The chance of any storm, then that of a strong one. Where the two round alike, only the second. */
-function riskLines({ risks, radiusKm, sky }: Outlook, reader: Reader): Line[] {
-  const say = PHRASES[reader.language];
-  const percents = risks.map(({ value }) => percentOf(value, reader));
-  const from = percents[0] === percents[1] ? 1 : 0;
-  const clock = risks.length > 0 ? endClock(sky.horizonMs, reader) : '';
-  return risks.slice(from).map(({ level }, index) => ({
-    text:
-      index === 0
-        ? say.risk(percents[from]!, level > STORM_LEVEL, radiusKm, clock)
-        : say.strongRisk(percents[1]!),
-  }));
-}
-
-/** How bad it is, and until when. */
-function spellLine(lead: Passage, outlook: Outlook, reader: Reader): string {
-  const say = PHRASES[reader.language];
-  const hazards = say.hazards[lead.cell.intensity];
-  if (lead.approach === 'overOrNear') return lineOf(say.overOrNear, hazards.toLowerCase());
-  const { spellEndMs, sky } = outlook;
-  if (spellEndMs === null || spellEndMs === lead.overPlace?.untilMs)
-    return lineOf(hazards, goingOf(lead, outlook, reader));
-  const ending = { ...say.spellEnds, now: say.clears.now };
-  return lineOf(hazards, endOf(ending, spellEndMs, sky.horizonMs, reader));
-}
-
-function threatWords(lead: Passage, outlook: Outlook, reader: Reader): Words {
-  const { name, another, anyRisk, strongOrWorse } = PHRASES[reader.language];
-  const level = lead.cell.intensity;
-  const alike = outlook.others.every(({ cell }) => cell.intensity === level);
-  const others = outlook.others.map((other) =>
-    asideLine(alike ? another : name[other.cell.intensity], other, outlook, reader),
-  );
-  const [first, ...own] = textLines(wayOf(lead, outlook, reader), spellLine(lead, outlook, reader));
-  const risk = riskLines(outlook, reader);
-  const { shower, weaker } = outlook;
-  const { chance } = lead;
-  const orWorse =
-    chance && chance.level < level
-      ? lineOf(strongOrWorse(percentOf(chance.value, reader), chance.radiusKm))
-      : null;
-  return {
-    mood: 'threat',
-    headline: headlineOf(name[level], lead, reader),
-    lines: [
-      ...others.filter((line) => line.level! > level),
-      first!,
-      ...others.filter((line) => line.level! <= level),
-      ...textLines(orWorse, weaker && anyRisk(percentOf(weaker.value, reader))),
-      ...(outlook.risks.some(({ value }) => isLikely(value))
-        ? [...risk, ...own]
-        : [...own, ...risk]),
-      ...(shower?.approach === 'overhead' && lead.approach !== 'overhead'
-        ? [asideLine(name[1], shower, outlook, reader)]
-        : []),
-    ],
-    level,
-    cellId: lead.cell.id,
-  };
-}
-
-/** With no storm on a track. Under a shower's headline, the lines have to say "storm" themselves. */
-function calmWords(outlook: Outlook, reader: Reader, underShower: boolean): Words {
-  const say = PHRASES[reader.language];
-  const { source, unobservedAir, radiusKm, sky } = outlook;
-  const unobservedNow =
-    unobservedAir &&
-    (unobservedAir.side === null || minutesLeft(unobservedAir.fromMs, reader.nowMs) === 0);
-  const why = unobservedNow && unobservedAir.side ? say.unobservedSide(unobservedAir.side) : null;
-  if (source) {
-    const { intensity } = source.cell;
-    const [risk, ...strongRisk] = riskLines(outlook, reader);
-    const origin = { text: positionOf(say.name[intensity], source, reader), level: intensity };
-    const forming = isLikely(outlook.risks[0]!.value) ? say.stormsLikely : say.stormsPossible;
-    const nearby = intensity >= STORM_LEVEL && source.gap.km <= NEARBY_KM;
-    return {
-      mood: 'watch',
-      headline: nearby ? say.stormsNearby : forming,
-      lines: [
-        risk!,
-        ...textLines(unobservedNow ? (why ?? say.unobservedPlace) : null),
-        ...strongRisk,
-        ...(source.approach === 'overhead' ? [] : [origin]),
-      ],
-      cellId: source.cell.id,
-    };
+function headlineOf({ state, level, storm, blind }: Outlook, reader: Reader): string {
+  const { name, seen, motion } = PHRASES[reader.language];
+  if (state === 'overhead' || state === 'shower') return seen.overhead(name[level!]);
+  if (state === 'edge') return seen.edge(name[level!].toLowerCase());
+  if (storm) {
+    if (storm.km === 0) return seen.veryClose(name[level!]);
+    const lies = `${name[level!]} ${whereOf(storm, reader)}`;
+    return storm.motion === 'unknown' ? lies : `${lies}, ${motion[storm.motion]}`;
   }
-  if (unobservedNow) {
-    return {
-      mood: 'unknown',
-      headline: why ? say.noneSeen : say.unobservedPlace,
-      lines: textLines(why ?? (underShower ? say.unobservedPlace : null), say.notRuledOut),
-    };
-  }
-  const until = underShower ? say.noStormUntil : say.noneUntil;
-  return {
-    mood: 'clear',
-    headline: say.clear,
-    lines: textLines(
-      until(radiusKm, endClock(unobservedAir?.fromMs ?? sky.horizonMs, reader)),
-      unobservedAir && say.thenUnobserved(unobservedAir.side!),
-    ),
-  };
+  if (state === 'limited') return blind ? seen.limited : seen.none;
+  return state === 'clear' ? seen.clear : seen.possible;
 }
 
-/** The one wording of an outlook. */
+function blindLine({ blind }: Outlook, { language }: Reader): string | undefined {
+  const { blindSide, blindHere } = PHRASES[language].limit;
+  return blind && (blind.side ? blindSide(blind.side) : blindHere);
+}
+
+function forecastLine(outlook: Outlook, reader: Reader): string {
+  const { state, chance, fromMs, easeMs, storm, blind } = outlook;
+  const { forecast, limit } = PHRASES[reader.language];
+  const horizonMs = outlook.observedMs + HOUR_MS;
+  if (storm?.motion === 'unknown')
+    return fromMs
+      ? forecast.here(percentOf(chance!, reader), limit.motion.toLowerCase())
+      : limit.motion;
+  if (chance === null) return limit.noForecast;
+  if (easeMs) {
+    if (easeMs > horizonMs) return forecast.lasts(clockTime(horizonMs, reader.timeZone));
+    return forecast.eases(clockAhead(easeMs, reader));
+  }
+  if (state === 'clear')
+    return forecast.noneUntil(clockTime(blind?.fromMs ?? horizonMs, reader.timeZone));
+  const when = fromMs ? forecast.from(clockAhead(fromMs, reader)) : undefined;
+  return blindLine(outlook, reader) ?? forecast.here(percentOf(chance, reader), when);
+}
+
+/** How bad the storms about are or, with none, what the radar leaves open. */
+function lastLine(outlook: Outlook, reader: Reader): string | undefined {
+  const { state, level, worst } = outlook;
+  const { hazards, worse, limit } = PHRASES[reader.language];
+  if (worst) return worst > level! ? worse[worst as 3 | 4] : hazards[worst];
+  if (state === 'limited') return limit.notRuledOut;
+  return state === 'clear' ? blindLine(outlook, reader) : undefined;
+}
+
+function briefOf({ state, chance, fromMs, storm }: Outlook, reader: Reader): string | undefined {
+  const { forecast, seen } = PHRASES[reader.language];
+  if (state === 'overhead') return seen.overheadBrief;
+  if (!fromMs) return undefined;
+  const clock = storm?.motion !== 'unknown' && clockAhead(fromMs, reader);
+  return percentOf(chance!, reader) + (clock ? ` ${forecast.from(clock)}` : '');
+}
+
+function adviceOf(outlook: Outlook, reader: Reader): string | undefined {
+  const { state, storm, worst, chance, fromMs = Infinity } = outlook;
+  const { shelter, beReady } = PHRASES[reader.language];
+  const close = state === 'overhead' || (storm && storm.km <= SHELTER.km);
+  const due =
+    shownPercent(chance ?? 0) >= SHELTER.percent && fromMs <= reader.nowMs + SHELTER.withinMs;
+  if (worst && (close || due)) return shelter[worst as AlertIntensity];
+  return storm || outlook.fromMs ? beReady : undefined;
+}
+
+/** The radar's time, which all words give once it is stale, and why no newer radar has come. */
+export function asOfLine(observedMs: number, reader: Reader): string | undefined {
+  if (freshnessOf(observedMs, reader.nowMs) === 'fresh') return undefined;
+  const { asOf, cutOff } = PHRASES[reader.language].limit;
+  const time = asOf(clockTime(observedMs, reader.timeZone));
+  return reader.cutOff ? `${time} · ${cutOff}` : time;
+}
+
+/** The one wording of an outlook: for the Map's panel, Places, the alert page and a push. */
 export function outlookWords(outlook: Outlook, reader: Reader): Words {
-  const { lead, shower } = outlook;
-  if (lead) return threatWords(lead, outlook, reader);
-
-  const { name, hazards } = PHRASES[reader.language];
-  const wet = shower?.approach === 'overhead' ? shower : null;
-  const words = calmWords(outlook, reader, wet !== null);
-  if (wet) {
-    return {
-      mood: words.mood === 'clear' ? 'shower' : words.mood,
-      headline: headlineOf(name[1], wet, reader),
-      lines: [...words.lines, { text: lineOf(hazards[1], goingOf(wet, outlook, reader)) }],
-      level: 1,
-      cellId: wet.cell.id,
-    };
-  }
-  if (
-    shower &&
-    shower.cell !== outlook.source?.cell &&
-    ((shower.inside && !outlook.source) || mayHit(shower))
-  )
-    words.lines.push(asideLine(name[1], shower, outlook, reader));
-  return words;
+  const { state, storm, radiusKm } = outlook;
+  const lines: Line[] = [{ text: forecastLine(outlook, reader) }];
+  const last = lastLine(outlook, reader);
+  if (last) lines.push({ text: last, level: outlook.worst });
+  return {
+    mood: MOODS[state],
+    headline: headlineOf(outlook, reader),
+    lines,
+    level: outlook.level,
+    cellId: storm?.cellId,
+    brief: briefOf(outlook, reader),
+    eta:
+      state === 'near'
+        ? etaOf(storm!.contactMs!, storm!.km <= radiusKm, radiusKm, reader)
+        : undefined,
+    advice: adviceOf(outlook, reader),
+    asOf: asOfLine(outlook.observedMs, reader),
+  };
 }

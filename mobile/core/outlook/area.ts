@@ -1,17 +1,16 @@
 import {
+  asOfLine,
   best,
+  gapToCell,
   gapToGround,
   haversineKm,
   headingWords,
-  passageOf,
   PHRASES,
-  spanWithin,
   STORM_LEVEL,
-  whenOf,
   whereOf,
+  type Course,
   type Gap,
   type Reader,
-  type RoundTrip,
   type Sky,
   type StormCell,
   type Words,
@@ -30,8 +29,6 @@ interface Whereabouts {
   cell: StormCell;
   town: Town;
   gap: Gap;
-  /** The largest town that it will come over. */
-  next: { town: Town; fromMs: number } | undefined;
 }
 
 /** The region's sky, for someone with no place. */
@@ -39,61 +36,56 @@ export interface Area {
   /** Of the cells in the coverage or heading into it. */
   strongest: Whereabouts | null;
   storms: number;
+  observedMs: number;
   partlyUnobserved: boolean;
 }
 
-function whereaboutsOf(sky: Sky, trip: RoundTrip): Whereabouts {
-  const { cell } = trip.ahead;
+function whereaboutsOf(course: Course): Whereabouts {
+  const { cell } = course;
   const centre = { lat: cell.centroidLat, lon: cell.centroidLon };
   const town = best(
     LANDMARKS,
     (landmark) => FAME_KM * Math.log10(landmark.population) - haversineKm(landmark, centre),
   )!;
-  const ahead = LANDMARKS.flatMap((other) => {
-    const span = spanWithin(sky, trip, other, 0);
-    return span && span.fromMs > sky.observedMs ? [{ town: other, fromMs: span.fromMs }] : [];
-  });
-  return { cell, town, gap: passageOf(sky, trip, { ...town, radiusKm: 0 }).gap, next: ahead[0] };
+  return { cell, town, gap: gapToCell(course, town) };
 }
 
 export function areaOf(sky: Sky): Area {
-  const trips = sky.trips
-    .filter(({ ahead }) => touchesCoverage(ahead.cell))
-    .sort((a, b) => strongestFirst(a.ahead.cell, b.ahead.cell));
+  const courses = sky.courses
+    .filter(({ cell }) => touchesCoverage(cell))
+    .sort((a, b) => strongestFirst(a.cell, b.cell));
   return {
-    strongest: trips[0] ? whereaboutsOf(sky, trips[0]) : null,
-    storms: trips.filter(({ ahead }) => ahead.cell.intensity >= STORM_LEVEL).length,
+    strongest: courses[0] ? whereaboutsOf(courses[0]) : null,
+    storms: courses.filter(({ cell }) => cell.intensity >= STORM_LEVEL).length,
+    observedMs: sky.observedMs,
     partlyUnobserved: LANDMARKS.some((town) => gapToGround(sky.unobserved, town, 0)),
   };
 }
 
 /** Where the strongest cell is, and where it is going. */
-export function areaWords({ strongest, storms, partlyUnobserved }: Area, reader: Reader): Words {
+export function areaWords(area: Area, reader: Reader): Words {
+  const { strongest, storms, partlyUnobserved } = area;
   const { language } = reader;
-  const { area: say, name } = PHRASES[language];
+  const { area: say, name, seen } = PHRASES[language];
+  const asOf = asOfLine(area.observedMs, reader);
   const limit = partlyUnobserved ? [{ text: say.partlyUnobserved }] : [];
   if (!strongest) {
     return partlyUnobserved
-      ? { mood: 'unknown', headline: say.noneSeen, lines: limit }
-      : { mood: 'clear', headline: say.quiet, lines: [] };
+      ? { mood: 'unknown', headline: seen.none, lines: limit, asOf }
+      : { mood: 'clear', headline: say.quiet, lines: [], asOf };
   }
-  const { cell, town, gap, next } = strongest;
+  const { cell, town, gap } = strongest;
   const [storm, place] = [name[cell.intensity], townName(town, language)];
-  const lines = [
-    headingWords(cell, 'present', language),
-    ...(next ? [say.towards(townName(next.town, language), whenOf(next.fromMs, reader))] : []),
-    ...(storms > 1 ? [say.strongestOf(storms)] : []),
-  ];
   return {
     mood: storms > 0 ? 'watch' : 'shower',
     headline:
-      gap.km === 0
-        ? say.over(storm, place)
-        : gap.km < NEAR_KM
-          ? say.beside(storm, place)
-          : say.near(storm, place, whereOf(gap, reader)),
-    lines: [...lines.map((text) => ({ text })), ...limit],
+      gap.km < NEAR_KM ? say.beside(storm, place) : say.near(storm, place, whereOf(gap, reader)),
+    lines: [
+      { text: headingWords(cell, 'present', language) },
+      ...(storms > 1 ? [{ text: say.strongestOf(storms) }] : limit),
+    ],
     level: cell.intensity,
     cellId: cell.id,
+    asOf,
   };
 }

@@ -1,11 +1,14 @@
 import {
   alertWords,
+  asOfLine,
   best,
+  freshnessOf,
   MINUTE_MS,
   outlookWords,
   PHRASES,
-  urgencyOf,
+  rankOf,
   type Alert,
+  type AlertFacts,
   type Outlook,
   type Reader,
   type Sky,
@@ -13,7 +16,6 @@ import {
   type Words,
 } from '@storm-alert/domain';
 
-import { hasExpired } from '../push/voiceLine.ts';
 import { outlookAt } from './sky.ts';
 
 /** A saved place, or the current position, which has no name. */
@@ -23,6 +25,8 @@ export interface Watched extends Target {
 }
 
 export const HERE_ID = 'here';
+/** Open ground that was tapped on the Map. */
+export const SPOT_ID = 'spot';
 
 /** Later than this, the reader may be far from where an alert found them. */
 const ISSUED_SPOT_MS = 10 * MINUTE_MS;
@@ -31,11 +35,12 @@ const ISSUED_SPOT_MS = 10 * MINUTE_MS;
 export interface Knowledge {
   /** Null without recent radar. */
   sky: Sky | null;
-  /** Those that have reached the app since it started. */
+  /** The time of the newest radar, however old that is. */
+  radarMs: number | undefined;
+  loading: boolean;
+  /** Newest first. */
   alerts: readonly Alert[];
   reader: Reader;
-  /** What is said of the radar while it is missing or behind. */
-  radarWords: { text: string; loading: boolean };
 }
 
 /** What the app says of one place. */
@@ -44,66 +49,49 @@ export interface Report {
   words: Words;
   /** Null unless the words come from it. */
   outlook: Outlook | null;
-  urgency: number;
+  rank: number;
 }
 
 export function watchedIdOf({ placeId }: Alert): string {
   return placeId ?? HERE_ID;
 }
 
-export function isAheadOf({ frameTime, issuedAt }: Alert, sky: Sky): boolean {
-  return Date.parse(frameTime ?? issuedAt) > sky.observedMs;
+/** A recent alert for the place, from a frame that the app does not have yet. */
+function alertAhead({ sky, alerts, reader }: Knowledge, place: Watched): Alert | undefined {
+  const alert = alerts.find((each) => watchedIdOf(each) === place.id && !each.test);
+  if (!alert || alert.erased) return undefined;
+  const frameMs = Date.parse(alert.frameTime ?? alert.issuedAt);
+  const recent = freshnessOf(frameMs, reader.nowMs) !== 'outdated';
+  return recent && frameMs > (sky?.observedMs ?? 0) ? alert : undefined;
 }
 
-/** The strongest alert for the place that the radar at hand is too old to show. */
-function alertAhead(
-  { alerts, reader }: Knowledge,
-  place: Watched,
-  outlook: Outlook | null,
-): Alert | undefined {
-  const ahead = alerts.filter(
-    (alert) =>
-      watchedIdOf(alert) === place.id &&
-      !alert.test &&
-      !alert.erased &&
-      !hasExpired(alert, reader.nowMs) &&
-      (!outlook ||
-        (isAheadOf(alert, outlook.sky) &&
-          outlook.passages.every(({ cell }) => cell.intensity < alert.intensity))),
-  );
-  return best([...ahead].reverse(), ({ intensity }) => intensity);
-}
-
-export function radarlessWords({ reader, radarWords }: Knowledge): Words {
-  const lines = radarWords.loading ? [] : [{ text: PHRASES[reader.language].notRuledOut }];
-  return { mood: 'unknown', headline: radarWords.text, lines };
+export function radarlessWords({ reader, radarMs, loading }: Knowledge): Words {
+  const { seen, limit } = PHRASES[reader.language];
+  if (loading) return { mood: 'unknown', headline: seen.loading, lines: [] };
+  const asOf = radarMs ? asOfLine(radarMs, reader) : reader.cutOff ? limit.cutOff : undefined;
+  return { mood: 'unknown', headline: seen.noRadar, lines: [{ text: limit.notRuledOut }], asOf };
 }
 
 export function reportOf(knowledge: Knowledge, place: Watched): Report {
-  const { sky, reader, radarWords } = knowledge;
-  const outlook = sky && outlookAt(sky, place);
-  const alert = alertAhead(knowledge, place, outlook);
-  if (alert) {
-    const words = alertWords(alert, reader);
-    words.lines.splice(1, 0, { text: radarWords.text });
-    return { place, words, outlook: null, urgency: alert.intensity };
-  }
-  return outlook
-    ? { place, words: outlookWords(outlook, reader), outlook, urgency: urgencyOf(outlook) }
-    : { place, words: radarlessWords(knowledge), outlook, urgency: 0 };
+  const { sky, reader } = knowledge;
+  const alert = alertAhead(knowledge, place);
+  const outlook = alert ? (alert as AlertFacts).said : sky && outlookAt(sky, place);
+  if (outlook)
+    return { place, outlook, words: outlookWords(outlook, reader), rank: rankOf(outlook) };
+  return alert
+    ? { place, outlook: null, words: alertWords(alert, reader), rank: 1 }
+    : { place, outlook: null, words: radarlessWords(knowledge), rank: 0 };
 }
 
 /** The reader's choice or, without one, the most urgent place. Of equals, the first. */
 export function chosenOf(reports: readonly Report[], watchedId: string | null): Report | undefined {
-  return (
-    reports.find(({ place }) => place.id === watchedId) ?? best(reports, ({ urgency }) => urgency)
-  );
+  return reports.find(({ place }) => place.id === watchedId) ?? best(reports, ({ rank }) => rank);
 }
 
 /** Another place that is under a threat which the chosen one's words would hide. */
 export function threatElsewhere(reports: readonly Report[], chosen: Report): Report | undefined {
   const others = reports.filter((report) => report !== chosen && report.words.mood === 'threat');
-  return best(others, ({ urgency }) => urgency);
+  return best(others, ({ rank }) => rank);
 }
 
 /** An alert's place as it is now. With no fix yet, a fresh alert's own spot stands in for the position. */
@@ -119,9 +107,7 @@ export function placeOf(
   return { id: HERE_ID, lat: issuedFor.lat, lon: issuedFor.lon, radiusKm: issuedFor.radiusKm };
 }
 
-/** The alert's own storm, unless that no longer concerns the place and another does. */
-export function cellToShow({ cellId }: Alert, { outlook, words }: Report): string {
-  return outlook?.passages.some(({ cell }) => cell.id === cellId)
-    ? cellId
-    : (words.cellId ?? cellId);
+/** The storm that the place's words name now, or else the alert's own. */
+export function cellToShow({ cellId }: Alert, { words }: Report): string {
+  return words.cellId ?? cellId;
 }

@@ -35,7 +35,7 @@ function pinOf({ place, words }: Report): Pin {
  * position has its dot, and a pin only while it is threatened.
  */
 export function pinsOf(reports: readonly Report[], chosen: Report | undefined): Pin[] {
-  const ranked = [...reports].sort((a, b) => b.urgency - a.urgency);
+  const ranked = [...reports].sort((a, b) => b.rank - a.rank);
   return [...new Set(chosen && [chosen, ...ranked])]
     .map((report) => ({
       ...pinOf(report),

@@ -1,4 +1,4 @@
-import type { Alert } from '@storm-alert/domain';
+import { pushText, type Alert } from '@storm-alert/domain';
 
 import { isUnknownDevice } from '../../core/api/deviceApi.ts';
 import { createLocalChannel } from '../../core/push/localChannel.ts';
@@ -6,20 +6,23 @@ import type { PushChannel } from '../../core/push/pushChannel.ts';
 import { withDeviceQueued } from '../../core/stored/edits.ts';
 import { syncStateOf } from '../../core/stored/outbox.ts';
 import { DEVICE } from '../../core/stored/schema.ts';
+import { serverNowMs } from '../clock.ts';
 import { useStored } from '../device/stored.ts';
 import { commit, deviceApi } from '../device/sync.ts';
 import { isOnline } from '../platform/connection.ts';
 import { randomUUID } from '../platform/uuid';
-import { notificationFor } from './wording.ts';
 
 const WATCH_EVERY_MS = 3000;
 const ANNOUNCED_KEY = 'storm-alert.announced';
 
 const local = createLocalChannel(`browser-${randomUUID()}`);
 
-async function notify(alert: Alert): Promise<void> {
+function notify(alert: Alert): void {
   if (globalThis.Notification?.permission !== 'granted') return;
-  const { title, body } = await notificationFor(alert);
+  const { title, body } = pushText([alert], {
+    language: useStored.getState().settings.language,
+    nowMs: serverNowMs(),
+  });
   const silent = alert.quiet || alert.delivery === 'silent' || alert.delivery === 'vibrate';
   // A target's quiet alerts replace each other, and never the one that sounded.
   const tag = alert.quiet ? `quiet-${alert.placeId ?? 'position'}` : alert.id;
@@ -37,7 +40,7 @@ async function announceNewAlerts(): Promise<void> {
   // Each replaces the one before on screen, so the one that the server made audible comes last.
   unheard.sort((a, b) => Number(a.delivery !== 'silent') - Number(b.delivery !== 'silent'));
   unheard.forEach(local.receive);
-  await Promise.all(unheard.map(notify));
+  unheard.forEach(notify);
 }
 
 function watch(): void {

@@ -10,11 +10,10 @@ const KEY = 'storm-alert.map';
 // The radar's switch is left out: a Map that opened without radar would pass for a clear sky.
 const keptSchema = z.object({
   temperaturesOn: z.boolean(),
-  stripOpen: z.boolean(),
 });
 
-function keptOf({ temperaturesOn, stripOpen }: MapChoices): z.infer<typeof keptSchema> {
-  return { temperaturesOn, stripOpen };
+function keptOf({ temperaturesOn }: MapChoices): z.infer<typeof keptSchema> {
+  return { temperaturesOn };
 }
 
 async function restore(): Promise<void> {

@@ -16,7 +16,6 @@ export type Aim =
 export interface MapChoices {
   radarOn: boolean;
   temperaturesOn: boolean;
-  stripOpen: boolean;
   legendOpen: boolean;
   cellId: string | null;
   watchedId: string | null;
@@ -30,7 +29,6 @@ export interface MapChoices {
 export const useMapChoices = create<MapChoices>(() => ({
   radarOn: true,
   temperaturesOn: true,
-  stripOpen: true,
   legendOpen: false,
   cellId: null,
   watchedId: null,

@@ -1,9 +1,8 @@
 import { MINUTE_MS, type Language, type Reader, type Sky } from '@storm-alert/domain';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { reportOf, type Knowledge, type Report, type Watched } from '../../core/outlook/report.ts';
-import { skyIn } from '../../core/outlook/sky.ts';
+import { isSkyLoading, skyIn } from '../../core/outlook/sky.ts';
 import { freshnessIn, type Timeline } from '../../core/timeline/timeline.ts';
 import { useServerMinute } from '../clock.ts';
 import { useLanguage } from '../device/language.ts';
@@ -18,33 +17,35 @@ export function recentSky(timeline: Timeline): Sky | null {
 }
 
 /** Words change once a minute. They go by the minute's end, so no countdown promises time that is gone. */
-export function readerAt(nowMs: number, language: Language): Reader {
-  return { language, nowMs: (Math.floor(nowMs / MINUTE_MS) + 1) * MINUTE_MS };
+function minuteEndMs(nowMs: number): number {
+  return (Math.floor(nowMs / MINUTE_MS) + 1) * MINUTE_MS;
 }
 
 export function useReader(): Reader {
   const language = useLanguage();
   const nowMs = useServerMinute();
-  return useMemo(() => readerAt(nowMs, language), [language, nowMs]);
+  const online = useOnline();
+  const cutOff = useListingStatus() === 'unreachable' || !online;
+  return useMemo(
+    () => ({ language, nowMs: minuteEndMs(nowMs), cutOff }),
+    [language, nowMs, cutOff],
+  );
 }
 
 export function useKnowledge(): Knowledge {
-  const { t } = useTranslation();
   const sky = useTimeline(recentSky);
+  const radarMs = useTimeline(({ run }) => run?.latest.timeMs);
   const alerts = useHeardAlerts();
   const reader = useReader();
-  const online = useOnline();
   const status = useListingStatus();
-  const cellsDue = useTimeline(({ run, incoming }) => {
+  const skyDue = useTimeline(({ run, incoming }) => {
     const newest = incoming ?? run;
-    return newest ? newest.latest.cells === 'loading' : status === 'listed';
+    return newest ? isSkyLoading(newest) : status === 'listed';
   });
-  const reachable = online && status !== 'unreachable';
-  const loading = cellsDue || (reachable && (sky !== null || status === 'waiting'));
-  const text = t(loading ? 'outlook.loading' : sky ? 'outlook.behind' : 'outlook.noRadar');
+  const loading = skyDue || (!reader.cutOff && status === 'waiting');
   return useMemo(
-    () => ({ sky, alerts, reader, radarWords: { text, loading } }),
-    [sky, alerts, reader, text, loading],
+    () => ({ sky, radarMs, loading, alerts, reader }),
+    [sky, radarMs, loading, alerts, reader],
   );
 }
 

@@ -1,13 +1,17 @@
-import { isInCoverage } from '@storm-alert/domain';
+import { DEFAULT_RADIUS_KM, isInCoverage } from '@storm-alert/domain';
+import { townName } from '@storm-alert/domain/towns';
 import { useMemo } from 'react';
 
 import {
   chosenOf,
   HERE_ID,
   reportOf,
+  SPOT_ID,
   type Report,
   type Watched,
 } from '../../core/outlook/report.ts';
+import { nearestTown } from '../../core/places/nearestTown.ts';
+import { useLanguage } from '../device/language.ts';
 import { usePlaces } from '../device/places.ts';
 import { useSettings } from '../device/settings.ts';
 import { useUserPosition } from '../position/location.ts';
@@ -32,6 +36,17 @@ export function useWatched(): Watched[] {
   }, [places, lat, lon, radiusKm]);
 }
 
+/** The tapped spot, under the name of its nearest town. */
+function useSpot(): Watched | null {
+  const spot = useMapChoices((choices) => choices.spot);
+  const language = useLanguage();
+  return useMemo(() => {
+    if (!spot) return null;
+    const name = townName(nearestTown(spot).town, language);
+    return { ...spot, id: SPOT_ID, name, radiusKm: DEFAULT_RADIUS_KM };
+  }, [spot, language]);
+}
+
 /** What the app says of each watched place, and of the one that the Map is about. */
 export function useReports(): { reports: Report[]; chosen: Report | undefined } {
   const watched = useWatched();
@@ -41,9 +56,7 @@ export function useReports(): { reports: Report[]; chosen: Report | undefined } 
     () => watched.map((place) => reportOf(knowledge, place)),
     [watched, knowledge],
   );
-  return { reports, chosen: chosenOf(reports, watchedId) };
-}
-
-export function useChosenPlace(): Watched | undefined {
-  return useReports().chosen?.place;
+  const spot = useSpot();
+  const tapped = useMemo(() => spot && reportOf(knowledge, spot), [knowledge, spot]);
+  return { reports, chosen: tapped ?? chosenOf(reports, watchedId) };
 }

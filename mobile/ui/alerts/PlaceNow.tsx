@@ -1,9 +1,8 @@
-import { PHRASES, type AlertIntensity, type Words } from '@storm-alert/domain';
+import type { Words } from '@storm-alert/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useLanguage } from '../../state/device/language.ts';
 import { gap } from '../../theme/index.ts';
 import { AppText } from '../kit/AppText.tsx';
 import { Notice } from '../kit/Notice.tsx';
@@ -12,17 +11,13 @@ import { OutlookCard } from '../outlook/OutlookCard.tsx';
 /** The outlook of an alert's place at this moment and, under a threat, what to do about the worst of it. */
 export function PlaceNow({ words }: { words: Words }): ReactElement {
   const { t } = useTranslation();
-  const { advice } = PHRASES[useLanguage()];
-  const worst = Math.max(words.level ?? 0, ...words.lines.map(({ level }) => level ?? 0));
   return (
     <View style={styles.now}>
       <AppText role="heading" kind="group" style={styles.inset}>
         {t('alert.now')}
       </AppText>
       <OutlookCard large words={words} />
-      {words.mood === 'threat' && (
-        <Notice quiet icon="home-outline" message={advice[worst as AlertIntensity]} />
-      )}
+      {words.advice && <Notice quiet icon="home-outline" message={words.advice} />}
       <AppText kind="caption" style={styles.inset}>
         {t('alert.limits')}
       </AppText>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { corner, gap } from '../../theme/index.ts';
 import { AppText } from '../kit/AppText.tsx';
-import { MoodFill, MoodMark, OutlookLine, tonesOf } from './parts.tsx';
+import { AsOf, MoodFill, MoodMark, OutlookLines, tonesOf } from './parts.tsx';
 
 /** An outlook in full: in a row of a list or, when large, as a card of its own. */
 export function OutlookCard({ words, large }: { words: Words; large?: boolean }): ReactElement {
@@ -25,9 +25,13 @@ export function OutlookCard({ words, large }: { words: Words; large?: boolean })
             {words.headline}
           </AppText>
         </View>
-        {words.lines.map((line, at) => (
-          <OutlookLine key={at} line={line} words={words} kind={large ? 'body' : 'caption'} />
-        ))}
+        <OutlookLines words={words} large={large} />
+        {words.eta && (
+          <AppText kind={large ? 'body' : 'caption'} tone={tonesOf(words).soft}>
+            {words.eta}
+          </AppText>
+        )}
+        <AsOf words={words} />
       </View>
     </MoodFill>
   );

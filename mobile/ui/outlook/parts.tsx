@@ -1,4 +1,4 @@
-import type { Line, Words } from '@storm-alert/domain';
+import { HAIL_LEVEL, type Words } from '@storm-alert/domain';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactElement } from 'react';
 import type { StyleProp, TextProps, ViewStyle } from 'react-native';
@@ -30,34 +30,49 @@ export function MoodFill(
   );
 }
 
-/** The level of what the headline names. Only an all-clear gets a tick. */
+/** The level of what the headline names. Only an all-clear from fresh radar gets a tick. */
 export function MoodMark({ words, size }: { words: Words; size: number }): ReactElement {
-  const { mood, level } = words;
+  const { mood, level, asOf } = words;
   if (level) return <LevelBadge level={level} size={size} />;
   if (mood === 'watch') return <Icon name="alert-circle" size={size} tone="warning" />;
-  const name = mood === 'clear' ? 'checkmark-circle-outline' : 'help-circle-outline';
-  return <Icon name={name} size={size} tone="secondary" />;
+  const calm = asOf ? 'time-outline' : 'checkmark-circle-outline';
+  return (
+    <Icon name={mood === 'clear' ? calm : 'help-circle-outline'} size={size} tone="secondary" />
+  );
 }
 
 const LOUD = { fontFamily: face.semibold };
 
-/** A line about a storm worse than the headline's is as loud as the headline. */
-export function OutlookLine({
-  line,
+/** The lines under a headline. The forecast is loud, and so is hail. */
+export function OutlookLines({
   words,
-  style,
+  large,
   ...text
-}: TextProps & { line: Line; words: Words; kind?: 'body' | 'caption' }): ReactElement {
+}: TextProps & { words: Words; large?: boolean }): ReactElement[] {
   const tones = tonesOf(words);
-  const loud = words.mood === 'threat' && (line.level ?? 0) > words.level!;
+  return words.lines.map((line, at) => {
+    const loud = at === 0 ? words.mood !== 'clear' : line.level === HAIL_LEVEL;
+    return (
+      <AppText
+        key={at}
+        testID="outlook-line"
+        kind={large ? 'body' : loud && at === 0 ? 'label' : 'caption'}
+        tone={loud ? tones.strong : tones.soft}
+        style={loud && LOUD}
+        {...text}
+      >
+        {line.text}
+      </AppText>
+    );
+  });
+}
+
+/** The radar's time, which stands under words that are no longer fresh. */
+export function AsOf({ words, ...text }: TextProps & { words: Words }): ReactElement | null {
+  if (!words.asOf) return null;
   return (
-    <AppText
-      kind="caption"
-      {...text}
-      tone={loud ? tones.strong : tones.soft}
-      style={[loud && LOUD, style]}
-    >
-      {line.text}
+    <AppText testID="outlook-as-of" kind="caption" tone={tonesOf(words).soft} {...text}>
+      {words.asOf}
     </AppText>
   );
 }

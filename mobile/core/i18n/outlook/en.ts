@@ -1,17 +1,14 @@
 export const en = {
-  outlook: {
-    loading: 'Checking the radar…',
-    behind: 'The radar shown is older than this alert',
-    noRadar: 'No recent radar',
-  },
   area: { name: 'Whole area' },
   panel: {
     choosePlace: 'Choose place, now {{name}}',
-    showStrip: 'Show the two hours',
-    hideStrip: 'Hide the two hours',
     showCell: 'Show this storm',
-    within: 'Rain and storms within {{km}} km',
-    spell: '{{storm}} within {{km}} km: ',
+    whatToDo: 'What to do',
+    save: 'Save',
+    saveSpot: 'Save this spot as a place',
+    lastStorm: 'A storm was last within {{km}} km at {{time}}, {{minutes}} min ago.',
+    wait: 'The usual advice is to wait 30 minutes after the last thunder.',
+    stripKey: 'The bars show what fell here, then the chance of a storm. Grey is unknown.',
   },
   cell: {
     close: 'Close',

@@ -1,19 +1,17 @@
 import type { en } from './en.ts';
 
 export const fr: typeof en = {
-  outlook: {
-    loading: 'Vérification du radar…',
-    behind: 'Le radar affiché est antérieur à cette alerte',
-    noRadar: 'Pas de radar récent',
-  },
   area: { name: 'Toute la zone' },
   panel: {
     choosePlace: 'Choisir le lieu, actuellement {{name}}',
-    showStrip: 'Afficher les deux heures',
-    hideStrip: 'Masquer les deux heures',
     showCell: 'Voir cet orage',
-    within: 'Pluie et orages à moins de {{km}} km',
-    spell: '{{storm}} à moins de {{km}} km\u00A0: ',
+    whatToDo: 'Que faire',
+    save: 'Enregistrer',
+    saveSpot: 'Enregistrer ce point comme lieu',
+    lastStorm: 'Dernier orage à moins de {{km}} km à {{time}}, il y a {{minutes}} min.',
+    wait: 'Il est conseillé d’attendre 30 minutes après le dernier coup de tonnerre.',
+    stripKey:
+      'Les barres montrent la pluie tombée ici, puis la probabilité d’orage. En gris, ce qui est inconnu.',
   },
   cell: {
     close: 'Fermer',

@@ -1,19 +1,17 @@
 import type { en } from './en.ts';
 
 export const it: typeof en = {
-  outlook: {
-    loading: 'Controllo del radar…',
-    behind: 'Il radar mostrato è precedente a questo avviso',
-    noRadar: 'Nessun dato radar recente',
-  },
   area: { name: 'Tutta la zona' },
   panel: {
     choosePlace: 'Scegli il luogo, ora {{name}}',
-    showStrip: 'Mostra le due ore',
-    hideStrip: 'Nascondi le due ore',
     showCell: 'Mostra questo temporale',
-    within: 'Pioggia e temporali entro {{km}} km',
-    spell: '{{storm}} entro {{km}} km: ',
+    whatToDo: 'Cosa fare',
+    save: 'Salva',
+    saveSpot: 'Salva questo punto come luogo',
+    lastStorm: 'Ultimo temporale entro {{km}} km alle {{time}}, {{minutes}} min fa.',
+    wait: 'Di norma si aspettano 30 minuti dall’ultimo tuono.',
+    stripKey:
+      'Le barre mostrano la pioggia caduta qui, poi la probabilità di temporale. In grigio ciò che non è noto.',
   },
   cell: {
     close: 'Chiudi',

@@ -59,25 +59,25 @@ export function CellFacts({
   const styles = useStyles();
   const frame = useTimeline(shownFrame)!;
   const sky = useTimeline(recentSky);
-  const trip = sky?.trips.find(({ ahead }) => ahead.cell.id === lastSeen.id);
+  const course = sky?.courses.find(({ cell }) => cell.id === lastSeen.id);
   const inPast = frame.timeMs < (sky?.observedMs ?? Infinity);
   const then = inPast ? ready(frame.cells)?.find(({ id }) => id === lastSeen.id) : undefined;
-  const earlier = then ?? (trip ? undefined : lastSeen);
+  const earlier = then ?? (course ? undefined : lastSeen);
   return (
     <View style={styles.facts}>
       {inPast && !then && ready(frame.cells) && (
         <Fact icon="time-outline" title={t('cell.absent', { time: clockTime(frame.timeMs) })} />
       )}
       {earlier && <Sighting cell={earlier} tense="past" />}
-      {sky && trip ? (
+      {sky && course ? (
         <>
           {inPast && (
             <AppText kind="caption" style={styles.divide}>
               {t('cell.latest', { time: clockTime(sky.observedMs) })}
             </AppText>
           )}
-          <Sighting cell={trip.ahead.cell} tense="present" />
-          <CellForecast sky={sky} trip={trip} />
+          <Sighting cell={course.cell} tense="present" />
+          <CellForecast sky={sky} course={course} />
         </>
       ) : (
         <Fact icon="information-circle-outline" title={t(sky ? 'cell.gone' : 'cell.noForecast')} />

@@ -1,12 +1,12 @@
-import { arrivalWords, startClock, type RoundTrip, type Sky } from '@storm-alert/domain';
+import { approachWords, clockAhead, type Course, type Sky } from '@storm-alert/domain';
 import { townName } from '@storm-alert/domain/towns';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { arrivalsOf, townsOnPath } from '../../../core/outlook/cellReport.ts';
+import { placesOnSheet, townsOnPath } from '../../../core/outlook/cellReport.ts';
 import { useReader } from '../../../state/radar/useOutlook.ts';
-import { useChosenPlace, useWatched } from '../../../state/radar/useWatched.ts';
+import { useWatched } from '../../../state/radar/useWatched.ts';
 import { corner, gap, themedStyles } from '../../../theme/index.ts';
 import { AppText } from '../../kit/AppText.tsx';
 import { Icon } from '../../kit/Icon.tsx';
@@ -15,33 +15,29 @@ import { Fact } from './Fact.tsx';
 /** Where a cell goes from the latest observation: the reader's places, then towns. */
 export const CellForecast = memo(function CellForecast(props: {
   sky: Sky;
-  trip: RoundTrip;
+  course: Course;
 }): ReactElement {
-  const { sky, trip } = props;
+  const { sky, course } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const reader = useReader();
   const places = useWatched();
-  const askedId = useChosenPlace()?.id;
-  const arrivals = useMemo(
-    () => arrivalsOf(sky, trip, places, askedId),
-    [sky, trip, places, askedId],
-  );
-  const towns = useMemo(() => townsOnPath(sky, trip), [sky, trip]);
+  const listed = useMemo(() => placesOnSheet(sky, course, places), [sky, course, places]);
+  const towns = useMemo(() => townsOnPath(sky, course), [sky, course]);
   return (
     <>
-      {arrivals.map(({ place, passage, outlook }) => (
+      {listed.map(({ place, approach }) => (
         <Fact
           key={place.id}
           testID="arrival"
           icon={
-            passage.inRing ? (
+            approach.contactMs ? (
               <Icon name="location" size={20} tone="accentText" />
             ) : (
               'location-outline'
             )
           }
-          {...arrivalWords(passage, outlook, place.name ?? null, reader)}
+          {...approachWords(approach, place, reader)}
         />
       ))}
       <View testID="towns-on-path" style={styles.towns}>
@@ -52,7 +48,7 @@ export const CellForecast = memo(function CellForecast(props: {
               {townName(town, reader.language)}
             </AppText>
             <AppText kind="label" style={styles.townTime}>
-              {startClock(fromMs, reader) ?? t('time.present')}
+              {clockAhead(fromMs, reader) ?? t('time.present')}
             </AppText>
           </View>
         ))}

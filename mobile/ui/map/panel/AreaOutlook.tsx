@@ -7,12 +7,11 @@ import { areaOf, areaWords } from '../../../core/outlook/area.ts';
 import { radarlessWords } from '../../../core/outlook/report.ts';
 import { showOnMap } from '../../../state/radar/showOnMap.ts';
 import { useKnowledge } from '../../../state/radar/useOutlook.ts';
-import { gap, MAP_TEXT_SCALE } from '../../../theme/index.ts';
+import { MAP_TEXT_SCALE } from '../../../theme/index.ts';
 import { AppText } from '../../kit/AppText.tsx';
-import { Icon } from '../../kit/Icon.tsx';
-import { TouchTarget } from '../../kit/TouchTarget.tsx';
 import { MoodMark } from '../../outlook/parts.tsx';
-import { BAR_BUTTON, Bulletin } from './Bulletin.tsx';
+import { BAR_BUTTON, BarButton } from './BarButton.tsx';
+import { Bulletin } from './Bulletin.tsx';
 
 /** With no place to speak of: the area's strongest storm, and the way to add a place. */
 export function AreaOutlook(): ReactElement {
@@ -30,17 +29,16 @@ export function AreaOutlook(): ReactElement {
           {t('area.name')}
         </AppText>
       </View>
-      <TouchTarget onPress={() => router.push('/place')} style={[BAR_BUTTON, styles.add]}>
-        <Icon name="add-circle" size={20} tone="accentText" />
-        <AppText kind="label" tone="accentText" maxFontSizeMultiplier={MAP_TEXT_SCALE}>
-          {t('places.add')}
-        </AppText>
-      </TouchTarget>
+      <BarButton
+        words={words}
+        icon="add-circle"
+        text={t('places.add')}
+        onPress={() => router.push('/place')}
+      />
     </Bulletin>
   );
 }
 
 const styles = StyleSheet.create({
   name: { flex: 1, alignItems: 'center', pointerEvents: 'none' },
-  add: { paddingRight: gap.md },
 });

@@ -6,20 +6,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { corner, face, gap, PANEL_TEXT_SCALE, TOUCH_SIZE } from '../../../theme/index.ts';
 import { AppText } from '../../kit/AppText.tsx';
 import { TouchTarget } from '../../kit/TouchTarget.tsx';
-import { MoodFill, OutlookLine, tonesOf } from '../../outlook/parts.tsx';
+import { AsOf, MoodFill, OutlookLines, tonesOf } from '../../outlook/parts.tsx';
+import { BAR_HEIGHT } from './BarButton.tsx';
 
-const LINES_SHOWN = 2;
-const BAR_HEIGHT = 30;
 /** The headline is as large as fits on one line, by Figtree's mean letter in ems. */
 const HEADLINE = { largest: 19, smallest: 14, letter: 0.51 };
-
-/** For a button of the bar: it looks as low as the bar, and keeps a thumb's height. */
-export const BAR_BUTTON = {
-  flexDirection: 'row',
-  gap: gap.xs + 2,
-  paddingTop: gap.xs,
-  paddingBottom: TOUCH_SIZE - BAR_HEIGHT,
-} as const;
 
 interface Props extends PropsWithChildren {
   words: Words;
@@ -44,16 +35,8 @@ export function Bulletin({ words, onPress, children }: Props): ReactElement {
       >
         {words.headline}
       </AppText>
-      {words.lines.slice(0, LINES_SHOWN).map((line, at) => (
-        <OutlookLine
-          key={at}
-          testID="outlook-line"
-          line={line}
-          words={words}
-          maxFontSizeMultiplier={PANEL_TEXT_SCALE}
-          style={styles.line}
-        />
-      ))}
+      <OutlookLines words={words} maxFontSizeMultiplier={PANEL_TEXT_SCALE} />
+      <AsOf words={words} maxFontSizeMultiplier={PANEL_TEXT_SCALE} />
     </>
   );
   return (
@@ -91,5 +74,4 @@ const styles = StyleSheet.create({
     paddingBottom: gap.xs + 1,
   },
   roomy: { paddingBottom: gap.sm + 1 },
-  line: { lineHeight: 16 },
 });

@@ -1,65 +1,64 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import {
+  Directions,
+  Gesture,
+  GestureDetector,
+  type FlingGesture,
+} from 'react-native-gesture-handler';
 
-import { threatElsewhere, type Report } from '../../../core/outlook/report.ts';
-import { choose, useMapChoices } from '../../../state/radar/mapChoices.ts';
+import { SPOT_ID, threatElsewhere, type Report } from '../../../core/outlook/report.ts';
 import { showOnMap } from '../../../state/radar/showOnMap.ts';
 import { useReports } from '../../../state/radar/useWatched.ts';
 import { corner, depth, themedStyles } from '../../../theme/index.ts';
-import { Icon } from '../../kit/Icon.tsx';
-import { TouchTarget } from '../../kit/TouchTarget.tsx';
-import { tonesOf } from '../../outlook/parts.tsx';
 import { AreaOutlook } from './AreaOutlook.tsx';
-import { BAR_BUTTON, Bulletin } from './Bulletin.tsx';
+import { BarButton } from './BarButton.tsx';
+import { Bulletin } from './Bulletin.tsx';
 import { PlaceChooser, ThreatChip } from './PlaceChooser.tsx';
 import { PlaceStrip } from './PlaceStrip.tsx';
+import { SpotButtons } from './SpotButtons.tsx';
+import { WhatToDo } from './WhatToDo.tsx';
 
-const FOLDING = Gesture.Race(
-  Gesture.Fling()
-    .direction(Directions.DOWN)
-    .runOnJS(true)
-    .onStart(() => choose({ stripOpen: false })),
-  Gesture.Fling()
-    .direction(Directions.UP)
-    .runOnJS(true)
-    .onStart(() => choose({ stripOpen: true })),
-);
+const fling = (direction: number, onStart: () => void): FlingGesture =>
+  Gesture.Fling().direction(direction).runOnJS(true).onStart(onStart);
 
 function PlaceOutlook({ reports, chosen }: { reports: Report[]; chosen: Report }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const stripOpen = useMapChoices((choices) => choices.stripOpen);
+  const [unfolded, setUnfolded] = useState(false);
+  const [folding] = useState(() =>
+    Gesture.Race(
+      fling(Directions.UP, () => setUnfolded(true)),
+      fling(Directions.DOWN, () => setUnfolded(false)),
+    ),
+  );
   const { place, words } = chosen;
-  const elsewhere = threatElsewhere(reports, chosen);
+  const tapped = place.id === SPOT_ID;
+  const elsewhere = !tapped && threatElsewhere(reports, chosen);
+  const showStorm = (): void => showOnMap({ watchedId: place.id, cellId: words.cellId });
   return (
     <>
-      <GestureDetector gesture={FOLDING}>
+      <GestureDetector gesture={folding}>
         <View collapsable={false}>
-          <Bulletin
-            words={words}
-            onPress={() => showOnMap({ watchedId: place.id, cellId: words.cellId })}
-          >
+          <Bulletin words={words} onPress={tapped ? undefined : showStorm}>
             <PlaceChooser reports={reports} chosen={chosen} />
             <View style={styles.spacer} />
             {elsewhere && <ThreatChip report={elsewhere} beside={words} />}
-            <TouchTarget
-              aria-label={t(stripOpen ? 'panel.hideStrip' : 'panel.showStrip')}
-              aria-expanded={stripOpen}
-              onPress={() => choose({ stripOpen: !stripOpen })}
-              style={BAR_BUTTON}
-            >
-              <Icon
-                name={stripOpen ? 'chevron-down' : 'chevron-up'}
-                size={20}
-                tone={tonesOf(words).soft}
-              />
-            </TouchTarget>
+            <BarButton
+              words={words}
+              icon={unfolded ? 'chevron-down' : 'chevron-up'}
+              text={words.advice && !tapped && !elsewhere ? t('panel.whatToDo') : undefined}
+              aria-label={t('panel.whatToDo')}
+              aria-expanded={unfolded}
+              onPress={() => setUnfolded(!unfolded)}
+            />
+            {tapped && <SpotButtons {...chosen} />}
           </Bulletin>
         </View>
       </GestureDetector>
-      {stripOpen && <PlaceStrip target={place} outlook={chosen.outlook} />}
+      {unfolded && <WhatToDo {...chosen} />}
+      <PlaceStrip {...place} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
-import type { Report } from '../../../core/outlook/report.ts';
+import { SPOT_ID, type Report } from '../../../core/outlook/report.ts';
 import { showOnMap } from '../../../state/radar/showOnMap.ts';
 import { corner, gap, MAP_TEXT_SCALE, themedStyles } from '../../../theme/index.ts';
 import { AppText } from '../../kit/AppText.tsx';
@@ -12,7 +12,7 @@ import { Icon } from '../../kit/Icon.tsx';
 import { ButtonRow } from '../../kit/Row.tsx';
 import { TouchTarget } from '../../kit/TouchTarget.tsx';
 import { MoodMark, tonesOf } from '../../outlook/parts.tsx';
-import { BAR_BUTTON } from './Bulletin.tsx';
+import { BAR_BUTTON } from './BarButton.tsx';
 
 const MENU_WIDTH = 340;
 
@@ -61,11 +61,11 @@ export function PlaceChooser({
   const nameOf = useNameOf();
   const width = Math.min(MENU_WIDTH, useWindowDimensions().width - 2 * gap.gutter);
   const [menuAt, setMenuAt] = useState<{ x: number; y: number } | null>(null);
-  const several = reports.length > 1;
+  const several = reports.some((report) => report !== chosen);
   const tones = tonesOf(chosen.words);
   const show = ({ place }: Report): void => {
     setMenuAt(null);
-    showOnMap({ watchedId: place.id });
+    if (place.id !== SPOT_ID) showOnMap({ watchedId: place.id });
   };
   return (
     <>

@@ -1,20 +1,17 @@
-import { PHRASES, type Outlook, type Target } from '@storm-alert/domain';
+import type { Target } from '@storm-alert/domain';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
-import { spellTimes, stripOf } from '../../../core/outlook/strip.ts';
+import { stripOf } from '../../../core/outlook/strip.ts';
 import { minutesAt, shareOf } from '../../../core/timeline/axis.ts';
-import { useReader } from '../../../state/radar/useOutlook.ts';
-import { corner, gap, MAP_TEXT_SCALE, themedStyles } from '../../../theme/index.ts';
-import { AppText } from '../../kit/AppText.tsx';
+import { useTimeline } from '../../../state/radar/timelineStore.ts';
+import { recentSky } from '../../../state/radar/useOutlook.ts';
+import { corner, themedStyles } from '../../../theme/index.ts';
 import { AXIS_INSET } from '../metrics.ts';
 import { grab, release, scrub } from '../time/scrub.ts';
 import { useAxisFrames, useShownMinutes } from '../time/useStops.ts';
 import { useSize } from '../useSize.ts';
 import { CHART_HEIGHT, StripChart } from './StripChart.tsx';
-
-const SMALL = { fontSize: 11.5, lineHeight: 13 };
 
 function Cursor(): ReactElement {
   const styles = useStyles();
@@ -25,24 +22,15 @@ function Cursor(): ReactElement {
   );
 }
 
-/** The strongest cell within a place's radius at each stop. The slider is its accessible twin. */
-export function PlaceStrip({
-  target,
-  outlook,
-}: {
-  target: Target;
-  outlook: Outlook | null;
-}): ReactElement {
-  const { t } = useTranslation();
+/** What fell at a place, then its chance of a storm. The slider is its accessible twin. */
+export function PlaceStrip({ lat, lon, radiusKm }: Target): ReactElement {
   const styles = useStyles();
-  const reader = useReader();
   const frames = useAxisFrames();
-  const { lat, lon, radiusKm: km } = target;
-  const { bars, spell } = useMemo(
-    () => stripOf(frames, { lat, lon, radiusKm: km }, outlook),
-    [frames, lat, lon, km, outlook],
+  const sky = useTimeline(recentSky);
+  const bars = useMemo(
+    () => stripOf(frames, { lat, lon, radiusKm }, sky),
+    [frames, lat, lon, radiusKm, sky],
   );
-  const storm = outlook?.lead && PHRASES[reader.language].name[outlook.lead.cell.intensity];
   const [size, onLayout] = useSize();
   const seek = ({ nativeEvent }: GestureResponderEvent): void => {
     if (size)
@@ -53,26 +41,8 @@ export function PlaceStrip({
   };
   return (
     <View style={styles.strip} onLayout={onLayout} aria-hidden>
-      <AppText
-        kind="caption"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAP_TEXT_SCALE}
-        style={styles.caption}
-      >
-        {storm ? t('panel.spell', { storm, km }) : t('panel.within', { km })}
-        {outlook && spell && (
-          <AppText
-            testID="strip-times"
-            kind="label"
-            maxFontSizeMultiplier={MAP_TEXT_SCALE}
-            style={styles.small}
-          >
-            {spellTimes(spell, outlook.sky, reader)}
-          </AppText>
-        )}
-      </AppText>
       <Cursor />
-      <View style={styles.chart}>{size && <StripChart bars={bars} width={size.width} />}</View>
+      {size && <StripChart bars={bars} width={size.width} />}
       <View
         testID="place-strip"
         style={StyleSheet.absoluteFill}
@@ -91,10 +61,7 @@ export function PlaceStrip({
 }
 
 const useStyles = themedStyles((colours) => ({
-  strip: { userSelect: 'none' },
-  caption: { ...SMALL, paddingTop: 2, paddingHorizontal: gap.gutter },
-  small: SMALL,
-  chart: { height: CHART_HEIGHT },
+  strip: { height: CHART_HEIGHT, userSelect: 'none' },
   axis: {
     position: 'absolute',
     height: CHART_HEIGHT,
