@@ -2,7 +2,7 @@ import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { Point } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
-import { HERE_ID, type Report } from '../outlook/report.ts';
+import { HERE_ID, SPOT_ID, type Report } from '../outlook/report.ts';
 import { pointFeature, sourceOf, textPaint, type Group, type MapTheme } from './group.ts';
 import { ON_PLATE } from './labelStyle.ts';
 
@@ -18,15 +18,22 @@ export interface Pin extends Point {
   threatened: boolean;
 }
 
-function pinOf({ place, words }: Report): Pin {
-  const threatened = words.mood === 'threat';
+/** A storm is at its ring or on a track into it, or the chance is high enough to have a time. */
+export function isThreatened({ words }: Report): boolean {
+  return words.mood === 'threat' || words.brief !== undefined;
+}
+
+function pinOf(report: Report): Pin {
+  const { id, name, lat, lon } = report.place;
+  const { mood, level, brief } = report.words;
+  const state = mood === 'threat' ? level : mood;
   return {
-    id: place.id,
-    lat: place.lat,
-    lon: place.lon,
-    image: `pin-${threatened ? words.level : words.mood}`,
-    label: [place.name].filter(Boolean).join('\n'),
-    threatened,
+    id,
+    lat,
+    lon,
+    image: `pin-${id === SPOT_ID ? 'spot' : state}`,
+    label: [name, brief].filter(Boolean).join('\n'),
+    threatened: isThreatened(report),
   };
 }
 
@@ -37,10 +44,7 @@ function pinOf({ place, words }: Report): Pin {
 export function pinsOf(reports: readonly Report[], chosen: Report | undefined): Pin[] {
   const ranked = [...reports].sort((a, b) => b.rank - a.rank);
   return [...new Set(chosen && [chosen, ...ranked])]
-    .map((report) => ({
-      ...pinOf(report),
-      ...(!reports.includes(report) && { image: 'pin-spot' }),
-    }))
+    .map(pinOf)
     .filter(({ id, threatened }) => id !== HERE_ID || threatened);
 }
 

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 
 import { ready } from '../../core/radar/run.ts';
 import { followingView, framingView, selectionView } from '../../core/scene/framing.ts';
+import { isThreatened } from '../../core/scene/pins.ts';
 import { fittedView, type MapView, type Window } from '../../core/scene/view.ts';
 import type { StoredState } from '../../core/stored/schema.ts';
 import type { Timeline } from '../../core/timeline/timeline.ts';
@@ -45,7 +46,7 @@ export function useCamera(
   const { reports, chosen } = useReports();
   const subject = aim?.kind === 'subject' ? aim : null;
   const report =
-    aim?.kind === 'threat' && reports.some(({ words }) => words.mood === 'threat')
+    aim?.kind === 'threat' && reports.some(isThreatened)
       ? chosen
       : reports.find(({ place }) => place.id === subject?.watchedId);
   const place = aim?.kind === 'point' ? aim.point : report?.place;
