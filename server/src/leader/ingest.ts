@@ -5,7 +5,7 @@ import type { Feed, FeedSink } from '../feeds/feed.ts';
 import type { Log } from '../log.ts';
 import { Pipeline } from '../runs/pipeline.ts';
 import type { Publication } from '../runs/run.ts';
-import { observationsOf, type Stored } from '../runs/stored.ts';
+import type { Stored } from '../runs/stored.ts';
 
 export interface IngestHost extends Omit<FeedSink, 'radar'> {
   publish(publication: Publication, cycleMs: number): Promise<void>;
@@ -27,12 +27,16 @@ export function ingestHere(mode: FeedMode, feed: Feed, log: Log, archive?: Archi
       if (publication) await host.publish(publication, Math.round(performance.now() - startMs));
     };
     if (stored) await cycle(() => pipeline.resume(stored, log));
-    if (stored) await archive?.add(observationsOf(stored));
+    await archive?.add(pipeline.history);
     const radar: FeedSink['radar'] = async (observations, options) => {
       if (options?.anew) pipeline = new Pipeline(mode);
       await cycle(() => pipeline.add(observations));
       await archive?.add(observations);
     };
-    return feed({ ...host, radar }, pipeline.heldMs, signal);
+    return feed(
+      { ...host, radar },
+      pipeline.history.map(({ timeMs }) => timeMs),
+      signal,
+    );
   };
 }

@@ -1,24 +1,33 @@
-import type { StormCell } from '@storm-alert/domain';
+import { HOUR_MS, type StormCell } from '@storm-alert/domain';
 
 import type { Observation } from '../radar/field.ts';
 import type { Ancestry } from './ancestry.ts';
 import { describe } from './cells/describe.ts';
-import { estimateMotion, pairsOf } from './motion.ts';
+import { estimateMotion, pairsOf } from './motion/estimate.ts';
 import { meanVelocity, type EchoMotion } from './motion/motionField.ts';
 import { findRegions } from './cells/regions.ts';
-import { signsOf } from './signs.ts';
-import { isStanding } from './motion/standing.ts';
-import type { Tracked, TrackerState } from './tracking/trackerState.ts';
+import { isStanding, wasInPlace } from './motion/standing.ts';
+import {
+  lastKnownMotion,
+  motionRecord,
+  type Tracked,
+  type TrackerState,
+} from './tracking/trackerState.ts';
 import { follow } from './tracking/follow.ts';
 
+/** Under about 5 km/h a cell reads as staying where it is, which only its own past can show. */
+const SLOW_PX_A_MINUTE = 0.1;
+
 export interface Analysis {
+  /** The frames that it was made from, oldest first. The last is its own. */
+  history: readonly Observation[];
   cells: StormCell[];
   ancestry: Ancestry;
   tracker: TrackerState;
   motion: EchoMotion;
 }
 
-export function ancestryOf(cells: readonly Tracked[]): Ancestry {
+function ancestryOf(cells: readonly Tracked[]): Ancestry {
   return Object.fromEntries(
     cells
       .filter(({ ancestors }) => ancestors.length > 0)
@@ -30,37 +39,50 @@ export function ancestryOf(cells: readonly Tracked[]): Ancestry {
 export function analyse(history: readonly Observation[], tracker: TrackerState | null): Analysis {
   const { timeMs, field } = history.at(-1)!;
   const pairs = pairsOf(history);
-  const flow = estimateMotion(pairs);
+  const lastKnown = lastKnownMotion(tracker, timeMs);
+  const { measured, ...flow } = estimateMotion(pairs, lastKnown);
   const regions = findRegions(field).map((region) => {
     const around = meanVelocity(flow, region.pixels);
     const standing = isStanding(region.pixels, pairs, around);
-    return { ...region, ...(standing ? { east: 0, south: 0 } : around), standing };
+    const motionUnknown =
+      Math.hypot(around.east, around.south) < SLOW_PX_A_MINUTE && !wasInPlace(region.pixels, pairs);
+    const velocity = standing || motionUnknown ? { east: 0, south: 0 } : around;
+    return { ...region, ...velocity, standing, motionUnknown };
   });
   const { seen, missing } = follow(tracker?.cells ?? [], regions, flow, timeMs);
   return {
-    cells: seen.map((cell, index) => ({
-      ...describe(cell),
-      coreDbz: regions[index]!.coreDbz,
-      signs: signsOf(cell, history),
-    })),
+    history,
+    cells: seen.map((tracked, index) => describe(tracked, regions[index]!)),
     ancestry: ancestryOf(seen),
-    tracker: { version: 2, cells: [...seen, ...missing] },
+    tracker: {
+      version: 3,
+      cells: [...seen, ...missing],
+      motion: measured ? motionRecord(flow, timeMs) : tracker?.motion,
+    },
     motion: {
       ...flow,
+      known: measured || lastKnown !== undefined,
       standing: regions.filter(({ standing }) => standing).map(({ pixels }) => pixels),
     },
   };
 }
 
-/** Each frame's analysis in turn, from `first` on. None sees a later frame. */
+/** What one frame hands on to the next. */
+export interface Memory {
+  history: readonly Observation[];
+  tracker: TrackerState | null;
+}
+export const NO_MEMORY: Memory = { history: [], tracker: null };
+
+/** Each frame's analysis in turn, oldest first. The server, `verify` and `fit` all go through this. */
 export function* analyseAll(
-  history: readonly Observation[],
-  first = 0,
-  tracker: TrackerState | null = null,
+  frames: readonly Observation[],
+  before: Memory = NO_MEMORY,
 ): Generator<Analysis> {
-  for (let index = first; index < history.length; index++) {
-    const analysis = analyse(history.slice(0, index + 1), tracker);
-    ({ tracker } = analysis);
+  for (const frame of frames) {
+    const hour = before.history.filter(({ timeMs }) => timeMs >= frame.timeMs - HOUR_MS);
+    const analysis = analyse([...hour, frame], before.tracker);
+    before = analysis;
     yield analysis;
   }
 }

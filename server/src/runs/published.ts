@@ -69,7 +69,7 @@ export class Published {
   }
 
   /** The previous run's pictures stay readable, for phones that are still loading them. */
-  async frameWith(part: 'tile' | 'field', key: string): Promise<FrameRecord | undefined> {
+  async frameWith(part: 'field', key: string): Promise<FrameRecord | undefined> {
     const find = (): FrameRecord | undefined =>
       this.runs
         .flatMap(({ observed, forecast }) => [...observed, ...forecast])

@@ -8,8 +8,6 @@ import { ancestrySchema } from '../nowcast/ancestry.ts';
 /** A frame's parts, each named by its key. */
 export const frameRecordSchema = z.object({
   timeMs: z.number(),
-  /** The PNG of the tile that holds the whole frame. */
-  tile: z.string(),
   /** Its field, deflated. */
   field: z.string(),
   /** The JSON of its cells. Only an observed frame has them. */
@@ -18,9 +16,8 @@ export const frameRecordSchema = z.object({
 export type FrameRecord = z.infer<typeof frameRecordSchema>;
 
 /** One observation with its past hour and its forecast. A new shape needs a new version. */
-export const runSchema = z.object({
-  /** Release 0.1 stored this shape without its number. */
-  version: z.literal(1).default(1),
+const currentSchema = z.object({
+  version: z.literal(2),
   mode: feedModeSchema,
   /** Oldest first. */
   observed: z.array(frameRecordSchema.required()).min(1),
@@ -29,9 +26,18 @@ export const runSchema = z.object({
   ancestry: ancestrySchema,
   /** The JSON of the tracker's state. */
   tracker: z.string(),
+  /** The planes of the chance, gzipped. A migrated run has none until the leader has made them. */
+  chance: z.string().optional(),
 });
-export type Run = z.infer<typeof runSchema>;
+export type Run = z.infer<typeof currentSchema>;
 export type ObservedRecord = Run['observed'][number];
+
+/** Version 1 also stored a tile for each frame, and release 0.1 left out the number. */
+const fromVersion1 = currentSchema
+  .extend({ version: z.literal(1).optional() })
+  .transform((run): Run => ({ ...run, version: 2 }));
+
+export const runSchema = z.union([currentSchema, fromVersion1]);
 
 export interface Publication {
   run: Run;
@@ -47,14 +53,14 @@ export function keyOf(part: Uint8Array): string {
   return hash('sha256', part).slice(0, 20);
 }
 
-export function framePartsOf({ observed, forecast }: Run): string[] {
-  return [...observed, ...forecast].flatMap(({ tile, field, cells }) =>
-    cells ? [tile, field, cells] : [tile, field],
-  );
+/** The parts that the API serves. */
+export function servedPartsOf({ observed, forecast, chance }: Run): string[] {
+  const ofFrames = [...observed, ...forecast].flatMap(({ field, cells }) => [field, cells]);
+  return [...ofFrames, chance].filter((key) => key !== undefined);
 }
 
 export function partsOf(run: Run): string[] {
-  return [run.tracker, ...framePartsOf(run)];
+  return [run.tracker, ...servedPartsOf(run)];
 }
 
 export function jsonOf(part: Uint8Array): unknown {

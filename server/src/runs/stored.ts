@@ -1,12 +1,9 @@
-import { inflateSync } from 'node:zlib';
-
 import type { FeedMode } from '@storm-alert/domain';
 import { z } from 'zod';
 
-import type { Observation } from '../radar/field.ts';
 import { deletePart, loadParts, loadRunsAfter } from '../store/runs.ts';
 import type { Db } from '../store/tables.ts';
-import { framePartsOf, frameRecordSchema, keyOf, runSchema, type Run } from './run.ts';
+import { frameRecordSchema, keyOf, runSchema, servedPartsOf, type Run } from './run.ts';
 
 /** What a new leader finds in the store. */
 export interface Stored {
@@ -33,10 +30,6 @@ export function readJson<T>(schema: z.ZodType<T>, text: string): T | undefined {
   }
 }
 
-export function observationsOf({ frames, parts }: Stored): Observation[] {
-  return frames.map(({ timeMs, field }) => ({ timeMs, field: inflateSync(parts.get(field)!) }));
-}
-
 /** The newest run of this mode, checked. A damaged part is deleted, so that it can be stored anew. */
 export async function loadStored(db: Db, mode: FeedMode): Promise<Stored | undefined> {
   const rows = (await loadRunsAfter(db, 0)).map(({ json }) => ({
@@ -54,7 +47,7 @@ export async function loadStored(db: Db, mode: FeedMode): Promise<Stored | undef
   const run = readJson(runSchema, newest.json);
   const observed = rows.findLast(({ remains }) => remains?.mode === mode)?.remains?.observed ?? [];
   return {
-    run: run && framePartsOf(run).every((key) => parts.has(key)) ? run : undefined,
+    run: run && servedPartsOf(run).every((key) => parts.has(key)) ? run : undefined,
     parts,
     frames: observed.filter(({ field }) => parts.has(field)),
   };

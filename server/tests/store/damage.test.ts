@@ -28,7 +28,7 @@ const DAMAGE = {
   'a run of an unknown version': (db, { serial, run }) =>
     setRun(db, serial, JSON.stringify({ ...run, version: 99 })),
   'a run that is not JSON': (db, { serial }) => setRun(db, serial, '{"mo'),
-  'a damaged picture': (db, { run }) => spoil(db, run.observed.at(-1).tile),
+  'damaged planes': (db, { run }) => spoil(db, run.chance),
   'a damaged field': (db, { run }) => spoil(db, run.observed[1].field),
   'a damaged tracker state': (db, { run }) => spoil(db, run.tracker),
   'a tracker state of an unknown version': async (db, { serial, run }) => {

@@ -28,7 +28,10 @@ function trendOf(sightings: readonly Sighting[]): StormCell['trend'] {
   return Math.abs(changeDb) < TREND_DB ? 'steady' : changeDb > 0 ? 'growing' : 'weakening';
 }
 
-export function describe({ id, sightings, pixels, col, row, east, south }: Tracked): StormCell {
+export function describe(
+  { id, sightings, pixels, col, row, east, south }: Tracked,
+  { coreDbz, motionUnknown }: { coreDbz: number; motionUnknown: boolean },
+): StormCell {
   const [now, before] = [sightings.at(-1)!, sightings.at(-2)];
   // A level rises at once, but falls a frame late while the peak is still at its threshold.
   const held =
@@ -55,11 +58,13 @@ export function describe({ id, sightings, pixels, col, row, east, south }: Track
     polygon: outlineOf(pixels),
     intensity: held ? before.level : now.level,
     maxDbz: now.maxDbz,
+    coreDbz,
     trend: trendOf(sightings),
     directionDeg: moving
       ? Math.round(Math.atan2(east, -south) / RADIANS_PER_DEGREE + 360) % 360
       : 0,
     speedKmh: moving ? Math.round(speedKmh * 10) / 10 : 0,
+    ...(motionUnknown && { motionUnknown }),
     track: TRACK_MINUTES.map((minutes) => ({ minutes, ...at(minutes) })),
   };
 }

@@ -16,6 +16,8 @@ export interface Motion {
 }
 
 export interface EchoMotion extends Motion {
+  /** False if nothing shows how echo moves, as in a first frame. */
+  known: boolean;
   /** The pixels of each cell that stays where it is, whatever the motion around it. */
   standing: number[][];
 }

@@ -3,8 +3,13 @@ import { GRID } from '../../radar/grid.ts';
 import { bilinear, type Velocity } from './motionField.ts';
 import type { Pair } from './steps.ts';
 
-/** Standing echo's slopes match those in the same place to this mean cosine, and miss by half as much as moved ones. */
+/**
+ * Echo stands if its shape fits the same spot in the earlier frames this well (1 is exact), and its
+ * misfit there is at most this share of its misfit with the spot upwind.
+ */
 const STANDING = { leastFit: 0.85, shareOfMisfit: 0.5 };
+/** Echo that fits its own spot in the earlier frames less well than this was not there. */
+const LEAST_FIT_IN_PLACE = 0.5;
 /** With less of it in the earlier frames, echo is too new to judge. */
 const LEAST_OVERLAP = 0.02;
 /** The rain around standing echo stays with it for 10 km or so. */
@@ -32,6 +37,11 @@ function fitOf(pixels: readonly number[], pairs: readonly Pair[], velocity: Velo
     }
   }
   return shared > LEAST_OVERLAP * all ? along / shared : 0;
+}
+
+/** Whether the earlier frames show this echo where it is now. */
+export function wasInPlace(pixels: readonly number[], pairs: readonly Pair[]): boolean {
+  return fitOf(pixels, pairs, { east: 0, south: 0 }) >= LEAST_FIT_IN_PLACE;
 }
 
 /** Whether echo stays where it is while the weather around it moves, as clutter and storms on a ridge do. */

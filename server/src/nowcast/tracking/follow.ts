@@ -5,9 +5,9 @@ import { GRID } from '../../radar/grid.ts';
 import type { Ancestor } from '../ancestry.ts';
 import { speedAt, type Motion, type Velocity } from '../motion/motionField.ts';
 import type { Region } from '../cells/regions.ts';
-import type { Tracked } from './trackerState.ts';
+import { LONGEST_OUTAGE_MS, type Tracked } from './trackerState.ts';
 
-/** A cell that is not seen is looked for this long: one missed frame, even at 10-minute steps. */
+/** A cell that the radar no longer shows is looked for this long: one missed frame, even at 10-minute steps. */
 const MEMORY_MS = 20 * MINUTE_MS;
 /** Two cells are related if they share this much of the smaller. */
 const LEAST_OVERLAP = 0.2;
@@ -111,10 +111,8 @@ export function follow(
   motion: Motion,
   timeMs: number,
 ): { seen: Tracked[]; missing: Tracked[] } {
-  const known = previous.filter(
-    ({ sightings }) =>
-      sightings.at(-1)!.timeMs < timeMs && timeMs - sightings.at(-1)!.timeMs <= MEMORY_MS,
-  );
+  const unseenMs = ({ sightings }: Tracked): number => timeMs - sightings.at(-1)!.timeMs;
+  const known = previous.filter((old) => unseenMs(old) > 0 && unseenMs(old) <= LONGEST_OUTAGE_MS);
   const continues = new Map<number, Tracked>();
   const continued = new Set<Tracked>();
   const parents = regions.map((): Tracked[] => []);
@@ -147,5 +145,5 @@ export function follow(
       };
     },
   );
-  return { seen, missing: known.filter((old) => !continued.has(old)) };
+  return { seen, missing: known.filter((old) => !continued.has(old) && unseenMs(old) < MEMORY_MS) };
 }

@@ -1,7 +1,11 @@
-import { INTENSITIES } from '@storm-alert/domain';
+import { INTENSITIES, MINUTE_MS } from '@storm-alert/domain';
 import { z } from 'zod';
 
 import { ancestorSchema } from '../ancestry.ts';
+import { NODE_COUNT, type Motion } from '../motion/motionField.ts';
+
+/** Motion and cells are carried across an outage of an hour, even at 10-minute steps. */
+export const LONGEST_OUTAGE_MS = 70 * MINUTE_MS;
 
 const sightingSchema = z.object({
   timeMs: z.number(),
@@ -25,20 +29,40 @@ const trackedSchema = z.object({
 });
 export type Tracked = z.infer<typeof trackedSchema>;
 
-const trackerStateSchema = z.object({ version: z.literal(2), cells: z.array(trackedSchema) });
+const speedsSchema = z.array(z.number()).length(NODE_COUNT);
+
+const trackerStateSchema = z.object({
+  version: z.literal(3),
+  cells: z.array(trackedSchema),
+  /** The last motion that was measured. */
+  motion: z.object({ timeMs: z.number(), east: speedsSchema, south: speedsSchema }).optional(),
+});
 export type TrackerState = z.infer<typeof trackerStateSchema>;
 
-const fromVersion1 = z
-  .object({
-    version: z.literal(1),
-    cells: z.array(
-      trackedSchema.omit({ sightings: true }).extend({ looks: trackedSchema.shape.sightings }),
-    ),
-  })
-  .transform(({ cells }): TrackerState => ({
-    version: 2,
-    cells: cells.map(({ looks, ...cell }) => ({ ...cell, sightings: looks })),
-  }));
+const version1Cell = trackedSchema
+  .omit({ sightings: true })
+  .extend({ looks: trackedSchema.shape.sightings })
+  .transform(({ looks, ...cell }): Tracked => ({ ...cell, sightings: looks }));
+
+const earlierVersions = z
+  .union([
+    z.object({ version: z.literal(1), cells: z.array(version1Cell) }),
+    z.object({ version: z.literal(2), cells: z.array(trackedSchema) }),
+  ])
+  .transform(({ cells }): TrackerState => ({ version: 3, cells }));
 
 /** Stored with each run, so that ids survive a restart. Each released version migrates to today's. */
-export const storedTrackerSchema = z.union([trackerStateSchema, fromVersion1]);
+export const storedTrackerSchema = z.union([trackerStateSchema, earlierVersions]);
+
+export function motionRecord({ east, south }: Motion, timeMs: number): TrackerState['motion'] {
+  const rounded = (speed: number): number => Math.round(speed * 1000) / 1000;
+  return { timeMs, east: Array.from(east, rounded), south: Array.from(south, rounded) };
+}
+
+/** The last motion that was measured, unless it is too old to hold at this time. */
+export function lastKnownMotion(tracker: TrackerState | null, timeMs: number): Motion | undefined {
+  const last = tracker?.motion;
+  return last && timeMs - last.timeMs <= LONGEST_OUTAGE_MS
+    ? { east: Float32Array.from(last.east), south: Float32Array.from(last.south) }
+    : undefined;
+}

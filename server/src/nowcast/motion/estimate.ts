@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '@storm-alert/domain';
 
-import type { Observation } from '../radar/field.ts';
-import { Evidence } from './motion/evidence.ts';
-import { bilinear, speedAt, stillMotion, type Motion } from './motion/motionField.ts';
-import { reliefOf, type Relief, type Slopes } from './motion/relief.ts';
-import { stepsOf, type Pair, type Step } from './motion/steps.ts';
+import type { Observation } from '../../radar/field.ts';
+import { Evidence } from './evidence.ts';
+import { bilinear, speedAt, stillMotion, type Motion } from './motionField.ts';
+import { reliefOf, type Relief, type Slopes } from './relief.ts';
+import { stepsOf, type Pair, type Step } from './steps.ts';
 
 /** Three pairs average out one frame's noise and still follow a storm that turns. */
 const PAIRS = 3;
@@ -18,7 +18,7 @@ const GROUNDED = { px: 60, weight: 0.001 };
 /** So is a slope that fits its own place this much better than the moved one, in motion of over 10 km/h. */
 const GROUNDED_SLOPE = { shareOfMisfit: 0.15, leastPxAMinute: 0.2 };
 
-function roughMotion(steps: readonly Step[]): Motion {
+function roughMotion(steps: readonly Step[], start: Motion): Motion {
   const evidence = new Evidence();
   const moving = steps.filter(({ still }) => !still);
   for (const { to, east, south, still, likeness } of steps) {
@@ -32,7 +32,7 @@ function roughMotion(steps: readonly Step[]): Motion {
     evidence.add(to.col, to.row, 1, 0, east, weight);
     evidence.add(to.col, to.row, 0, 1, south, weight);
   }
-  return evidence.solve(stillMotion(), PULL.peaks);
+  return evidence.solve(start, PULL.peaks);
 }
 
 /** Lucas–Kanade on the direction of the slope, linear around `motion`. */
@@ -113,10 +113,17 @@ function refine(
   return evidence.solve(motion, PULL.slopes);
 }
 
-/** Matched peaks give the rough motion, and slopes refine it. Growth and decay move neither. */
-export function estimateMotion(pairs: readonly Pair[]): Motion {
-  let motion = roughMotion(stepsOf(pairs));
+/**
+ * Matched peaks give the rough motion, and slopes refine it. Growth and decay move neither.
+ * If no peak can be matched, nothing is `measured` and the motion stays at `start`.
+ */
+export function estimateMotion(
+  pairs: readonly Pair[],
+  start: Motion = stillMotion(),
+): Motion & { measured: boolean } {
+  const steps = stepsOf(pairs);
+  let motion = roughMotion(steps, start);
   for (let pass = 0; pass < COARSE_PASSES; pass++)
     motion = refine(motion, pairs, ({ coarser }) => coarser);
-  return refine(motion, pairs, ({ fine }) => [fine]);
+  return { ...refine(motion, pairs, ({ fine }) => [fine]), measured: steps.length > 0 };
 }
