@@ -53,3 +53,11 @@ describe('towns', () => {
     expect(townName(town('Asti'), 'fr')).toBe('Asti');
   });
 });
+
+it.each([
+  ['Port-Cros', 43.01, 6.39, true],
+  ['Le Levant', 43.03, 6.46, true],
+  ['the open sea south of them', 42.9, 6.4, false],
+])('the coverage holds %s (%f, %f): %s', (_, lat, lon, covered) => {
+  expect(isInCoverage({ lat, lon })).toBe(covered);
+});

@@ -14,7 +14,7 @@ function write(path: string, json: string): void {
   console.log(`${path}: ${Math.round(Buffer.byteLength(json) / 1000)} KB`);
 }
 
-const coverage = buildCoverage();
+const coverage = await buildCoverage();
 write('domain/src/data/coverage.json', JSON.stringify(coverage));
 
 const gazetteer = readGazetteer();
