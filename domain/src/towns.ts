@@ -37,3 +37,7 @@ export const TOWNS: readonly Town[] = (rows as TownRow[]).map(
 export function townName(town: Town, language: Language): string {
   return town.names?.[language] ?? town.name;
 }
+
+export function namesOf({ name, names = {} }: Town): string[] {
+  return [name, ...Object.values(names)];
+}

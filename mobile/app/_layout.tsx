@@ -1,3 +1,4 @@
+import { useIsRestoring } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
@@ -5,13 +6,13 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import '../state/device/language.ts';
+import { i18n } from '../state/device/language.ts';
 import { openStoredState, useStorageStatus, useStored } from '../state/device/stored.ts';
 import { ServerData } from '../state/platform/ServerData.tsx';
 import { useKeptChoices } from '../state/radar/keptChoices.ts';
 import { RadarSync } from '../state/radar/RadarSync.tsx';
 import { FONT_FILES } from '../theme/index.ts';
-import { ToastHost } from '../ui/kit/Toast.tsx';
+import { showToast, ToastHost } from '../ui/kit/Toast.tsx';
 import { AppFault, ScreenFault } from '../ui/shell/ScreenFault.tsx';
 import { Services } from '../ui/shell/Services.tsx';
 import { Themed } from '../ui/shell/Themed.tsx';
@@ -19,11 +20,18 @@ import { UnreadableState } from '../ui/shell/UnreadableState.tsx';
 
 void SplashScreen.preventAutoHideAsync();
 
+// The server may confirm an erasure much later, over any screen.
+useStored.subscribe((state, before) => {
+  if (before.erasing && !state.erasing) showToast(i18n.t('data.erase.done'));
+});
+
 export const ErrorBoundary = AppFault;
 export const unstable_settings = { screenErrorBoundary: ScreenFault };
 
 function Screens(): ReactElement {
   const onboarded = useStored((state) => state.onboarded);
+  // An alert that is heard before the kept history is read would take its place.
+  const restoring = useIsRestoring();
   return (
     <>
       <Stack screenOptions={{ headerShown: false }}>
@@ -38,7 +46,7 @@ function Screens(): ReactElement {
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
       </Stack>
-      {onboarded && <Services />}
+      {onboarded && !restoring && <Services />}
     </>
   );
 }

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@storm-alert/domain';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import { nextClockOffsetMs } from '../core/radar/polling.ts';
-import { onForegroundChange, useInForeground } from './platform/foreground.ts';
+import { useInForeground } from './platform/foreground.ts';
 import { dispatch, useTimeline } from './radar/timelineStore.ts';
 
 const TICK_MS = 5_000;
@@ -45,18 +45,7 @@ export function useServerMinute(): number {
   return useTimeline(({ nowMs }) => Math.floor(nowMs / MINUTE_MS) * MINUTE_MS);
 }
 
-function everyMinute(notify: () => void): () => void {
-  const timer = setInterval(notify, MINUTE_MS);
-  const unsubscribe = onForegroundChange(notify);
-  return () => {
-    clearInterval(timer);
-    unsubscribe();
-  };
-}
-
-const nextMinuteMs = (): number => Math.ceil(Date.now() / MINUTE_MS) * MINUTE_MS;
-
-/** The phone's own clock, rounded up to the minute, for instants that the phone stamped. */
+/** The phone's own clock, at most a minute ahead, for instants that the phone stamped. */
 export function usePhoneNow(): number {
-  return useSyncExternalStore(everyMinute, nextMinuteMs);
+  return useServerMinute() + MINUTE_MS - (useClockOffset() ?? 0);
 }

@@ -65,7 +65,14 @@ test.each([
   ['also one that is a town elsewhere', saved('Alba', turin), nice, 'Alba'],
   ['also one typed over a filled one', { ...saved('Asti', asti), name: 'Nonna' }, nice, 'Nonna'],
   ['a search fills an empty name', newDraft(null), turin, 'Turin'],
-  ['a tap leaves it to the user', newDraft(null), offsetByKm(turin, 0, 0), ''],
+  ['so does a tap', newDraft(null), offsetByKm(turin, 1, 0), 'Turin'],
+  ['but not outside the coverage', newDraft(null), { lat: 41.9, lon: 12.5 }, ''],
+  [
+    'a suburb’s name gives way in the city',
+    saved('Grugliasco', offsetByKm(turin, -8, 0)),
+    offsetByKm(turin, -2, 0),
+    'Turin',
+  ],
 ])('%s', (_, before, to, name) => {
   const after = relocated({ ...before, search: 'ni' }, to, 'en');
   expect(after).toMatchObject({ name, point: { lat: to.lat, lon: to.lon }, search: '' });

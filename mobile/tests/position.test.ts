@@ -86,6 +86,13 @@ test('leaving the coverage clears the position, and the server follows no furthe
   expect([server.position, status()]).toEqual([TURIN, 'known']);
 });
 
+test('a position back inside the coverage is sent at once, and only then throttled', async () => {
+  await fixAfter(HOUR_MS, ROME);
+  await fixAfter(1000, TURIN);
+  await fixAfter(1000, offsetByKm(TURIN, 5, 0));
+  expect([server.position, status()]).toEqual([TURIN, 'known']);
+});
+
 test('a server that has forgotten the device is told of it, and then of the position', async () => {
   server.forget();
   await fixAfter(HOUR_MS, TURIN);
@@ -97,7 +104,9 @@ test('a failed report is retried after 5 s, and only the one that arrives starts
   server.intercept = unreachable;
   await fixAfter(6 * MINUTE_MS, moved);
   server.intercept = () => {};
-  await vi.advanceTimersByTimeAsync(5000);
+  await fixAfter(4999, moved);
+  expect(server.position).toEqual(TURIN);
+  await fixAfter(1, moved);
   expect(server.position).toEqual(moved);
 
   await fixAfter(5 * MINUTE_MS - 1, TURIN);
@@ -122,12 +131,14 @@ test('the retries of a position do not keep a failed change from showing, and th
   vi.advanceTimersByTime(HOUR_MS);
   server.intercept = unreachable;
   await app.commit(withSettings, { currentPosRadiusKm: 20 });
-  await fixAfter(0, TURIN);
-  await vi.advanceTimersByTimeAsync(5 * MINUTE_MS);
+  for (let second = 0; second < 300; second++) {
+    await vi.advanceTimersByTimeAsync(1000);
+    await fixAfter(0, TURIN);
+  }
   expect(app.store.getState().outbox).toMatchObject([{ failed: true }]);
 
   server.intercept = () => {};
-  await vi.advanceTimersByTimeAsync(2 * MINUTE_MS);
+  await fixAfter(2 * MINUTE_MS, TURIN);
   expect([server.device.currentPosRadiusKm, reports()]).toEqual([20, 2]);
 });
 
@@ -136,6 +147,6 @@ test('no retry follows once the toggle is off', async () => {
   await fixAfter(HOUR_MS, TURIN);
   server.intercept = () => {};
   await app.commit(withSettings, { currentPosEnabled: false });
-  await vi.advanceTimersByTimeAsync(5 * MINUTE_MS);
+  await fixAfter(5 * MINUTE_MS, TURIN);
   expect(reports()).toBe(2);
 });

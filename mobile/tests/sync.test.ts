@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { Refusal } from '../core/api/request.ts';
-import { withDeviceQueued, withoutPlace, withPlace, withSettings } from '../core/stored/edits.ts';
+import { withCheckIn, withoutPlace, withPlace, withSettings } from '../core/stored/edits.ts';
 import { syncStateOf } from '../core/stored/outbox.ts';
 import { fakeServer, placeNamed, startApp } from './support/device.ts';
 
@@ -16,7 +16,7 @@ const unreachable = () => Promise.reject(new TypeError('Network request failed')
 async function register() {
   server = fakeServer();
   app = startApp(server);
-  await app.commit(withDeviceQueued);
+  await app.commit(withCheckIn);
   server.log.length = 0;
 }
 
@@ -57,6 +57,18 @@ test('a change is tried again after 5 s, 30 s and 2 min, then fails until retrie
   expect([stateOf(home), namesOnServer()]).toEqual(['synced', ['Home']]);
 });
 
+test('a burst of answers brings one more attempt, which leaves a failure showing', async () => {
+  server.intercept = unreachable;
+  await app.commit(withPlace, home);
+  await vi.advanceTimersByTimeAsync(3_600_000);
+  server.log.length = 0;
+  for (let answer = 0; answer < 40; answer++) {
+    app.onAnswer();
+    await vi.advanceTimersByTimeAsync(100);
+  }
+  expect([server.log, stateOf(home)]).toEqual([['put Home'], 'failed']);
+});
+
 test('retries count only while online', async () => {
   server.intercept = unreachable;
   await app.commit(withPlace, home);
@@ -93,7 +105,7 @@ test('an edit made while the last one is on its way is sent too', async () => {
 });
 
 test.each([
-  ['a launch', withDeviceQueued, ['Home']],
+  ['a launch', withCheckIn, ['Home']],
   ['an edit', (state) => withPlace(state, work), ['Home', 'Work']],
 ])(
   'a server that has forgotten the device gets every place back after %s',
@@ -115,8 +127,9 @@ test('after any mix of edits, outages, restarts and resets, the server ends up a
     fail: () => (server.intercept = unreachable),
     recover: () => (server.intercept = () => {}),
     wait: () => vi.advanceTimersByTimeAsync(40_000),
+    answer: () => app.flush(),
     forget: () => server.forget(),
-    restart: () => (vi.clearAllTimers(), (app = app.restart()), app.commit(withDeviceQueued)),
+    restart: () => (vi.clearAllTimers(), (app = app.restart()), app.commit(withCheckIn)),
   };
   const step = fc.constantFrom(...Object.keys(steps));
   await fc.assert(

@@ -16,6 +16,13 @@ export class Refusal extends Error {
   }
 }
 
+let answered = (): void => {};
+
+/** Sets the one function that hears of each successful request. */
+export function onServerAnswer(listener: () => void): void {
+  answered = listener;
+}
+
 export function urlOf(address: string): string {
   return address.startsWith('/') ? SERVER_URL + address : address;
 }
@@ -25,7 +32,10 @@ export async function request(address: string, init: RequestInit = {}): Promise<
     ...init,
     signal: init.signal ?? AbortSignal.timeout(TIMEOUT_MS),
   });
-  if (response.ok) return response;
+  if (response.ok) {
+    answered();
+    return response;
+  }
   const reason = apiErrorSchema.safeParse(await response.json().catch(() => null)).data;
   throw new Refusal(
     response.status,

@@ -7,8 +7,9 @@ import {
   type Language,
   type Point,
 } from '@storm-alert/domain';
-import { townName, TOWNS, type Town } from '@storm-alert/domain/towns';
+import { namesOf, townName, TOWNS, type Town } from '@storm-alert/domain/towns';
 import { z } from 'zod';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { SavedPlace } from '../stored/schema.ts';
 import { nearestTown } from './nearestTown.ts';
@@ -44,39 +45,44 @@ export const placeFormSchema = placeBodySchema.pick({ radiusKm: true, alertsOn: 
 export type PlaceDraft = z.input<typeof placeFormSchema>;
 export type PointError = 'missing' | 'outside';
 
-function isTownNear(name: string, point: Point): boolean {
-  return TOWNS.some(
-    (town) =>
-      (town.name === name || Object.values(town.names ?? {}).includes(name)) &&
-      haversineKm(town, point) <= SAME_TOWN_KM,
-  );
-}
+const EMPTY_DRAFT: PlaceDraft = {
+  name: '',
+  point: null,
+  radiusKm: DEFAULT_RADIUS_KM,
+  alertsOn: true,
+  search: '',
+  filledName: '',
+};
 
-export function newDraft(point: Point | null): PlaceDraft {
-  return {
-    name: '',
-    point,
-    radiusKm: DEFAULT_RADIUS_KM,
-    alertsOn: true,
-    search: '',
-    filledName: '',
-  };
+function townNear(name: string, point: Point): Town | undefined {
+  return TOWNS.find(
+    (town) => namesOf(town).includes(name) && haversineKm(town, point) <= SAME_TOWN_KM,
+  );
 }
 
 export function draftOf({ name, lat, lon, radiusKm, alertsOn }: SavedPlace): PlaceDraft {
   const point = { lat, lon };
-  return {
-    ...newDraft(point),
-    name,
-    radiusKm,
-    alertsOn,
-    filledName: isTownNear(name, point) ? name : '',
-  };
+  const filledName = townNear(name, point) ? name : '';
+  return { name, point, radiusKm, alertsOn, search: '', filledName };
 }
 
+export function newDraft(point: Point | null, language: Language): PlaceDraft {
+  return point ? relocated(EMPTY_DRAFT, point, language) : EMPTY_DRAFT;
+}
+
+/** The fields that the user has changed. The place's others may change while the form is open. */
+export function editsOf(start: PlaceDraft, draft: PlaceDraft): Partial<PlaceDraft> {
+  const fields = Object.keys(draft) as (keyof PlaceDraft)[];
+  const edited = fields.filter((field) => !shallow(draft[field], start[field]));
+  return Object.fromEntries(edited.map((field) => [field, draft[field]]));
+}
+
+/** The nearest town's name, unless the spot is on the outskirts of a larger one that it is named for. */
 function nameAt(point: Point, name: string, language: Language): string {
-  if (name === '' || !isInCoverage(point) || isTownNear(name, point)) return name;
-  return townName(nearestTown(point).town, language);
+  const { town } = nearestTown(point);
+  const stays =
+    !isInCoverage(point) || (townNear(name, point)?.population ?? -1) >= town.population;
+  return stays ? name : townName(town, language);
 }
 
 /** Moves the draft to a town or a tapped spot. A name that the user typed stays theirs. */

@@ -1,4 +1,4 @@
-import { type Town, TOWNS } from '@storm-alert/domain/towns';
+import { namesOf, type Town, TOWNS } from '@storm-alert/domain/towns';
 
 const DEFAULT_LIMIT = 8;
 
@@ -9,31 +9,11 @@ const ABBREVIATIONS: ReadonlyMap<string, string> = new Map([
   ['s', '(?:s|san|sant[ao]?)'],
 ]);
 
-/** What may follow a town's name, in folded form. */
+/** The provinces that are not named for their largest town. */
 const PROVINCE_NAMES: Readonly<Record<string, string>> = {
-  AL: 'alessandria',
-  AT: 'asti',
-  BI: 'biella',
-  CN: 'cuneo',
-  CO: 'como',
-  CR: 'cremona',
-  GE: 'genova',
-  IM: 'imperia',
-  LC: 'lecco',
-  LO: 'lodi',
-  MB: 'monza',
-  MI: 'milano',
-  NO: 'novara',
-  PC: 'piacenza',
-  PV: 'pavia',
-  SP: 'la spezia',
-  SV: 'savona',
-  TO: 'torino',
-  VA: 'varese',
-  VB: 'verbania',
-  VC: 'vercelli',
-  '06': 'alpes maritimes',
-  '83': 'var',
+  IM: 'Imperia',
+  '06': 'Alpes-Maritimes',
+  '83': 'Var',
 };
 
 /** What an address adds to a town: a postcode, and at its end a region or a country. */
@@ -53,40 +33,31 @@ interface Entry {
 interface Index {
   /** Most populous first. */
   entries: Entry[];
-  provinces: string[];
+  /** Each province's folded name, by its code. */
+  provinces: Map<string, string>;
 }
 
 type Matcher = (entry: Entry) => boolean;
 
-/** Lower-case words without accents or punctuation, one space apart. Line breaks are kept. */
+/** Lower-case words without accents or punctuation, one space apart. */
 function fold(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f\u00ad]/g, '')
-    .replace(/[^a-z0-9\n]+/g, ' ');
+    .replace(/[^a-z0-9]+/g, ' ');
 }
 
 function buildIndex(): Index {
-  const towns: Town[] = [];
-  const names: string[] = [];
-  for (const town of TOWNS) {
-    towns.push(town);
-    names.push(town.name);
-    if (!town.names) continue;
-    for (const name of Object.values(town.names)) {
-      towns.push(town);
-      names.push(name);
-    }
-  }
-  // Folding all the names as one text keeps the first keystroke fast.
-  const text = fold(names.join('\n'));
-  const spaced = text.split('\n');
-  const joined = text.replace(/ /g, '').split('\n');
-  return {
-    entries: towns.map((town, at) => ({ town, spaced: spaced[at]!, joined: joined[at]! })),
-    provinces: [...new Set(TOWNS.map(({ province }) => province))],
-  };
+  const provinces = new Map<string, string>();
+  const entries = TOWNS.flatMap((town) => {
+    const { province, name } = town;
+    if (!provinces.has(province)) provinces.set(province, fold(PROVINCE_NAMES[province] ?? name));
+    return namesOf(town)
+      .map(fold)
+      .map((spaced) => ({ town, spaced, joined: spaced.replaceAll(' ', '') }));
+  });
+  return { entries, provinces };
 }
 
 let index: Index | undefined;
@@ -105,11 +76,9 @@ function matchersFor(name: string): Matcher[] {
 }
 
 /** The text as a name, and as a name followed by a province where it ends with one. */
-function readingsOf(text: string, provinces: string[]): Matcher[][] {
-  const narrowed = provinces.flatMap((province) => {
-    const ending = [province.toLowerCase(), PROVINCE_NAMES[province]].find(
-      (label) => label && text.endsWith(` ${label}`),
-    );
+function readingsOf(text: string, provinces: Index['provinces']): Matcher[][] {
+  const narrowed = [...provinces].flatMap(([province, name]) => {
+    const ending = [province.toLowerCase(), name].find((label) => text.endsWith(` ${label}`));
     if (!ending) return [];
     const matchers = matchersFor(text.slice(0, -ending.length - 1));
     return [
@@ -122,7 +91,7 @@ function readingsOf(text: string, provinces: string[]): Matcher[][] {
 }
 
 /** For each way of reading the query, its matchers from best to worst. */
-function readQuery(query: string, provinces: string[]): Matcher[][] {
+function readQuery(query: string, provinces: Index['provinces']): Matcher[][] {
   const text = fold(query).replace(POSTCODE, '').replace(/\s+/g, ' ').trim();
   if (!text) return [];
   // Both, since a name may itself end in its region.

@@ -9,9 +9,9 @@ import {
 
 import { isUnknownDevice } from '../api/deviceApi.ts';
 import { Refusal } from '../api/request.ts';
-import { withDeviceQueued } from '../stored/edits.ts';
+import { withCheckIn } from '../stored/edits.ts';
 import { syncStateOf } from '../stored/outbox.ts';
-import { DEVICE, type PositionReport } from '../stored/schema.ts';
+import { DEVICE } from '../stored/schema.ts';
 import { RETRY_DELAYS_MS, type SyncContext } from '../sync/syncer.ts';
 import type { Fix } from './fix.ts';
 
@@ -24,85 +24,69 @@ const RENEW_AFTER_MS = HOUR_MS;
 const OLDEST_FIX_MS = 10 * MINUTE_MS;
 
 export interface PositionReporter {
-  /** Reports the fix if the rule calls for it, and retries if that fails. Never rejects. */
+  /** Reports the fix if the rule calls for it. After a failure, a later offer is the retry. Never rejects. */
   offer(fix: Fix): Promise<void>;
   /** Has the next fix that the throttle allows reported, moved or not. */
   renew(): void;
 }
 
-interface Context extends Pick<SyncContext, 'store' | 'api' | 'isOnline'> {
-  sync: () => Promise<void>;
-  now: () => number;
+interface Context extends Pick<SyncContext, 'store' | 'api' | 'isOnline' | 'now'> {
+  flush: () => Promise<void>;
 }
 
 export function createPositionReporter(context: Context): PositionReporter {
-  const { store, api, isOnline, sync, now } = context;
+  const { store, api, isOnline, flush, now } = context;
   let renewalDue = false;
   let sending = false;
-  let failures = 0;
-  let latest: Fix;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let [failures, failedMs] = [0, 0];
 
   const isEnabled = (): boolean => store.getState().settings.currentPosEnabled;
-  const isRegistered = (): boolean => syncStateOf(store.getState().outbox, DEVICE) === 'synced';
   // Unsigned, so that a clock set back cannot hold reports up.
   const sinceMs = (timeMs: number): number => Math.abs(now() - timeMs);
-  const retryDelayMs = (): number =>
-    RETRY_DELAYS_MS[Math.min(Math.max(failures, 1), RETRY_DELAYS_MS.length) - 1]!;
+  const retryDelayMs = (): number => RETRY_DELAYS_MS.slice(0, failures).at(-1) ?? 0;
 
   function isDue(fix: Fix): boolean {
     const { lastReport } = store.getState();
     if (sending || !isEnabled() || !isOnline() || now() - fix.takenMs > OLDEST_FIX_MS) return false;
-    if (!lastReport) return true;
+    // In both cases the server holds no position, so waiting would cost alerts.
+    if (!lastReport || (!isInCoverage(lastReport) && isInCoverage(fix))) return true;
     const ageMs = sinceMs(lastReport.atMs);
     if (ageMs < THROTTLE_MS) return false;
     return renewalDue || ageMs >= RENEW_AFTER_MS || haversineKm(lastReport, fix) > MOVED_KM;
   }
 
   /** Resolves to whether the server now agrees with the point. */
-  async function send(point: Point): Promise<boolean> {
+  async function send(point: Point, mayRegister = true): Promise<boolean> {
     // The server must hear that the toggle is on before it will keep a position.
-    if (!isRegistered()) await sync();
-    if (!isRegistered() || !isEnabled()) return false;
+    await flush();
+    if (syncStateOf(store.getState().outbox, DEVICE) !== 'synced' || !isEnabled()) return false;
     try {
       await api.reportPosition(point);
       return true;
     } catch (error) {
-      if (isUnknownDevice(error)) store.setState(withDeviceQueued);
-      return error instanceof Refusal && error.code === OUTSIDE_COVERAGE.code;
-    }
-  }
-
-  async function reportLatest(): Promise<void> {
-    if (!isDue(latest)) return;
-    clearTimeout(retryTimer);
-    const point = { lat: latest.lat, lon: latest.lon };
-    const report: PositionReport = { ...point, atMs: now() };
-    const { lastReport } = store.getState();
-    const wasRegistered = isRegistered();
-    sending = true;
-    store.setState({ lastAttemptMs: report.atMs });
-    // One report from outside clears the server's copy. It need not follow the user any further.
-    const stillOutside = lastReport !== null && !isInCoverage(lastReport) && !isInCoverage(point);
-    let agreed = stillOutside || (await send(point));
-    // A second go, after registering, if the first found the device forgotten.
-    if (!agreed && wasRegistered && !isRegistered()) agreed = await send(point);
-    sending = false;
-    if (!isEnabled()) return;
-    if (agreed) {
-      [failures, renewalDue] = [0, false];
-      store.setState({ lastReport: report });
-    } else {
-      failures += 1;
-      retryTimer = setTimeout(() => void reportLatest(), retryDelayMs());
+      if (!isUnknownDevice(error) || !mayRegister)
+        return error instanceof Refusal && error.code === OUTSIDE_COVERAGE.code;
+      store.setState(withCheckIn);
+      return send(point, false);
     }
   }
 
   async function offer(fix: Fix): Promise<void> {
-    latest = fix;
-    // Judged by the clock, since a phone stops the timers of an app in the background.
-    const { lastAttemptMs } = store.getState();
-    if (lastAttemptMs === null || sinceMs(lastAttemptMs) >= retryDelayMs()) await reportLatest();
+    if (sinceMs(failedMs) < retryDelayMs() || !isDue(fix)) return;
+    const point = { lat: fix.lat, lon: fix.lon };
+    const { lastReport } = store.getState();
+    // One report from outside clears the server's copy. It need not follow the user any further.
+    const stillOutside = lastReport !== null && !isInCoverage(lastReport) && !isInCoverage(point);
+    sending = true;
+    const agreed = stillOutside || (await send(point));
+    sending = false;
+    if (!isEnabled()) return;
+    if (agreed) {
+      [failures, renewalDue] = [0, false];
+      store.setState({ lastReport: { ...point, atMs: now() } });
+    } else {
+      [failures, failedMs] = [failures + 1, now()];
+    }
   }
 
   return { offer, renew: () => (renewalDue = true) };

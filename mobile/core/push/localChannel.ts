@@ -1,6 +1,6 @@
 import type { Alert } from '@storm-alert/domain';
 
-import type { PushChannel, Unsubscribe } from './pushChannel.ts';
+import type { PushChannel } from './pushChannel.ts';
 
 /** A channel with no notification service behind it: its owner delivers the alerts. */
 export interface LocalChannel extends PushChannel {
@@ -8,30 +8,22 @@ export interface LocalChannel extends PushChannel {
   open(alert: Alert): void;
 }
 
-function createTopic(): {
-  subscribe: (handler: (alert: Alert) => void) => Unsubscribe;
-  publish: (alert: Alert) => void;
-} {
-  const handlers = new Set<(alert: Alert) => void>();
-  return {
-    subscribe(handler) {
-      handlers.add(handler);
-      return () => handlers.delete(handler);
-    },
-    publish: (alert) => handlers.forEach((handler) => handler(alert)),
-  };
-}
+type Handler = (alert: Alert) => void;
 
 export function createLocalChannel(fakeToken: string): LocalChannel {
-  const received = createTopic();
-  const opened = createTopic();
+  const [receivers, openers] = [new Set<Handler>(), new Set<Handler>()];
+  const subscribeTo = (handlers: Set<Handler>) => (handler: Handler) => {
+    handlers.add(handler);
+    return (): void => void handlers.delete(handler);
+  };
   return {
     register: () => Promise.resolve(fakeToken),
     onTokenChange: () => () => undefined,
-    onReceive: received.subscribe,
-    onOpen: opened.subscribe,
+    onReceive: subscribeTo(receivers),
+    onOpen: subscribeTo(openers),
+    shown: () => Promise.resolve([]),
     dismissAll: () => Promise.resolve(),
-    receive: received.publish,
-    open: opened.publish,
+    receive: (alert) => receivers.forEach((handler) => handler(alert)),
+    open: (alert) => openers.forEach((handler) => handler(alert)),
   };
 }

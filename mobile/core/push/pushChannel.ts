@@ -10,6 +10,7 @@ export interface PushChannel {
   onReceive(handler: (alert: Alert) => void): Unsubscribe;
   /** Also called for the tap that started the app, once. */
   onOpen(handler: (alert: Alert) => void): Unsubscribe;
-  /** Takes away the notifications that the system still shows. */
+  /** The alerts whose notifications the system still shows. */
+  shown(): Promise<Alert[]>;
   dismissAll(): Promise<void>;
 }

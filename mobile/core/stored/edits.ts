@@ -1,19 +1,25 @@
 import type { DeviceSettings } from '@storm-alert/domain';
 
 import { enqueue } from './outbox.ts';
-import { DEVICE, NO_REPORT, type SavedPlace, type StoredState } from './schema.ts';
+import { CHECK_IN, DEVICE, freshState, type SavedPlace, type StoredState } from './schema.ts';
 
 // An edit and its entry in the outbox are one value, so they are stored in one write.
 
 /** Nothing goes to the server before onboarding is over. */
-export function withDeviceQueued(state: StoredState): StoredState {
-  return state.onboarded ? { ...state, outbox: enqueue(state.outbox, DEVICE) } : state;
+function withQueued(state: StoredState, subject: string): StoredState {
+  return state.onboarded ? { ...state, outbox: enqueue(state.outbox, subject) } : state;
 }
+
+export const withCheckIn = (state: StoredState): StoredState => withQueued(state, CHECK_IN);
 
 export function withSettings(state: StoredState, changes: Partial<DeviceSettings>): StoredState {
   const settings = { ...state.settings, ...changes };
-  const forgotten = settings.currentPosEnabled ? {} : NO_REPORT;
-  return withDeviceQueued({ ...state, settings, ...forgotten });
+  const lastReport = settings.currentPosEnabled ? state.lastReport : null;
+  return withQueued({ ...state, settings, lastReport }, DEVICE);
+}
+
+export function withAllErased({ settings }: StoredState): StoredState {
+  return { ...freshState(settings.language), erasing: true };
 }
 
 export function withPlace(state: StoredState, place: SavedPlace): StoredState {

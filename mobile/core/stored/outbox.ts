@@ -1,6 +1,6 @@
 import type { Place } from '@storm-alert/domain';
 
-import { DEVICE, type Change } from './schema.ts';
+import { CHECK_IN, type Change } from './schema.ts';
 
 export type SyncState = Place['syncState'];
 
@@ -29,13 +29,14 @@ export function refuse(outbox: Change[], sent: Change): Change[] {
   return outbox.map((change) => (isSame(change, sent) ? { ...change, failed: true } : change));
 }
 
-export function markAll(outbox: Change[], failed: boolean): Change[] {
-  return outbox.map((change) => ({ ...change, failed }));
+const isEdit = ({ subject }: Change): boolean => subject !== CHECK_IN;
+
+export function markEdits(outbox: Change[], failed: boolean): Change[] {
+  return outbox.map((change) => (isEdit(change) ? { ...change, failed } : change));
 }
 
-/** The server takes nothing else from a device that it does not know. */
-export function withDeviceFirst(outbox: Change[]): Change[] {
-  const all = enqueue(outbox, DEVICE);
-  const isDevice = ({ subject }: Change): boolean => subject === DEVICE;
-  return [...all.filter(isDevice), ...all.filter((change) => !isDevice(change))];
+/** Of all changes together, since a deletion or a setting has no row of its own to show it. */
+export function overallSyncState(outbox: Change[]): SyncState {
+  if (outbox.some(({ failed }) => failed)) return 'failed';
+  return outbox.some(isEdit) ? 'pending' : 'synced';
 }

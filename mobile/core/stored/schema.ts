@@ -7,12 +7,15 @@ import {
 } from '@storm-alert/domain';
 import { z } from 'zod';
 
-/** The subject of a change to the settings or the push token. Any other subject is a place's id. */
+/** The subject of a change to the settings. */
 export const DEVICE = 'device';
+/** The subject of a registration that carries no edit, only the phone's token, clock and zone. */
+export const CHECK_IN = 'check-in';
 
 /** Names what differs from the server. What is sent is the subject as it stands at that moment. */
 const changeSchema = z.object({
-  subject: z.union([z.literal(DEVICE), z.uuid()]),
+  /** One of the two above, or a place's id. */
+  subject: z.union([z.enum([DEVICE, CHECK_IN]), z.uuid()]),
   /** Rises with each edit, so that a reply to an older one does not settle it. */
   revision: z.number(),
   failed: z.boolean(),
@@ -27,35 +30,35 @@ export type PositionReport = z.infer<typeof positionReportSchema>;
 
 /** A new shape gets a new version, and `parseStoredState` must go on opening every earlier one. */
 const storedStateSchema = z.object({
-  version: z.literal(1),
+  version: z.literal(2),
   onboarded: z.boolean(),
   settings: deviceSettingsSchema,
   pushToken: z.string().nullable(),
   places: z.array(savedPlaceSchema),
   outbox: z.array(changeSchema),
-  /** The last position that the server answered for. */
+  /** The last position that the server answered for. Without one, the next fix goes at once. */
   lastReport: positionReportSchema.nullable(),
-  /** When a report was last tried, answered or not. */
-  lastAttemptMs: z.number().nullable(),
+  /** The user has deleted their data, and the server has yet to confirm it. */
+  erasing: z.boolean(),
 });
 export type StoredState = z.infer<typeof storedStateSchema>;
 
-/** The server holds no position that can be counted on, so the next fix goes at once. */
-export const NO_REPORT = { lastReport: null, lastAttemptMs: null };
-
 export function freshState(language: Language): StoredState {
   return {
-    version: 1,
+    version: 2,
     onboarded: false,
     settings: { ...DEFAULT_SETTINGS, language },
     pushToken: null,
     places: [],
     outbox: [],
-    ...NO_REPORT,
+    lastReport: null,
+    erasing: false,
   };
 }
 
 /** Throws on a text that is damaged or that a later release wrote. */
 export function parseStoredState(text: string): StoredState {
-  return storedStateSchema.parse(JSON.parse(text));
+  const stored = JSON.parse(text);
+  const current = stored.version === 1 ? { ...stored, version: 2, erasing: false } : stored;
+  return storedStateSchema.parse(current);
 }

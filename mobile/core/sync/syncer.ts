@@ -1,21 +1,14 @@
 import { MINUTE_MS, placeBodySchema, type DeviceBody } from '@storm-alert/domain';
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { isUnknownDevice, type DeviceApi } from '../api/deviceApi.ts';
 import { Refusal } from '../api/request.ts';
-import { withDeviceQueued, withPlaceId } from '../stored/edits.ts';
-import {
-  enqueue,
-  markAll,
-  refuse,
-  settle,
-  syncStateOf,
-  withDeviceFirst,
-} from '../stored/outbox.ts';
-import { DEVICE, freshState, NO_REPORT, type Change, type StoredState } from '../stored/schema.ts';
+import { withPlaceId } from '../stored/edits.ts';
+import { enqueue, markEdits, refuse, settle, syncStateOf } from '../stored/outbox.ts';
+import { CHECK_IN, DEVICE, type Change, type StoredState } from '../stored/schema.ts';
 import { differingIds } from './differences.ts';
 
-export const RETRY_DELAYS_MS = [5_000, 30_000, 2 * MINUTE_MS];
+export const RETRY_DELAYS_MS = [5_000, 30_000, 2 * MINUTE_MS] as const;
 
 /** Unknown device, timeout and rate limit: the same request may succeed later. */
 const PASSING_STATUSES = [401, 408, 429];
@@ -24,7 +17,9 @@ export interface SyncContext {
   store: StoreApi<StoredState>;
   api: DeviceApi;
   isOnline: () => boolean;
+  now: () => number;
   newId: () => string;
+  discardCredential: () => Promise<void>;
   /** Called as each registration leaves, since the server takes the phone's clock from it. */
   describePhone: () => Pick<DeviceBody, 'platform' | 'timeZone' | 'clientTime'>;
 }
@@ -35,121 +30,117 @@ function isFinal(error: unknown): boolean {
   return error instanceof Refusal && error.status < 500 && !PASSING_STATUSES.includes(error.status);
 }
 
+/** None of its promises rejects. */
 export interface Syncer {
-  /**
-   * Sends the outbox in order, failed changes included, with a fresh set of retries. It resolves
-   * when that first pass is over, and never rejects.
-   */
+  /** One attempt to send all that waits, in order, failed changes included. */
+  flush(): Promise<void>;
+  /** The same, followed by a fresh set of retries. It resolves after the first attempt. */
   sync(): Promise<void>;
-  /** The same, but the retries go on where they were, so that a failure still comes to show. */
-  syncInPassing(): Promise<void>;
-  /** Erases the device on the server, and then the state. If it rejects, the state is whole. */
-  erase(): Promise<void>;
+  /** Call it when the server answers anything: what waits may now get through. */
+  onAnswer(): void;
+  /** What stopped the last attempt, or null. */
+  fault: StoreApi<unknown>;
 }
 
 export function createSyncer(context: SyncContext): Syncer {
-  const { store, api, isOnline, newId, describePhone } = context;
+  const { store, api, isOnline, now, newId, discardCredential, describePhone } = context;
+  const fault = createStore<unknown>(() => null);
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let lastPass = Promise.resolve();
-  let freshPassWaiting = false;
+  let lastAttempt = Promise.resolve();
+  let attemptWaiting = false;
+  let attemptedMs = 0;
 
   function updateOutbox(change: (outbox: Change[]) => Change[]): void {
     store.setState(({ outbox }) => ({ outbox: change(outbox) }));
   }
 
   /** The server may have lost the device, or gone back to a backup. The phone's places are right. */
-  async function compareWithServer(): Promise<void> {
+  async function register(): Promise<void> {
+    const { settings, pushToken } = store.getState();
+    await api.register({ ...settings, pushToken, ...describePhone() });
     const onServer = await api.places();
-    const { places, outbox } = store.getState();
+    const { places, outbox, erasing } = store.getState();
     const lost = differingIds(places, onServer).filter(
       (id) => syncStateOf(outbox, id) === 'synced',
     );
-    if (lost.length === 0) return;
     // Its copy of the position is then no better than its places.
-    store.setState({ outbox: lost.reduce(enqueue, outbox), ...NO_REPORT });
+    if (lost.length > 0 && !erasing)
+      store.setState({ outbox: lost.reduce(enqueue, outbox), lastReport: null });
   }
 
-  async function send(subject: string): Promise<unknown> {
-    if (subject === DEVICE) {
-      const { settings, pushToken } = store.getState();
-      await api.register({ ...settings, pushToken, quietChannel: true, ...describePhone() });
-      return compareWithServer();
-    }
+  function send(subject: string): Promise<unknown> {
+    if (subject === DEVICE || subject === CHECK_IN) return register();
     const place = store.getState().places.find(({ id }) => id === subject);
     return place ? api.putPlace(subject, placeBodySchema.parse(place)) : api.deletePlace(subject);
   }
 
-  /** Resolves to false if it stopped at a change that is worth another try. */
-  async function drain(): Promise<boolean> {
-    let registeredAgain = false;
+  /** Rejects at the first request that is worth another try. */
+  async function drain(): Promise<void> {
+    const refused = new Set<string>();
     const newIds = new Set<string>();
-    while (isOnline()) {
-      const change = store.getState().outbox.find(({ failed }) => !failed);
-      if (!change) break;
+    let registeredAgain = false;
+    for (;;) {
+      if (store.getState().erasing) {
+        await api.deleteDevice();
+        await discardCredential();
+        store.setState({ erasing: false });
+      }
+      const { outbox } = store.getState();
+      const change = outbox.find(({ subject }) => !refused.has(subject));
+      if (!change) return;
       try {
         await send(change.subject);
-        updateOutbox((outbox) => settle(outbox, change));
+        updateOutbox((all) => settle(all, change));
       } catch (error) {
         if (isIdTaken(error) && !newIds.has(change.subject)) {
           const id = newId();
           newIds.add(id);
           store.setState((state) => withPlaceId(state, change.subject, id));
         } else if (isFinal(error)) {
-          updateOutbox((outbox) => refuse(outbox, change));
+          refused.add(change.subject);
+          updateOutbox((all) => refuse(all, change));
         } else if (isUnknownDevice(error) && !registeredAgain) {
           registeredAgain = true;
-          store.setState(({ outbox }) => ({ outbox: withDeviceFirst(outbox), ...NO_REPORT }));
+          store.setState({ lastReport: null });
+          await register();
         } else {
-          return false;
+          throw error;
         }
       }
     }
-    return true;
   }
 
-  async function pass(retriesUsed: number): Promise<void> {
+  function flush(): Promise<void> {
+    attemptedMs = now();
+    if (attemptWaiting) return lastAttempt;
+    attemptWaiting = true;
+    lastAttempt = lastAttempt.then(async () => {
+      attemptWaiting = false;
+      if (isOnline())
+        fault.setState((await drain().catch((error: unknown) => error)) ?? null, true);
+    });
+    return lastAttempt;
+  }
+
+  async function flushAndRetry(retriesUsed: number): Promise<void> {
+    await flush();
     clearTimeout(retryTimer);
-    retryTimer = undefined;
-    if ((await drain()) || !isOnline()) return;
+    if (!fault.getState() || !isOnline()) return;
     const delayMs = RETRY_DELAYS_MS[retriesUsed];
-    if (delayMs === undefined) return updateOutbox((outbox) => markAll(outbox, true));
-    retryTimer = setTimeout(() => (lastPass = lastPass.then(() => pass(retriesUsed + 1))), delayMs);
+    if (delayMs === undefined) updateOutbox((outbox) => markEdits(outbox, true));
+    else retryTimer = setTimeout(() => void flushAndRetry(retriesUsed + 1), delayMs);
   }
 
   function sync(): Promise<void> {
-    if (freshPassWaiting) return lastPass;
-    freshPassWaiting = true;
-    lastPass = lastPass.then(() => {
-      freshPassWaiting = false;
-      updateOutbox((outbox) => markAll(outbox, false));
-      return pass(0);
-    });
-    return lastPass;
+    clearTimeout(retryTimer);
+    updateOutbox((outbox) => markEdits(outbox, false));
+    return flushAndRetry(0);
   }
 
-  function syncInPassing(): Promise<void> {
-    lastPass = lastPass.then(async () => {
-      if (retryTimer !== undefined) return void (await drain());
-      const gaveUp = store.getState().outbox.some(({ failed }) => failed);
-      updateOutbox((outbox) => markAll(outbox, false));
-      return pass(gaveUp ? RETRY_DELAYS_MS.length : 0);
-    });
-    return lastPass;
+  function onAnswer(): void {
+    // A radar run brings dozens of answers, and so may an attempt itself.
+    if (Math.abs(now() - attemptedMs) >= RETRY_DELAYS_MS[0]) void flush();
   }
 
-  // It takes a turn among the passes, so that none can register the device again behind it.
-  function erase(): Promise<void> {
-    const erasing = lastPass.then(async () => {
-      await api.deleteDevice();
-      store.setState(({ settings }) => freshState(settings.language));
-    });
-    lastPass = erasing.catch(() => {
-      // The request may have arrived and its reply not, which would leave the places unwatched.
-      store.setState(withDeviceQueued);
-      return pass(0);
-    });
-    return erasing;
-  }
-
-  return { sync, syncInPassing, erase };
+  return { flush, sync, onAnswer, fault };
 }

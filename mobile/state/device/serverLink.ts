@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { withDeviceQueued } from '../../core/stored/edits.ts';
+import { withCheckIn } from '../../core/stored/edits.ts';
 import { useOnline } from '../platform/connection.ts';
 import { useInForeground } from '../platform/foreground.ts';
 import { readLocationAccess } from '../position/locationAccess.ts';
@@ -26,7 +26,7 @@ export function useServerLink(): void {
 
   useEffect(() => {
     // Registering again gives the server the phone's clock and zone, which night mode needs.
-    if (inForeground && online) commit(withDeviceQueued);
+    if (inForeground && online) void commit(withCheckIn);
   }, [inForeground, online]);
 
   useEffect(() => {

@@ -1,6 +1,6 @@
 import type { DeviceSettings } from '@storm-alert/domain';
 
-import { withDeviceQueued, withSettings } from '../../core/stored/edits.ts';
+import { withSettings } from '../../core/stored/edits.ts';
 import { useStored } from './stored.ts';
 import { commit } from './sync.ts';
 
@@ -9,9 +9,9 @@ export function useSettings(): DeviceSettings {
 }
 
 export function changeSettings(changes: Partial<DeviceSettings>): void {
-  commit((state) => withSettings(state, changes));
+  void commit((state) => withSettings(state, changes));
 }
 
 export function finishOnboarding(): void {
-  commit((state) => withDeviceQueued({ ...state, onboarded: true }));
+  void commit((state) => withSettings({ ...state, onboarded: true }, {}));
 }

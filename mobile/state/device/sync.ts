@@ -3,13 +3,14 @@ import { getCalendars } from 'expo-localization';
 import { Platform } from 'react-native';
 
 import { createDeviceApi } from '../../core/api/deviceApi.ts';
+import { onServerAnswer } from '../../core/api/request.ts';
 import { createPositionReporter } from '../../core/position/reporter.ts';
-import { syncStateOf, type SyncState } from '../../core/stored/outbox.ts';
-import { DEVICE, type StoredState } from '../../core/stored/schema.ts';
+import { overallSyncState, syncStateOf, type SyncState } from '../../core/stored/outbox.ts';
+import type { StoredState } from '../../core/stored/schema.ts';
 import { createSyncer } from '../../core/sync/syncer.ts';
 import { isOnline } from '../platform/connection.ts';
 import { randomUUID } from '../platform/uuid';
-import { credential } from './identity.ts';
+import { credential, discardCredential } from './identity.ts';
 import { useStored } from './stored.ts';
 
 /** Where the system names no zone, the one that the whole coverage shares. */
@@ -17,11 +18,12 @@ const COVERAGE_TIME_ZONE = 'Europe/Rome';
 
 export const deviceApi = createDeviceApi(credential);
 
-const link = { store: useStored, api: deviceApi, isOnline };
+const link = { store: useStored, api: deviceApi, isOnline, now: (): number => Date.now() };
 
 const syncer = createSyncer({
   ...link,
   newId: randomUUID,
+  discardCredential,
   describePhone: () => ({
     platform: Platform.OS as DeviceBody['platform'],
     timeZone: getCalendars()[0].timeZone ?? COVERAGE_TIME_ZONE,
@@ -29,28 +31,20 @@ const syncer = createSyncer({
   }),
 });
 
-export const { sync, erase } = syncer;
+export const { sync, fault: syncFault } = syncer;
+onServerAnswer(syncer.onAnswer);
 
-export const positionReporter = createPositionReporter({
-  ...link,
-  sync: syncer.syncInPassing,
-  now: () => Date.now(),
-});
+export const positionReporter = createPositionReporter({ ...link, flush: syncer.flush });
 
 /** Stores an edit and sends it. */
-export function commit(edit: (state: StoredState) => StoredState): void {
+export function commit(edit: (state: StoredState) => StoredState): Promise<void> {
   useStored.setState(edit);
-  void sync();
+  return sync();
 }
 
-export function useDeviceSyncState(): SyncState {
-  return useStored(({ outbox }) => syncStateOf(outbox, DEVICE));
-}
-
-/** Of all changes together, since a deletion or a setting has no row of its own to show it. */
-export function useOverallSyncState(): SyncState {
-  return useStored(({ outbox }) => {
-    if (outbox.length === 0) return 'synced';
-    return outbox.some(({ failed }) => failed) ? 'failed' : 'pending';
-  });
+/** Of one place or of the settings or, with no subject, of everything. */
+export function useSyncState(subject?: string): SyncState {
+  return useStored(({ outbox }) =>
+    subject ? syncStateOf(outbox, subject) : overallSyncState(outbox),
+  );
 }

@@ -6,7 +6,7 @@ interface WaitingDraft {
   /** Of the place, saved or not. */
   id: string;
   isNew: boolean;
-  draft: PlaceDraft;
+  edits: Partial<PlaceDraft>;
 }
 
 /** An unsaved form that an alert has covered. It outlives its page, which the alert may close. */

@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Point } from '@storm-alert/domain';
+import type { Point } from '@storm-alert/domain';
 import * as Location from 'expo-location';
 import { useEffect } from 'react';
 import { create } from 'zustand';
@@ -6,13 +6,12 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { fixOf, type Fix } from '../../core/position/fix.ts';
 import { useSettings } from '../device/settings.ts';
-import { useStored } from '../device/stored.ts';
 import { positionReporter } from '../device/sync.ts';
-import { useOnline } from '../platform/connection.ts';
 import { useInForeground } from '../platform/foreground.ts';
 import { askWhileUsing, isAllowed, useLocationAccess } from './locationAccess.ts';
 
 const FIX_TIMEOUT_MS = 20_000;
+const OFFER_EVERY_MS = 1000;
 
 const OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.Balanced,
@@ -62,8 +61,6 @@ export function useForegroundPosition(): void {
   const allowed = useLocationAccess(isAllowed);
   const watching = useInForeground() && allowed;
   const { currentPosEnabled } = useSettings();
-  const online = useOnline();
-  const reported = useStored(({ lastReport }) => lastReport !== null);
 
   useEffect(() => {
     if (!watching) return;
@@ -78,15 +75,8 @@ export function useForegroundPosition(): void {
   useEffect(() => {
     if (!watching || !currentPosEnabled) return;
     positionReporter.renew();
-    const unsubscribe = useLatestFix.subscribe(offerLatestFix);
-    // The last fix of a journey may have been throttled, and no other need follow it.
-    const timer = setInterval(offerLatestFix, MINUTE_MS);
-    return () => {
-      unsubscribe();
-      clearInterval(timer);
-    };
+    // A report can fall due with no new fix: a retry, the throttle's end, a reconnection.
+    const timer = setInterval(offerLatestFix, OFFER_EVERY_MS);
+    return () => clearInterval(timer);
   }, [watching, currentPosEnabled]);
-
-  // Each of these can make a report due without a new fix.
-  useEffect(offerLatestFix, [currentPosEnabled, online, reported]);
 }

@@ -1,53 +1,37 @@
 import type { Alert, AlertDetail } from '@storm-alert/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { isUnknownDevice } from '../../core/api/deviceApi.ts';
 import { Refusal } from '../../core/api/request.ts';
 import { deviceApi } from '../device/sync.ts';
-import { queryClient } from '../platform/ServerData.tsx';
-import { refreshRadar } from '../radar/useListing.ts';
-import { hearAlert, useHeardAlerts } from './heardAlerts.ts';
+import { historyQuery } from './heardAlerts.ts';
 
-const HISTORY_KEY = ['alerts'];
+/** No push tells of an alert that night mode holds back, so an open history asks this often. */
+const HISTORY_POLL_MS = 10_000;
 
-/** An alert means that the server has newer radar than the app may hold. */
-export function rememberAlert(alert: Alert): void {
-  hearAlert(alert);
-  if (alert.test) return;
-  refreshRadar();
-  void queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
+export function useAlertHistory(): UseQueryResult<readonly Alert[]> {
+  return useQuery({ ...historyQuery, refetchInterval: HISTORY_POLL_MS });
 }
 
-/** The server answered that it holds no such thing, so asking again is no use. */
-export const isNotKept = (error: unknown): boolean =>
-  error instanceof Refusal && (isUnknownDevice(error) || [400, 404].includes(error.status));
-
-const retry = (failures: number, error: Error): boolean => failures < 2 && !isNotKept(error);
-
-/** Newest first, suppressed alerts included. */
-export function useAlertHistory(): UseQueryResult<Alert[]> {
-  return useQuery({
-    queryKey: HISTORY_KEY,
-    queryFn: () => deviceApi.alerts(),
-    retry,
-    gcTime: Infinity,
-    meta: { keep: true },
+/** Null if the server answers that it holds no such alert. */
+function fetchDetail(id: string): Promise<AlertDetail | null> {
+  return deviceApi.alert(id).catch((error: unknown) => {
+    if (error instanceof Refusal && [400, 401, 404].includes(error.status)) return null;
+    throw error;
   });
 }
 
 /** The best copy at hand of an alert, and the request for its place and cell. */
 export function useAlert(id: string): {
-  alert: Alert | undefined;
-  detail: UseQueryResult<AlertDetail>;
+  alert: Alert | null | undefined;
+  detail: UseQueryResult<AlertDetail | null>;
 } {
-  const pushed = useHeardAlerts((alerts) => alerts.find((alert) => alert.id === id));
   const detail = useQuery({
     queryKey: ['alert', id],
-    queryFn: () => deviceApi.alert(id),
-    retry,
-    // The server keeps no test alert.
-    enabled: !pushed?.test,
+    queryFn: () => fetchDetail(id),
+    retry: 1,
+    // It holds a spot, which must not outlast a deletion.
+    gcTime: 0,
   });
   const listed = useAlertHistory().data?.find((alert) => alert.id === id);
-  return { alert: detail.data ?? listed ?? pushed, detail };
+  return { alert: listed ?? detail.data, detail };
 }

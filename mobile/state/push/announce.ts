@@ -1,4 +1,4 @@
-import type { Alert } from '@storm-alert/domain';
+import type { Alert, Reader } from '@storm-alert/domain';
 import * as Haptics from 'expo-haptics';
 import * as Speech from 'expo-speech';
 
@@ -7,6 +7,10 @@ import { voiceLine } from '../../core/push/voiceLine.ts';
 import { serverNowMs } from '../clock.ts';
 import { useStored } from '../device/stored.ts';
 import { isInForeground } from '../platform/foreground.ts';
+
+export function readerNow(): Reader {
+  return { language: useStored.getState().settings.language, nowMs: serverNowMs() };
+}
 
 /** What the open app adds to the system's own banner, sound and vibration. */
 export function announce(alert: Alert, moment: 'received' | 'opened'): void {

@@ -63,5 +63,8 @@ export const pushChannel: PushChannel = {
     return () => subscription.remove();
   },
 
+  shown: async () =>
+    (await Notifications.getPresentedNotificationsAsync()).flatMap((each) => alertIn(each) ?? []),
+
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 };

@@ -3,49 +3,45 @@ import { pushText, type Alert } from '@storm-alert/domain';
 import { isUnknownDevice } from '../../core/api/deviceApi.ts';
 import { createLocalChannel } from '../../core/push/localChannel.ts';
 import type { PushChannel } from '../../core/push/pushChannel.ts';
-import { withDeviceQueued } from '../../core/stored/edits.ts';
-import { syncStateOf } from '../../core/stored/outbox.ts';
-import { DEVICE } from '../../core/stored/schema.ts';
-import { serverNowMs } from '../clock.ts';
+import { withCheckIn } from '../../core/stored/edits.ts';
 import { useStored } from '../device/stored.ts';
 import { commit, deviceApi } from '../device/sync.ts';
 import { isOnline } from '../platform/connection.ts';
 import { randomUUID } from '../platform/uuid';
+import { readerNow } from './announce.ts';
 
 const WATCH_EVERY_MS = 3000;
 const ANNOUNCED_KEY = 'storm-alert.announced';
 
 const local = createLocalChannel(`browser-${randomUUID()}`);
 
-function notify(alert: Alert): void {
+/** One notification for a frame's alerts, as a push would be. The first of them leads. */
+function notify(alerts: Alert[]): void {
+  const leading = alerts[0]!;
+  local.receive(leading);
   if (globalThis.Notification?.permission !== 'granted') return;
-  const { title, body } = pushText([alert], {
-    language: useStored.getState().settings.language,
-    nowMs: serverNowMs(),
-  });
-  const silent = alert.quiet || alert.delivery === 'silent' || alert.delivery === 'vibrate';
-  // A target's quiet alerts replace each other, and never the one that sounded.
-  const tag = alert.quiet ? `quiet-${alert.placeId ?? 'position'}` : alert.id;
-  new Notification(title, { body, silent, tag }).onclick = () => local.open(alert);
+  const { title, body } = pushText(alerts, readerNow());
+  const silent = leading.quiet || leading.delivery === 'silent' || leading.delivery === 'vibrate';
+  // Quiet notifications replace each other, and never one that sounded.
+  const tag = leading.quiet ? 'quiet' : leading.id;
+  new Notification(title, { body, silent, tag }).onclick = () => local.open(leading);
 }
 
 async function announceNewAlerts(): Promise<void> {
-  if (!isOnline() || syncStateOf(useStored.getState().outbox, DEVICE) !== 'synced') return;
+  if (!isOnline() || useStored.getState().erasing) return;
   const sent = (await deviceApi.alerts()).filter(
     ({ state, outcome }) => state === 'sent' && outcome !== 'withdrawn' && outcome !== 'too_late',
   );
   const announced = localStorage.getItem(ANNOUNCED_KEY)?.split(' ') ?? [];
   localStorage.setItem(ANNOUNCED_KEY, sent.map(({ id }) => id).join(' '));
-  const unheard = sent.filter(({ id }) => !announced.includes(id)).reverse();
-  // Each replaces the one before on screen, so the one that the server made audible comes last.
-  unheard.sort((a, b) => Number(a.delivery !== 'silent') - Number(b.delivery !== 'silent'));
-  unheard.forEach(local.receive);
-  unheard.forEach(notify);
+  const unheard = sent.filter(({ id }) => !announced.includes(id));
+  for (const frame of new Set(unheard.map(({ frameTime }) => frameTime).reverse()))
+    notify(unheard.filter(({ frameTime }) => frameTime === frame));
 }
 
 function watch(): void {
   announceNewAlerts().catch((error: unknown) => {
-    if (isUnknownDevice(error)) commit(withDeviceQueued);
+    if (isUnknownDevice(error)) void commit(withCheckIn);
     else console.warn('New alerts could not be announced', error);
   });
 }

@@ -1,14 +1,49 @@
 import type { Alert } from '@storm-alert/domain';
-import { create } from 'zustand';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-const KEPT = 200;
+import { erasedIfGone, withAlert } from '../../core/outlook/history.ts';
+import { useStored } from '../device/stored.ts';
+import { deviceApi } from '../device/sync.ts';
+import { queryClient } from '../platform/ServerData.tsx';
 
-/** The alerts that have reached the running app, oldest first. Offline they are all there is to show. */
-export const useHeardAlerts = create<readonly Alert[]>(() => []);
+const NONE: readonly Alert[] = [];
+
+/** The server may not yet have heard of what the user has deleted. */
+function withoutDeleted(alerts: readonly Alert[]): readonly Alert[] {
+  const state = useStored.getState();
+  return state.onboarded && !state.erasing ? alerts.map((each) => erasedIfGone(each, state)) : NONE;
+}
+
+/** The server's list and the pushes that have come since, newest first. It is kept on the phone. */
+export const historyQuery = queryOptions({
+  queryKey: ['alerts'],
+  queryFn: async () => withoutDeleted(await deviceApi.alerts()),
+  retry: 1,
+  gcTime: Infinity,
+  meta: { keep: true },
+});
+const { queryKey } = historyQuery;
+
+export function useHeardAlerts(): readonly Alert[] {
+  return useQuery({ ...historyQuery, enabled: false }).data ?? NONE;
+}
 
 export function hearAlert(alert: Alert): void {
-  useHeardAlerts.setState(
-    (heard) => [...heard.filter(({ id }) => id !== alert.id), alert].slice(-KEPT),
-    true,
-  );
+  queryClient.setQueryData(queryKey, (history = NONE) => withoutDeleted(withAlert(history, alert)));
+  // A push carries only the leading alert of its frame.
+  void queryClient.invalidateQueries({ queryKey });
+}
+
+function eraseDeleted(): void {
+  queryClient.setQueryData(queryKey, (history) => history && withoutDeleted(history));
+}
+
+/** Fetches the history at launch, on resume and on reconnection, and erases what the user deletes. */
+export function useKeptHistory(): void {
+  useQuery({ ...historyQuery, notifyOnChangeProps: [] });
+  useEffect(() => {
+    eraseDeleted();
+    return useStored.subscribe(eraseDeleted);
+  }, []);
 }

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { withDeviceQueued } from '../../core/stored/edits.ts';
+import { withCheckIn } from '../../core/stored/edits.ts';
 import { useStored } from '../device/stored.ts';
 import { commit } from '../device/sync.ts';
 import { pushChannel } from './channel';
@@ -9,7 +9,7 @@ const useTokenRefused = create<boolean>(() => false);
 
 export function adoptToken(pushToken: string): void {
   if (pushToken === useStored.getState().pushToken) return;
-  commit((state) => withDeviceQueued({ ...state, pushToken }));
+  void commit((state) => withCheckIn({ ...state, pushToken }));
 }
 
 /** A failure keeps the token already held, which most likely still works. */

@@ -2,12 +2,12 @@ import { ANDROID_QUIET_CHANNEL } from '@storm-alert/domain';
 import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
 import '../../state/push/channel';
 import { alertWith } from '../support/device.ts';
-import { installed, launch, onDisk, PATIENT, pressOnce, recordWrites } from './launch.ts';
+import { installed, launch, onDisk, PATIENT, pressOnce, serve } from './launch.ts';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
@@ -34,7 +34,7 @@ beforeAll(() => {
 });
 beforeEach(() => {
   jest.clearAllMocks();
-  writes = recordWrites();
+  writes = serve().writes;
   apiLevel = 30;
   permit(answer('undetermined'));
 });
@@ -96,17 +96,22 @@ test('onboarding discloses it too, and the back button lets the user change thei
   expect(Location.requestBackgroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
-test('from Android 12 the user hears once of hibernation, with the way to its setting', async () => {
+test('from Android 12, onboarding tells of hibernation and opens its setting', async () => {
   apiLevel = 31;
-  await launch(installed(), '/places', /not opened for a few months/);
-  fireEvent.press(screen.getByText('Open settings'));
+  await launch(null, '/', 'Step 1 of 3');
+  await pressOnce('Continue');
+  await pressOnce('Continue');
+  await screen.findByText(/not opened for a few months/);
+  await pressOnce('Open settings');
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  expect(screen.getByText('Alerts where you are')).toBeTruthy();
+});
 
-  screen.unmount();
-  renderRouter('./app', { initialUrl: '/settings' });
-  await screen.findByText('Keep alerts on all year', {}, PATIENT);
-  await act(async () => {});
-  expect(screen.queryByTestId('confirm')).toBeNull();
+test('Settings keeps the way to that setting', async () => {
+  apiLevel = 31;
+  await launch(installed(), '/settings', 'Keep alerts on all year');
+  fireEvent.press(screen.getByText('Keep alerts on all year'));
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
 
 test('Android 11 does not hibernate, and says nothing of it', async () => {

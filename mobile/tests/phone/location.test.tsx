@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import * as TaskManager from 'expo-task-manager';
+import { AppState } from 'react-native';
 
 import '../../state/position/positionTask';
 import {
@@ -8,9 +9,10 @@ import {
   installed,
   launch,
   onDisk,
+  pass,
   PATIENT,
   pressOnce,
-  recordWrites,
+  serve,
 } from './launch.ts';
 
 const [TASK, runTask] = TaskManager.defineTask.mock.calls[0];
@@ -30,7 +32,7 @@ function permit(foreground, background) {
 let writes;
 beforeEach(() => {
   jest.clearAllMocks();
-  writes = recordWrites();
+  writes = serve().writes;
 });
 
 test('the task reports with no screen, and its throttle outlives the process', async () => {
@@ -84,6 +86,37 @@ test('with "while using" there is no task, and the row warns of it', async () =>
     /follow your last known position/,
   );
   expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+});
+
+test('a resume reports the position again, once the throttle allows', async () => {
+  const changeTo = (state) =>
+    act(async () => {
+      AppState.currentState = state;
+      for (const [type, notify] of AppState.addEventListener.mock.calls)
+        if (type === 'change') notify(state);
+    });
+  const fix = () =>
+    act(async () =>
+      Location.watchPositionAsync.mock.calls.at(-1)[1]({
+        coords: { latitude: 45, longitude: 7.7 },
+        timestamp: Date.now(),
+      }),
+    );
+  const reports = () => writes.filter(({ route }) => route === 'POST /position');
+  permit('granted', 'denied');
+  await launch(installed({ currentPosEnabled: true }), '/places', /last known position/);
+  await fix();
+  await pass(1000);
+  jest.setSystemTime(Date.now() + 6 * 60_000);
+  await fix();
+  await pass(1000);
+  expect([reports().length, screen.queryByText('Position unknown')]).toEqual([1, null]);
+
+  await changeTo('background');
+  await changeTo('active');
+  await fix();
+  await pass(1000);
+  expect(reports()).toHaveLength(2);
 });
 
 test('a permission taken away turns the toggle off on the server too', async () => {

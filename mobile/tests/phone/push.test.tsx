@@ -1,13 +1,13 @@
 import { ANDROID_CHANNEL, HOUR_MS, MINUTE_MS } from '@storm-alert/domain';
 import { notificationAsync } from 'expo-haptics';
 import * as Notifications from 'expo-notifications';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { speak } from 'expo-speech';
 import { Platform } from 'react-native';
 
 import { pushChannel } from '../../state/push/channel';
-import { alertWith } from '../support/device.ts';
-import { installed, launch, PATIENT, recordWrites } from './launch.ts';
+import { alertWith, placeNamed } from '../support/device.ts';
+import { carrying, emit, installed, launch, PATIENT, receive, serve, tap } from './launch.ts';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -15,17 +15,12 @@ jest.mock('expo-haptics', () => ({
 }));
 
 const { handleNotification } = Notifications.setNotificationHandler.mock.calls[0][0];
-const carrying = (data) => ({ request: { content: { data } } });
-const emit = (listen, event) => act(async () => listen.mock.calls.at(-1)[0](event));
-const receive = (data) => emit(Notifications.addNotificationReceivedListener, carrying(data));
-const tap = (data) =>
-  emit(Notifications.addNotificationResponseReceivedListener, { notification: carrying(data) });
 const start = (settings) => launch(installed(settings), '/places', '10 km');
 
 let writes, android;
 beforeEach(() => {
   jest.clearAllMocks();
-  writes = recordWrites();
+  writes = serve().writes;
 });
 afterEach(() => android?.restore());
 
@@ -90,13 +85,21 @@ test.each([
   await start({ language, deliveryMode: 'voice' });
   const contactAt = new Date(Date.now() + 17 * MINUTE_MS).toISOString();
   await receive(alertWith({ delivery: 'voice', etaMinutes: 30, contactAt }));
-  expect(speak.mock.calls).toEqual([[line, { language: voice }]]);
+  expect(speak.mock.calls).toEqual([
+    [expect.stringMatching(`^${line}, .*10.km`), { language: voice }],
+  ]);
 });
 
 test('a tap on a closed app opens the alert once, even with no server', async () => {
-  const alert = alertWith({ delivery: 'voice' });
+  const home = placeNamed('Home');
+  const alert = alertWith({ delivery: 'voice', placeId: home.id });
+  serve().answer(/./, 'lost');
   Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification: carrying(alert) });
-  await launch(installed({ deliveryMode: 'voice' }), '/', /^Within 10 km in about \d+ min/);
+  await launch(
+    { ...installed({ deliveryMode: 'voice' }), places: [home] },
+    '/',
+    'When the alert was issued',
+  );
   await tap(alert);
   expect(screen).toHavePathname(`/alert/${alert.id}`);
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
@@ -124,7 +127,7 @@ test('a quiet alert is neither spoken nor buzzed', async () => {
 test('a test alert is spoken and shown as a test, and never as a storm', async () => {
   await start({ deliveryMode: 'voice' });
   await tap(alertWith({ delivery: 'voice', test: true }));
-  await screen.findByText('Test alert', {}, PATIENT);
+  await screen.findByText(/^Test alert/, {}, PATIENT);
   expect(speak.mock.calls).toEqual([[expect.stringMatching(/^Test alert\./), expect.anything()]]);
   expect(screen.queryByText(/Strong/)).toBeNull();
 });

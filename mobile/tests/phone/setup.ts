@@ -58,6 +58,7 @@ jest.mock('expo-notifications', () => {
     addNotificationResponseReceivedListener: jest.fn(listen),
     getLastNotificationResponse: jest.fn(() => null),
     clearLastNotificationResponse: jest.fn(),
+    getPresentedNotificationsAsync: jest.fn(async () => []),
     dismissAllNotificationsAsync: jest.fn(async () => {}),
   };
 });
@@ -67,3 +68,9 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+
+// Mapbox's own stand-in lacks these two events, and would warn of them at every render.
+Object.assign(jest.requireActual('react-native').NativeModules.RNMBXModule.EventTypes, {
+  MapLoadingError: 'MapLoadingError',
+  CameraChanged: 'CameraChanged',
+});

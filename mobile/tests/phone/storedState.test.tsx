@@ -4,18 +4,20 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { credential } from '../../state/device/identity.ts';
 import { openStoredState, STATE_KEY, useStored } from '../../state/device/stored.ts';
 import firstRelease from '../fixtures/storedState.v1.json';
-import { coldStorage, installed, launch, onDisk, PATIENT, recordWrites } from './launch.ts';
+import { coldStorage, installed, launch, onDisk, PATIENT, serve } from './launch.ts';
 
 let writes;
 beforeEach(() => {
-  writes = recordWrites();
+  writes = serve().writes;
   jest.spyOn(console, 'warn').mockImplementation(() => {});
 });
 
-test('what the first release stored opens whole', async () => {
+test('what releases 0.1 and 0.2 stored opens whole', async () => {
   await coldStorage(firstRelease);
   expect(await openStoredState()).toBe(true);
-  expect(useStored.getState()).toEqual(firstRelease);
+  // The time of the last attempt at a report is no longer kept.
+  const converted = { ...firstRelease, version: 2, erasing: false, lastAttemptMs: undefined };
+  expect(useStored.getState()).toEqual(converted);
 });
 
 test('the places that it stored are shown, and its waiting changes are sent in order', async () => {
@@ -31,7 +33,7 @@ test('the places that it stored are shown, and its waiting changes are sent in o
 
 test.each([
   ['cut short', JSON.stringify(firstRelease).slice(0, 300)],
-  ['from a later release', JSON.stringify({ ...firstRelease, version: 2 })],
+  ['from a later release', JSON.stringify({ ...firstRelease, version: 3 })],
 ])('a state %s is left as it is, and kept aside if the user starts again', async (_, text) => {
   useStored.setState(installed());
   const owner = await credential();

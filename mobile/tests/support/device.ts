@@ -94,26 +94,22 @@ export function fakeServer() {
 export function startApp(server, state = { ...freshState('en'), onboarded: true }) {
   const store = createStore(() => state);
   const network = { online: true };
-  const link = { store, api: server.api, isOnline: () => network.online };
+  const link = { store, api: server.api, isOnline: () => network.online, now: () => Date.now() };
   const describePhone = () => ({
     platform: 'ios',
     timeZone: 'Europe/Rome',
     clientTime: new Date().toISOString(),
   });
-  const { sync, syncInPassing, erase } = createSyncer({
-    ...link,
-    describePhone,
-    newId: randomUUID,
-  });
+  const discardCredential = async () => void server.log?.push('new identity');
+  const syncer = createSyncer({ ...link, describePhone, discardCredential, newId: randomUUID });
   return {
     store,
     network,
-    sync,
-    erase,
-    reporter: createPositionReporter({ ...link, sync: syncInPassing, now: () => Date.now() }),
+    ...syncer,
+    reporter: createPositionReporter({ ...link, flush: syncer.flush }),
     commit(edit, ...args) {
       store.setState((current) => edit(current, ...args));
-      return sync();
+      return syncer.sync();
     },
     restart: () => startApp(server, parseStoredState(JSON.stringify(store.getState()))),
   };

@@ -10,10 +10,9 @@ interface Props extends PropsWithChildren {
   icon?: IconName | ReactElement;
   label: string;
   hint?: string;
-  value?: string;
 }
 
-function RowContent({ icon, label, hint, value, children }: Props): ReactElement {
+function RowContent({ icon, label, hint, children }: Props): ReactElement {
   return (
     <>
       {typeof icon === 'string' ? <Icon name={icon} size={20} tone="secondary" /> : icon}
@@ -21,11 +20,6 @@ function RowContent({ icon, label, hint, value, children }: Props): ReactElement
         <AppText kind="row">{label}</AppText>
         {hint && <AppText kind="caption">{hint}</AppText>}
       </View>
-      {value && (
-        <AppText kind="label" tone="secondary" style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {children}
     </>
   );
@@ -50,13 +44,12 @@ export function ButtonRow({
   icon,
   label,
   hint,
-  value,
   children,
   ...touch
 }: Props & TouchProps): ReactElement {
   return (
     <TouchTarget {...touch} style={styles.row}>
-      <RowContent {...{ icon, label, hint, value }}>
+      <RowContent {...{ icon, label, hint }}>
         {children ?? <Icon name="chevron-forward" size={18} tone="secondary" />}
       </RowContent>
     </TouchTarget>
@@ -81,5 +74,4 @@ const styles = StyleSheet.create({
     gap: gap.md,
   },
   words: { flex: 1, paddingVertical: gap.md, gap: 2 },
-  value: { maxWidth: '60%', textAlign: 'right' },
 });

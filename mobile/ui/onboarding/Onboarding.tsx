@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 
 import { changeSettings, finishOnboarding } from '../../state/device/settings.ts';
+import { canHibernate, openSystemSettings } from '../../state/platform/systemSettings.ts';
 import { enableCurrentPosition } from '../../state/position/currentPosition.ts';
 import { askAlways } from '../../state/position/locationAccess.ts';
 import { askForNotifications } from '../../state/push/access.ts';
@@ -14,9 +15,10 @@ import { Intro } from '../kit/Intro.tsx';
 import { Page } from '../kit/Page.tsx';
 import { PillButton } from '../kit/PillButton.tsx';
 import { LanguageChoice } from '../settings/LanguageChoice.tsx';
-import { usePrivacyPage } from '../settings/usePrivacyPage.ts';
+import { openPrivacyPage } from '../settings/privacyPage.ts';
+import { ErasureNotice } from '../shell/Warnings.tsx';
 
-type Stage = 'language' | 'notifications' | 'whileUsing' | 'always';
+type Stage = 'language' | 'notifications' | 'hibernation' | 'whileUsing' | 'always';
 type Next = Stage | 'done';
 
 interface StageRules {
@@ -41,7 +43,14 @@ const STAGES: Record<Stage, StageRules> = {
     icon: 'notifications-outline',
     previous: 'language',
     next: 'whileUsing',
-    ask: () => askForNotifications().then(() => undefined),
+    ask: () => askForNotifications().then(() => (canHibernate() ? 'hibernation' : undefined)),
+  },
+  hibernation: {
+    step: 2,
+    icon: 'bed-outline',
+    previous: 'notifications',
+    next: 'whileUsing',
+    ask: async () => void openSystemSettings?.(),
   },
   whileUsing: {
     step: LOCATION_STEP,
@@ -61,7 +70,6 @@ const STAGES: Record<Stage, StageRules> = {
 
 export function Onboarding(): ReactElement {
   const { t } = useTranslation();
-  const openPrivacyPage = usePrivacyPage();
   const [stage, setStage] = useState<Stage>('language');
   const justTapped = useRef(false);
   const { step, icon, previous, next, ask } = STAGES[stage];
@@ -128,13 +136,14 @@ export function Onboarding(): ReactElement {
       )}
       <PillButton
         testID="onboarding-next"
-        label={t('onboarding.next')}
+        label={t(stage === 'hibernation' ? 'common.openSettings' : 'onboarding.next')}
         onPress={() => onSingleTap(accept)}
       />
     </>
   );
   return (
     <Page header={header} footer={footer}>
+      <ErasureNotice />
       <Intro
         icon={icon}
         title={t(`onboarding.${stage}.title`)}

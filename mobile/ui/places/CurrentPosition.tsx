@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { reportStatus } from '../../core/position/reportStatus.ts';
+import { DEVICE } from '../../core/stored/schema.ts';
 import { usePhoneNow } from '../../state/clock.ts';
 import { changeSettings, useSettings } from '../../state/device/settings.ts';
 import { useStored } from '../../state/device/stored.ts';
-import { useDeviceSyncState } from '../../state/device/sync.ts';
+import { useSyncState } from '../../state/device/sync.ts';
 import { openSystemSettings } from '../../state/platform/systemSettings.ts';
 import {
   enableCurrentPosition,
@@ -85,7 +86,7 @@ export function CurrentPosition(): ReactElement {
   const access = useLocationAccess();
   // With the toggle on, an askable permission is one that has lapsed.
   const denied = access === 'denied' || (access === 'askable' && !on);
-  const syncState = useDeviceSyncState();
+  const syncState = useSyncState(DEVICE);
   const viaSettings = useSettingsWayOut();
   const [disclosing, setDisclosing] = useState(false);
 
@@ -128,7 +129,7 @@ export function CurrentPosition(): ReactElement {
             onChange={(km) => changeSettings({ currentPosRadiusKm: km })}
           />
         )}
-        {(on || syncState !== 'synced') && <SyncMark state={syncState} />}
+        {(on || syncState !== 'synced') && <SyncMark subject={DEVICE} />}
         {disclosing && (
           <Confirm
             kind="quiet"

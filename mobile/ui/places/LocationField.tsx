@@ -24,19 +24,19 @@ export function LocationField({ point, radiusKm, error, search, onPick }: Props)
   const place = useMemo(() => point && { ...point, radiusKm }, [point, radiusKm]);
   // A long press on the Map can bring a point from anywhere.
   const fault = point && !isInCoverage(point) ? 'outside' : error;
+  const coverage = (
+    <AppText kind="caption">{t('form.covered', { area: t('settings.coverage.body') })}</AppText>
+  );
   return (
     <Card label={t('form.location')}>
       <CardBody>
         <TownSearch {...search} />
+        {search.query !== '' && coverage}
         <MapFrame>
           <PlaceMap testID="place-map" place={place} onPick={onPick} />
         </MapFrame>
         {fault && <FieldError>{t(`form.pointError.${fault}`)}</FieldError>}
-        {fault === 'outside' && (
-          <AppText kind="caption">
-            {t('form.covered', { area: t('settings.coverage.body') })}
-          </AppText>
-        )}
+        {fault === 'outside' && coverage}
         {!fault && point && <Whereabouts {...point} />}
         {!fault && !point && <AppText kind="caption">{t('form.pickHint')}</AppText>}
       </CardBody>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { MAX_PLACE_NAME_LENGTH, type Place, type Point } from '@storm-alert/domain';
+import { MAX_PLACE_NAME_LENGTH, type Point } from '@storm-alert/domain';
 import type { Town } from '@storm-alert/domain/towns';
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
@@ -9,11 +9,14 @@ import type { ScrollView } from 'react-native';
 
 import {
   draftOf,
+  editsOf,
   newDraft,
   placeFormSchema,
   relocated,
+  type PlaceDraft,
   type PointError,
 } from '../../core/places/placeForm.ts';
+import type { SavedPlace } from '../../core/stored/schema.ts';
 import { useLanguage } from '../../state/device/language.ts';
 import { savePlace } from '../../state/device/places.ts';
 import { setWaitingDraft, useWaitingDraft } from '../../state/device/waitingDraft.ts';
@@ -31,7 +34,7 @@ import { RadiusPicker } from './RadiusPicker.tsx';
 interface Props {
   /** Fixed for the form's life, so that a double tap on Save makes one place. */
   id: string;
-  editing?: Place;
+  editing?: SavedPlace;
   start: Point | null;
 }
 
@@ -41,7 +44,8 @@ export function PlaceForm({ id, editing, start }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const scroll = useRef<ScrollView>(null);
-  const [defaultValues] = useState(() => (editing ? draftOf(editing) : newDraft(start)));
+  const unedited = (): PlaceDraft => (editing ? draftOf(editing) : newDraft(start, language));
+  const [defaultValues] = useState(unedited);
   const form = useForm({
     resolver: zodResolver(placeFormSchema),
     defaultValues,
@@ -65,11 +69,12 @@ export function PlaceForm({ id, editing, start }: Props): ReactElement {
   const takeUp = useEffectEvent(() => {
     const { waiting } = useWaitingDraft.getState();
     if (waiting?.id !== id) return;
-    form.reset(waiting.draft, { keepDefaultValues: true });
+    form.reset({ ...defaultValues, ...waiting.edits }, { keepDefaultValues: true });
     setWaitingDraft(null);
   });
   const setAside = useEffectEvent(() => {
-    if (unsaved) setWaitingDraft({ id, isNew: !editing, draft: getValues() });
+    if (unsaved)
+      setWaitingDraft({ id, isNew: !editing, edits: editsOf(defaultValues, getValues()) });
   });
   useEffect(() => (inFront ? takeUp() : setAside()), [inFront]);
 
@@ -88,13 +93,13 @@ export function PlaceForm({ id, editing, start }: Props): ReactElement {
 
   function save(): void {
     void handleSubmit(
-      (draft) =>
-        savePlace(id, {
-          ...draft.point!,
-          name: draft.name,
-          radiusKm: draft.radiusKm,
-          alertsOn: draft.alertsOn,
-        }),
+      (draft) => {
+        const { name, point, radiusKm, alertsOn } = {
+          ...unedited(),
+          ...editsOf(defaultValues, draft),
+        };
+        savePlace(id, { name, ...point!, radiusKm, alertsOn });
+      },
       (invalid) => {
         if (invalid.point || invalid.search) scroll.current?.scrollTo({ y: 0 });
         else form.setFocus('name');
@@ -134,6 +139,7 @@ export function PlaceForm({ id, editing, start }: Props): ReactElement {
             value={name.value}
             onChangeText={name.onChange}
             error={Boolean(errors.name)}
+            selectTextOnFocus={name.value === getValues('filledName')}
             returnKeyType="done"
           />
         </CardBody>

@@ -13,7 +13,7 @@ import { PillButton } from '../kit/PillButton.tsx';
 import { DeliveryWarnings, EditWarnings } from '../shell/Warnings.tsx';
 import { CurrentPosition } from './CurrentPosition.tsx';
 import { PlaceRow } from './PlaceRow.tsx';
-import { UnsentMark } from './SyncMark.tsx';
+import { SyncMark } from './SyncMark.tsx';
 import { WaitingForm } from './WaitingForm.tsx';
 
 const openForm = (): void => router.navigate('/place');
@@ -33,14 +33,14 @@ export function PlaceList(): ReactElement {
     </>
   );
   return (
-    <TabPage title={t('tabs.places')} mark={<UnsentMark />} actions={actions}>
+    <TabPage title={t('tabs.places')} mark={<SyncMark />} actions={actions}>
       <DeliveryWarnings />
       <EditWarnings />
       <WaitingForm />
       <CurrentPosition />
       <Card label={t('places.saved')}>
         {places.map((place) => (
-          <PlaceRow key={place.id} {...place} />
+          <PlaceRow key={place.id} place={place} />
         ))}
         {places.length === 0 && (
           <CardBody>

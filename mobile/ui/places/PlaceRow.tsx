@@ -1,11 +1,11 @@
-import type { Place } from '@storm-alert/domain';
 import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { SavedPlace } from '../../core/stored/schema.ts';
 import { deletePlace, savePlace } from '../../state/device/places.ts';
-import { sync } from '../../state/device/sync.ts';
+import { sync, useSyncState } from '../../state/device/sync.ts';
 import { corner, gap, themedStyles } from '../../theme/index.ts';
 import { AppText } from '../kit/AppText.tsx';
 import { Confirm } from '../kit/Confirm.tsx';
@@ -15,9 +15,9 @@ import { SyncMark } from './SyncMark.tsx';
 import { ThreatStatus } from './ThreatStatus.tsx';
 import { Whereabouts } from './Whereabouts.tsx';
 
-/** Takes the place's fields one by one, so that a change to another row leaves this one alone. */
-export const PlaceRow = memo(function PlaceRow(place: Place): ReactElement {
-  const { id, name, lat, lon, radiusKm, alertsOn, syncState } = place;
+export const PlaceRow = memo(function PlaceRow({ place }: { place: SavedPlace }): ReactElement {
+  const { id, name, lat, lon, radiusKm, alertsOn } = place;
+  const syncState = useSyncState(id);
   const { t } = useTranslation();
   const styles = useStyles();
   const [deleting, setDeleting] = useState(false);
@@ -42,7 +42,7 @@ export const PlaceRow = memo(function PlaceRow(place: Place): ReactElement {
           <AppText kind="label" tone="accentText" style={styles.chip}>
             {t('common.km', { km: radiusKm })}
           </AppText>
-          <SyncMark state={syncState} />
+          <SyncMark subject={id} />
           {!alertsOn && <AppText kind="caption">{t('places.alertsOff')}</AppText>}
         </View>
         {syncState === 'failed' && (

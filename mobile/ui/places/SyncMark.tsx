@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { SyncState } from '../../core/stored/outbox.ts';
-import { useOverallSyncState } from '../../state/device/sync.ts';
+import { useSyncState } from '../../state/device/sync.ts';
+import { useServerDown } from '../../state/device/useServerDown.ts';
 import { gap } from '../../theme/index.ts';
 import { AppText } from '../kit/AppText.tsx';
 import { Icon } from '../kit/Icon.tsx';
@@ -14,23 +14,22 @@ const ICONS = {
   failed: 'alert-circle',
 } as const;
 
-export function SyncMark({ state, testID }: { state: SyncState; testID?: string }): ReactElement {
+/** With no subject it is for a page's header, and shows any change that is not yet sent. */
+export function SyncMark({ subject }: { subject?: string }): ReactElement | null {
   const { t } = useTranslation();
+  const state = useSyncState(subject);
+  const serverDown = useServerDown();
+  // "Synced" reads as "watched", which is not known of a server that does not answer.
+  if (state === 'synced' && (!subject || serverDown)) return null;
   const tone = state === 'failed' ? 'danger' : 'secondary';
   return (
-    <View testID={testID} style={styles.mark}>
+    <View testID={subject ? undefined : 'unsent'} style={styles.mark}>
       <Icon name={ICONS[state]} size={15} tone={tone} />
       <AppText kind="caption" tone={tone}>
         {t(`sync.${state}`)}
       </AppText>
     </View>
   );
-}
-
-/** For a page's header, where it stays in view and moves nothing: any change not yet sent. */
-export function UnsentMark(): ReactElement | null {
-  const state = useOverallSyncState();
-  return state === 'synced' ? null : <SyncMark testID="unsent" state={state} />;
 }
 
 const styles = StyleSheet.create({

@@ -77,9 +77,6 @@ export function TownSearch(props: TownSearchProps): ReactElement {
           ))}
         </View>
       )}
-      {(noneFound || unchosen) && (
-        <AppText kind="caption">{t('form.covered', { area: t('settings.coverage.body') })}</AppText>
-      )}
     </>
   );
 }

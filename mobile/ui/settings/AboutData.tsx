@@ -7,7 +7,7 @@ import { Card } from '../kit/Card.tsx';
 import { Notice } from '../kit/Notice.tsx';
 import { StackPage } from '../kit/Page.tsx';
 import { LinkRow, Row } from '../kit/Row.tsx';
-import { usePrivacyPage } from './usePrivacyPage.ts';
+import { openPrivacyPage } from './privacyPage.ts';
 
 const LIMITS = [
   ['lightning', 'flash-outline'],
@@ -22,7 +22,6 @@ const GEOGRAPHY_CREDITS =
 export function AboutData(): ReactElement {
   const { t } = useTranslation('app', { keyPrefix: 'about' });
   const { t: tApp } = useTranslation();
-  const openPrivacyPage = usePrivacyPage();
   const { credits, mode } = useRadar();
   return (
     <StackPage title={t('title')}>

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { canHibernate } from '../../state/platform/hibernation.ts';
-import { openSystemSettings } from '../../state/platform/systemSettings.ts';
+import { canHibernate, openSystemSettings } from '../../state/platform/systemSettings.ts';
 import {
   askWhileUsing,
   useLocationAccess,
@@ -59,8 +58,8 @@ export function Permissions(): ReactElement {
       {canHibernate() && (
         <ButtonRow
           icon="bed-outline"
-          label={t('hibernation.title')}
-          hint={t('hibernation.body')}
+          label={t('onboarding.hibernation.title')}
+          hint={t('onboarding.hibernation.body')}
           onPress={openSystemSettings}
         />
       )}

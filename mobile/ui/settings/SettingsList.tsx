@@ -9,7 +9,7 @@ import { Choices } from '../kit/Choices.tsx';
 import { LevelBadge } from '../kit/LevelBadge.tsx';
 import { TabPage } from '../kit/Page.tsx';
 import { Row, ButtonRow } from '../kit/Row.tsx';
-import { UnsentMark } from '../places/SyncMark.tsx';
+import { SyncMark } from '../places/SyncMark.tsx';
 import { EditWarnings } from '../shell/Warnings.tsx';
 import { LanguageChoice } from './LanguageChoice.tsx';
 import { NightMode } from './NightMode.tsx';
@@ -28,7 +28,7 @@ export function SettingsList(): ReactElement {
   const { t } = useTranslation();
   const settings = useSettings();
   return (
-    <TabPage title={t('tabs.settings')} mark={<UnsentMark />}>
+    <TabPage title={t('tabs.settings')} mark={<SyncMark />}>
       <EditWarnings />
       <Choices
         label={t('delivery.title')}

@@ -1,10 +1,11 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { SERVER_URL } from '../../core/api/request.ts';
-import { useStorageStatus, writeStoredState } from '../../state/device/stored.ts';
-import { sync, useOverallSyncState } from '../../state/device/sync.ts';
+import { useStorageStatus, useStored, writeStoredState } from '../../state/device/stored.ts';
+import { sync, useSyncState } from '../../state/device/sync.ts';
+import { useServerDown } from '../../state/device/useServerDown.ts';
 import { useOnline } from '../../state/platform/connection.ts';
 import { openSystemSettings } from '../../state/platform/systemSettings.ts';
 import { askForNotifications, useNotificationAccess } from '../../state/push/access.ts';
@@ -46,28 +47,18 @@ export function DeliveryWarnings(): ReactElement {
   );
 }
 
-/** Most changes are sent sooner, and a notice for each would make the page jump. */
-const SLOW_SYNC_MS = 2000;
-
-function useHasLasted(condition: boolean, forMs: number): boolean {
-  const [lasted, setLasted] = useState(false);
-  useEffect(() => {
-    if (!condition) return;
-    const timer = setTimeout(() => setLasted(true), forMs);
-    return () => {
-      clearTimeout(timer);
-      setLasted(false);
-    };
-  }, [condition, forMs]);
-  return condition && lasted;
+export function ErasureNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const erasing = useStored((state) => state.erasing);
+  return erasing ? <Notice quiet icon="time-outline" message={t('data.erase.waiting')} /> : null;
 }
 
 /** What keeps an edit from taking effect. */
 export function EditWarnings(): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const syncState = useOverallSyncState();
-  const slow = useHasLasted(syncState === 'pending', SLOW_SYNC_MS);
+  const serverDown = useServerDown();
+  const syncState = useSyncState();
   const writeFailed = useStorageStatus((status) => status.lastWriteFailed);
   const label = t('common.retry');
   return (
@@ -76,10 +67,15 @@ export function EditWarnings(): ReactElement {
         <Notice message={t('warnings.writeFailed')} action={{ label, onPress: writeStoredState }} />
       )}
       {!online && <Notice quiet icon="cloud-offline-outline" message={t('warnings.offline')} />}
-      {online && slow && <Notice quiet icon="time-outline" message={t('warnings.syncSlow')} />}
-      {online && syncState === 'failed' && (
-        <Notice message={t('warnings.syncFailed')} action={{ label, onPress: sync }} />
+      {online && (serverDown || syncState === 'failed') && (
+        <Notice
+          icon="cloud-offline-outline"
+          message={t(serverDown ? 'warnings.serverDown' : 'sync.failed')}
+          hint={t(syncState === 'synced' ? 'warnings.alertsAtRisk' : 'warnings.unsent')}
+          action={syncState === 'failed' ? { label, onPress: sync } : undefined}
+        />
       )}
+      <ErasureNotice />
     </>
   );
 }

@@ -23,6 +23,10 @@ export const en = {
       inBrowser:
         'Allow notifications, and you will hear when a strong thunderstorm is heading for one of your places, for as long as this page is open.',
     },
+    hibernation: {
+      title: 'Keep alerts on all year',
+      body: 'Android stops the alerts of an app that is not opened for a few months. In the app’s settings, turn off “Pause app activity if unused” or “Manage app if unused”.',
+    },
     whileUsing: {
       title: 'Alerts where you are',
       body: 'Allow location while using the app to get alerts for your current position. It is sent to our server, which erases it after two hours, or when you turn Current position off.',
@@ -60,8 +64,9 @@ export const en = {
     enable: 'Enable',
     noToken: 'This phone could not register for notifications, so no alert can reach it.',
     offline: 'You are offline. Changes are kept here and take effect once you reconnect.',
-    syncSlow: 'Waiting for the server. Until it answers, alerts do not follow your latest changes.',
-    syncFailed: 'Some changes have not reached the server, so alerts do not follow them yet.',
+    serverDown: 'Server not reachable',
+    alertsAtRisk: 'Until it answers, alerts may not arrive.',
+    unsent: 'Some changes have not reached the server, so alerts do not follow them yet.',
     writeFailed: 'Your latest changes could not be saved on this phone. Free some space.',
     noServer: 'This build has no server address. Set EXPO_PUBLIC_SERVER_URL and build it again.',
   },
@@ -88,7 +93,8 @@ export const en = {
     location: 'Location',
     search: 'Search for a town',
     clearSearch: 'Clear the search',
-    noTown: 'No town of that name in our list. Tap the map instead.',
+    noTown:
+      'Not in our list of towns inside the radar coverage. If it lies inside, tap it on the map.',
     unchosen: 'Choose a town from the list, or clear the search.',
     covered: 'Radar coverage: {{area}}',
     pickHint: 'Search, or tap the map',
@@ -189,12 +195,9 @@ export const en = {
     dead_token:
       'Not sent: the notification service no longer knows this phone. Restart the app and try again.',
     no_token: 'Not sent: this phone is not registered for notifications.',
-    limited: 'Not sent: too many tests. Try again in ten minutes.',
+    limited: 'Not sent: too many attempts. Try again in ten minutes.',
+    serverFault: 'The server has a fault, so real alerts may not arrive either.',
     unreached: 'The server did not confirm the test. Check your connection and try again.',
-  },
-  hibernation: {
-    title: 'Keep alerts on all year',
-    body: 'Android stops the alerts of an app that is not opened for a few months. In the app’s settings, turn off “Pause app activity if unused” or “Manage app if unused”.',
   },
   data: {
     title: 'Your data',
@@ -211,8 +214,8 @@ export const en = {
       body: 'Your places, position, settings and alerts will be erased, and you will get no more alerts. This cannot be undone.',
       confirm: 'Delete all',
       done: 'Your data has been deleted.',
-      failed:
-        'The server did not confirm, so your data may still be kept. Check your connection and try again.',
+      waiting:
+        'Your data is gone from this phone. The server has not yet confirmed that it has erased it: keep the app, which will go on asking.',
     },
   },
   storage: {
@@ -235,15 +238,10 @@ export const en = {
     all: 'All alerts',
     none: 'No alerts yet. They will be listed here, with those that night mode holds back.',
     expired: 'This alert has expired',
-    arrival: 'Arrival',
-    distance: 'Distance',
-    overhead: 'Overhead',
-    issued: 'Issued',
     asIssued: 'When the alert was issued',
     open: 'Open',
     liveMap: 'See the radar now',
     missing: 'The server no longer has this alert.',
-    unreachable: 'The server cannot be reached.',
     noMap: 'The map of this alert could not be loaded.',
     oldHistory: 'The server cannot be reached, so newer alerts may be missing.',
     expiredMark: 'Expired',

@@ -25,6 +25,10 @@ export const fr: typeof en = {
       inBrowser:
         'Autorisez les notifications pour savoir quand un orage fort se dirige vers l’un de vos lieux, tant que cette page reste ouverte.',
     },
+    hibernation: {
+      title: 'Des alertes toute l’année',
+      body: 'Android coupe les alertes d’une app qui n’est pas ouverte pendant quelques mois. Dans les réglages de l’app, désactivez l’option qui la met en pause ou la gère si elle est inutilisée.',
+    },
     whileUsing: {
       title: 'Des alertes là où vous êtes',
       body: 'Autorisez la localisation quand l’app est active pour être alerté là où vous êtes. Votre position est envoyée à notre serveur, qui l’efface après deux heures, ou quand vous désactivez Position actuelle.',
@@ -64,9 +68,9 @@ export const fr: typeof en = {
       'Ce téléphone n’a pas pu s’inscrire aux notifications\u00A0: aucune alerte ne peut lui parvenir.',
     offline:
       'Vous êtes hors ligne. Vos modifications sont gardées ici et prendront effet à la reconnexion.',
-    syncSlow:
-      'En attente du serveur. D’ici sa réponse, les alertes ne tiennent pas compte de vos dernières modifications.',
-    syncFailed:
+    serverDown: 'Serveur injoignable',
+    alertsAtRisk: 'Tant qu’il ne répond pas, les alertes peuvent ne pas arriver.',
+    unsent:
       'Des modifications ne sont pas parvenues au serveur\u00A0: les alertes n’en tiennent pas encore compte.',
     writeFailed:
       'Vos dernières modifications n’ont pas pu être enregistrées sur ce téléphone. Libérez de l’espace.',
@@ -97,7 +101,8 @@ export const fr: typeof en = {
     location: 'Emplacement',
     search: 'Rechercher une commune',
     clearSearch: 'Effacer la recherche',
-    noTown: 'Aucune commune de ce nom dans notre liste. Touchez plutôt la carte.',
+    noTown:
+      'Absent de notre liste des communes couvertes par le radar. Si ce lieu est dans la zone, touchez-le sur la carte.',
     unchosen: 'Choisissez une commune dans la liste, ou effacez la recherche.',
     covered: 'Couverture radar\u00A0: {{area}}',
     pickHint: 'Recherchez, ou touchez la carte',
@@ -200,12 +205,9 @@ export const fr: typeof en = {
     dead_token:
       'Non envoyée\u00A0: le service de notifications ne connaît plus ce téléphone. Relancez l’app et réessayez.',
     no_token: 'Non envoyée\u00A0: ce téléphone n’est pas inscrit aux notifications.',
-    limited: 'Non envoyée\u00A0: trop de tests. Réessayez dans dix minutes.',
+    limited: 'Non envoyée\u00A0: trop de tentatives. Réessayez dans dix minutes.',
+    serverFault: 'Le serveur est en panne\u00A0: les vraies alertes peuvent aussi manquer.',
     unreached: 'Le serveur n’a pas confirmé le test. Vérifiez votre connexion et réessayez.',
-  },
-  hibernation: {
-    title: 'Des alertes toute l’année',
-    body: 'Android coupe les alertes d’une app qui n’est pas ouverte pendant quelques mois. Dans les réglages de l’app, désactivez l’option qui la met en pause ou la gère si elle est inutilisée.',
   },
   data: {
     title: 'Vos données',
@@ -222,8 +224,8 @@ export const fr: typeof en = {
       body: 'Vos lieux, votre position, vos réglages et vos alertes seront effacés, et vous ne recevrez plus d’alerte. C’est définitif.',
       confirm: 'Tout supprimer',
       done: 'Vos données ont été supprimées.',
-      failed:
-        'Le serveur n’a pas confirmé\u00A0: vos données sont peut-être encore conservées. Vérifiez votre connexion et réessayez.',
+      waiting:
+        'Vos données ne sont plus sur ce téléphone. Le serveur n’a pas encore confirmé leur effacement\u00A0: gardez l’app, qui le redemandera.',
     },
   },
   storage: {
@@ -246,15 +248,10 @@ export const fr: typeof en = {
     all: 'Toutes les alertes',
     none: 'Aucune alerte pour l’instant. Elles apparaîtront ici, avec celles que le mode nuit retient.',
     expired: 'Cette alerte a expiré',
-    arrival: 'Arrivée',
-    distance: 'Distance',
-    overhead: 'Sur le lieu',
-    issued: 'Émise',
     asIssued: 'Au moment de l’alerte',
     open: 'Ouvrir',
     liveMap: 'Voir le radar actuel',
     missing: 'Le serveur n’a plus cette alerte.',
-    unreachable: 'Le serveur est injoignable.',
     noMap: 'La carte de cette alerte n’a pas pu être chargée.',
     oldHistory: 'Le serveur est injoignable\u00A0: des alertes récentes peuvent manquer.',
     expiredMark: 'Expirée',

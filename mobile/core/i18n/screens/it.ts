@@ -25,6 +25,10 @@ export const it: typeof en = {
       inBrowser:
         'Consenti le notifiche e saprai quando un temporale forte si dirige verso uno dei tuoi luoghi, finché questa pagina resta aperta.',
     },
+    hibernation: {
+      title: 'Avvisi attivi tutto l’anno',
+      body: 'Android blocca gli avvisi di un’app che non viene aperta per qualche mese. Nelle impostazioni dell’app, disattiva l’opzione che la sospende o la gestisce se inutilizzata.',
+    },
     whileUsing: {
       title: 'Avvisi dove ti trovi',
       body: 'Consenti la posizione mentre usi l’app per ricevere avvisi dove ti trovi. Viene inviata al nostro server, che la cancella dopo due ore o quando disattivi Posizione attuale.',
@@ -64,10 +68,9 @@ export const it: typeof en = {
       'Il telefono non è riuscito a registrarsi per le notifiche: nessun avviso può raggiungerlo.',
     offline:
       'Sei offline. Le modifiche restano qui e avranno effetto al ritorno della connessione.',
-    syncSlow:
-      'In attesa del server. Finché non risponde, gli avvisi non tengono conto delle ultime modifiche.',
-    syncFailed:
-      'Alcune modifiche non sono arrivate al server: gli avvisi non ne tengono ancora conto.',
+    serverDown: 'Server non raggiungibile',
+    alertsAtRisk: 'Finché non risponde, gli avvisi potrebbero non arrivare.',
+    unsent: 'Alcune modifiche non sono arrivate al server: gli avvisi non ne tengono ancora conto.',
     writeFailed:
       'Le ultime modifiche non sono state salvate sul telefono. Libera un po’ di spazio.',
     noServer:
@@ -96,7 +99,8 @@ export const it: typeof en = {
     location: 'Posizione',
     search: 'Cerca un comune',
     clearSearch: 'Cancella la ricerca',
-    noTown: 'Nessun comune con questo nome nel nostro elenco. Tocca la mappa.',
+    noTown:
+      'Non è nel nostro elenco dei comuni coperti dal radar. Se è nella zona coperta, toccalo sulla mappa.',
     unchosen: 'Scegli un comune dall’elenco, oppure cancella la ricerca.',
     covered: 'Copertura radar: {{area}}',
     pickHint: 'Cerca, oppure tocca la mappa',
@@ -199,12 +203,9 @@ export const it: typeof en = {
     dead_token:
       'Non inviato: il servizio di notifiche non riconosce più questo telefono. Riavvia l’app e riprova.',
     no_token: 'Non inviato: questo telefono non è registrato per le notifiche.',
-    limited: 'Non inviato: troppe prove. Riprova tra dieci minuti.',
+    limited: 'Non inviato: troppi tentativi. Riprova tra dieci minuti.',
+    serverFault: 'Il server ha un guasto: anche gli avvisi veri potrebbero non arrivare.',
     unreached: 'Il server non ha confermato la prova. Controlla la connessione e riprova.',
-  },
-  hibernation: {
-    title: 'Avvisi attivi tutto l’anno',
-    body: 'Android blocca gli avvisi di un’app che non viene aperta per qualche mese. Nelle impostazioni dell’app, disattiva l’opzione che la sospende o la gestisce se inutilizzata.',
   },
   data: {
     title: 'I tuoi dati',
@@ -221,8 +222,8 @@ export const it: typeof en = {
       body: 'Luoghi, posizione, impostazioni e avvisi saranno cancellati e non riceverai più avvisi. L’operazione non si può annullare.',
       confirm: 'Elimina tutto',
       done: 'I tuoi dati sono stati eliminati.',
-      failed:
-        'Il server non ha confermato, quindi i tuoi dati potrebbero esserci ancora. Controlla la connessione e riprova.',
+      waiting:
+        'I tuoi dati non sono più sul telefono. Il server non ha ancora confermato di averli cancellati: non disinstallare l’app, che continuerà a chiederlo.',
     },
   },
   storage: {
@@ -245,15 +246,10 @@ export const it: typeof en = {
     all: 'Tutti gli avvisi',
     none: 'Ancora nessun avviso. Compariranno qui, insieme a quelli trattenuti dalla modalità notte.',
     expired: 'Questo avviso è scaduto',
-    arrival: 'Arrivo',
-    distance: 'Distanza',
-    overhead: 'Sul luogo',
-    issued: 'Emesso',
     asIssued: 'Al momento dell’avviso',
     open: 'Apri',
     liveMap: 'Guarda il radar adesso',
     missing: 'Il server non ha più questo avviso.',
-    unreachable: 'Il server non è raggiungibile.',
     noMap: 'Non è stato possibile caricare la mappa di questo avviso.',
     oldHistory: 'Il server non è raggiungibile: potrebbero mancare gli avvisi più recenti.',
     expiredMark: 'Scaduto',
