@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { finishOnboarding, openApp } from './support/app.ts';
+import { expectSoundControls, overhangOf, SMALL_PHONE } from './support/layout.ts';
 import { onScreen, waitForPictures } from './support/map.ts';
 import {
   addPlace,
@@ -19,15 +20,36 @@ import { installApp, serveWeather, stormNear } from './support/weather.ts';
 const ROME = { lat: 41.9028, lon: 12.4964 };
 
 test('acceptance 1: a French phone gets onboarding in French, and then no places', async () => {
-  const page = await openApp((await serveWeather()).url, { locale: 'fr-FR' });
-  await page.getByText('Avant que l’orage arrive').waitFor();
+  const page = await openApp((await serveWeather()).url, { locale: 'fr-FR', ...SMALL_PHONE });
+  await expectSoundControls(page, 'Avant que l’orage arrive');
   expect(await page.getByRole('radio', { name: 'Français' }).isChecked()).toBe(true);
 
   await finishOnboarding(page);
   await openTab(page, 'Lieux');
-  await page.getByText('Aucun lieu pour l’instant – ajoutez-en un').waitFor();
-  expect(await button(page, 'Ajouter un lieu').last().isVisible()).toBe(true);
+  await expectSoundControls(page, 'Aucun lieu pour l’instant – ajoutez-en un');
   expect(await page.getByTestId('place-row').count()).toBe(0);
+
+  // Only a browser lays the screens out, so the longest language and name are checked here too.
+  const longName = 'W'.repeat(40);
+  await button(page, 'Ajouter un lieu').last().click();
+  await button(page, 'Retour').press('Tab');
+  await page.keyboard.type('torino');
+  await expectSoundControls(page, 'Turin (TO)');
+  await page.keyboard.press('Tab');
+  expect(await page.locator(':focus').getAttribute('aria-label')).toBe('Effacer la recherche');
+  await button(page, 'Turin (TO)').click();
+  await page.getByRole('textbox', { name: 'Nom' }).fill(longName);
+  await button(page, 'Enregistrer').click();
+  await expectSoundControls(page, 'Synchronisé');
+  expect(await overhangOf(rowOf(page, longName))).toBeLessThan(0);
+  await button(page, `Supprimer ${longName}`).click();
+  expect(await overhangOf(page.getByTestId('confirm-surface'))).toBeLessThan(0);
+  await button(page, 'Annuler').click();
+  await openTab(page, 'Réglages');
+  await page.getByRole('switch', { name: 'Mode nuit' }).click();
+  await expectSoundControls(page, 'Début');
+  await page.getByRole('button', { name: 'À propos des données' }).click();
+  await expectSoundControls(page, 'Le radar, pas la foudre');
 });
 
 test('acceptance 2: a place picked in Turin shows its radius, alerts on, and synced', async () => {
@@ -59,7 +81,7 @@ test('acceptance 3: a point in Rome is refused', async () => {
 test('acceptance 10: offline, the kept radar shows and a new place waits to sync', async () => {
   const { page, url, publish } = await installApp();
   await publish(stormNear(TURIN, 60));
-  await page.reload();
+  await page.goto(url);
   await waitForPictures(page, 14);
   const online = await onScreen(page);
   await page.waitForFunction(() => Object.values(localStorage).some((v) => v.includes('T14:05')));
@@ -90,14 +112,12 @@ test('acceptance 10: offline, the kept radar shows and a new place waits to sync
 
 test('acceptance 11: with location denied, the toggle is disabled and explained', async () => {
   const denied = await installApp({ permissions: [] });
-  await openTab(denied.page, 'Places');
   await denied.page.getByText('Location access is off, so alerts cannot follow you.').waitFor();
   const toggle = (page) => page.getByRole('switch', { name: 'Current position' });
   expect(await toggle(denied.page).isDisabled()).toBe(true);
 
   const geolocation = { latitude: TURIN.lat, longitude: TURIN.lon };
-  const allowed = await openApp(denied.url, { permissions: ['geolocation'], geolocation });
-  await finishOnboarding(allowed);
-  await openTab(allowed, 'Places');
-  expect(await toggle(allowed).isDisabled()).toBe(false);
+  const allowed = await installApp({ permissions: ['geolocation'], geolocation });
+  await toggle(allowed.page).click();
+  await expect.poll(async () => (await storedState(allowed.page)).lastReport).toMatchObject(TURIN);
 });

@@ -40,14 +40,19 @@ export async function loggedAlerts(page: Page) {
   return (await (await fetch(new URL('/alerts', page.url()), { headers })).json()).alerts;
 }
 
-/** Records the title of each notification that the app raises, and returns their reader. */
+/** Records the title and first line of each notification that the app raises, and returns their reader. */
 export async function watchNotifications(page: Page) {
   const texts: string[] = [];
   await page.exposeFunction('recordNotification', (text) => void texts.push(text));
   await page.addInitScript(`window.Notification = class {
     static permission = 'granted';
     static requestPermission = async () => 'granted';
-    constructor(title) { recordNotification(title); }
+    constructor(title, { body }) {
+      window.lastNotification = this;
+      recordNotification(title + ' · ' + body.split('\\n')[0]);
+    }
   }`);
   return () => [...texts];
 }
+
+export const tapNotification = (page: Page) => page.evaluate('lastNotification.onclick()');

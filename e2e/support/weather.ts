@@ -1,7 +1,7 @@
-import { finishOnboarding, newPhone } from './app.ts';
+import { newPhone } from './app.ts';
 import { serveStorm } from './mapSession.ts';
-import { watchNotifications } from './phoneUser.ts';
-
+import { allSent, watchNotifications } from './phoneUser.ts';
+import { seedInstall } from './seed.ts';
 import { offsetByKm } from '@storm-alert/domain';
 
 const PEAK_DBZ = { 3: 50, 4: 60 };
@@ -20,13 +20,18 @@ export async function serveWeather() {
   return { url, publish: (...storms) => publish(storms) };
 }
 
-/** A fresh install that has been through onboarding, with a server of its own. */
-export async function installApp({ before = async (_page) => {}, ...options } = {}) {
-  const server = await serveWeather();
-  const page = await newPhone(options);
+/** An install that is past onboarding, open at `path`, with its places synced to a server of its own. */
+export async function installApp({
+  places = [],
+  path = '/places',
+  before = async (_page) => {},
+  ...options
+} = {}) {
+  const [server, page] = await Promise.all([serveWeather(), newPhone(options)]);
   const notifications = await watchNotifications(page);
+  await seedInstall(page, { places });
   await before(page);
-  await page.goto(server.url);
-  await finishOnboarding(page);
+  await Promise.all([page.waitForResponse('**/devices'), page.goto(server.url + path)]);
+  await allSent(page);
   return { page, notifications, ...server };
 }
