@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
 import { hasRealRadar, REAL_RADAR } from '../server/tests/support/realRadar.ts';
-import { finishOnboarding, openApp } from './support/app.ts';
 import {
   dragSlider,
   drawnIn,
@@ -11,6 +10,7 @@ import {
   resume,
   setView,
   waitForPictures,
+  watchColours,
 } from './support/map.ts';
 import {
   at,
@@ -18,11 +18,13 @@ import {
   openMap,
   serve,
   serveStorm,
+  sharedStorm,
+  SMALL,
   stormAt,
   textOf,
 } from './support/mapSession.ts';
 
-import { haversineKm } from '@storm-alert/domain';
+import { haversineKm, offsetByKm } from '@storm-alert/domain';
 
 const label = (page) => expectText(page, 'time-label');
 
@@ -35,9 +37,8 @@ function centreOf({ geometry }) {
 }
 
 it('acceptance 8: the slider at +30 shows that forecast frame and its cells', async () => {
-  const page = await openApp((await serveStorm()).url);
-  await finishOnboarding(page);
-  await waitForPictures(page, 25);
+  const page = await openMap(await sharedStorm(), SMALL);
+  await waitForPictures(page);
   await label(page).toBe('0 min');
 
   await dragSlider(page, 30);
@@ -59,8 +60,9 @@ it.skipIf(!hasRealRadar)(
   async () => {
     const page = await openMap(
       await serve(['--feed', `${REAL_RADAR}/events/mch-20160711`, '--until', '2016-07-11T21:20Z']),
+      SMALL,
     );
-    await waitForPictures(page, 20);
+    await waitForPictures(page);
     const core = { lat: 45.48, lon: 7.82 };
     const storm = (await onScreen(page)).cells.find(
       (cell) => cell.properties.level >= 3 && haversineKm(centreOf(cell), core) < 8,
@@ -74,8 +76,8 @@ it.skipIf(!hasRealRadar)(
 );
 
 it('follows the finger, shows a gap, and steps over it from the keyboard', async () => {
-  const page = await openMap(await serveStorm({ gaps: [-15] }));
-  await waitForPictures(page, 24);
+  const page = await openMap(await serveStorm({ frames: 5, gaps: [-15] }), SMALL);
+  await waitForPictures(page);
   expect([
     await page.getByTestId('observed-span').count(),
     await page.getByTestId('stop-forecast').count(),
@@ -94,52 +96,27 @@ it('follows the finger, shows a gap, and steps over it from the keyboard', async
 });
 
 describe('the loop', () => {
-  it('is never blank, and neither it nor a pan or a zoom mounts or fetches anything', async () => {
+  it('is never blank, across its end too, and neither it nor a pan or a zoom fetches anything', async () => {
     const standing = () => [{ ...stormAt(0), radiusKm: 8, peakDbz: 50 }];
-    const page = await openMap(await serveStorm({ storms: standing }), {
-      viewport: { width: 360, height: 640 },
-    });
-    await waitForPictures(page, 25);
+    const page = await openMap(await serveStorm({ frames: 3, storms: standing }), SMALL);
+    await waitForPictures(page);
     const fetched = page.radarRequests().length;
     await setView(page, stormAt(0), 12);
+    const colours = await watchColours(page, offsetByKm(stormAt(0), -1, 1));
 
-    const map = await drawnMap(page);
-    await map.evaluate((drawn) => {
-      const seen = (window.seen = { colours: [], labels: new Set(), layers: new Set() });
-      drawn.on('render', () => {
-        const gl = drawn.getCanvas().getContext('webgl2');
-        const pixel = new Uint8Array(4);
-        gl.readPixels(
-          gl.drawingBufferWidth / 4,
-          gl.drawingBufferHeight / 2,
-          1,
-          1,
-          gl.RGBA,
-          gl.UNSIGNED_BYTE,
-          pixel,
-        );
-        seen.colours.push(pixel[1]);
-        seen.labels.add(document.querySelector('[data-testid="time-label"]').textContent);
-        seen.layers.add(drawn.getLayersOrder().join());
-      });
-    });
+    await dragSlider(page, 50);
     await page.getByTestId('play').click();
-    await page.waitForFunction(
-      () => window.seen.labels.has('−60 min') && window.seen.labels.has('−5 min'),
-    );
-    const seen = await page.evaluate(() => ({
-      greenest: Math.max(...window.seen.colours),
-      layerLists: window.seen.layers.size,
-    }));
-    // Under the cell's fill, the radar's red has a green of about 65 and bare land about 190.
-    expect(seen.greenest).toBeLessThan(110);
-    expect(seen.layerLists).toBe(1);
+    await page.getByTestId('time-kind').getByText('Observed').waitFor();
+    await drawnMap(page);
+    // A storm's red has a green of under 110, and bare land about 190.
+    expect((await colours()).filter(({ green }) => green > 110)).toEqual([]);
+    expect(new Set((await colours()).map(({ green }) => green)).size).toBeGreaterThan(2);
     expect(page.radarRequests()).toHaveLength(fetched);
   });
 
   it('stops on a touch, on leaving the tab and in the background', async () => {
-    const page = await openMap(await serveStorm());
-    await waitForPictures(page, 25);
+    const page = await openMap(await sharedStorm(), SMALL);
+    await waitForPictures(page);
     const interruptions = [
       () => dragSlider(page, 10),
       () => resume(page),
@@ -157,44 +134,42 @@ describe('the loop', () => {
   });
 });
 
-it('takes new data on resume, keeps its instant, fetches only what is new, and keeps the layers in order', async () => {
-  const server = await serveStorm();
-  const page = await openMap(server, { places: [{ name: 'Home', ...stormAt(45) }] });
-  await waitForPictures(page, 25);
+it('redraws where it was after the browser takes its graphics context away and gives it back', async () => {
+  const page = await openMap(await sharedStorm(), SMALL);
+  await waitForPictures(page);
+  await setView(page, stormAt(30), 9);
+  const context = await (
+    await drawnMap(page)
+  ).evaluateHandle(async (map) => {
+    const control = map.getCanvas().getContext('webgl2').getExtension('WEBGL_lose_context');
+    control.loseContext();
+    await map.once('webglcontextlost');
+    return control;
+  });
   await dragSlider(page, 30);
-  const fetched = page.radarRequests().length;
+  await label(page).toBe('+30 min');
+  await context.evaluate((control) => control.restoreContext());
 
-  await server.publish();
-  await resume(page);
-  await label(page).toBe('+25 min');
-  expect([await textOf(page, 'time-clock'), await textOf(page, 'updated')]).toEqual([
-    '16:30',
-    'Updated 16:05',
-  ]);
+  await expect.poll(async () => (await onScreen(page)).cellsMs).toEqual([at(30)]);
+  const colours = await watchColours(page, offsetByKm(stormAt(30), 0, 1.5));
+  const [{ red, green }] = await colours();
+  expect(red - green).toBeGreaterThan(60);
+});
 
-  await waitForPictures(page, 25);
-  // Rain and contours for 13 frames, and the cells of one.
-  expect(page.radarRequests().length - fetched).toBeLessThanOrEqual(27);
-  const order = await (await drawnMap(page)).evaluate((map) => map.getLayersOrder());
-  const kinds = order
-    .map((id) => /^(radar|cells|borders|town-names|track-line|pins)/.exec(id)?.[1])
-    .filter(Boolean);
-  expect(kinds.filter((kind, index) => kind !== kinds[index - 1])).toEqual([
-    'radar',
-    'cells',
-    'track-line',
-    'borders',
-    'town-names',
-    'pins',
-  ]);
+it('says that a lone frame’s forecast does not know the movement', async () => {
+  const page = await openMap(await serveStorm({ frames: 1 }), SMALL);
+  await waitForPictures(page);
+  await dragSlider(page, 30);
+  await expectText(page, 'time-kind').toMatch(/^movement not yet known$/i);
 });
 
 it('with no replies, turns amber and forgets a pin left for 10 minutes, and drops the forecast after 30', async () => {
-  const page = await openMap(await serveStorm({ frames: 4 }), {
+  const page = await openMap(await sharedStorm(), {
+    ...SMALL,
     places: [{ name: 'Home', ...stormAt(45) }],
     before: (fresh) => fresh.clock.install(),
   });
-  await waitForPictures(page, 16);
+  await waitForPictures(page);
   const amber = () =>
     page
       .getByTestId('status')

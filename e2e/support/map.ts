@@ -49,14 +49,29 @@ export async function dragSlider(page: Page, minutes: number) {
   await page.mouse.up();
 }
 
-/** Waits until the Map holds this many radar pictures. */
-export async function waitForPictures(page: Page, count: number) {
-  await page.waitForFunction(
-    ([map, wanted]) =>
-      map.getLayersOrder().filter((id) => id.startsWith('radar-')).length === wanted,
-    [await drawnMap(page), count] as const,
-  );
+/** Waits until every stop of the slider has loaded, and the map has drawn the shown one. */
+export async function waitForPictures(page: Page) {
+  await page.getByTestId('observed-span').first().waitFor({ state: 'attached' });
+  await page.getByTestId('stop-waiting').first().waitFor({ state: 'detached' });
   await drawnMap(page);
+}
+
+/** From now on notes the colour of a spot at every render. Returns the function that gives them. */
+export async function watchColours(page: Page, point: Point) {
+  const colours = await (
+    await drawnMap(page)
+  ).evaluateHandle((map, at) => {
+    const seen = [];
+    map.on('render', () => {
+      const [gl, { x, y }] = [map.getCanvas().getContext('webgl2'), map.project(at)];
+      const pixel = new Uint8Array(4);
+      gl.readPixels(x, gl.drawingBufferHeight - y, 1, 1, gl.RGBA, gl.UNSIGNED_BYTE, pixel);
+      seen.push({ red: pixel[0], green: pixel[1], blue: pixel[2] });
+    });
+    map.redraw();
+    return seen;
+  }, point);
+  return () => colours.jsonValue();
 }
 
 /** The instants of the radar pictures and the cells that can be seen, and those cells' outlines. */

@@ -1,4 +1,4 @@
-import { expect, onTestFinished } from 'vitest';
+import { afterAll, expect, onTestFinished } from 'vitest';
 
 import { writeStormFrame } from '../../server/tests/support/radarFiles.ts';
 import { scratchFolder } from '../../server/tests/support/scratch.ts';
@@ -18,9 +18,11 @@ export const stormAt = (minutes) => offsetByKm(ASTI, -36 + (SPEED_KMH * minutes)
 
 export const at = (minutes) => LATEST_MS + minutes * MINUTE_MS;
 
-export async function serve(args) {
+export const SMALL = { viewport: { width: 360, height: 640 } };
+
+export async function serve(args, atEnd = onTestFinished) {
   const server = await startServerProcess(args);
-  onTestFinished(() => server.stop());
+  atEnd(() => server.stop());
   return server;
 }
 
@@ -29,13 +31,14 @@ export async function serveStorm({
   gaps = [],
   frames = 13,
   storms = (minutes) => [{ ...stormAt(minutes), radiusKm: 6, peakDbz: 52 }],
+  atEnd,
 } = {}) {
   const folder = scratchFolder();
   const write = (minutes, sky = storms(minutes)) =>
     writeStormFrame(folder, LATEST_MS + minutes * MINUTE_MS, sky);
   for (let minutes = 5 - 5 * frames; minutes <= 0; minutes += 5)
     if (!gaps.includes(minutes)) await write(minutes);
-  const server = await serve(['--feed', folder]);
+  const server = await serve(['--feed', folder], atEnd);
 
   let latestMinutes = 0;
   async function publish(sky, afterMinutes = 5) {
@@ -46,6 +49,12 @@ export async function serveStorm({
   }
   return { ...server, publish };
 }
+
+let shared, stopShared;
+afterAll(() => stopShared?.());
+
+/** `serveStorm()`'s hour, from one server for all of a file's tests that publish nothing. */
+export const sharedStorm = () => (shared ??= serveStorm({ atEnd: (stop) => (stopShared = stop) }));
 
 /** The Map of an install that is past onboarding. `before` may set up routes or a clock. */
 export async function openMap(
@@ -59,7 +68,7 @@ export async function openMap(
   await before(page);
   await page.goto(server.url);
   return Object.assign(page, {
-    radarRequests: () => requests.filter((url) => /^\/(tiles|radar|cells)/.test(url)),
+    radarRequests: () => requests.filter((url) => /^\/(radar|cells)/.test(url)),
   });
 }
 

@@ -22,7 +22,7 @@ function mapWith(order) {
   };
 }
 
-it('keeps radar under cells, tracks, names and pins, and holds 25 frames, after 30 refreshes and toggles', () => {
+it('keeps radar under cells, tracks, names and pins, and holds three frames, after 30 refreshes and toggles', () => {
   const map = mapWith(['land', 'borders', 'town-names']);
   let [timeline, drawn] = [timelineOf(loadedRun()), []];
   for (let round = 1; round <= 30; round++) {
@@ -30,7 +30,6 @@ it('keeps radar under cells, tracks, names and pins, and holds 25 frames, after 
     for (const event of [
       { type: 'clock', nowMs: at(5 * round + (round % 7 === 0 ? 40 : 0)) },
       { type: 'loaded', run },
-      { type: 'adopt' },
     ]) {
       timeline = after(timeline, event);
       const scene = mapScene({
@@ -54,5 +53,5 @@ it('keeps radar under cells, tracks, names and pins, and holds 25 frames, after 
     'town-names',
     'pins',
   ]);
-  expect([...map.sources].filter((id) => id.startsWith('radar-'))).toHaveLength(25);
+  expect([...map.sources].filter((id) => id.startsWith('radar-'))).toHaveLength(3);
 });

@@ -8,10 +8,8 @@ import { after, at, listingAt, loadedRun, timelineOf } from './support/runs.ts';
 
 const seek = (minutes) => ({ type: 'seek', minutes });
 const step = (by) => ({ type: 'step', by });
-const refresh = (latest) => [{ type: 'loaded', run: loadedRun(latest) }, { type: 'adopt' }];
-const [play, tick, grab, release, adopt] = ['play', 'tick', 'grab', 'release', 'adopt'].map(
-  (type) => ({ type }),
-);
+const refresh = (latest) => [{ type: 'loaded', run: loadedRun(latest) }];
+const [play, tick, grab, release] = ['play', 'tick', 'grab', 'release'].map((type) => ({ type }));
 const offset = (timeline) => minutesOf(timeline.run, shownFrame(timeline).timeMs);
 const start = timelineOf(loadedRun());
 
@@ -103,7 +101,7 @@ describe('a drag', () => {
   it('holds a refresh back until it ends', () => {
     const held = after(start, grab, seek(30), later(10), seek(35), later(20), ...refresh(5));
     expect([held.run, offset(held)]).toEqual([start.run, 35]);
-    expect(offset(after(held, release, adopt))).toBe(30);
+    expect(offset(after(held, release))).toBe(30);
   });
 
   it('holds nothing back for long when its end is never told', () => {

@@ -8,7 +8,6 @@ import {
 } from '@storm-alert/domain';
 import type { ZodType } from 'zod';
 
-import { urlOf } from '../api/request.ts';
 import type { FrameFiles } from './frameFiles.ts';
 import { fileNameOf, type Frame, type FramePicture, type LocalRun } from './run.ts';
 
@@ -35,7 +34,7 @@ export function filesOf({ frames, listing: { chanceUrl, zonesUrl } }: LocalRun):
   return [...frames.flatMap(filesOfFrame), ...ofChance];
 }
 
-async function fetchPng(address: string, { files, download }: FrameSource): Promise<string> {
+async function fetchPng(address: string, { files, download }: FrameSource): Promise<string | null> {
   const name = fileNameOf(address);
   const kept = await files.uriOf(name).catch(absent);
   if (kept) return kept;
@@ -45,8 +44,7 @@ async function fetchPng(address: string, { files, download }: FrameSource): Prom
     throw new Error(`${address} is not a whole PNG file`);
   }
   await files.write(name, bytes).catch(absent);
-  // With no file the map fetches the picture itself. Android's takes no `data:` address.
-  return (await files.uriOf(name).catch(absent)) ?? urlOf(address);
+  return files.uriOf(name).catch(absent);
 }
 
 async function fetchJson<T>(

@@ -1,4 +1,4 @@
-/** Where pictures and cells are kept on the device. */
+/** Where a run's files are kept on the device. */
 export interface FrameFiles {
   /** An address that the map can draw from, or null if the file is not kept. */
   uriOf(name: string): Promise<string | null>;
@@ -6,5 +6,6 @@ export interface FrameFiles {
   readBytes(name: string): Promise<Uint8Array | null>;
   /** All of it or nothing, even if the app is killed. */
   write(name: string, contents: Uint8Array<ArrayBuffer> | string): Promise<void>;
-  keepOnly(names: ReadonlySet<string>): Promise<void>;
+  names(): Promise<string[]>;
+  remove(names: string[]): Promise<void>;
 }

@@ -1,4 +1,11 @@
-import type { Contours, FramesReply, RadarFrame, StormCell, Zones } from '@storm-alert/domain';
+import {
+  freshnessOf,
+  type Contours,
+  type FramesReply,
+  type RadarFrame,
+  type StormCell,
+  type Zones,
+} from '@storm-alert/domain';
 
 /** Something that is fetched. `ready` tells a value from the two other states. */
 export type Loadable<T extends object> = T | 'loading' | 'failed';
@@ -9,8 +16,8 @@ export function ready<T extends object>(value: Loadable<T>): T | null {
 
 /** A frame's radar, ready to draw. */
 export interface FramePicture {
-  /** A PNG of the rain. */
-  uri: string;
+  /** The PNG of the rain, on this device. Null if there was no room for it. */
+  uri: string | null;
   contours: Contours;
   /** @deprecated Use `contours`. */
   smooth: { contours: Contours };
@@ -20,7 +27,7 @@ export interface FramePicture {
 export type Run = LocalRun;
 
 export interface Frame {
-  /** Names the frame's contents, and its layers on the map. */
+  /** Names the frame's contents. */
   key: string;
   timeMs: number;
   /** The observation that the picture was made from. */
@@ -80,6 +87,11 @@ export function hasFailed(frame: Frame): boolean {
 
 export function isWhole(frame: Frame): boolean {
   return isSettled(frame) && !hasFailed(frame);
+}
+
+/** A forecast goes once the radar that it was made from is outdated. */
+export function hasExpired({ kind, basisMs }: Frame, nowMs: number): boolean {
+  return kind === 'forecast' && freshnessOf(basisMs, nowMs) === 'outdated';
 }
 
 /** Whether anything that the server lists has failed to load. */

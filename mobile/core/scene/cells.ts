@@ -24,6 +24,7 @@ import {
   sourceOf,
   type Group,
   type MapTheme,
+  type SceneLayer,
   type SceneSource,
 } from './group.ts';
 import { ABOVE_CELLS, UNOBSERVED_OPACITY } from './radar.ts';
@@ -34,13 +35,15 @@ const HAZE = { first: 0.1, last: 0.27 };
 /** How much is left of the other cells' marks while one is selected. */
 export const STEPPED_BACK = 0.45;
 
-/** What a frame's storms are drawn from. Without contours, each cell is filled with its level. */
+/** What a frame's storms are drawn from. */
 export interface Storms {
   key: string;
   cells: readonly StormCell[];
-  contours: Contours | undefined;
-  /** Minutes after the observation that a forecast comes from; 0 for an observed frame. */
-  lead: number;
+  contours?: Contours;
+  /** Unless the contours show, each cell is filled with its level's colour. */
+  contoursOn?: boolean;
+  /** How long after its observation a forecast frame is. */
+  forecastMinutes?: number;
 }
 
 function areaOf(area: PackedArea, level: number): Feature {
@@ -54,7 +57,7 @@ const stormSource = weakMapMemoize(
     const outlines = weakestFirst.map((cell) =>
       feature(
         { type: 'Polygon', coordinates: cell.polygon.coordinates.map(curveThrough) },
-        { part: 'outline', id: cell.id, level: cell.intensity },
+        { part: 'outline', id: cell.id, level: cell.intensity, motionKnown: !cell.motionUnknown },
       ),
     );
     const areas = contours
@@ -62,9 +65,7 @@ const stormSource = weakMapMemoize(
           areaOf(contours.unobserved, 0),
           ...INTENSITIES.map((level) => areaOf(contours.levels[level - 1] ?? [], level)),
         ]
-      : outlines.map(({ geometry, properties }) =>
-          feature(geometry, { part: 'area', level: properties!.level }),
-        );
+      : [];
     const headings = weakestFirst
       .filter(({ speedKmh }) => speedKmh > 0)
       .map((cell) =>
@@ -79,8 +80,8 @@ const stormSource = weakMapMemoize(
   },
 );
 
-const areaColour = weakMapMemoize((theme: MapTheme, lead: number): ExpressionSpecification => {
-  const haze = lead && HAZE.first + ((HAZE.last - HAZE.first) * lead) / HORIZON_MINUTES;
+const areaColour = weakMapMemoize((theme: MapTheme, minutes: number): ExpressionSpecification => {
+  const haze = minutes && HAZE.first + ((HAZE.last - HAZE.first) * minutes) / HORIZON_MINUTES;
   return [
     'case',
     ['==', ['get', 'level'], 0],
@@ -129,12 +130,31 @@ const HEADING_SIZE = byZoom(
   byLevel((level) => 0.3 + 0.04 * level),
 );
 
-// The source comes first: what is memoised under an object goes with it, and under a string stays.
+function fillLayer(
+  id: string,
+  part: string,
+  colour: ExpressionSpecification,
+  shown: boolean,
+): SceneLayer {
+  return {
+    id,
+    type: 'fill',
+    filter: only(part),
+    paint: {
+      'fill-color': colour,
+      'fill-opacity': shown ? 1 : 0,
+      'fill-opacity-transition': INSTANT,
+    },
+  };
+}
+
+// The cache frees an entry with its first argument. A string is never freed, so the source is first.
 const groupOf = weakMapMemoize(
   (
     source: SceneSource,
     key: string,
-    lead: number,
+    contoursOn: boolean,
+    forecastMinutes: number,
     theme: MapTheme,
     selectedId: string | null,
     shown: boolean,
@@ -143,24 +163,27 @@ const groupOf = weakMapMemoize(
     source,
     below: ABOVE_CELLS,
     layers: [
-      {
-        id: `cells-fill-${key}`,
-        type: 'fill',
-        filter: only('area'),
-        paint: {
-          'fill-color': areaColour(theme, lead),
-          'fill-opacity': shown ? 1 : 0,
-          'fill-opacity-transition': INSTANT,
-        },
-      },
+      fillLayer(
+        `cells-fill-${key}`,
+        'area',
+        areaColour(theme, forecastMinutes),
+        shown && contoursOn,
+      ),
+      fillLayer(
+        `cells-plain-${key}`,
+        'outline',
+        areaColour(theme, forecastMinutes),
+        shown && !contoursOn,
+      ),
       {
         id: `cells-line-${key}`,
         type: 'line',
-        filter: only('outline'),
+        // A forecast outline says where the cell will be, which takes a known motion.
+        filter: forecastMinutes > 0 ? ['==', ['get', 'motionKnown'], true] : only('outline'),
         layout: { 'line-join': 'round' },
         paint: {
           ...outlinePaint(theme, selectedId),
-          ...(lead > 0 && { 'line-dasharray': FORECAST_DASHES }),
+          ...(forecastMinutes > 0 && { 'line-dasharray': FORECAST_DASHES }),
           'line-opacity': shown ? 1 : 0,
           'line-opacity-transition': INSTANT,
         },
@@ -186,12 +209,13 @@ const groupOf = weakMapMemoize(
   }),
 );
 
-/** One frame's contours and cells. Like its picture they stay mounted, so all change in one draw. */
+/** One frame's contours and cells. They share a source, so the map draws them together. */
 export function stormsGroup(
-  { key, cells, contours, lead }: Storms,
+  { key, cells, contours, contoursOn = false, forecastMinutes = 0 }: Storms,
   theme: MapTheme,
   selectedId: string | null,
   shown: boolean,
 ): Group {
-  return groupOf(stormSource(cells, contours), key, lead, theme, selectedId, shown);
+  const source = stormSource(cells, contours);
+  return groupOf(source, key, contoursOn, forecastMinutes, theme, selectedId, shown);
 }

@@ -1,10 +1,11 @@
 import { MINUTE_MS, type StormCell } from '@storm-alert/domain';
 
-import { ready, type Frame } from '../radar/run.ts';
-import { shownFrame, stopsOf, type Timeline } from '../timeline/timeline.ts';
+import { ready } from '../radar/run.ts';
+import { mountIdOf } from '../timeline/mounted.ts';
+import type { Timeline } from '../timeline/timeline.ts';
 import { stormsGroup } from './cells.ts';
-import type { MapTheme, Scene } from './group.ts';
-import { pictureGroup, type Grey } from './radar.ts';
+import type { Group, MapTheme, Scene } from './group.ts';
+import { rainGroup, unobservedGroup } from './radar.ts';
 
 export interface FramesInput {
   timeline: Timeline;
@@ -15,37 +16,34 @@ export interface FramesInput {
 
 export const NO_CELLS: readonly StormCell[] = [];
 
-export function greyOver(shown: Frame | null): Grey {
-  return shown && ready(shown.picture) ? 'none' : 'all';
+/** Greys the whole map until a picture is drawn, so that it cannot pass for a clear sky. */
+export function greyGroup({ timeline: { mounted }, theme, radarOn }: FramesInput): Group {
+  return unobservedGroup(theme, radarOn && !(mounted.visible && ready(mounted.visible.picture)));
 }
 
-/** Every stop's picture and storms and, out of sight, those of a run that is coming in. */
-export function frameGroups({ timeline, theme, selectedId, radarOn }: FramesInput): Scene {
-  const { incoming } = timeline;
-  const shown = shownFrame(timeline);
-  if (!shown) return [];
-  const stops = stopsOf(timeline);
-  const at = stops.indexOf(shown);
-  const neighbours = [stops.at(at - 1), stops[(at + 1) % stops.length]];
-
-  function groupsOf(frame: Frame): Scene {
-    const { key, timeMs, basisMs } = frame;
-    const [picture, cells] = [ready(frame.picture), ready(frame.cells)];
-    const exposure = frame === shown ? 'shown' : neighbours.includes(frame) ? 'next' : 'hidden';
+/** The rain and the storms of each mounted frame. Only opacity shows them, so both switch at once. */
+export function frameGroups({
+  timeline: { mounted },
+  theme,
+  selectedId,
+  radarOn,
+}: FramesInput): Scene {
+  return mounted.frames.flatMap((frame) => {
+    const [id, picture, visible] = [
+      mountIdOf(frame),
+      ready(frame.picture),
+      frame === mounted.visible,
+    ];
     const storms = {
-      key,
-      cells: cells ?? NO_CELLS,
-      contours: radarOn ? picture?.contours : undefined,
-      lead: (timeMs - basisMs) / MINUTE_MS,
+      key: id,
+      cells: ready(frame.cells) ?? NO_CELLS,
+      contours: picture?.contours,
+      contoursOn: radarOn && !!picture,
+      forecastMinutes: (frame.timeMs - frame.basisMs) / MINUTE_MS,
     };
     return [
-      ...(picture
-        ? [pictureGroup(picture, frame.listed.bounds, key, theme, radarOn ? exposure : 'hidden')]
-        : []),
-      ...(picture || cells ? [stormsGroup(storms, theme, selectedId, frame === shown)] : []),
+      ...(picture ? [rainGroup(picture, frame.listed.bounds, id, theme, visible && radarOn)] : []),
+      stormsGroup(storms, theme, selectedId, visible),
     ];
-  }
-
-  const arriving = incoming?.frames.filter(({ key }) => !stops.some((stop) => stop.key === key));
-  return [...stops, ...(arriving ?? [])].flatMap(groupsOf);
+  });
 }

@@ -1,4 +1,10 @@
-import { COVERAGE, UNOBSERVED_SHADE, type Bounds } from '@storm-alert/domain';
+import {
+  COVERAGE,
+  RAIN_BANDS,
+  UNOBSERVED_SHADE,
+  unpackArea,
+  type Bounds,
+} from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
 import type { FramePicture } from '../radar/run.ts';
@@ -11,6 +17,7 @@ import {
   sourceOf,
   type Group,
   type MapTheme,
+  type SceneLayer,
   type SceneSource,
 } from './group.ts';
 
@@ -19,9 +26,6 @@ export const UNOBSERVED_OPACITY = 0.85 * UNOBSERVED_SHADE.opacity;
 /** Unseen, but not 0, at which a phone's map may put off preparing the picture. */
 const READY_OPACITY = 0.0001;
 
-/** A picture is the one on show, a step away from it, or further. */
-export type Exposure = 'shown' | 'next' | 'hidden';
-
 /** Pictures go under this layer and cells under the next, whenever they are mounted. */
 export const ABOVE_RADAR = 'unobserved';
 export const ABOVE_CELLS = 'coverage';
@@ -29,10 +33,7 @@ export const ABOVE_CELLS = 'coverage';
 const WORLD = cornersOf([-180, -85, 180, 85]);
 const EVERYWHERE = sourceOf([feature({ type: 'Polygon', coordinates: [[...WORLD, WORLD[0]]] })]);
 
-export type Grey = 'none' | 'all';
-
-/** Greys the whole map while there is no picture, so that it cannot pass for a clear sky. */
-export const unobservedGroup = weakMapMemoize((theme: MapTheme, grey: Grey): Group => ({
+export const unobservedGroup = weakMapMemoize((theme: MapTheme, grey: boolean): Group => ({
   id: 'unobserved',
   source: EVERYWHERE,
   below: theme.weatherBelow,
@@ -43,7 +44,7 @@ export const unobservedGroup = weakMapMemoize((theme: MapTheme, grey: Grey): Gro
       paint: {
         'fill-color': UNOBSERVED_SHADE.colour,
         'fill-antialias': false,
-        'fill-opacity': grey === 'all' ? UNOBSERVED_OPACITY : 0,
+        'fill-opacity': grey ? UNOBSERVED_OPACITY : 0,
         'fill-opacity-transition': INSTANT,
       },
     },
@@ -66,34 +67,41 @@ export const coverageGroup = weakMapMemoize((theme: MapTheme): Group => ({
   ],
 }));
 
-const pictureSource = weakMapMemoize(({ uri }: FramePicture, bounds: Bounds): SceneSource => ({
-  type: 'image',
-  url: uri,
-  coordinates: cornersOf(bounds),
-}));
+/** With no room for the PNG, the rain's coarse outlines are drawn: Android's map reads no `data:` address. */
+const rainSource = weakMapMemoize(({ uri, contours }: FramePicture, bounds: Bounds): SceneSource =>
+  uri
+    ? { type: 'image', url: uri, coordinates: cornersOf(bounds) }
+    : sourceOf([feature({ type: 'MultiPolygon', coordinates: unpackArea(contours.rain) })]),
+);
 
-/** Every frame stays mounted and a step changes opacity only, so the loop never blinks. */
-export const pictureGroup = weakMapMemoize(
-  (
-    picture: FramePicture,
-    bounds: Bounds,
-    key: string,
-    theme: MapTheme,
-    exposure: Exposure,
-  ): Group => ({
-    id: `radar-${key}`,
-    source: pictureSource(picture, bounds),
-    below: ABOVE_RADAR,
-    layers: [
-      {
-        id: `radar-${key}`,
+const COARSE_RAIN = RAIN_BANDS[1]!;
+
+function rainLayer(id: string, { type }: SceneSource, opacity: number): SceneLayer {
+  return type === 'image'
+    ? {
+        id,
         type: 'raster',
         paint: {
-          'raster-opacity': { shown: theme.rainOpacity, next: READY_OPACITY, hidden: 0 }[exposure],
+          'raster-opacity': opacity,
           'raster-opacity-transition': INSTANT,
           'raster-fade-duration': 0,
         },
-      },
-    ],
-  }),
+      }
+    : {
+        id,
+        type: 'fill',
+        paint: {
+          'fill-color': COARSE_RAIN.colour,
+          'fill-opacity': opacity * COARSE_RAIN.opacity,
+          'fill-opacity-transition': INSTANT,
+        },
+      };
+}
+
+export const rainGroup = weakMapMemoize(
+  (picture: FramePicture, bounds: Bounds, key: string, theme: MapTheme, shown: boolean): Group => {
+    const [id, source] = [`radar-${key}`, rainSource(picture, bounds)];
+    const opacity = shown ? theme.rainOpacity : READY_OPACITY;
+    return { id, source, below: ABOVE_RADAR, layers: [rainLayer(id, source, opacity)] };
+  },
 );

@@ -2,13 +2,13 @@ import type { StationTemp, StormCell, Target } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
 import { ready } from '../radar/run.ts';
-import { freshnessIn, shownFrame, stopsOf, type Timeline } from '../timeline/timeline.ts';
+import { freshnessIn, shownFrame, stopsOf } from '../timeline/timeline.ts';
 import { stormsGroup } from './cells.ts';
 import { featuredOf, type Featured } from './featured.ts';
-import { frameGroups, greyOver, NO_CELLS, type FramesInput } from './frames.ts';
+import { frameGroups, greyGroup, NO_CELLS, type FramesInput } from './frames.ts';
 import type { MapTheme, Scene, Viewport } from './group.ts';
 import { pinGroups, type Pin } from './pins.ts';
-import { coverageGroup, unobservedGroup } from './radar.ts';
+import { coverageGroup } from './radar.ts';
 import { ringsGroup } from './rings.ts';
 import { stationsGroup } from './stations.ts';
 import { labelsGroup, labelsOf, type TrackWords } from './trackLabels.ts';
@@ -57,7 +57,7 @@ export function mapScene(input: SceneInput): Scene {
 
   return [
     zonesGroup(zones, theme, ahead),
-    unobservedGroup(theme, input.radarOn ? greyOver(shown) : 'none'),
+    greyGroup(input),
     coverageGroup(theme),
     ringsGroup(input.targets, chosen, theme),
     trailsGroup(trails, theme, ahead || selectedId !== null),
@@ -88,6 +88,6 @@ export function placeScene(
     ringsGroup(places, null, theme),
     ...trackGroups(featuredOf(cells, selectedId, null, viewport), setting, true),
     ...pinGroups(plainPins(places), theme),
-    stormsGroup({ key: 'alert', cells, contours: undefined, lead: 0 }, theme, selectedId, true),
+    stormsGroup({ key: 'alert', cells }, theme, selectedId, true),
   ];
 }

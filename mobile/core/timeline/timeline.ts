@@ -1,7 +1,8 @@
 import { freshnessOf, MINUTE_MS, type Freshness } from '@storm-alert/domain';
 
-import { canSucceed, losesNoFrame, withStandIns } from '../radar/handover.ts';
-import { isSettled, isWhole, type Frame, type LocalRun } from '../radar/run.ts';
+import { canSucceed, filledFrom } from '../radar/handover.ts';
+import { hasExpired, isSettled, isWhole, type Frame, type LocalRun } from '../radar/run.ts';
+import { drawAlike, mountTowards, NONE_MOUNTED, withDrawn, type Mounted } from './mounted.ts';
 
 export const FRAME_MS = 500;
 export const LAST_FRAME_MS = 1500;
@@ -13,8 +14,9 @@ const HOLD_MS = 15_000;
 /** The one owner of time: everything on the Map derives from this. */
 export interface Timeline {
   run: LocalRun | null;
-  /** The newest run, for as long as any of it waits out of sight. */
+  /** The newest run, until it has wholly taken the place of `run`. */
   incoming: LocalRun | null;
+  mounted: Mounted;
   /** Null while following the latest observation. */
   pinnedMs: number | null;
   playing: boolean;
@@ -28,8 +30,8 @@ export interface Timeline {
 
 export type TimelineEvent =
   | { type: 'loaded'; run: LocalRun }
-  /** `decoded` is the incoming run as it was long enough ago for the map to have its pictures. */
-  | { type: 'adopt'; decoded?: LocalRun | null }
+  /** The map has drawn the frame that was mounted under this id. */
+  | { type: 'drawn'; id: string }
   | { type: 'clock' | 'leave' | 'return'; nowMs: number }
   | { type: 'seek'; minutes: number }
   | { type: 'step'; by: 1 | -1 }
@@ -39,6 +41,7 @@ export function emptyTimeline(nowMs: number): Timeline {
   return {
     run: null,
     incoming: null,
+    mounted: NONE_MOUNTED,
     pinnedMs: null,
     playing: false,
     heldMs: null,
@@ -51,14 +54,12 @@ export function freshnessIn({ run, nowMs }: Timeline): Freshness | null {
   return run && freshnessOf(run.latest.timeMs, nowMs);
 }
 
-/** The frames that can be shown. Outdated radar has no forecast. */
-export function stopsOf(timeline: Timeline): Frame[] {
-  const frames = timeline.run?.frames ?? [];
-  return freshnessIn(timeline) === 'outdated'
-    ? frames.filter(({ kind }) => kind === 'observed')
-    : frames;
+/** The frames that can be shown. */
+export function stopsOf({ run, nowMs }: Timeline): Frame[] {
+  return run?.frames.filter((frame) => !hasExpired(frame, nowMs)) ?? [];
 }
 
+/** The frame that the slider is at. The map follows as soon as it has drawn it. */
 export function shownFrame(timeline: Timeline): Frame | null {
   const { run, pinnedMs } = timeline;
   return run && (pinnedMs === null ? run.latest : nearest(stopsOf(timeline), pinnedMs, run.latest));
@@ -111,34 +112,34 @@ function withLivePin(timeline: Timeline): Timeline {
     : show(timeline, shownFrame(timeline));
 }
 
-function haveSameFrames(a: LocalRun, b: LocalRun): boolean {
-  return a.frames.every((frame, index) => frame === b.frames[index]);
+function haveSameParts(a: LocalRun, b: LocalRun): boolean {
+  const sameChance = a.chance === b.chance && a.zones === b.zones;
+  return sameChance && a.frames.every((frame, index) => frame === b.frames[index]);
 }
 
-/** The timeline with as much of `next` as has loaded, or the same one if that has to wait. */
-function adopt(timeline: Timeline, next: LocalRun | null): Timeline {
-  const { run, incoming } = timeline;
-  if (!run || !next || next.latest.key !== incoming?.latest.key) return timeline;
-  if (!canSucceed(run, next) || (isHeld(timeline) && next.latest.key !== run.latest.key))
-    return timeline;
+/** The timeline with as much of the incoming run as has loaded, unless that has to wait. */
+function adopt(timeline: Timeline): Timeline {
+  const { incoming, nowMs } = timeline;
+  if (!incoming) return timeline;
+  const run = timeline.run ?? incoming;
+  const isNew = incoming.latest.key !== run.latest.key;
+  if (isNew && (isHeld(timeline) || !canSucceed(run, incoming))) return timeline;
 
-  const merged = withStandIns(run, next);
-  const complete = next === incoming && haveSameFrames(merged, next);
-  if (!complete && haveSameFrames(merged, run)) return timeline;
+  const merged = filledFrom(run, incoming, nowMs);
+  const complete = haveSameParts(merged, incoming);
+  if (!complete && haveSameParts(merged, run)) return timeline;
   const adopted = withLivePin({ ...timeline, run: merged, incoming: complete ? null : incoming });
-  const goesBlank = isWhole(shownFrame(timeline)!) && !isSettled(shownFrame(adopted)!);
+  const shown = shownFrame(timeline);
+  const goesBlank = shown && isWhole(shown) && !isSettled(shownFrame(adopted)!);
   return goesBlank ? timeline : adopted;
 }
 
-export function canAdopt(timeline: Timeline): boolean {
-  return adopt(timeline, timeline.incoming) !== timeline;
-}
-
-function load(timeline: Timeline, next: LocalRun): Timeline {
-  const { run, incoming } = timeline;
-  return !run || (!incoming && losesNoFrame(run, next))
-    ? withLivePin({ ...timeline, run: next })
-    : { ...timeline, incoming: next };
+/** The loop's next frame. It waits for a slow map, so the picture is never over a step behind. */
+function tick(timeline: Timeline): Timeline {
+  const [shown, { visible }] = [shownFrame(timeline), timeline.mounted];
+  if (!timeline.playing || !shown || (visible && !drawAlike(visible, shown))) return timeline;
+  const loop = loopOf(timeline);
+  return show(timeline, loop.find(({ timeMs }) => timeMs > shown.timeMs) ?? loop[0]);
 }
 
 /** Any move by hand ends the loop, and renews a drag's hold. */
@@ -156,12 +157,12 @@ function byHand(
   );
 }
 
-export function reduce(timeline: Timeline, event: TimelineEvent): Timeline {
+function apply(timeline: Timeline, event: TimelineEvent): Timeline {
   switch (event.type) {
     case 'loaded':
-      return load(timeline, event.run);
-    case 'adopt':
-      return adopt(timeline, event.decoded ?? timeline.incoming);
+      return { ...timeline, incoming: event.run };
+    case 'drawn':
+      return { ...timeline, mounted: withDrawn(timeline.mounted, event.id, shownFrame(timeline)!) };
     case 'clock':
       return withLivePin({ ...timeline, nowMs: event.nowMs });
     case 'leave':
@@ -182,10 +183,14 @@ export function reduce(timeline: Timeline, event: TimelineEvent): Timeline {
       return { ...timeline, playing: stopsOf(timeline).length > 1, heldMs: null };
     case 'pause':
       return timeline.playing ? { ...timeline, playing: false } : timeline;
-    case 'tick': {
-      if (!timeline.playing) return timeline;
-      const [loop, shownMs] = [loopOf(timeline), shownFrame(timeline)!.timeMs];
-      return show(timeline, loop.find(({ timeMs }) => timeMs > shownMs) ?? loop[0]);
-    }
+    case 'tick':
+      return tick(timeline);
   }
+}
+
+export function reduce(before: Timeline, event: TimelineEvent): Timeline {
+  const timeline = adopt(apply(before, event));
+  const shown = shownFrame(timeline);
+  const mounted = shown ? mountTowards(timeline.mounted, shown, stopsOf(timeline)) : NONE_MOUNTED;
+  return mounted === timeline.mounted ? timeline : { ...timeline, mounted };
 }

@@ -23,8 +23,9 @@ export const frameFiles: FrameFiles = {
     draft.write(contents);
     draft.moveSync(new File(folder(), name), { overwrite: true });
   },
-  async keepOnly(names) {
-    if (!folder().exists) return;
-    for (const entry of folder().list()) if (!names.has(entry.name)) entry.delete();
+  names: async () => (folder().exists ? folder().list() : []).map(({ name }) => name),
+  async remove(names) {
+    for (const file of names.map((name) => new File(folder(), name)))
+      if (file.exists) file.delete();
   },
 };

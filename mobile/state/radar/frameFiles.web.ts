@@ -5,25 +5,29 @@ import type { FrameFiles } from '../../core/radar/frameFiles.ts';
 const store = createStore('storm-alert', 'radar');
 const uris = new Map<string, string>();
 
+function holdInMemory(name: string, contents: BlobPart | undefined): void {
+  if (contents && name.endsWith('.png') && !uris.has(name))
+    uris.set(name, URL.createObjectURL(new Blob([contents], { type: 'image/png' })));
+}
+
 export const frameFiles: FrameFiles = {
   async uriOf(name) {
-    const bytes = await get<Uint8Array<ArrayBuffer>>(name, store);
-    if (bytes && !uris.has(name))
-      uris.set(name, URL.createObjectURL(new Blob([bytes], { type: 'image/png' })));
+    if (!uris.has(name)) holdInMemory(name, await get<BlobPart>(name, store));
     return uris.get(name) ?? null;
   },
   readText: async (name) => (await get<string>(name, store)) ?? null,
   readBytes: async (name) => (await get<Uint8Array>(name, store)) ?? null,
-  write: (name, contents) => set(name, contents, store),
-  async keepOnly(names) {
-    for (const [name, uri] of uris) {
-      if (names.has(name)) continue;
-      URL.revokeObjectURL(uri);
+  async write(name, contents) {
+    // First, so that the picture has an address even if the database has no room.
+    holdInMemory(name, contents);
+    await set(name, contents, store);
+  },
+  names: () => keys<string>(store),
+  async remove(names) {
+    for (const name of names) {
+      URL.revokeObjectURL(uris.get(name) ?? '');
       uris.delete(name);
     }
-    await delMany(
-      (await keys<string>(store)).filter((name) => !names.has(name)),
-      store,
-    );
+    await delMany(names, store);
   },
 };

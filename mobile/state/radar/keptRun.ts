@@ -1,29 +1,33 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { framesReplySchema } from '@storm-alert/domain';
 import { z } from 'zod';
 
-import { listingOf } from '../../core/radar/handover.ts';
-import { loadRun } from '../../core/radar/loadRun.ts';
-import { isWhole, runOf, type LocalRun } from '../../core/radar/run.ts';
+import { keptSchema, keptWith, loadKept, unusedFiles } from '../../core/radar/keeping.ts';
 import { setClockOffset, useClockOffset } from '../clock.ts';
 import { frameFiles } from './frameFiles';
+import { heldRuns, onLoaded } from './timelineStore.ts';
 
 const KEY = 'storm-alert.radar';
-const keptSchema = z.object({ listing: framesReplySchema, clockOffsetMs: z.number() });
+const recordSchema = keptSchema.extend({ clockOffsetMs: z.number() });
 
-const noDownload = (): Promise<never> => Promise.reject(new Error('Not kept on this device'));
-
-/** Only a run that has been shown is kept, so that its files are there for a start offline. */
-export function keepRun(run: LocalRun): Promise<void> {
-  const kept = { listing: listingOf(run), clockOffsetMs: useClockOffset.getState() };
-  return AsyncStorage.setItem(KEY, JSON.stringify(kept));
+/** It is only a copy of the server's, so one that cannot be read is simply fetched again. */
+function readRecord(): Promise<z.infer<typeof recordSchema> | undefined> {
+  return AsyncStorage.getItem(KEY)
+    .then((text) => recordSchema.parse(JSON.parse(text ?? '')))
+    .catch(() => undefined);
 }
 
-/** It is only a copy of the server's, so one that is damaged or gone is simply fetched again. */
-export async function restoreRun(): Promise<LocalRun | null> {
-  const kept = keptSchema.safeParse(JSON.parse((await AsyncStorage.getItem(KEY)) ?? 'null')).data;
-  if (kept && useClockOffset.getState() === null) setClockOffset(kept.clockOffsetMs);
-  const listed = kept && runOf(kept.listing);
-  const run = listed && (await loadRun(listed, { files: frameFiles, download: noDownload }));
-  return run && isWhole(run.latest) ? run : null;
+/** Notes the newest run for a start offline, and only then deletes the files that it replaces. */
+export async function keepRun(): Promise<void> {
+  const [record, stored] = await Promise.all([readRecord(), frameFiles.names()]);
+  const kept = keptWith(record, heldRuns()[0]!, stored);
+  const clockOffsetMs = useClockOffset.getState();
+  await AsyncStorage.setItem(KEY, JSON.stringify({ ...kept, clockOffsetMs }));
+  await frameFiles.remove(unusedFiles(kept, heldRuns(), stored));
+}
+
+export async function restoreRun(): Promise<void> {
+  const record = await readRecord();
+  if (!record) return;
+  if (useClockOffset.getState() === null) setClockOffset(record.clockOffsetMs);
+  await loadKept(record, frameFiles, onLoaded);
 }

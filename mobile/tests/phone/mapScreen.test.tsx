@@ -12,6 +12,7 @@ import { selectionAsync } from 'expo-haptics';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 
+import { isWhole } from '../../core/radar/run.ts';
 import { mapScene } from '../../core/scene/scene.ts';
 import { freshState } from '../../core/stored/schema.ts';
 import { emptyTimeline } from '../../core/timeline/timeline.ts';
@@ -19,7 +20,7 @@ import { STATE_KEY } from '../../state/device/stored.ts';
 import { queryClient } from '../../state/platform/ServerData.tsx';
 import { forgetMapChoices } from '../../state/radar/keptChoices.ts';
 import { useMapChoices } from '../../state/radar/mapChoices.ts';
-import { useTimeline } from '../../state/radar/timelineStore.ts';
+import { dispatch, useTimeline } from '../../state/radar/timelineStore.ts';
 import { MapSurface } from '../../ui/map/surface/MapSurface';
 import { at, bodyAt, listingAt, TURIN } from '../support/runs.ts';
 
@@ -79,12 +80,16 @@ async function openMap({ styleLoads = true } = {}) {
   await screen.findByText('0 min', {}, PATIENT);
   await waitFor(() => {
     layOut();
-    expect(screen.UNSAFE_queryAllByType(RasterLayer)).toHaveLength(25);
+    idle();
+    expect(screen.UNSAFE_queryAllByType(RasterLayer)).toHaveLength(3);
+    const { run, mounted } = useTimeline.getState();
+    expect([run.frames.every(isWhole), mounted.pending]).toEqual([true, null]);
   }, PATIENT);
   if (styleLoads) act(() => mapView().props.onDidFinishLoadingStyle());
 }
 
 const mapView = () => screen.UNSAFE_getByType(MapView);
+const idle = () => act(() => mapView().props.onMapIdle());
 const belowOf = (id) => screen.UNSAFE_getByProps({ id, sourceID: id }).props.belowLayerID;
 const shownRadarMs = () =>
   screen
@@ -109,16 +114,43 @@ it('steps by opacity with a haptic tick, from the slider and from a screen reade
   fireEvent(slider, 'slidingStart', 13);
   fireEvent(slider, 'valueChange', 19);
   expect(screen.getByTestId('time-label')).toHaveTextContent('+30 min');
+  expect(shownRadarMs()).toEqual([at(0)]);
+  idle();
   expect(shownRadarMs()).toEqual([at(30)]);
+  idle();
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'decrement' },
   });
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: /^\+25 min, \d\d:\d\d, Forecast$/,
   });
   expect(shownRadarMs()).toEqual([at(25)]);
   expect(selectionAsync).toHaveBeenCalledTimes(2);
+});
+
+it('on iOS, takes a tap at either end and a drag from off the thumb, and is adjustable', async () => {
+  await openMap();
+  // The rail is laid out 390 wide, and begins 14 inside the band.
+  const touch = (phase, minutes) => {
+    const nativeEvent = { locationX: 14 + (390 * (minutes + 60)) / 120 };
+    fireEvent(screen.getByTestId('time-band'), `touch${phase}`, { nativeEvent });
+    return screen.getByTestId('time-label').props.children;
+  };
+  expect([touch('Start', 60), touch('End', 60)]).toEqual(['+60 min', '+60 min']);
+  expect([touch('Start', -63), touch('Move', -21)]).toEqual(['−60 min', '−20 min']);
+  touch('Cancel', -21);
+  expect(useTimeline.getState().heldMs).toBeNull();
+  expect(screen.getByRole('adjustable').props.role).toBeUndefined();
+});
+
+it('goes on drawing frames on a map that never comes to rest', async () => {
+  await openMap();
+  act(() => dispatch({ type: 'seek', minutes: 30 }));
+  await wait(800);
+  expect(shownRadarMs()).toEqual([at(0)]);
+  await wait(100);
+  expect(shownRadarMs()).toEqual([at(30)]);
 });
 
 it('opens the sheet on a tap, and Add Place on a long press', async () => {

@@ -10,6 +10,7 @@ import {
 import { NOON, roundCell } from '../../../domain/tests/cells.ts';
 import { runOf } from '../../core/radar/run.ts';
 import { STOP_MINUTES } from '../../core/timeline/axis.ts';
+import { mountIdOf } from '../../core/timeline/mounted.ts';
 import { emptyTimeline, reduce } from '../../core/timeline/timeline.ts';
 import { MAP_COLOURS } from '../../theme/mapColours.ts';
 
@@ -109,7 +110,16 @@ export function loadedRun(
   };
 }
 
-export const after = (timeline, ...events) => events.reduce(reduce, timeline);
+/** The map reports the frame that it has been drawing. */
+export const drawOne = (timeline) =>
+  timeline.mounted.pending
+    ? reduce(timeline, { type: 'drawn', id: mountIdOf(timeline.mounted.pending) })
+    : timeline;
+const drawAll = (timeline) => (timeline.mounted.pending ? drawAll(drawOne(timeline)) : timeline);
+
+/** The timeline after the events, on a map that draws at once. */
+export const after = (timeline, ...events) =>
+  events.reduce((before, event) => drawAll(reduce(before, event)), timeline);
 
 export const timelineOf = (run) => after(emptyTimeline(run.latest.timeMs), { type: 'loaded', run });
 

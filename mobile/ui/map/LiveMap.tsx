@@ -8,6 +8,7 @@ import { tapped } from '../../core/scene/hit.ts';
 import { pinsOf } from '../../core/scene/pins.ts';
 import { mapScene } from '../../core/scene/scene.ts';
 import { uncoveredBounds, type MapView, type Window } from '../../core/scene/view.ts';
+import { mountIdOf } from '../../core/timeline/mounted.ts';
 import { shownFrame } from '../../core/timeline/timeline.ts';
 import { useUserPosition } from '../../state/position/location.ts';
 import { choose, useMapChoices } from '../../state/radar/mapChoices.ts';
@@ -21,6 +22,7 @@ import type { SurfaceHandle } from './surface/surfaceTypes.ts';
 import { useCamera } from './useCamera.ts';
 import { useTrackWords } from './useTrackWords.ts';
 
+const onDrawn = (id: string): void => dispatch({ type: 'drawn', id });
 const onView = (view: MapView): void => choose({ view });
 
 function onUserMove(): void {
@@ -103,6 +105,8 @@ export function LiveMap(props: Omit<Window, 'side'>): ReactElement {
           trackWords,
         })
       }
+      awaited={timeline.mounted.pending && mountIdOf(timeline.mounted.pending)}
+      onDrawn={onDrawn}
       onView={onView}
       onUserMove={onUserMove}
       onTap={onTap}

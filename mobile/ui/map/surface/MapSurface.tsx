@@ -1,7 +1,14 @@
 import { Camera, Images, MapView, MarkerView, type MapState } from '@rnmapbox/maps';
 import type { Point } from '@storm-alert/domain';
 import type { Feature, Point as GeoPoint } from 'geojson';
-import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -20,6 +27,8 @@ const MAX_BOUNDS = { ne: [EAST, NORTH], sw: [WEST, SOUTH] };
 const ATTRIBUTION_WIDTH = 32;
 /** The map's own idle event waits for its tiles, and comes again after every step of the loop. */
 const REST_MS = 150;
+/** Idle is the only sign that a frame is drawn. A long pan or a hanging base tile withholds it. */
+const IDLE_TIMEOUT_MS = 900;
 
 function pointOf({ geometry }: Feature<GeoPoint>): Point {
   return { lon: geometry.coordinates[0]!, lat: geometry.coordinates[1]! };
@@ -29,6 +38,7 @@ function MapboxSurface({
   ref,
   token,
   userDot,
+  awaited,
   coveredBottom = 0,
   ...props
 }: SurfaceProps & { token: string }): ReactElement | null {
@@ -64,6 +74,14 @@ function MapboxSurface({
   };
   useEffect(() => () => clearTimeout(resting.current), []);
 
+  const onIdle = (): void => void (awaited && props.onDrawn?.(awaited));
+  const onIdleOverdue = useEffectEvent(onIdle);
+  useEffect(() => {
+    if (!started || !awaited) return;
+    const timer = setTimeout(() => onIdleOverdue(), IDLE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [started, awaited]);
+
   if (!started) return null;
   const bottom = coveredBottom + gap.xs;
   return (
@@ -85,6 +103,7 @@ function MapboxSurface({
       onLongPress={(feature) => props.onHold?.(pointOf(feature))}
       onDidFinishLoadingStyle={onStyleLoaded}
       onMapLoadingError={onStyleFailed}
+      onMapIdle={onIdle}
       onCameraChanged={onCameraChanged}
     >
       <Camera

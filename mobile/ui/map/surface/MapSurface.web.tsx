@@ -5,6 +5,7 @@ import {
   useEffectEvent,
   useImperativeHandle,
   useLayoutEffect,
+  useReducer,
   useRef,
   useState,
   type ReactElement,
@@ -30,12 +31,22 @@ const THEMES = {
   dark: { ...MAP_COLOURS.dark.marks, ...ON_BUNDLED },
 } satisfies Record<string, MapTheme>;
 
-function Drawing({ map, scene }: { map: MapLibre; scene: Scene }): null {
+interface DrawingProps extends Pick<SurfaceProps, 'awaited' | 'onDrawn'> {
+  map: MapLibre;
+  scene: Scene;
+}
+
+function Drawing({ map, scene, awaited, onDrawn }: DrawingProps): null {
   const drawn = useRef<Scene>([]);
   useLayoutEffect(() => {
     applyScene(map, scene, drawn.current);
     drawn.current = scene;
   }, [map, scene]);
+
+  const onRender = useEffectEvent(() => {
+    if (awaited && scene.every(({ id }) => map.isSourceLoaded(id))) onDrawn?.(awaited);
+  });
+  useLayoutEffect(() => map.on('render', () => onRender()).unsubscribe, [map]);
   return null;
 }
 
@@ -52,10 +63,18 @@ interface StyledProps extends SurfaceProps {
   scheme: Scheme;
   language: Language;
   viewRef: RefObject<MapView>;
+  onRestored: () => void;
 }
 
 /** One map in one style. It is removed together with all that draws on it. */
-function StyledMap({ ref, viewRef, scheme, language, ...props }: StyledProps): ReactElement {
+function StyledMap({
+  ref,
+  viewRef,
+  scheme,
+  language,
+  onRestored,
+  ...props
+}: StyledProps): ReactElement {
   const container = useRef<HTMLDivElement>(null);
   const opened = useRef<MapLibre>(null);
   const [map, setMap] = useState<MapLibre | null>(null);
@@ -73,7 +92,15 @@ function StyledMap({ ref, viewRef, scheme, language, ...props }: StyledProps): R
     const opening = openMapLibre(
       container.current!,
       { style, view: viewRef.current },
-      { onReady: () => setMap(opening), onView, onUserMove, onTap, onHold },
+      {
+        onReady: () => setMap(opening),
+        onLost: () => setMap(null),
+        onRestored,
+        onView,
+        onUserMove,
+        onTap,
+        onHold,
+      },
     );
     return opening;
   });
@@ -91,7 +118,7 @@ function StyledMap({ ref, viewRef, scheme, language, ...props }: StyledProps): R
   return (
     <>
       <div ref={container} data-testid={props.testID} style={FILL} />
-      {map && <Drawing map={map} scene={props.draw(theme)} />}
+      {map && <Drawing {...props} map={map} scene={props.draw(theme)} />}
       {map && props.userDot && <DotMarker map={map} {...props.userDot} />}
     </>
   );
@@ -101,7 +128,14 @@ function StyledMap({ ref, viewRef, scheme, language, ...props }: StyledProps): R
 export function MapSurface(props: SurfaceProps): ReactElement {
   const scheme = useScheme();
   const language = useLanguage();
-  // A new style mounts a new map, which opens where the last one was.
+  // A new style or graphics context mounts a new map, which opens where the last one was.
+  const [restorations, onRestored] = useReducer((count: number) => count + 1, 0);
   const viewRef = useRef(props.firstView);
-  return <StyledMap key={`${scheme}-${language}`} {...props} {...{ scheme, language, viewRef }} />;
+  return (
+    <StyledMap
+      key={`${scheme}-${language}-${restorations}`}
+      {...props}
+      {...{ scheme, language, viewRef, onRestored }}
+    />
+  );
 }

@@ -13,6 +13,9 @@ maplibre.setWorkerUrl('/maplibre-gl-worker.mjs');
 
 export interface MapEvents {
   onReady(): void;
+  /** The browser has taken the graphics context away, and the map's sources and layers with it. */
+  onLost(): void;
+  onRestored(): void;
   onView(view: MapView): void;
   onUserMove(): void;
   onTap(point: Point): void;
@@ -78,6 +81,8 @@ export function openMapLibre(
     maxPitch: 0,
     dragRotate: false,
     attributionControl: false,
+    // Fading symbols in would keep the map rendering for 300 ms after every step.
+    fadeDuration: 0,
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
@@ -88,6 +93,8 @@ export function openMapLibre(
     if (!map.hasImage(name)) map.addImage(name, data);
   });
   void map.once('style.load', events.onReady);
+  map.on('webglcontextlost', events.onLost);
+  map.on('webglcontextrestored', events.onRestored);
   // A pan that takes over from our own move has no start of its own.
   map.on('move', ({ originalEvent }) => {
     if (originalEvent) events.onUserMove();

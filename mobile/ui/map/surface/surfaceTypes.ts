@@ -18,6 +18,9 @@ export interface SurfaceProps {
   testID: string;
   label: string;
   draw: (theme: MapTheme) => Scene;
+  /** Names the scene's newest part. `onDrawn` is given the name once the map can show all of the scene. */
+  awaited?: string | null;
+  onDrawn?: (awaited: string) => void;
   firstView: MapView;
   userDot?: Point | null;
   /** How far up from the foot the base map's own logo and attribution must sit to be seen. */

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { hasFailed, isSettled, type Frame } from '../../../core/radar/run.ts';
+import { hasFailed, isSettled, ready, type Frame } from '../../../core/radar/run.ts';
 import { offsetLabel } from '../../../core/timeline/axis.ts';
 import { shownFrame, type Timeline } from '../../../core/timeline/timeline.ts';
 import { useMapChoices } from '../../../state/radar/mapChoices.ts';
@@ -23,12 +23,17 @@ const ROW_TEXT_SCALE = 1.15;
 const OVERLAP = 8;
 const DISC_SIZE = 40;
 
-function stateOf(timeline: Timeline): Frame['kind'] | 'loading' | 'failed' | 'earlier' {
+type StateKey = `time.${Frame['kind'] | 'loading' | 'failed' | 'earlier'}` | 'motionUnknown';
+
+function stateOf(timeline: Timeline): StateKey {
   const frame = shownFrame(timeline);
-  if (frame && hasFailed(frame)) return 'failed';
-  if (!frame || !isSettled(frame)) return 'loading';
-  const superseded = frame.kind === 'forecast' && frame.basisMs < timeline.run!.latest.timeMs;
-  return superseded ? 'earlier' : frame.kind;
+  if (frame && hasFailed(frame)) return 'time.failed';
+  if (!frame || !isSettled(frame)) return 'time.loading';
+  if (frame.kind === 'observed') return 'time.observed';
+  // Such a forecast is the observation again, and must not pass for storms that stand still.
+  const cells = ready(frame.cells)!;
+  if (cells.length > 0 && cells.every((cell) => cell.motionUnknown)) return 'motionUnknown';
+  return frame.basisMs < timeline.run!.latest.timeMs ? 'time.earlier' : 'time.forecast';
 }
 
 function useInstant(): { clock: string; offset: string; state: string } {
@@ -37,7 +42,7 @@ function useInstant(): { clock: string; offset: string; state: string } {
   const state = useTimeline(stateOf);
   const offset = offsetLabel(useShownMinutes());
   return frame
-    ? { clock: clockTime(frame.timeMs), offset, state: t(`time.${state}`) }
+    ? { clock: clockTime(frame.timeMs), offset, state: t(state) }
     : { clock: '–', offset: '', state: '' };
 }
 

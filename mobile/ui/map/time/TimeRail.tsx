@@ -96,7 +96,7 @@ export const TimeRail = memo(function TimeRail(): ReactElement {
         return (
           <View
             key={minutes}
-            testID={`stop-${frame.kind}`}
+            testID={`stop-${isWhole(frame) ? frame.kind : 'waiting'}`}
             style={[styles.dot, atMinutes(minutes), !isWhole(frame) && styles.waiting]}
           />
         );

@@ -2,9 +2,9 @@ import Slider from '@react-native-community/slider';
 import { HORIZON_MINUTES } from '@storm-alert/domain';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
-import { STOP_MINUTES } from '../../../core/timeline/axis.ts';
+import { minutesAt, STOP_MINUTES } from '../../../core/timeline/axis.ts';
 import { useTimeline } from '../../../state/radar/timelineStore.ts';
 import { TOUCH_SIZE } from '../../../theme/index.ts';
 import { AXIS_INSET } from '../metrics.ts';
@@ -45,21 +45,38 @@ const KEYBOARD = Platform.select({
 /** The browser's slider can miss its own position as it is laid out. A resize makes it look again. */
 const REMEASURE = Platform.select({ web: () => void dispatchEvent(new Event('resize')) });
 
+interface BandProps {
+  minutes: number;
+  axisWidth: number;
+  disabled: boolean;
+}
+
 /** The platform's slider, unseen, and stretched to take a touch anywhere on the band. */
-function TouchBand({ minutes, disabled }: { minutes: number; disabled: boolean }): ReactElement {
+function TouchBand({ minutes, axisWidth, disabled }: BandProps): ReactElement {
   // After a cancelled drag, the browser's slider reports each new value as the finger's.
   const touching = useRef(false);
   const end = (): void => {
     touching.current = false;
     release();
   };
+  const follow = ({ nativeEvent: { locationX } }: GestureResponderEvent): void => {
+    if (touching.current) return;
+    grab();
+    scrub({ type: 'seek', minutes: minutesAt((locationX - SLIDER_INSET) / axisWidth) });
+  };
+  // iOS's slider follows only a finger that lands on its thumb, and `tapToSeek` ignores the inset.
+  const offThumb = Platform.OS === 'ios' && {
+    onTouchStart: follow,
+    onTouchMove: follow,
+    onTouchEnd: release,
+    onTouchCancel: release,
+  };
   return (
-    <View testID="time-band" style={styles.band} onLayout={REMEASURE}>
+    <View testID="time-band" style={styles.band} onLayout={REMEASURE} {...offThumb}>
       <Slider
         testID="time-slider"
         aria-hidden
         disabled={disabled}
-        tapToSeek
         minimumValue={1}
         maximumValue={STOP_MINUTES.length}
         step={1}
@@ -93,7 +110,8 @@ export function TimeSlider({ spoken }: { spoken: string }): ReactElement {
   return (
     <View
       accessible
-      role="slider"
+      // iOS makes nothing of `role="slider"`, which would also override this.
+      accessibilityRole="adjustable"
       aria-label={t('time.slider')}
       aria-valuemin={-HORIZON_MINUTES}
       aria-valuemax={HORIZON_MINUTES}
@@ -108,7 +126,7 @@ export function TimeSlider({ spoken }: { spoken: string }): ReactElement {
         <TimeRail />
         {hasRadar && axis && <Thumb minutes={minutes} axisWidth={axis.width} />}
       </View>
-      <TouchBand minutes={minutes} disabled={!hasRadar} />
+      {axis && <TouchBand minutes={minutes} axisWidth={axis.width} disabled={!hasRadar} />}
     </View>
   );
 }
