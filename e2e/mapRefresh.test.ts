@@ -128,7 +128,9 @@ it('shows new rain on a device whose storage is full, and still does once it is 
   await page.context().setOffline(true);
   await dragSlider(page, 30);
   await radarOnScreen(page).toEqual([at(35)]);
-  const colours = await watchColours(page, offsetByKm(stormAt(0), 0, 50));
+  const inRain = offsetByKm(stormAt(0), 0, 42.5);
+  await setView(page, inRain, 10);
+  const colours = await watchColours(page, inRain);
   const [{ red, blue }] = await colours();
   expect(blue - red).toBeGreaterThan(40);
 });

@@ -25,7 +25,7 @@ const cellsFileOf = ({ key, listed }: Frame): string =>
   `${key}-${fileNameOf(listed.cellsUrl!).slice(-16)}.json`;
 
 export function filesOfFrame(frame: Frame): string[] {
-  const picture = Object.values(frame.listed.smooth!).map(fileNameOf);
+  const picture = Object.values(frame.listed.smooth).map(fileNameOf);
   return frame.kind === 'observed' ? [...picture, cellsFileOf(frame)] : picture;
 }
 
@@ -67,12 +67,12 @@ async function fetchJson<T>(
 
 /** Both parts or neither: rain without its contours would hide the storms. */
 export async function fetchPicture({ listed }: Frame, source: FrameSource): Promise<FramePicture> {
-  const { rainUrl, contoursUrl } = listed.smooth!;
+  const { rainUrl, contoursUrl } = listed.smooth;
   const [uri, contours] = await Promise.all([
     fetchPng(rainUrl, source),
     fetchJson(contoursUrl, fileNameOf(contoursUrl), contoursSchema, source),
   ]);
-  return { uri, contours, smooth: { contours } };
+  return { uri, contours };
 }
 
 export async function fetchCells(frame: Frame, source: FrameSource): Promise<StormCell[]> {

@@ -41,7 +41,7 @@ export async function loadRun(
   const pictures = new Map<string, Promise<FramePicture>>();
 
   function pictureOf(frame: Frame): Promise<FramePicture> {
-    const url = frame.listed.smooth!.rainUrl;
+    const url = frame.listed.smooth.rainUrl;
     if (!pictures.has(url)) pictures.set(url, fetchPicture(frame, source));
     return pictures.get(url)!;
   }

@@ -19,12 +19,7 @@ export interface FramePicture {
   /** The PNG of the rain, on this device. Null if there was no room for it. */
   uri: string | null;
   contours: Contours;
-  /** @deprecated Use `contours`. */
-  smooth: { contours: Contours };
 }
-
-/** @deprecated Use `LocalRun`. */
-export type Run = LocalRun;
 
 export interface Frame {
   /** Names the frame's contents. */
@@ -62,7 +57,7 @@ export function runOf(listing: FramesReply, held: readonly LocalRun[] = []): Loc
     const { kind } = listed;
     const timeMs = Date.parse(listed.time);
     const basisMs = Date.parse((kind === 'forecast' ? observed : listed).time);
-    const key = `${timeMs}-${kind === 'forecast' ? basisMs : kind}-${fileNameOf(listed.smooth!.rainUrl)}`;
+    const key = `${timeMs}-${kind === 'forecast' ? basisMs : kind}-${fileNameOf(listed.smooth.rainUrl)}`;
     const same = known.find((frame) => frame.key === key);
     return same ?? { key, timeMs, basisMs, kind, listed, picture: 'loading', cells: 'loading' };
   });

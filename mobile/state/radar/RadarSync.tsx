@@ -34,7 +34,7 @@ function useLoading(): void {
   const [foreground, online] = [useInForeground(), useOnline()];
   const answering = useListingStatus() === 'listed' && online;
   // A poll that brings nothing new must not interrupt the downloads.
-  const news = polled && JSON.stringify([polled.mode, polled.frames]);
+  const news = polled && JSON.stringify([polled.mode, polled.frames, polled.chanceUrl]);
   const runToLoad = useEffectEvent((): LocalRun | null => {
     const listing = listingToLoad(polled, heldRuns()[0]);
     return listing && runOf(listing, heldRuns());

@@ -117,6 +117,8 @@ it('steps by opacity with a haptic tick, from the slider and from a screen reade
   expect(shownRadarMs()).toEqual([at(0)]);
   idle();
   expect(shownRadarMs()).toEqual([at(30)]);
+  // Its two neighbours.
+  idle();
   idle();
 
   fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
