@@ -1,4 +1,7 @@
-import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type {
+  ExpressionSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
 import type { Point } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
@@ -56,12 +59,13 @@ const THREATENED: ExpressionSpecification = ['get', 'threatened'];
  */
 export const pinGroups = weakMapMemoize((pins: readonly Pin[], theme: MapTheme): Group[] => {
   const source = sourceOf(pins.map((pin, rank) => pointFeature(pin, { ...pin, rank })));
-  const label = {
-    'text-field': ['get', 'label'] as ExpressionSpecification,
+  const label: SymbolLayerSpecification['layout'] = {
+    'text-field': ['get', 'label'],
     'text-font': theme.font,
     'text-size': 12.5,
+    'text-anchor': 'bottom',
     'text-line-height': 1.15,
-    'symbol-sort-key': ['get', 'rank'] as ExpressionSpecification,
+    'symbol-sort-key': ['get', 'rank'],
   };
   return [
     {
@@ -73,7 +77,7 @@ export const pinGroups = weakMapMemoize((pins: readonly Pin[], theme: MapTheme):
           type: 'symbol',
           minzoom: NAMES_ZOOM,
           filter: ['!', THREATENED],
-          layout: { ...label, 'text-anchor': 'bottom', 'text-radial-offset': 3 },
+          layout: { ...label, 'text-radial-offset': 3 },
           paint: { ...textPaint(theme), 'text-color': theme.accent, 'text-halo-width': 2 },
         },
         {
@@ -84,8 +88,7 @@ export const pinGroups = weakMapMemoize((pins: readonly Pin[], theme: MapTheme):
             ...label,
             ...ON_PLATE,
             'icon-image': theme.plates.selected,
-            'text-variable-anchor': ['bottom', 'left', 'right'],
-            'text-offset': [1.8, 3.5],
+            'text-radial-offset': 3.7,
           },
           paint: { 'text-color': theme.halo },
         },

@@ -51,28 +51,22 @@ function labelsFor({ cell, path, selected }: Featured, words: TrackWords): Label
   });
 }
 
-/**
- * The eight labels in view that matter most; the map leaves out any that has no room. Each track
- * gets one before any has two, but a selected cell gets all of its own and the others stop at one.
- */
+/** The first track's labels in view, and one for each other. The map drops any that has no room. */
 export const labelsOf = weakMapMemoize(
-  (featured: readonly Featured[], viewport: Viewport, words: TrackWords): SceneSource => {
-    const turns = featured.some(({ selected }) => selected) ? 1 : Infinity;
-    return sourceOf(
+  (featured: readonly Featured[], viewport: Viewport, words: TrackWords): SceneSource =>
+    sourceOf(
       featured
-        .flatMap((track) =>
+        .flatMap((track, index) =>
           labelsFor(track, words)
             .filter((label) => isWithin(viewport.bounds, label))
-            .map((label, index) => ({ ...track, label, turn: track.selected ? 0 : index })),
+            .slice(0, index === 0 ? Infinity : 1)
+            .map((label) => ({ ...track, label })),
         )
-        .filter(({ turn }) => turn < turns)
-        .sort((a, b) => a.turn - b.turn)
         .slice(0, MOST_LABELS)
         .map(({ cell, selected, label }, rank) =>
           pointFeature(label, { id: cell.id, text: label.text, part: label.slope, selected, rank }),
         ),
-    );
-  },
+    ),
 );
 
 /** Apart from the arrows, which must still draw when a phone is offline and lacks the font. */

@@ -45,6 +45,7 @@ export const en = {
     loading: 'Loading…',
     failed: 'Not loaded',
     noForecast: 'No forecast',
+    motionUnknown: 'Movement not yet known',
     present: 'now',
   },
   notMoving: 'not moving',

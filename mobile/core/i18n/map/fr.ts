@@ -47,6 +47,7 @@ export const fr: typeof en = {
     loading: 'Chargement…',
     failed: 'Non chargé',
     noForecast: 'Pas de prévision',
+    motionUnknown: 'Déplacement encore inconnu',
     present: 'maintenant',
   },
   notMoving: 'immobile',

@@ -47,6 +47,7 @@ export const it: typeof en = {
     loading: 'In arrivo…',
     failed: 'Non caricato',
     noForecast: 'Nessuna previsione',
+    motionUnknown: 'Movimento non ancora noto',
     present: 'adesso',
   },
   notMoving: 'fermo',

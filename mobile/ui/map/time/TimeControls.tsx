@@ -23,7 +23,7 @@ const ROW_TEXT_SCALE = 1.15;
 const OVERLAP = 8;
 const DISC_SIZE = 40;
 
-type StateKey = `time.${Frame['kind'] | 'loading' | 'failed' | 'earlier'}` | 'motionUnknown';
+type StateKey = `time.${Frame['kind'] | 'loading' | 'failed' | 'earlier' | 'motionUnknown'}`;
 
 function stateOf(timeline: Timeline): StateKey {
   const frame = shownFrame(timeline);
@@ -32,7 +32,7 @@ function stateOf(timeline: Timeline): StateKey {
   if (frame.kind === 'observed') return 'time.observed';
   // Such a forecast is the observation again, and must not pass for storms that stand still.
   const cells = ready(frame.cells)!;
-  if (cells.length > 0 && cells.every((cell) => cell.motionUnknown)) return 'motionUnknown';
+  if (cells.length > 0 && cells.every((cell) => cell.motionUnknown)) return 'time.motionUnknown';
   return frame.basisMs < timeline.run!.latest.timeMs ? 'time.earlier' : 'time.forecast';
 }
 
