@@ -1,4 +1,11 @@
-import { boundsOf, haversineKm, KM_PER_DEGREE, kmPerDegreeLon, RADIANS_PER_DEGREE } from './geo.ts';
+import {
+  boundsOf,
+  boundsOfRing,
+  haversineKm,
+  KM_PER_DEGREE,
+  kmPerDegreeLon,
+  RADIANS_PER_DEGREE,
+} from './geo.ts';
 import { MINUTE_MS, TRACK_MINUTES } from './time.ts';
 import { waypointsOf, type Waypoint } from './track.ts';
 import type { Bounds, Point, StormCell } from './weather.ts';
@@ -37,26 +44,24 @@ function turningPoints(waypoints: Waypoint[]): Waypoint[] {
 }
 
 export function courseOf(cell: StormCell): Course {
-  const offsets = cell.polygon.coordinates[0]!.map(
-    ([lon, lat]) => [lon - cell.centroidLon, lat - cell.centroidLat] as const,
-  );
-  const waypoints = turningPoints(waypointsOf(cell));
-  const ring = new Float64Array(2 * offsets.length);
-  offsets.forEach((offset, index) => ring.set(offset, 2 * index));
+  const outline = cell.polygon.coordinates[0]!;
   const kmEast = kmPerDegreeLon(cell.centroidLat);
-  const [outline, centres] = [
-    boundsOf(offsets),
-    boundsOf(waypoints.map(({ lon, lat }) => [lon, lat])),
-  ];
+  const ring = new Float64Array(2 * outline.length);
+  let furthest = 0;
+  for (let i = 0; i < outline.length; i++) {
+    const east = (ring[2 * i] = outline[i]![0] - cell.centroidLon) * kmEast;
+    const north = (ring[2 * i + 1] = outline[i]![1] - cell.centroidLat) * KM_PER_DEGREE;
+    furthest = Math.max(furthest, east * east + north * north);
+  }
+  const waypoints = turningPoints(waypointsOf(cell));
+  const centres = boundsOf(waypoints.map(({ lon, lat }) => [lon, lat]));
   return {
     cell,
     ring,
     coreKm: Math.max(0, -signedGapKm(ring, kmEast, 0, 0)) / SCALE_SLACK,
-    extentKm:
-      SCALE_SLACK *
-      Math.max(...offsets.map(([east, north]) => Math.hypot(east * kmEast, north * KM_PER_DEGREE))),
+    extentKm: SCALE_SLACK * Math.sqrt(furthest),
     path: Float64Array.from(waypoints.flatMap(({ minutes, lon, lat }) => [minutes, lon, lat])),
-    bounds: outline.map((side, index) => side + centres[index]!) as Bounds,
+    bounds: boundsOfRing(ring).map((side, index) => side + centres[index]!) as Bounds,
   };
 }
 

@@ -1,252 +1,172 @@
 import { describe, expect, it } from 'vitest';
 
-import { offsetByKm, outlookOf, outlookWords, skyOf, urgencyOf } from '../src/index.ts';
-import { NOON, TURIN } from './cells.ts';
-import { HOME, readerAt, stormAt, toldOf, unobservedWestOf } from './skies.ts';
+import { outlookOf, outlookSchema, rankOf, shownPercent } from '../src/index.ts';
+import { at, contoursOf, curveOf, HOME, skyWith, stormAt, unobservedWestOf } from './skies.ts';
 
-const matching = (...patterns) => patterns.map((pattern) => expect.stringMatching(pattern));
-const outlookUnder = (cells, unobserved) => outlookOf(skyOf(cells, NOON, unobserved), HOME);
+const under = (cells, parts = {}, target = HOME) => outlookOf(skyWith(cells, parts), target);
+const level = (intensity, more = {}) => ({ intensity, ...more });
 
-describe('one storm', () => {
-  it('that will cover the place: when it enters the ring, arrives and clears, and how sure', () => {
+describe('overhead', () => {
+  it('is a storm within 2 km', () => {
+    expect([0, -5.9, -6.1].map((km) => under([stormAt(km)]).state)).toEqual([
+      'overhead',
+      'overhead',
+      'near',
+    ]);
+  });
+
+  it('has the level measured there, and the cell’s as the worst', () => {
+    const cell = stormAt(-20, 0, level(4, { radiusKm: 25 }));
+    const contours = contoursOf([{ ...cell, intensity: 2 }, stormAt(-31, 0, level(4))]);
+    expect(under([cell], { contours })).toMatchObject({ state: 'overhead', level: 2, worst: 4 });
+  });
+
+  it('needs 4 km² of 40 dBZ: with less, the outline is the storm’s edge', () => {
+    const withCore = (radiusKm) =>
+      under([stormAt(0)], { contours: contoursOf([stormAt(0, 0, { radiusKm })]) }).state;
+    expect([1.05, 1.2].map(withCore)).toEqual(['edge', 'overhead']);
+  });
+
+  it('does not hold in a wide hole of the storm', () => {
+    const [[outer], [hole]] = contoursOf([stormAt(0, 0, { radiusKm: 9 }), stormAt(0)]).levels[1];
+    const stateIn = (rings) => under([], { contours: { levels: [[], [rings], [], []] } }).state;
+    expect([stateIn([outer]), stateIn([outer, hole])]).toEqual(['overhead', 'clear']);
+  });
+
+  it('is not called a mere edge while the contours are missing', () => {
+    expect(under([stormAt(0)], { contours: null })).toMatchObject({
+      state: 'near',
+      storm: { km: 0 },
+    });
+  });
+
+  it('may ease after the last stop with 20%, also when a lull comes first', () => {
+    const easeMs = (atMinutes) => under([stormAt(0)], { chance: curveOf(0.9, atMinutes) }).easeMs;
     expect(
-      toldOf([stormAt(-36, 0, { radiusKm: 4.2 })]).filter((text) => !/any strength/.test(text)),
-    ).toEqual(
-      matching(
-        /^Strong storm (likely|possible), about 14:30$/,
-        /^Within 10 km in about 20 min \(14:20\) · \d0% chance$/,
-        /^Downpour, gusts · clears about 14:4[05]$/,
-      ),
-    );
+      [{ 5: 0.1 }, { 5: 0.9, 10: 0.15 }, { 5: 0.9, 40: 0.25 }, { 60: 0.3 }].map(easeMs),
+    ).toEqual([5, 10, 45, 65].map(at));
   });
+});
 
-  it('that may only graze the place does not hide a hit that follows', () => {
-    const [grazing, hitting] = [
-      stormAt(-14, 7, { id: 'grazing' }),
-      stormAt(-55, 0, { id: 'hitting' }),
-    ];
-    const { lead, others } = outlookUnder([grazing, hitting]);
-    expect([lead.approach, ...others.map(({ cell }) => cell.id)]).toEqual([
-      'overOrNear',
-      'hitting',
-    ]);
-  });
-
-  it('that only enters the ring is never said to arrive', () => {
-    const told = toldOf([stormAt(-36, -19)], { target: { ...TURIN, radiusKm: 20 } });
-    expect(told).toEqual(
-      matching(
-        /^Strong storm may pass 15 km south$/,
-        /^Within 20 km in about 20 min \(14:20\)/,
-        /outside 20 km by about 14:55$/,
-      ),
-    );
-  });
-
-  it('that misses by less than a track’s error is over or near, and never passes', () => {
-    const [late, soon] = [toldOf([stormAt(-50, 10)]), toldOf([stormAt(-12, 10)])];
-    expect(late.at(-1)).toMatch(/^Over or near/);
-    expect([late.join(), soon.join()]).toEqual([
-      expect.not.stringMatching(/pass/),
-      expect.stringMatching(/pass 6 km north/),
-    ]);
-  });
-
-  it('that is still coming when the hour ends has no guessed pass or end', () => {
-    expect(toldOf([stormAt(-70)])).toEqual(
-      matching(/^Strong storm may come from the west$/, /\(14:55\)/, /within 10 km beyond 15:00$/),
-    );
-  });
-
+describe('the storm that is named', () => {
   it.each([
-    [
-      stormAt(0, 0, { intensity: 4 }),
-      'Very strong storm overhead',
-      /hail possible · clears about 14:05/,
-    ],
-    [stormAt(11.2), 'Strong storm 7 km east, moving away', /outside 10 km by about 14:05$/],
-    [stormAt(0, 9, { speedKmh: 0 }), 'Strong storm 5 km north, barely moving', /beyond 15:00$/],
-    [stormAt(0, 0, { speedKmh: 0 }), 'Strong storm overhead', /lasts beyond 15:00$/],
-    [
-      stormAt(-6, -11),
-      'Strong storm 9 km south-west, closing in',
-      /^May pass 7 km south, about 14:05$/,
-    ],
-  ])('inside the ring: %#', (cell, headline, line) => {
-    expect(toldOf([cell]).slice(0, 2)).toEqual([headline, expect.stringMatching(line)]);
+    ['approaching', stormAt(-30.5), at(16)],
+    ['approaching', stormAt(-9, 8), at(0)],
+    ['passing', stormAt(0, 9, { speedKmh: 8 }), at(0)],
+    ['leaving', stormAt(9), at(0)],
+    ['still', stormAt(9, 0, { speedKmh: 0 }), at(0)],
+    ['unknown', { ...stormAt(9, 0, { speedKmh: 0 }), motionUnknown: true }, at(0)],
+  ])('is %s', (motion, cell, contactMs) => {
+    expect(under([cell])).toMatchObject({ state: 'near', storm: { motion, contactMs } });
   });
 
-  it('that may weaken on its way is not told as a small chance of any storm', () => {
-    const told = [2, 3, 4, 6, 8].flatMap((radiusKm) =>
-      [-20, -30, -45].flatMap((eastKm) => toldOf([stormAt(eastKm, 0, { radiusKm })])),
-    );
-    expect(told).toContainEqual(expect.stringMatching(/^\d0% chance of a storm of any strength$/));
+  it('is the nearest that approaches, while the worst is of them all', () => {
+    const cells = [stormAt(8, 0, level(4)), stormAt(-50), stormAt(-24, 0, level(2))];
+    expect(under(cells)).toMatchObject({
+      level: 2,
+      worst: 4,
+      storm: { km: expect.closeTo(20, 0), side: 'w' },
+      nearestKm: expect.closeTo(4, 0),
+    });
   });
 
-  it('that is very strong has only the chance of a strong one or worse', () => {
-    const cell = stormAt(-30, 0, { intensity: 4, radiusKm: 7 });
-    expect(outlookUnder([cell]).lead.chance.level).toBe(3);
-    expect(toldOf([cell]).slice(0, 3)).toEqual(
-      matching(
-        /^Very strong storm possible, about 14:20$/,
-        /^Within 10 km in about 10 min \(14:10\)$/,
-        /^\d0% chance of a strong storm or worse within 10 km$/,
-      ),
-    );
-  });
-
-  it('counts down from now, not from the frame, and never names a time that has gone', () => {
-    const lineAt = (minutes) => toldOf([stormAt(-31.5)], { reader: readerAt(minutes) })[1];
-    expect([0, 8, 14, 25].map((minutes) => lineAt(minutes).split(' · ')[0])).toEqual([
-      'Within 10 km in about 15 min (14:15)',
-      'Within 10 km in about 5 min (14:15)',
-      ...matching(/^\d0% chance within 10 km, from now on$/, /from now on$/),
-    ]);
+  it('is never a shower, nor one whose track misses the radius', () => {
+    const skies = [[stormAt(0, 0, level(1))], [stormAt(-20, 0, level(1))], [stormAt(-20, 15)]];
+    expect(skies.map((cells) => under(cells).state)).toEqual(['shower', 'clear', 'clear']);
   });
 });
 
-describe('several storms', () => {
-  it('what is overhead comes first, then the worse one that is coming', () => {
-    const told = toldOf([stormAt(-60), stormAt(0, 0, { intensity: 2 })]);
-    expect(told.slice(0, 3)).toEqual(
-      matching(
-        /^Moderate storm overhead$/,
-        /^Strong storm \w+, about 14:55 · .*0%$/,
-        /^Heavy rain/,
-      ),
+describe('the chance', () => {
+  it('is the hour’s, from when a fifth of it has built up, whatever the radius', () => {
+    const chance = curveOf(0.64, { 15: 0.02, 20: 0.25, 25: 0.5, 30: 0.3 });
+    for (const radiusKm of [5, 20])
+      expect(under([stormAt(-30, 12)], { chance }, { ...HOME, radiusKm })).toMatchObject({
+        chance: 0.64,
+        fromMs: at(20),
+      });
+  });
+
+  it('has no time under 20%, and ends the all-clear from 3%', () => {
+    const told = [0.02, 0.04, 0.12, 0.2].map((hour) =>
+      under([], { chance: curveOf(hour, { 30: hour }) }),
     );
+    expect(told.map(({ state, fromMs }) => [state, fromMs])).toEqual([
+      ['clear', undefined],
+      ['possible', undefined],
+      ['possible', undefined],
+      ['possible', at(30)],
+    ]);
   });
 
-  it('a very strong one 10 minutes from the ring leads a strong one that is leaving', () => {
-    for (const northKm of [0, 12]) {
-      const told = toldOf([stormAt(13), stormAt(northKm ? -17.5 : -24, northKm, { intensity: 4 })]);
-      expect(told[0]).toMatch(/^Very strong storm/);
-      expect(told.slice(1, 3)).toContain('Strong storm 9 km east, moving away');
-    }
-  });
-
-  it('gives no chance for a ring that such a storm is already in', () => {
-    const told = toldOf([stormAt(13), stormAt(-24)]);
-    expect(told[1]).toMatch(/^Now 20 km west · .*0% chance within 5 km$/);
-  });
-
-  it('a worse one in the ring is named beside a worse one that is coming', () => {
-    const told = toldOf([stormAt(0, 0, { intensity: 2 }), stormAt(13), stormAt(-24)]);
-    expect(told.slice(1, 3)).toEqual(
-      matching(/^Strong storm \w+, about 14:\d\d$/, /^Strong storm 9 km east, moving away$/),
-    );
-  });
-
-  it('a weaker one that hits first is not hidden by a worse one', () => {
-    const told = toldOf([stormAt(-45, 0, { intensity: 4 }), stormAt(-20, 0, { intensity: 2 })]);
-    expect(told.slice(0, 3)).toEqual(
-      matching(/^Very strong storm .* 14:40$/, /^Within/, /^Moderate storm .* 14:15/),
-    );
-  });
-
-  it('the place does not clear between two that follow each other, and does before a later one', () => {
-    expect(toldOf([stormAt(0), stormAt(-13)])[1]).toMatch(/storms until about 14:20$/);
-    expect(toldOf([stormAt(0), stormAt(-45)]).slice(1)).toEqual(
-      matching(/clears about 14:05$/, /^Another \w+, about 14:40/),
-    );
-  });
-
-  it('the more urgent place is the one with the worse, nearer and sooner storm', () => {
-    const urgencies = [
-      [stormAt(0, 0, { intensity: 4 })],
-      [stormAt(0)],
-      [stormAt(-40)],
-      [stormAt(-40, 0, { intensity: 2 })],
-      [stormAt(-10, 16)],
-      [stormAt(150)],
-    ].map((cells) => urgencyOf(outlookUnder(cells)));
-    expect(urgencies).toEqual([...new Set(urgencies)].sort((a, b) => b - a));
-    expect(urgencies.at(-1)).toBe(0);
+  it('is shown in tens, and never as 100', () => {
+    expect([0, 0.049, 0.05, 0.64, 1].map(shownPercent)).toEqual([0, 0, 10, 60, 90]);
   });
 });
 
-describe('no storm on a track', () => {
-  it('is an all-clear only when the chance is small', () => {
-    expect(toldOf([stormAt(120)])).toEqual([
-      'No storm on the way',
-      'None expected within 10 km until 15:00',
-    ]);
-    const told = toldOf([stormAt(-10, 20, { radiusKm: 9 })]);
-    expect(told.slice(0, 2)).toEqual(
-      matching(/^Storms nearby$/, /^\d0% chance of a (strong )?storm within 10 km by 15:00$/),
-    );
-    expect(told.at(-1)).toBe('Strong storm 13 km north-west, closing in');
+describe('there is no all-clear', () => {
+  const wind = (directionDeg) => [stormAt(0, 80, { directionDeg })];
+
+  it('without the planes, or with half of them', () => {
+    for (const chance of [null, curveOf(0).slice(0, 25)])
+      expect(under([], { chance })).toMatchObject({ state: 'limited', chance: null });
   });
 
-  it('a shower is named as one, and is no threat', () => {
-    const words = outlookWords(outlookUnder([stormAt(0, 0, { intensity: 1 })]), readerAt());
-    expect(words).toMatchObject({ headline: 'Shower overhead', level: 1 });
-    expect(words.mood).not.toBe('threat');
+  it('within an hour’s reach of a storm whose motion is not yet known', () => {
+    const stateAt = (km, motionUnknown) =>
+      under([{ ...stormAt(km, 0, { speedKmh: 0 }), motionUnknown }]).state;
+    expect([stateAt(100, true), stateAt(130, true), stateAt(100, undefined)]).toEqual([
+      'untracked',
+      'clear',
+      'clear',
+    ]);
   });
 
-  it('says in French and Italian that none is expected', () => {
-    expect(
-      ['fr', 'it'].map((language) => toldOf([], { reader: readerAt(0, language) })[1]),
-    ).toEqual([
-      'Aucun n’est prévu à moins de 10 km d’ici 15:00',
-      'Nessuno previsto entro 10 km fino alle 15:00',
+  it('with unobserved ground close upwind, or at the place', () => {
+    const blindFrom = (km) => under(wind(90), { unobserved: unobservedWestOf(km) });
+    expect([25, -5].map(blindFrom)).toMatchObject([
+      { state: 'limited', blind: { side: 'w' } },
+      { state: 'limited', blind: { side: null } },
     ]);
+  });
+
+  it('past the time when unobserved air arrives, which it does not from downwind', () => {
+    const unobserved = unobservedWestOf(52);
+    expect(under(wind(90), { unobserved })).toMatchObject({
+      state: 'clear',
+      blind: { fromMs: at(40) },
+    });
+    expect(under(wind(270), { unobserved }).blind).toBeUndefined();
+  });
+
+  it('with unobserved ground on any side, while no cell shows the wind', () => {
+    expect([20, 60].map((km) => under([], { unobserved: unobservedWestOf(km) }).state)).toEqual([
+      'limited',
+      'clear',
+    ]);
+  });
+
+  it('outside the coverage', () => {
+    expect(under([], {}, { lat: 45.737, lon: 7.32, radiusKm: 10 }).state).toBe('limited');
   });
 });
 
-describe('ground that the radar does not see', () => {
-  const windFrom = (directionDeg) => [
-    stormAt(0, -130, { intensity: 1, directionDeg: directionDeg + 180 }),
+it('ranks by the chance, with overhead as certain, doubled for hail', () => {
+  const hail = [stormAt(-20, 0, level(4))];
+  const outlooks = [
+    under([stormAt(0, 0, level(4))]),
+    under(hail, { chance: curveOf(0.64, { 15: 0.6 }) }),
+    under([stormAt(0, 0, level(2))]),
+    under(hail, { chance: curveOf(0.64, { 45: 0.6 }) }),
+    under([stormAt(-20)], { chance: curveOf(0.64) }),
+    under(hail, { chance: curveOf(0.25) }),
+    under([], { chance: curveOf(0.09) }),
+    under([stormAt(9)]),
+    under([], { chance: curveOf(0.01) }),
   ];
+  expect(outlooks.map(rankOf)).toEqual([2, 1.28, 1, 0.99, 0.64, 0.5, 0.09, 0.03, 0]);
+});
 
-  it('5 km upwind leaves no all-clear, and says why', () => {
-    expect(toldOf(windFrom(270), { unobserved: unobservedWestOf(5) })).toEqual([
-      'No storm seen, but radar is limited',
-      'The radar cannot see to the west',
-      'Storms cannot be ruled out',
-    ]);
-  });
-
-  it('further upwind ends the all-clear when its air would arrive; downwind it does not', () => {
-    const unobserved = unobservedWestOf(42);
-    expect(toldOf(windFrom(270), { unobserved })).toEqual([
-      'No storm on the way',
-      'None expected within 10 km until 14:30',
-      'No outlook after that: no radar to the west',
-    ]);
-    expect(toldOf(windFrom(270), { unobserved, reader: readerAt(28) })[0]).toMatch(/limited/);
-    expect(toldOf(windFrom(90), { unobserved })[1]).toMatch(/15:00$/);
-  });
-
-  it('counts from every side while no cell shows the wind', () => {
-    expect(toldOf([], { unobserved: unobservedWestOf(32) })[1]).toMatch(/14:30$/);
-  });
-
-  it('is named beside a chance, which knows nothing of it', () => {
-    const nearby = [stormAt(0, 20, { speedKmh: 0, radiusKm: 7 })];
-    const told = (unobserved) => toldOf(nearby, { unobserved });
-    expect(told(unobservedWestOf(5)).slice(0, 3)).toEqual(
-      matching(/^Storms nearby$/, /% chance of a/, /^The radar cannot see to the west$/),
-    );
-    expect(told([]).join()).not.toMatch(/radar/);
-  });
-
-  it('is seen through a hole in it', () => {
-    const [{ coordinates }] = unobservedWestOf(-150);
-    const hole = stormAt(0, 0, { radiusKm: 80 }).polygon.coordinates;
-    const told = (rings) =>
-      toldOf([], { unobserved: [{ type: 'Polygon', coordinates: rings }] })[0];
-    expect([told(coordinates), told([...coordinates, ...hole])]).toEqual([
-      'The radar cannot see this place',
-      'No storm on the way',
-    ]);
-  });
-
-  it('still lets a storm that is seen be told, and a place outside the coverage get no all-clear', () => {
-    expect(toldOf([stormAt(-36)], { unobserved: unobservedWestOf(-5) })[0]).toMatch(
-      /^Strong storm/,
-    );
-    const target = { ...offsetByKm(TURIN, 300, -300), radiusKm: 10 };
-    expect(toldOf([], { target })[0]).toBe('The radar cannot see this place');
-  });
+it('comes back whole from JSON, as an alert keeps it', () => {
+  const outlook = under([stormAt(-20)], { chance: curveOf(0.5, { 20: 0.4 }) });
+  expect(outlookSchema.parse(JSON.parse(JSON.stringify(outlook)))).toEqual(outlook);
 });

@@ -3,146 +3,170 @@ import { describe, expect, it } from 'vitest';
 import {
   alertArrival,
   alertSentence,
-  arrivalWords,
+  alertWords,
+  approachOf,
+  approachWords,
   headingWords,
   LANGUAGES,
-  notificationText,
   outlookOf,
-  passageOf,
+  outlookWords,
+  PHRASES,
+  pushText,
   shownDbz,
-  skyOf,
 } from '../src/index.ts';
-import { percentOf } from '../src/sentences/reader.ts';
-import { NOON, TURIN } from './cells.ts';
-import { ALERT, HOME, readerAt, stormAt, toldOf } from './skies.ts';
+import {
+  ALERT,
+  contoursOf,
+  curveOf,
+  HOME,
+  readerAt,
+  skyWith,
+  stormAt,
+  unobservedWestOf,
+} from './skies.ts';
 
-describe('an alert on a frame 8 minutes old', () => {
+const under = (cells, parts = {}) => outlookOf(skyWith(cells, parts), HOME);
+const linesOf = ({ headline, lines }) => [headline, ...lines.map(({ text }) => text)];
+const due = (hour, minutes) => ({ chance: curveOf(hour, { [minutes]: hour }) });
+const untracked = (km) => ({ ...stormAt(km, 0, { speedKmh: 0 }), motionUnknown: true });
+const [MODERATE, HAIL] = [{ intensity: 2 }, { intensity: 4 }];
+
+const OUTLOOKS = {
+  overhead: under([stormAt(0, 0, HAIL)], due(0.9, 25)),
+  lasting: under([stormAt(0)], due(0.9, 60)),
+  easing: under([stormAt(0, 0, MODERATE), stormAt(-40)], due(0.3, 5)),
+  edge: under([stormAt(0)], { ...due(0.7, 5), contours: contoursOf([]) }),
+  'no contours': under([stormAt(0)], { contours: null, chance: null }),
+  coming: under([stormAt(-30.4)], due(0.6, 25)),
+  'hail behind': under([stormAt(-17, 0, MODERATE), stormAt(-40, 0, HAIL)], due(0.6, 15)),
+  distant: under([stormAt(-71)], due(0.04, 60)),
+  leaving: under([stormAt(7, 7)], due(0.2, 5)),
+  passing: under([stormAt(0, 9, { speedKmh: 8 })], due(0.1, 5)),
+  still: under([stormAt(0, -9, { speedKmh: 0 })], { unobserved: unobservedWestOf(5) }),
+  'new and near': under([untracked(9)], due(0.4, 20)),
+  'new and far': under([untracked(49)]),
+  shower: under([stormAt(0, 0, { intensity: 1 })]),
+  possible: under([], due(0.04, 30)),
+  'blind upwind': under([], { unobserved: unobservedWestOf(5) }),
+  'blind here': under([], { unobserved: unobservedWestOf(-5) }),
+  'blind later': under([], { unobserved: unobservedWestOf(42) }),
+  'no planes': under([], { chance: null }),
+  clear: under([]),
+};
+const alertOf = (name, said) => ({ ...ALERT, placeId: name, placeName: name, said });
+const COMING = alertOf('Home', OUTLOOKS.coming);
+
+it.each(LANGUAGES)('words everything as the table for %s has it', async (language) => {
+  const reader = readerAt(10, language);
+  const told = (outlook, who = reader) => {
+    const words = outlookWords(outlook, who);
+    return [
+      ...linesOf(words),
+      words.eta,
+      words.advice,
+      words.asOf,
+      words.brief && `(${words.brief})`,
+    ];
+  };
+  const sheet = (cell, name) => {
+    const sky = skyWith([cell]);
+    const { title, lines } = approachWords(
+      approachOf(sky, sky.courses[0], HOME),
+      { ...HOME, name },
+      reader,
+    );
+    return [headingWords(cell, 'present', language), title, ...lines];
+  };
+  const table = {
+    ...Object.fromEntries(Object.entries(OUTLOOKS).map(([name, outlook]) => [name, told(outlook)])),
+    'cut off': told(OUTLOOKS.clear, { ...readerAt(25, language), cutOff: true }),
+    'sheet, coming': sheet(stormAt(-40), 'Asti'),
+    'sheet, missing': sheet(stormAt(-20, 30), undefined),
+    'sheet, covering': sheet(stormAt(0, 0, { speedKmh: 0 }), 'Nice'),
+    'sheet, new': sheet(untracked(30), 'Nice'),
+    voice: [
+      alertSentence(COMING, reader),
+      alertSentence({ ...COMING, placeName: null }, readerAt(15, language)),
+      alertSentence({ ...COMING, etaMinutes: 0, said: OUTLOOKS.lasting }, reader),
+      alertSentence({ ...COMING, etaMinutes: 0, said: OUTLOOKS.still }, reader),
+      alertSentence(COMING, readerAt(28, language)),
+    ],
+    push: Object.values(
+      pushText([COMING, alertOf('Hut', OUTLOOKS['hail behind']), alertOf(null)], reader),
+    ),
+    'push with no outlook': Object.values(pushText([ALERT], reader)),
+    'test push': Object.values(pushText([{ ...COMING, test: true }], reader)),
+  };
+  const text = Object.entries(table).map(
+    ([name, lines]) => `# ${name}\n${lines.filter(Boolean).join('\n')}\n`,
+  );
+  await expect(text.join('\n')).toMatchFileSnapshot(`wording/${language}.txt`);
+});
+
+describe('the advice', () => {
+  const { shelter, beReady } = PHRASES.en;
   it.each([
-    ['en', 'Strong thunderstorm expected at Home in about 5 minutes'],
-    ['it', 'Temporale forte previsto su Home tra circa 5 minuti'],
-    ['fr', 'Orage fort attendu sur Home dans environ 5 minutes'],
-  ])('is spoken in %s with the time really left', (language, line) => {
-    expect(alertSentence(ALERT, readerAt(8, language))).toBe(line);
-  });
-
-  it('is written with it too, and in the past tense once that is over', () => {
-    expect([8, 15, 58].map((minutes) => alertArrival(ALERT, readerAt(minutes)))).toEqual([
-      'Within 10 km in about 5 min (14:15)',
-      'Within 10 km about now',
-      'Was due within 10 km about 14:15',
-    ]);
-  });
-
-  it('never speaks a countdown or a "now" that has gone', () => {
-    const inside = { ...ALERT, etaMinutes: 0, contactAt: ALERT.issuedAt };
-    expect([
-      alertSentence(ALERT, readerAt(15)),
-      alertSentence(ALERT, readerAt(58)),
-      alertSentence(inside, readerAt(9)),
-      alertSentence(inside, readerAt(58)),
-    ]).toEqual([
-      'Strong thunderstorm expected at Home any minute now',
-      'Strong thunderstorm: this alert for Home is from 14:08',
-      'Strong thunderstorm within 10 km of Home now',
-      'Strong thunderstorm: this alert for Home is from 14:08',
-    ]);
+    ['a storm overhead', OUTLOOKS.overhead, shelter[4]],
+    ['one that is likely within 15 minutes', OUTLOOKS.coming, shelter[3]],
+    ['one that is likely later', under([stormAt(-50)], due(0.6, 45)), beReady],
+    ['one 67 km away at under 10%', OUTLOOKS.distant, beReady],
+    ['a close one that the headline leaves out', under([stormAt(-71), stormAt(8)]), shelter[3]],
+    ['a shower', OUTLOOKS.shower, undefined],
+    ['an all-clear', OUTLOOKS.clear, undefined],
+  ])('fits %s', (_, outlook, advice) => {
+    expect(outlookWords(outlook, readerAt(10)).advice).toBe(advice);
   });
 });
 
-describe('a notification', () => {
-  const under = (cells) => ({ sky: skyOf(cells, NOON), spot: TURIN });
+it('gives the radar’s time in every state, once that is over 10 minutes ago', () => {
+  for (const outlook of Object.values(OUTLOOKS)) {
+    const asOf = [10, 11].map((minutes) => outlookWords(outlook, readerAt(minutes)).asOf);
+    expect(asOf).toEqual([undefined, PHRASES.en.limit.asOf('14:00')]);
+  }
+});
 
-  it('says what the Map says at that moment', () => {
-    const cells = [stormAt(-31), stormAt(0, 0, { intensity: 2 })];
-    expect(notificationText(ALERT, readerAt(8), under(cells))).toEqual({
-      title: 'Strong thunderstorm · Home',
-      body: toldOf(cells, { reader: readerAt(8) }).join('\n'),
+it('tells an alert as it was issued, however late it is opened', () => {
+  for (const alert of [COMING, ALERT]) {
+    expect(alertWords(alert, readerAt(50))).toEqual(alertWords(alert, readerAt(8)));
+    expect(alertArrival(alert, readerAt(50))).toBe(PHRASES.en.eta.about(10, '14:15'));
+  }
+  expect(linesOf(alertWords(COMING, readerAt(50)))).toEqual(
+    linesOf(outlookWords(COMING.said, readerAt(8))),
+  );
+});
+
+describe('a push', () => {
+  it('is the place’s name and its three lines, for any number of cells', () => {
+    expect(pushText([COMING, COMING], readerAt(8))).toEqual({
+      title: 'Home',
+      body: linesOf(outlookWords(COMING.said, readerAt(8))).join('\n'),
     });
   });
 
-  it('keeps to the alert’s own facts under a sky that no longer bears it out', () => {
-    for (const seen of [undefined, under([]), under([stormAt(0, 0, { intensity: 2 })])])
-      expect(notificationText(ALERT, readerAt(8), seen).body).toBe(
-        'Within 10 km in about 5 min (14:15)\nDownpour, gusts',
-      );
+  it('stays under a kilobyte for 51 places with the longest names, and keeps the last one’s hail', () => {
+    const name = '🌩'.repeat(40);
+    const alerts = Array.from({ length: 50 }, (_, placeId) => ({
+      ...COMING,
+      placeId,
+      placeName: name,
+    }));
+    const push = pushText([...alerts, alertOf(null, OUTLOOKS.overhead)], readerAt(8, 'fr'));
+    expect(Buffer.byteLength(JSON.stringify(push))).toBeLessThan(1000);
+    expect(push.body.split('\n')[3]).toBe(
+      PHRASES.fr.alert.others(`${name}, ${name}, ${name}, +47`, true),
+    );
   });
 
-  it.each(LANGUAGES)('for a test names no storm in %s, written or spoken', (language) => {
-    const reader = readerAt(8, language);
-    const all = (alert) => [
-      ...Object.values(notificationText(alert, reader, under([stormAt(0)]))),
-      alertSentence(alert, reader),
-    ];
-    for (const text of all({ ...ALERT, test: true })) {
-      expect(text).toMatch(/test|prova/i);
-      expect(text).not.toMatch(/storm|temporale|orage/i);
-    }
-    expect(all(ALERT).join()).toMatch(/storm|temporale|orage/i);
-  });
-
-  it('keeps a name as plain text on one line', () => {
-    const alert = { ...ALERT, placeName: '<b>{{eta}}</b> $& %s\n\u202Ex' };
-    for (const text of [
-      notificationText(alert, readerAt()).title,
-      alertSentence(alert, readerAt()),
-    ])
-      expect(text).toContain('<b>{{eta}}</b> $& %s x');
-  });
-});
-
-describe('a cell’s sheet', () => {
-  function sheetOf(cell, name = 'Home', language = 'en') {
-    const sky = skyOf([cell], NOON);
-    const passage = passageOf(sky, sky.trips[0], HOME);
-    return arrivalWords(passage, outlookOf(sky, HOME), name, readerAt(0, language));
-  }
-
-  it.each([
-    [stormAt(0), 'Over Home'],
-    [stormAt(-36), 'On track to reach Home about 14:30'],
-    [stormAt(-13), 'On track to reach Home about 14:05'],
-    [stormAt(-52, 10), 'Over or near Home about 14:50'],
-    [stormAt(-22, -13), 'May pass 9 km south of Home'],
-    [stormAt(11.2), '7 km east of Home, moving away'],
-    [stormAt(-22, -30), 'Its track keeps more than 10 km from Home'],
-  ])('says "reach" only of the place itself: %#', (cell, title) => {
-    expect(sheetOf(cell).title).toBe(title);
-  });
-
-  it('fits the place’s name into each language', () => {
-    expect([
-      sheetOf(stormAt(11.2), null, 'it').title,
-      sheetOf(stormAt(11.2), 'Antibes', 'fr').title,
-      sheetOf(stormAt(0), null, 'fr').title,
-    ]).toEqual([
-      '7 km a est della tua posizione, si allontana',
-      'À 7 km à l’est d’Antibes, s’éloigne',
-      'Au-dessus de votre position',
+  it('keeps names as plain text on one line', () => {
+    const { title, body } = pushText(
+      ['<b>\n%s\u202Ex', '$&\r\ny'].map((name) => alertOf(name, COMING.said)),
+      readerAt(),
+    );
+    expect([title, body.split('\n').at(-1)]).toEqual([
+      '<b> %s x',
+      PHRASES.en.alert.others('$& y', false),
     ]);
   });
-
-  it('names the heading, in either tense', () => {
-    const heading = (more, tense) => headingWords(stormAt(0, 0, more), tense, 'en');
-    expect([
-      heading({ directionDeg: 350 }, 'present'),
-      heading({ directionDeg: 67 }, 'past'),
-      heading({ speedKmh: 0 }, 'past'),
-    ]).toEqual([
-      'Heading north at 60 km/h',
-      'Was heading north-east at 60 km/h',
-      'Was standing still',
-    ]);
-  });
-});
-
-it('gives a chance in tens, and never as 0 or 100', () => {
-  expect([0, 0.04, 0.1, 0.36, 0.97].map((chance) => percentOf(chance, readerAt()))).toEqual([
-    'under 10%',
-    'under 10%',
-    '10%',
-    '40%',
-    '90%',
-  ]);
 });
 
 it('shows a figure that agrees with the level', () => {

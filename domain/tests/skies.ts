@@ -1,4 +1,13 @@
-import { MINUTE_MS, offsetByKm, outlookOf, outlookWords, skyOf, toIso } from '../src/index.ts';
+import {
+  COVERAGE_BOUNDS,
+  INTENSITIES,
+  MINUTE_MS,
+  offsetByKm,
+  packChance,
+  packRing,
+  skyOf,
+  toIso,
+} from '../src/index.ts';
 import { NOON, roundCell, TURIN } from './cells.ts';
 
 export const HOME = { ...TURIN, radiusKm: 10 };
@@ -20,11 +29,33 @@ export const stormAt = (eastKm, northKm = 0, more = {}) =>
     ...more,
   });
 
-/** The headline, then each line. */
-export function toldOf(cells, { target = HOME, unobserved = [], reader = readerAt() } = {}) {
-  const words = outlookWords(outlookOf(skyOf(cells, NOON, unobserved), target), reader);
-  return [words.headline, ...words.lines.map(({ text }) => text)];
-}
+/** The ground of these cells, as a contour. */
+export const areaUnder = (cells) =>
+  cells.map(({ polygon }) => [packRing(polygon.coordinates[0].slice(1))]);
+
+/** Contours in which each cell has its level all over. */
+export const contoursOf = (cells) => ({
+  levels: INTENSITIES.map((level) =>
+    areaUnder(cells.filter(({ intensity }) => intensity >= level)),
+  ),
+  unobserved: [],
+  rain: [],
+});
+
+/** The same curve everywhere: the hour's chance, and the chance at some minutes. */
+export const curveOf = (hour, atMinutes = {}) =>
+  packChance({
+    bounds: COVERAGE_BOUNDS,
+    width: 1,
+    height: 1,
+    at: Array.from({ length: 12 }, (_, stop) => [atMinutes[5 * stop + 5] ?? 0]),
+    hour: [hour],
+  });
+
+export const skyWith = (
+  cells,
+  { unobserved = [], contours = contoursOf(cells), chance = curveOf(0) } = {},
+) => skyOf(cells, NOON, unobserved, contours, chance);
 
 /** Unobserved ground from so far west of Turin onwards. */
 export function unobservedWestOf(km) {
@@ -40,6 +71,7 @@ export function unobservedWestOf(km) {
 
 /** Raised by the frame of noon, 8 minutes after it, for a storm due 17 minutes after it. */
 export const ALERT = {
+  placeId: 'Home',
   placeName: 'Home',
   radiusKm: 10,
   cellId: 'cell',

@@ -33,32 +33,38 @@ function easeMsOf(sky: Sky, { at }: ChanceCurve): number {
   return stopMs(sky, at.findLastIndex((chance) => 100 * chance >= TIMED_PERCENT) + 1);
 }
 
+type Named = Pick<Outlook, 'storm' | 'level' | 'nearestKm'>;
+
 /** The nearest of the storms that is not leaving, or else the nearest. */
-function stormToName(sky: Sky, storms: Course[], target: Target): Pick<Outlook, 'storm' | 'level'> {
+function stormToName(sky: Sky, storms: Course[], target: Target): Named {
   const nearestFirst = storms
     .map((course) => ({ course, km: gapToCell(course, target).km }))
     .sort((a, b) => a.km - b.km);
+  const nearestKm = nearestFirst[0]?.km;
   let leaving;
   for (const { course } of nearestFirst) {
-    const named = { storm: approachOf(sky, course, target), level: course.cell.intensity };
+    const named = {
+      storm: approachOf(sky, course, target),
+      level: course.cell.intensity,
+      nearestKm,
+    };
     if (named.storm.motion !== 'leaving') return named;
     leaving ??= named;
   }
   return leaving ?? {};
 }
 
-type Seen = Pick<Outlook, 'state' | 'storm' | 'level' | 'worst'>;
-
 /** What the radar shows at and around the place, if anything. */
-function seenAt(sky: Sky, target: Target): Seen | undefined {
+function seenAt(sky: Sky, target: Target): Partial<Outlook> | undefined {
   const due = sky.courses.filter((course) => contactMsOf(sky, course, target) !== undefined);
   const storms = due.filter(({ cell }) => cell.intensity >= STORM_LEVEL);
   const overhead = sky.stormGround && levelOver(sky.stormGround, target);
   const worst = Math.max(overhead ?? 0, ...storms.map(({ cell }) => cell.intensity)) as Intensity;
-  const { storm, level } = stormToName(sky, storms, target);
-  if (overhead) return { state: 'overhead', level: overhead, worst, storm };
-  if (storm)
-    return { state: sky.stormGround && storm.km === 0 ? 'edge' : 'near', level, worst, storm };
+  const named = stormToName(sky, storms, target);
+  if (overhead) return { ...named, state: 'overhead', level: overhead, worst };
+  // Only the contours tell a storm's edge from its core.
+  const edge = sky.stormGround && named.nearestKm === 0;
+  if (named.storm) return { ...named, state: edge ? 'edge' : 'near', worst };
 
   const untracked = sky.courses.filter(
     (course) =>

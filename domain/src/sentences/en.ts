@@ -46,7 +46,9 @@ export const en: Phrases = {
   },
   forecast: {
     here: (percent, when) => `Storm here: ${percent}${when ? `, ${when}` : ''}`,
-    from: (clock) => (clock ? `from ${clock}` : 'any minute'),
+    from: (clock) => `from ${clock}`,
+    fromNow: 'from now',
+    anyMinute: 'any minute',
     eases: (clock) => `May ease ${clock ? `about ${clock}` : 'soon'}`,
     lasts: (clock) => `May last beyond ${clock}`,
     noneUntil: (clock) => `None expected until ${clock}`,

@@ -49,7 +49,9 @@ export const fr: Phrases = {
   },
   forecast: {
     here: (percent, when) => `Orage ici\u00A0: ${percent}${when ? `, ${when}` : ''}`,
-    from: (clock) => `dès ${clock ?? 'maintenant'}`,
+    from: (clock) => `dès ${clock}`,
+    fromNow: 'dès maintenant',
+    anyMinute: 'sous peu',
     eases: (clock) => `Peut faiblir ${clock ? `vers ${clock}` : 'sous peu'}`,
     lasts: (clock) => `Peut durer au-delà de ${clock}`,
     noneUntil: (clock) => `Aucun n’est prévu d’ici ${clock}`,

@@ -44,8 +44,10 @@ const MOODS: Record<Outlook['state'], Words['mood']> = {
   clear: 'clear',
 };
 
-/** It is time to shelter within reach of lightning, or when a storm is this likely this soon. */
-const SHELTER = { km: 10, percent: 40, withinMs: 15 * MINUTE_MS };
+/** Lightning strikes this far from a storm. */
+const CLOSE_KM = 10;
+/** It is also time to shelter when a storm is this likely, this soon. */
+const SHELTER = { percent: 40, withinMs: 15 * MINUTE_MS };
 
 function headlineOf({ state, level, storm, blind }: Outlook, reader: Reader): string {
   const { name, seen, motion } = PHRASES[reader.language];
@@ -65,6 +67,15 @@ function blindLine({ blind }: Outlook, { language }: Reader): string | undefined
   return blind && (blind.side ? blindSide(blind.side) : blindHere);
 }
 
+/** A time that has come is "any minute" only for a storm that is close and not leaving. */
+function startOf({ fromMs, storm }: Outlook, reader: Reader): string | undefined {
+  const { from, fromNow, anyMinute } = PHRASES[reader.language].forecast;
+  if (!fromMs) return undefined;
+  const clock = clockAhead(fromMs, reader);
+  if (clock) return from(clock);
+  return storm && storm.km <= CLOSE_KM && storm.motion !== 'leaving' ? anyMinute : fromNow;
+}
+
 function forecastLine(outlook: Outlook, reader: Reader): string {
   const { state, chance, fromMs, easeMs, storm, blind } = outlook;
   const { forecast, limit } = PHRASES[reader.language];
@@ -80,8 +91,9 @@ function forecastLine(outlook: Outlook, reader: Reader): string {
   }
   if (state === 'clear')
     return forecast.noneUntil(clockTime(blind?.fromMs ?? horizonMs, reader.timeZone));
-  const when = fromMs ? forecast.from(clockAhead(fromMs, reader)) : undefined;
-  return blindLine(outlook, reader) ?? forecast.here(percentOf(chance, reader), when);
+  return (
+    blindLine(outlook, reader) ?? forecast.here(percentOf(chance, reader), startOf(outlook, reader))
+  );
 }
 
 /** How bad the storms about are or, with none, what the radar leaves open. */
@@ -102,9 +114,9 @@ function briefOf({ state, chance, fromMs, storm }: Outlook, reader: Reader): str
 }
 
 function adviceOf(outlook: Outlook, reader: Reader): string | undefined {
-  const { state, storm, worst, chance, fromMs = Infinity } = outlook;
+  const { state, storm, worst, chance, fromMs = Infinity, nearestKm = Infinity } = outlook;
   const { shelter, beReady } = PHRASES[reader.language];
-  const close = state === 'overhead' || (storm && storm.km <= SHELTER.km);
+  const close = state === 'overhead' || nearestKm <= CLOSE_KM;
   const due =
     shownPercent(chance ?? 0) >= SHELTER.percent && fromMs <= reader.nowMs + SHELTER.withinMs;
   if (worst && (close || due)) return shelter[worst as AlertIntensity];

@@ -31,7 +31,9 @@ export interface Phrases {
   /** The second. */
   forecast: {
     here: (percent: string, when?: string) => string;
-    from: (clock: string | null) => string;
+    from: (clock: string) => string;
+    fromNow: string;
+    anyMinute: string;
     eases: (clock: string | null) => string;
     lasts: (clock: string) => string;
     noneUntil: (clock: string) => string;

@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Language, type Reader, type Sky } from '@storm-alert/domain';
+import { MINUTE_MS, type Reader, type Sky } from '@storm-alert/domain';
 import { useMemo } from 'react';
 
 import { reportOf, type Knowledge, type Report, type Watched } from '../../core/outlook/report.ts';
