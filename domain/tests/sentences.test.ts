@@ -153,7 +153,7 @@ describe('a push', () => {
     const push = pushText([...alerts, alertOf(null, OUTLOOKS.overhead)], readerAt(8, 'fr'));
     expect(Buffer.byteLength(JSON.stringify(push))).toBeLessThan(1000);
     expect(push.body.split('\n')[3]).toBe(
-      PHRASES.fr.alert.others(`${name}, ${name}, ${name}, +47`, true),
+      PHRASES.fr.alert.others(`${name}, ${name}, ${name}, +47 (${PHRASES.fr.alert.hail})`),
     );
   });
 
@@ -162,10 +162,7 @@ describe('a push', () => {
       ['<b>\n%s\u202Ex', '$&\r\ny'].map((name) => alertOf(name, COMING.said)),
       readerAt(),
     );
-    expect([title, body.split('\n').at(-1)]).toEqual([
-      '<b> %s x',
-      PHRASES.en.alert.others('$& y', false),
-    ]);
+    expect([title, body.split('\n').at(-1)]).toEqual(['<b> %s x', PHRASES.en.alert.others('$& y')]);
   });
 });
 

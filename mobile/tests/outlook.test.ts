@@ -1,10 +1,21 @@
-import { offsetByKm, outlookOf, packRing, skyOf, toIso } from '@storm-alert/domain';
+import { alertSentence, offsetByKm, outlookOf, PHRASES, skyOf, toIso } from '@storm-alert/domain';
 import { describe, expect, it } from 'vitest';
 
-import { ALERT, at, HOME, readerAt, stormAt, unobservedWestOf } from '../../domain/tests/skies.ts';
+import {
+  ALERT,
+  areaUnder,
+  at,
+  contoursOf,
+  curveOf,
+  HOME,
+  readerAt,
+  skyWith,
+  stormAt,
+  unobservedWestOf,
+} from '../../domain/tests/skies.ts';
 import { areaOf, areaWords } from '../core/outlook/area.ts';
-import { arrivalsOf, townsOnPath } from '../core/outlook/cellReport.ts';
-import { fateOf, spellsOf } from '../core/outlook/history.ts';
+import { placesOnSheet, townsOnPath } from '../core/outlook/cellReport.ts';
+import { lastStormMs } from '../core/outlook/lastStorm.ts';
 import {
   cellToShow,
   chosenOf,
@@ -13,7 +24,8 @@ import {
   reportOf,
   threatElsewhere,
 } from '../core/outlook/report.ts';
-import { spellTimes, stripOf } from '../core/outlook/strip.ts';
+import { skyIn } from '../core/outlook/sky.ts';
+import { stripOf } from '../core/outlook/strip.ts';
 import { voiceLine } from '../core/push/voiceLine.ts';
 import { loadedRun, NOON, roundCell, TURIN } from './support/runs.ts';
 
@@ -25,43 +37,36 @@ const place = (name, eastKm = 0, northKm = 0) => ({
 });
 const here = (eastKm, northKm) => ({ ...place(HERE_ID, eastKm, northKm), name: undefined });
 const knowing = (cells, more = {}) => ({
-  sky: cells && skyOf(cells, NOON),
+  sky: cells && skyWith(cells),
   alerts: [],
   reader: readerAt(8),
-  radarWords: { text: 'No recent radar', loading: false },
   ...more,
 });
 const alertWith = (changes) => ({ ...ALERT, placeId: 'Home', state: 'sent', ...changes });
 
 describe('the cell sheet', () => {
   const sky = skyOf([stormAt(0)], NOON);
-  const listed = (places, askedId) =>
-    arrivalsOf(sky, sky.trips[0], places, askedId).map((arrival) => arrival.place.id);
-  const [home, work, barn] = [place('Home', 40), place('Work', 12), place('Barn', -18)];
+  const listed = (...places) =>
+    placesOnSheet(sky, sky.courses[0], places).map((row) => row.place.id);
+  const [home, barn, far] = [place('Home', 40), place('Barn', -18), place('Far', 0, 90)];
 
-  it('starts with the place asked about, then the nearest', () => {
-    expect(listed([home, work], 'Home')).toEqual(['Home', 'Work']);
-    expect(listed([home, work], 'Work')).toEqual(['Work']);
+  it('lists each place that the track enters, soonest first, and the nearest saved one', () => {
+    expect(listed(place('Later', 55), far, home, barn)).toEqual(['Home', 'Later', 'Barn']);
+    expect(listed(far, home)).toEqual(['Home']);
   });
 
-  it('leaves out a chosen place that the cell does not concern', () => {
-    expect(listed([place('Far', 0, 90), work], 'Far')).toEqual(['Work']);
+  it('counts the current position as a place', () => {
+    expect([listed(here(20), far), listed(here(-20), far), listed(here(-20))]).toEqual([
+      [HERE_ID, 'Far'],
+      ['Far'],
+      [HERE_ID],
+    ]);
   });
 
-  it('counts the current position as a place, and still names the nearest saved one', () => {
-    expect(listed([here(20)])).toEqual([HERE_ID]);
-    expect(listed([here(20), home])).toEqual([HERE_ID, 'Home']);
-  });
-
-  it('names the first place on the path when the nearest is missed', () => {
-    expect(listed([place('Later', 55), home, barn])).toEqual(['Barn', 'Home']);
-  });
-
-  it('gives a town the arrival that a place there has, and lists towns in order', () => {
-    const west = skyOf([stormAt(-30)], NOON);
-    const towns = townsOnPath(west, west.trips[0]);
-    const { town, fromMs } = towns.find((row) => row.town.name === 'Torino');
-    expect(outlookOf(west, { ...town, radiusKm: 10 }).lead.overPlace.fromMs).toBe(fromMs);
+  it('lists five towns, in the order in which the outline reaches them', () => {
+    const west = skyOf([stormAt(-30.5)], NOON);
+    const towns = townsOnPath(west, west.courses[0]);
+    expect(towns.find((row) => row.town.name === 'Torino').fromMs).toBe(at(26));
     const times = towns.map((row) => row.fromMs);
     expect([times, times.length]).toEqual([[...times].sort(), 5]);
   });
@@ -73,12 +78,8 @@ describe('the place that the Map is about', () => {
   const chosenUnder = (cells, id = null) => chosenOf(reportsUnder(cells), id).place.id;
 
   it('is the most urgent, or the current position under a calm sky', () => {
-    const hutStorm = stormAt(-30, 60, { intensity: 4 });
-    expect(
-      [[], [stormAt(-40)], [stormAt(-8)], [stormAt(-40), hutStorm]].map((cells) =>
-        chosenUnder(cells),
-      ),
-    ).toEqual([HERE_ID, 'Work', 'Home', 'Hut']);
+    const skies = [[], [stormAt(-90)], [stormAt(-30, 60, { intensity: 4 }), stormAt(0)]];
+    expect(skies.map((cells) => chosenUnder(cells))).toEqual([HERE_ID, 'Work', 'Home']);
   });
 
   it('is the reader’s choice, beside which another’s threat stays in sight', () => {
@@ -93,31 +94,41 @@ describe('the place that the Map is about', () => {
 });
 
 describe('an alert that is newer than the radar', () => {
-  const newer = alertWith({ frameTime: toIso(at(5)) });
+  const said = { ...outlookOf(skyWith([stormAt(-20)]), HOME), observedMs: at(5) };
+  const newer = alertWith({ frameTime: toIso(at(5)), said });
   const wordsWith = (alert, cells = [], more = {}) =>
     reportOf(knowing(cells, { alerts: [alert], ...more }), place('Home')).words;
 
   it('takes the place of an all-clear, of a weaker storm and of no radar', () => {
     for (const cells of [[], [stormAt(0, 0, { intensity: 2 })], null])
-      expect(wordsWith(newer, cells)).toMatchObject({
-        mood: 'threat',
-        headline: 'Strong storm: alert at 14:08',
-      });
+      for (const alert of [newer, { ...newer, said: undefined }])
+        expect(wordsWith(alert, cells)).toMatchObject({
+          mood: 'threat',
+          level: 3,
+        });
   });
 
   it.each([
     ['the radar has caught up', { frameTime: toIso(NOON) }],
     ['it is for another place', { placeId: 'Work' }],
     ['it is a test', { test: true }],
-    ['it has expired', { state: 'expired' }],
+    ['its spot is erased', { erased: true }],
   ])('does not when %s', (_, changes) => {
     expect(wordsWith({ ...newer, ...changes }).mood).toBe('clear');
   });
 
-  it('leads to its own storm, or to the one that has taken its place', () => {
+  it('gives way, once its radar is outdated, to the radar’s time and the reason', () => {
+    const reader = { ...readerAt(36), cutOff: true };
+    const { asOf, cutOff } = PHRASES.en.limit;
+    expect(wordsWith(newer, null, { reader, radarMs: NOON })).toMatchObject({
+      mood: 'unknown',
+      asOf: `${asOf('14:00')} · ${cutOff}`,
+    });
+  });
+
+  it('leads to the storm that the words name, or else to its own', () => {
     const shown = (cells) => cellToShow(newer, reportOf(knowing(cells), place('Home')));
-    const [own, other] = [stormAt(-50, 0, { id: 'cell' }), stormAt(0, 0, { id: 'other' })];
-    expect([shown([own, other]), shown([other]), shown([])]).toEqual(['cell', 'other', 'cell']);
+    expect([shown([stormAt(0, 0, { id: 'other' })]), shown([])]).toEqual(['other', 'cell']);
   });
 
   it('has no outlook once its place is deleted or its position erased', () => {
@@ -139,6 +150,7 @@ describe('an alert that is newer than the radar', () => {
 });
 
 describe('with no place', () => {
+  const { en } = PHRASES;
   const toldOf = (cells, unobserved) => {
     const words = areaWords(areaOf(skyOf(cells, NOON, unobserved)), readerAt());
     return [words.cellId, words.headline, ...words.lines.map(({ text }) => text)];
@@ -147,10 +159,9 @@ describe('with no place', () => {
   it('says where the strongest storm is and where it is going', () => {
     expect(toldOf([stormAt(60, 0, { intensity: 2 }), stormAt(-16, 0, { id: 'worst' })])).toEqual([
       'worst',
-      'Strong storm 12 km west of Turin',
-      'Heading east at 60 km/h',
-      'May reach Turin about 14:10',
-      'The strongest of 2 storms in the area',
+      en.area.near(en.name[3], 'Turin', en.gap(12, 'w')),
+      en.cell.heading('e', 60),
+      en.area.strongestOf(2),
     ]);
   });
 
@@ -162,114 +173,69 @@ describe('with no place', () => {
 
   it('gives no all-clear for an area that is partly unobserved', () => {
     expect([toldOf([])[1], toldOf([], unobservedWestOf(0))[1]]).toEqual([
-      'No storms in the area',
-      'No storms seen',
+      en.area.quiet,
+      en.seen.none,
     ]);
   });
 });
+
+it('has a sky once its parts have loaded or failed', () => {
+  const run = loadedRun(0, { cellsAt: () => [] });
+  const moodWith = (changes) =>
+    reportOf(knowing(null, { sky: skyIn({ ...run, ...changes }) }), HOME).words.mood;
+  expect(skyIn({ ...run, chance: 'loading' })).toBeNull();
+  expect([{}, { chance: 'failed' }].map(moodWith)).toEqual(['clear', 'unknown']);
+});
+
+/** A storm that was over Home so many minutes after noon. */
+const passing = (minutes) => (timeMs) => [stormAt((timeMs - at(minutes)) / 60_000)];
 
 describe('the strip', () => {
-  function stripUnder(cellsAt, unobserved) {
-    const { frames } = loadedRun(0, { cellsAt: (timeMs) => cellsAt((timeMs - NOON) / 60_000) });
-    const outlook = outlookOf(skyOf(cellsAt(0), NOON, unobserved), HOME);
-    const { bars, spell } = stripOf(frames, HOME, outlook);
-    const marks = { dry: '_', rain: 'r' };
-    const drawn = bars.map((bar) => (bar ? (marks[bar.level] ?? bar.level) : ' ')).join('');
-    return {
-      frames,
-      outlook,
-      bars,
-      drawn,
-      times: spell && spellTimes(spell, outlook.sky, readerAt()),
-    };
-  }
+  const barsOf = (options) => {
+    const run = loadedRun(0, { cellsAt: passing(-300), ...options });
+    return stripOf(run.frames, HOME, skyIn(run));
+  };
+  const MARKS = { dry: '_', rain: 'r', unknown: '?' };
+  const drawn = (options) =>
+    barsOf(options)
+      .map(({ weather }) => MARKS[weather] ?? weather)
+      .join('');
 
-  it('has the strongest cell in the radius at each stop, and the storm’s start and end', () => {
-    expect(stripUnder(() => [stormAt(0, 0, { speedKmh: 0 })]).times).toBe('…–15:00+');
-    const coming = (minutes) => [
-      stormAt(minutes - 35.8),
-      stormAt(minutes - 36, 0, { intensity: 1, radiusKm: 9 }),
-    ];
-    expect(stripUnder(coming)).toMatchObject({
-      drawn: '________________13333311_',
-      times: '14:20–14:50',
+  it('has what fell at the place itself, and grey for a frame that did not see it', () => {
+    const contoursAt = (timeMs) => ({
+      ...contoursOf(passing(-20)(timeMs)),
+      rain: areaUnder([stormAt((timeMs - at(-10)) / 60_000, 0, { radiusKm: 22 })]),
+      unobserved: timeMs === at(-55) ? areaUnder([stormAt(0)]) : [],
     });
-    expect(stripUnder((minutes) => [stormAt(minutes + 2)])).toMatchObject({
-      drawn: '_________333333__________',
-      times: '13:45–14:15',
-    });
+    expect(drawn({ contoursAt })).toBe('_?____r333rrrrr__________');
   });
 
-  it('lets a doubtful forecast look doubtful, and never an observation', () => {
-    const doubtful = (cell) => stripUnder(() => [cell]).bars.map((bar) => bar.doubtful);
-    const still = doubtful(stormAt(0, 0, { speedKmh: 0 }));
-    expect([still.indexOf(true), still.at(-1)]).toEqual([19, true]);
-    expect(doubtful(stormAt(-60, 10, { radiusKm: 1 }))).toContain(true);
-    expect(doubtful(stormAt(-10, 20, { radiusKm: 9 })).slice(13)).not.toContain(false);
-    expect(doubtful(stormAt(150))).not.toContain(true);
-  });
-
-  it('shows rain within the radius', () => {
-    const { frames, outlook } = stripUnder(() => []);
-    const levelWithRainAt = (eastKm) => {
-      const rain = [[packRing(stormAt(eastKm).polygon.coordinates[0].slice(1))]];
-      const wet = [frames[0], frames[20]].map((frame) => ({
-        ...frame,
-        picture: { smooth: { contours: { rain } } },
-      }));
-      return stripOf(wet, HOME, outlook).bars.map(({ level }) => level);
-    };
-    expect([0, 13, 15].map(levelWithRainAt).join(' ')).toBe('rain,rain rain,rain dry,dry');
-  });
-
-  it('is blank where nothing is known', () => {
-    expect(stripUnder(() => [], unobservedWestOf(32)).drawn).toBe('_'.repeat(19).padEnd(25));
-    expect(stripUnder(() => [], unobservedWestOf(-5)).drawn.trim()).toBe('');
-    const { frames, outlook } = stripUnder(() => []);
-    const gaps = [
+  it('then has the chance at each stop', () => {
+    const bars = barsOf({ chance: curveOf(0.7, { 5: 0.25, 60: 0.64 }) });
+    expect(bars.slice(12).map(({ chance }) => chance)).toEqual([
       undefined,
-      { ...frames[1], cells: 'failed' },
-      { ...frames[2], picture: 'failed' },
-    ];
-    expect(stripOf(gaps, HOME, outlook).bars).toEqual([null, null, null]);
-  });
-
-  it('is blank behind a leaving storm too, once unobserved air arrives', () => {
-    const lastBar = (unobserved) =>
-      stripUnder((minutes) => [stormAt(minutes + 8)], unobserved).drawn.at(-1);
-    expect([lastBar(unobservedWestOf(32)), lastBar([])]).toEqual([' ', '_']);
-  });
-});
-
-describe('the history', () => {
-  it('groups a place’s alerts until an hour passes without one', () => {
-    const alerts = [
-      ['Home', 200],
-      ['Work', 150],
-      ['Home', 150],
-      [null, 120],
-      ['Home', 100],
-      ['Home', 30],
-    ].map(([placeId, minutes]) => alertWith({ placeId, issuedAt: toIso(at(minutes)) }));
-    expect(spellsOf(alerts).map((spell) => [spell[0].placeId, spell.length])).toEqual([
-      ['Home', 3],
-      ['Work', 1],
-      [null, 1],
-      ['Home', 1],
+      0.25,
+      ...Array(10).fill(0),
+      expect.closeTo(0.64),
     ]);
   });
 
-  it('gives the real outcome, and claims none that it was not told', () => {
-    expect(
-      [
-        { outcome: 'failed' },
-        { outcome: 'delivered', quiet: true },
-        { outcome: 'no_token', quiet: true },
-        { state: 'suppressed_night' },
-        {},
-      ].map((changes) => fateOf(alertWith(changes))),
-    ).toEqual(['failed', 'quiet', 'no_token', 'suppressed', null]);
+  it.each([
+    ['unobserved air arrives', { unobserved: unobservedWestOf(32) }, 17],
+    ['the planes are missing', { chance: 'failed' }, 13],
+    [
+      'a storm’s motion is not known',
+      { cellsAt: () => [{ ...stormAt(-40, 0, { speedKmh: 0 }), motionUnknown: true }] },
+      13,
+    ],
+  ])('is not dry once %s', (_, options, dryStops) => {
+    expect(drawn(options)).toBe('_'.repeat(dryStops).padEnd(25, '?'));
   });
+});
+
+it('knows when a storm was last in the radius, once none is', () => {
+  const lastMs = (minutes) => lastStormMs(loadedRun(0, { cellsAt: passing(minutes) }), HOME);
+  expect([-30, -10, 30].map(lastMs)).toEqual([at(-20), null, null]);
 });
 
 it('speaks neither a quiet nor an erased alert, received or opened', () => {
@@ -280,7 +246,7 @@ it('speaks neither a quiet nor an erased alert, received or opened', () => {
     expect([spoken({ quiet: true }), spoken({ erased: true }), spoken({})]).toEqual([
       null,
       null,
-      'Strong thunderstorm expected at Home in about 5 minutes',
+      alertSentence(ALERT, readerAt(8)),
     ]);
   }
 });

@@ -63,23 +63,25 @@ export function alertSentence(alert: AlertFacts, reader: Reader): string {
       ? say.arrived(storm, place, radiusKm)
       : say.expected(storm, place, minutesLeft(contactMs, reader.nowMs), radiusKm);
   if (!said) return arrival;
-  const { headline, lines } = outlookWords(said, reader);
-  if (said.state === 'overhead') return `${arrival}. ${headline}`;
-  const limited = said.chance === null || said.blind || said.storm?.motion === 'unknown';
-  return `${arrival}. ${limited ? lines[0]!.text : say.chance(percentOf(said.chance!, reader))}`;
+  if (said.state === 'overhead') return `${arrival}. ${say.overhead}`;
+  if (said.chance === null || said.blind || said.storm?.motion === 'unknown')
+    return `${arrival}. ${outlookWords(said, reader).lines[0]!.text}`;
+  return `${arrival}. ${say.chance(percentOf(said.chance, reader))}`;
 }
 
-/** The other places of a push. Hail at any of them is never left out. */
+/** The other places of a push: the first few by name, and a count. Hail is never left out. */
 function othersLine(others: readonly AlertFacts[], { language }: Reader): string | undefined {
   if (others.length === 0) return undefined;
   const { alert: say, here } = PHRASES[language];
-  const places = [
-    ...new Map(others.map(({ placeId, placeName }) => [placeId, placeName])).values(),
-  ];
-  const names = places.slice(0, OTHERS_NAMED).map((name) => plainName(name) ?? here);
-  if (places.length > OTHERS_NAMED) names.push(`+${places.length - OTHERS_NAMED}`);
-  const hail = others.some(({ said, intensity }) => (said?.worst ?? intensity) === HAIL_LEVEL);
-  return say.others(names.join(', '), hail);
+  const withHail = (label: string, alerts: AlertFacts[]): string =>
+    alerts.some(({ said, intensity }) => (said?.worst ?? intensity) === HAIL_LEVEL)
+      ? `${label} (${say.hail})`
+      : label;
+  const places = [...new Map(others.map((alert) => [alert.placeId, alert])).values()];
+  const rest = places.splice(OTHERS_NAMED);
+  const labels = places.map((alert) => withHail(plainName(alert.placeName) ?? here, [alert]));
+  if (rest.length > 0) labels.push(withHail(`+${rest.length}`, rest));
+  return say.others(labels.join(', '));
 }
 
 /** One push for a phone's new alerts, highest rank first: the first's place and lines, then the rest. */

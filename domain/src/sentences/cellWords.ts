@@ -22,13 +22,13 @@ export function approachWords(
   { name, radiusKm }: { name?: string; radiusKm: number },
   reader: Reader,
 ): { title: string; lines: string[] } {
-  const { cell: say, motion: motions, limit } = PHRASES[reader.language];
+  const { cell: say, motion: motions } = PHRASES[reader.language];
   const { km, motion, contactMs } = approach;
   const place = plainName(name ?? null);
   if (km === 0) return { title: say.covers(place), lines: [] };
   const lies = say.lies(place, whereOf(approach, reader));
   const eta = contactMs && etaOf(contactMs, km <= radiusKm, radiusKm, reader);
   return motion === 'unknown'
-    ? { title: lies, lines: [eta || limit.motion] }
+    ? { title: lies, lines: eta ? [eta] : [] }
     : { title: `${lies}, ${motions[motion]}`, lines: [eta || say.staysOut(radiusKm)] };
 }

@@ -105,8 +105,10 @@ export const en: Phrases = {
     expected: (storm, place, minutes, km) =>
       `${storm} expected at ${named(place)} ${minutes ? `in about ${minutes} minutes` : 'any minute now'}, within a radius of ${km} km`,
     arrived: (storm, place, km) => `${storm} within ${km} km of ${named(place)} now`,
+    overhead: 'A storm is right overhead',
     chance: (percent) => `Chance of a storm right overhead: ${percent}`,
-    others: (places, hail) => `Alert also for: ${places}${hail ? ' (hail possible)' : ''}`,
+    others: (places) => `Alert also for: ${places}`,
+    hail: 'hail possible',
     earlier: (storm, place, clock) => `${storm}: this alert for ${named(place)} is from ${clock}`,
     testTitle: 'Test alert',
     testBody: 'This is only a test. A real alert will reach you in the same way.',

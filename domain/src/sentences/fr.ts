@@ -111,9 +111,10 @@ export const fr: Phrases = {
     expected: (storm, place, minutes, km) =>
       `${storm} attendu sur ${named(place)} ${minutes ? `dans environ ${minutes} minutes` : 'd’un instant à l’autre'}, dans un rayon de ${km} km`,
     arrived: (storm, place, km) => `${storm} déjà à moins de ${km} km ${of(place)}`,
+    overhead: 'Un orage est en cours sur place',
     chance: (percent) => `Probabilité d’un orage sur place\u00A0: ${percent}`,
-    others: (places, hail) =>
-      `Alerte aussi pour\u00A0: ${places}${hail ? ' (grêle possible)' : ''}`,
+    others: (places) => `Alerte aussi pour\u00A0: ${places}`,
+    hail: 'grêle possible',
     earlier: (storm, place, clock) =>
       `${storm}\u00A0: cette alerte pour ${named(place)} date de ${clock}`,
     testTitle: 'Alerte de test',

@@ -112,8 +112,10 @@ export const it: Phrases = {
     expected: (storm, place, minutes, km) =>
       `${storm} previsto ${on(place)} ${minutes ? `tra circa ${minutes} minuti` : 'a momenti'}, nel raggio di ${km} km`,
     arrived: (storm, place, km) => `${storm} già entro ${km} km ${from(place)}`,
+    overhead: 'Sul posto è in corso un temporale',
     chance: (percent) => `Probabilità di un temporale sul posto: ${percent}`,
-    others: (places, hail) => `Avviso anche per: ${places}${hail ? ' (possibile grandine)' : ''}`,
+    others: (places) => `Avviso anche per: ${places}`,
+    hail: 'possibile grandine',
     earlier: (storm, place, clock) =>
       `${storm}: questo avviso per ${place ?? 'la tua posizione'} è delle ${clock}`,
     testTitle: 'Avviso di prova',

@@ -84,9 +84,11 @@ export interface Phrases {
     /** The spec's sentence, then the radius that it means. 0 minutes are fewer than five. */
     expected: (storm: string, place: string | null, minutes: number, km: number) => string;
     arrived: (storm: string, place: string | null, km: number) => string;
+    overhead: string;
     chance: (percent: string) => string;
     earlier: (storm: string, place: string | null, clock: string) => string;
-    others: (places: string, hail: boolean) => string;
+    others: (places: string) => string;
+    hail: string;
     testTitle: string;
     testBody: string;
   };

@@ -27,7 +27,11 @@ export function OutlookCard({ words, large }: { words: Words; large?: boolean })
         </View>
         <OutlookLines words={words} large={large} />
         {words.eta && (
-          <AppText kind={large ? 'body' : 'caption'} tone={tonesOf(words).soft}>
+          <AppText
+            testID="outlook-eta"
+            kind={large ? 'body' : 'caption'}
+            tone={tonesOf(words).soft}
+          >
             {words.eta}
           </AppText>
         )}

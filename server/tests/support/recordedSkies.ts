@@ -19,10 +19,7 @@ export function skyPartsOf({ cells, history, motion }) {
 
 /** Analyses the frames in order. The function returned gives the sky at a UTC time such as "21:20". */
 export function skiesOf(frames) {
-  const analyses = [...analyseAll(frames)].map((a, i) => ({
-    history: frames.slice(0, i + 1),
-    ...a,
-  }));
+  const analyses = [...analyseAll(frames)];
   return (clock) => {
     const index = frames.findIndex(({ timeMs }) =>
       new Date(timeMs).toISOString().includes(`T${clock}`),
