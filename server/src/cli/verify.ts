@@ -1,14 +1,14 @@
 // `npm run verify -- DIR…`: forecast scores on recorded radar.
 import { parseArgs } from 'node:util';
 
-import { CHANCE_WEIGHTS } from '@storm-alert/domain';
-
-import { scoreChance } from '../verify/chanceScore.ts';
-import { weightsWithoutEach } from '../verify/crossValidate.ts';
-import { COVERAGE_BOX, MAIN_QUESTION, QUESTIONS, WHOLE_GRID } from '../verify/replay.ts';
+import { SHIPPED_WEIGHTS } from '../chance/planes.ts';
+import { findEpisodes } from '../verify/episodes.ts';
+import { weightsWithoutEach } from '../verify/fit.ts';
+import { COVERAGE_BOX, replayEach, WHOLE_GRID } from '../verify/replay.ts';
 import { reportOf } from '../verify/report.ts';
-import { addScores, noScores, type Scores } from '../verify/score.ts';
-import { study } from '../verify/study.ts';
+import { samplesOf } from '../verify/sample.ts';
+import { addScores } from '../verify/score.ts';
+import { ByName, Scores } from '../verify/tally.ts';
 import { pathAsTyped, print, showProgress } from './terminal.ts';
 
 async function verify(): Promise<string> {
@@ -18,28 +18,17 @@ async function verify(): Promise<string> {
   });
   if (positionals.length === 0)
     throw new Error('Name folders of radar files: npm run verify -- [--box] [--shipped] DIR…');
-  const scores = new Map<string, Scores>();
-  const episodes = await study(
-    positionals.map(pathAsTyped),
-    values.box ? COVERAGE_BOX : WHOLE_GRID,
-    {
-      log: console,
-      onProgress: showProgress,
-      onReplay: (name, replayed) =>
-        scores.set(name, addScores(scores.get(name) ?? noScores(), replayed)),
-    },
-  );
-  const leftOut = episodes.length > 1 && !values.shipped;
-  const weights = leftOut
-    ? weightsWithoutEach(episodes, (done) => showProgress('Fitting', done, episodes.length))
-    : episodes.map(() => CHANCE_WEIGHTS);
-  const results = episodes.map(({ name, issues }, at) => ({
-    name,
-    scores: scores.get(name)!,
-    chances: QUESTIONS.map((question) => scoreChance(issues, question, weights[at]!)),
-    shipped: scoreChance(issues, MAIN_QUESTION, CHANCE_WEIGHTS),
-  }));
-  return reportOf(results, leftOut);
+  const episodes = await findEpisodes(positionals.map(pathAsTyped), console);
+  const scope = values.box ? COVERAGE_BOX : WHOLE_GRID;
+  const replays = (what: string): ReturnType<typeof replayEach> =>
+    replayEach(episodes, scope, console, showProgress.bind(null, what));
+
+  const samples = episodes.length > 1 && !values.shipped && (await samplesOf(replays('Fitting')));
+  const leftOut = samples && samples.size > 1 ? weightsWithoutEach(samples) : undefined;
+  const scores = new ByName(() => new Scores());
+  for await (const [episode, replayed] of replays('Scoring'))
+    addScores(scores.of(episode), replayed, leftOut?.get(episode) ?? SHIPPED_WEIGHTS);
+  return reportOf(scores, leftOut !== undefined);
 }
 
 await print(verify());

@@ -1,19 +1,12 @@
-import {
-  HOUR_MS,
-  MINUTE_MS,
-  RADII_KM,
-  type Bounds,
-  type Point,
-  type StormCell,
-} from '@storm-alert/domain';
+import { HOUR_MS, MINUTE_MS, type Bounds } from '@storm-alert/domain';
+import { TOWNS } from '@storm-alert/domain/towns';
 
+import type { Log } from '../log.ts';
 import { analyseAll, type Analysis } from '../nowcast/nowcast.ts';
-import type { Observation } from '../radar/field.ts';
+import { UNOBSERVED, type Observation } from '../radar/field.ts';
 import { GRID_BOUNDS } from '../radar/grid.ts';
-import { FAR_KM, Truth } from './truth.ts';
-
-export const LEVELS = [2, 3, 4] as const;
-export type Level = (typeof LEVELS)[number];
+import { readSequence, type Episode } from './episodes.ts';
+import { latticeOver, maskOf, Places, stormPixels } from './truth.ts';
 
 /** Where forecasts are scored, and from how long after a sequence begins. */
 export interface Scope {
@@ -23,86 +16,81 @@ export interface Scope {
 export const WHOLE_GRID: Scope = { bounds: GRID_BOUNDS, warmUpMinutes: 10 };
 /** The cases on which pysteps was measured. */
 export const COVERAGE_BOX: Scope = { bounds: [6.3, 43.2, 10.6, 46.6], warmUpMinutes: 15 };
+/** The app's defaults, by which the alert rule is scored. */
+export const ALERT_RULE = { level: 3, radiusKm: 10 } as const;
+const OVERHEAD = { level: 2, km: 2 } as const;
 
-/** One forecast and what came of it. Distances are from each place to the nearest storm of each level. */
-export interface Issue {
-  /** The frame's place in its sequence. */
-  index: number;
-  cells: StormCell[];
-  places: readonly Point[];
-  nowKm: Record<Level, Uint8Array>;
-  /** The least of the next hour. */
-  soonKm: Record<Level, Uint8Array>;
-  /** Each frame of that hour. */
-  later: { minutes: number; km: Record<Level, Uint8Array> }[];
+/** A frame's analysis, and 1 for each place at which a thing was true in it. */
+export interface Frame extends Analysis, Observation {
+  /** A storm is over the place. */
+  over: Record<'lattice' | 'towns', Uint8Array>;
+  /** A storm of the alert rule's level is within its radius, and within twice that. */
+  inRadius: Uint8Array;
+  nearby: Uint8Array;
+}
+
+/** A frame that is scored, with the frames of the hour after it. */
+export interface Forecast extends Frame {
+  later: Frame[];
 }
 
 export interface Replay {
-  frames: readonly Observation[];
-  analyses: Analysis[];
   /** 1 for each pixel that is scored. */
   area: Uint8Array;
-  issues: Issue[];
+  lattice: Places;
+  towns: Places;
+  frames: Frame[];
+  forecasts: Forecast[];
 }
 
-const byLevel = (make: (level: Level) => Uint8Array): Record<Level, Uint8Array> => ({
-  2: make(2),
-  3: make(3),
-  4: make(4),
-});
-
-/** Runs frames through the product's own analysis, which never sees a later frame. */
-export function replay(frames: readonly Observation[], { bounds, warmUpMinutes }: Scope): Replay {
-  const analyses = [...analyseAll(frames)];
-  const truth = new Truth(
-    frames.map(({ field }) => field),
-    bounds,
-  );
-  const seen = frames.map(({ timeMs, field }) => ({
-    timeMs,
-    km: byLevel((level) => truth.distancesKm(field, level)),
-  }));
-  const issues = seen.flatMap(({ timeMs, km: nowKm }, index): Issue[] => {
-    const warm = timeMs - frames[0]!.timeMs >= warmUpMinutes * MINUTE_MS;
-    if (!warm || timeMs + HOUR_MS > frames.at(-1)!.timeMs) return [];
-    const later = seen
-      .filter((frame) => frame.timeMs > timeMs && frame.timeMs <= timeMs + HOUR_MS)
-      .map((frame) => ({ minutes: (frame.timeMs - timeMs) / MINUTE_MS, km: frame.km }));
-    const soonKm = byLevel((level) =>
-      later
-        .map(({ km }) => km[level])
-        .reduce(
-          (least, km) => least.map((value, i) => Math.min(value, km[i]!)),
-          nowKm[level].map(() => FAR_KM),
-        ),
-    );
-    return [{ index, cells: analyses[index]!.cells, places: truth.places, nowKm, soonKm, later }];
+/** Runs radar through the product's own cleaning and analysis, which never see a later frame. */
+export function replay(radar: readonly Observation[], { bounds, warmUpMinutes }: Scope): Replay {
+  const area = maskOf(bounds);
+  const seen = area.map((inside, i) => +(inside && radar.every(({ field }) => field[i] !== UNOBSERVED)));
+  const [lattice, towns] = [new Places(latticeOver(bounds), seen), new Places(TOWNS, seen)];
+  const frames = Array.from(analyseAll(radar), (analysis): Frame => {
+    const cleaned = analysis.history.at(-1)!;
+    const storms = stormPixels(cleaned.field, OVERHEAD.level, area);
+    const strong = stormPixels(cleaned.field, ALERT_RULE.level, area);
+    return {
+      ...analysis,
+      ...cleaned,
+      over: { lattice: lattice.near(storms, OVERHEAD.km), towns: towns.near(storms, OVERHEAD.km) },
+      inRadius: lattice.near(strong, ALERT_RULE.radiusKm),
+      nearby: lattice.near(strong, 2 * ALERT_RULE.radiusKm),
+    };
   });
-  return { frames, analyses, area: truth.area, issues };
+  const forecasts = frames
+    .filter(({ timeMs }) => timeMs >= frames[0]!.timeMs + warmUpMinutes * MINUTE_MS)
+    .filter(({ timeMs }) => timeMs + HOUR_MS <= frames.at(-1)!.timeMs)
+    .map((frame) => ({
+      ...frame,
+      later: frames.filter(({ timeMs }) => timeMs > frame.timeMs && timeMs <= frame.timeMs + HOUR_MS),
+    }));
+  return { area, lattice, towns, frames, forecasts };
 }
 
-/** A level and a radius to forecast for. */
-export interface Question {
-  level: Level;
-  radiusKm: number;
-}
-/** The app's defaults. */
-export const MAIN_QUESTION: Question = { level: 3, radiusKm: 10 };
-export const QUESTIONS: readonly Question[] = LEVELS.flatMap((level) =>
-  RADII_KM.map((radiusKm) =>
-    level === MAIN_QUESTION.level && radiusKm === MAIN_QUESTION.radiusKm
-      ? MAIN_QUESTION
-      : { level, radiusKm },
-  ),
-);
-
-/** A case is a place with no storm of the level within the radius yet. `came` is whether one did in the hour. */
-export function forEachCase(
-  { places, nowKm, soonKm }: Issue,
-  { level, radiusKm }: Question,
-  visit: (place: number, came: boolean) => void,
-): void {
-  const [now, soon] = [nowKm[level], soonKm[level]];
-  for (let place = 0; place < places.length; place++)
-    if (now[place]! > radiusKm) visit(place, soon[place]! <= radiusKm);
+/** Each sequence that can be scored, with its episode's name. Only one is in memory at a time. */
+export async function* replayEach(
+  episodes: readonly Episode[],
+  scope: Scope,
+  log: Log,
+  onProgress: (done: number, total: number) => void,
+): AsyncGenerator<[string, Replay]> {
+  const total = episodes.flatMap(({ sequences }) => sequences.flat()).length;
+  let [done, scored] = [0, 0];
+  for (const { name, sequences } of episodes) {
+    for (const sequence of sequences) {
+      const replayed = replay(await readSequence(sequence, log), scope);
+      if (replayed.forecasts.length > 0 && replayed.lattice.points.length > 0) {
+        scored++;
+        yield [name, replayed];
+      }
+      onProgress((done += sequence.length), total);
+    }
+  }
+  if (scored === 0)
+    throw new Error(
+      `${total} radar frames, and none can be scored. That takes one with ${scope.warmUpMinutes} minutes of frames before it and an hour after it, over observed ground.`,
+    );
 }

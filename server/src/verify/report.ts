@@ -1,160 +1,80 @@
-import { BANDS, type ChanceTally } from './chanceScore.ts';
-import { MAIN_QUESTION, QUESTIONS } from './replay.ts';
-import type { Scores } from './score.ts';
-import { mean, median, type Tally } from './tally.ts';
+import { TRACK_MINUTES } from '@storm-alert/domain';
 
-export interface EpisodeResult {
-  name: string;
-  scores: Scores;
-  /** For each of `QUESTIONS`. */
-  chances: ChanceTally[];
-  /** For the main question, by the weights that the app has. */
-  shipped: ChanceTally;
-}
+import { mean, quantile, type Scores } from './tally.ts';
 
-/** Fewer cases in a band say nothing of its reliability. */
-const LEAST_CASES = 50;
+type Measure = 'pod' | 'far' | 'csi' | 'brierSkill';
 
-const figure = (value: number, digits: number): string =>
+const FIGURES = [0, 10, 20, 30, 40, 50, 60, 70, 80, 90];
+
+const figure = (value: number, digits = 0): string =>
   Number.isNaN(value) ? '–' : value.toFixed(digits);
-const row = (name: string, ...values: string[]): string =>
-  name.padEnd(34) + values.map((value) => value.padStart(9)).join('');
-/** An episode in which nothing happened has no score, and is left out of the mean. */
-const meanOf = <T>(items: readonly T[], valueOf: (item: T) => number): number =>
-  mean(items.map(valueOf).filter((value) => !Number.isNaN(value)));
+const percent = (outcomes: readonly number[]): string => figure(100 * mean(outcomes), 1);
+const row = (name: string, ...values: (string | number)[]): string =>
+  name.padEnd(48) + values.map((value) => String(value).padStart(10)).join('');
 
-function episodeTable(episodes: readonly EpisodeResult[]): string[] {
-  const columns = (some: readonly EpisodeResult[], rule: keyof Scores['alerts']): string[] =>
-    (['pod', 'far', 'csi'] satisfies (keyof Tally)[]).map((score) =>
-      figure(
-        meanOf(some, ({ scores }) => scores.alerts[rule][score]),
-        3,
-      ),
-    );
-  const line = (name: string, some: readonly EpisodeResult[]): string =>
-    row(
-      `  ${name}`,
-      String(some.reduce((sum, { scores }) => sum + scores.issues, 0)),
-      ...columns(some, 'product'),
-      figure(
-        meanOf(some, ({ chances }) => chances[QUESTIONS.indexOf(MAIN_QUESTION)]!.brierSkill),
-        3,
-      ),
-      figure(
-        meanOf(some, ({ shipped }) => shipped.brierSkill),
-        3,
-      ),
-    );
+/** Each episode counts the same. One in which nothing happened has no score, and is left out. */
+function meanScore(episodes: readonly Scores[], name: string, measure: Measure): string {
+  const scores = episodes.map(({ tallies }) => tallies.of(name)[measure]);
+  return figure(mean(scores.filter((score) => !Number.isNaN(score))), 3);
+}
+
+const pooled = (episodes: readonly Scores[], name: string): number[] =>
+  episodes.flatMap(({ values }) => values.of(name));
+
+function episodeTable(byEpisode: Map<string, Scores>): string[] {
+  const rule = (some: readonly Scores[], name: string): string[] =>
+    (['pod', 'far', 'csi'] as const).map((measure) => meanScore(some, name, measure));
+  const line = (name: string, some: readonly Scores[]): string => {
+    const skill = meanScore(some, 'hour', 'brierSkill');
+    return row(`  ${name}`, pooled(some, 'forecasts').length, skill, ...rule(some, 'alerts'));
+  };
+  const all = [...byEpisode.values()];
   return [
-    row(
-      `Level ${MAIN_QUESTION.level} within ${MAIN_QUESTION.radiusKm} km`,
-      'issues',
-      'POD',
-      'FAR',
-      'CSI',
-      'Brier',
-      'shipped',
-    ),
-    ...episodes.map((episode) => line(episode.name, [episode])),
-    line('mean', episodes),
-    ...(['persistence', 'nearby'] as const).map((rule) =>
-      row(`    ${rule}`, '', ...columns(episodes, rule)),
-    ),
+    row('The chance, and the alert rule', 'forecasts', 'Brier', 'POD', 'FAR', 'CSI'),
+    ...[...byEpisode].map(([name, scores]) => line(name, [scores])),
+    line('mean', all),
+    row('  alerting whenever a storm is within 20 km', '', '', ...rule(all, 'nearby')),
   ];
 }
 
-function chanceTable(episodes: readonly EpisodeResult[]): string[] {
+function wordsTable(all: readonly Scores[]): string[] {
+  const share = (label: string, outcomes: number[]): string =>
+    row(`  ${label}`, outcomes.length, percent(outcomes));
+  const [waits, words] = [pooled(all, 'wait'), pooled(all, 'words')];
+  const early = waits.map((minutes) => +(minutes < 0));
   return [
-    row(
-      'Chance; said / came in %',
-      'Brier',
-      'worst',
-      'episodes',
-      ...BANDS.map((from) => `${100 * from}+`),
-    ),
-    ...QUESTIONS.map(({ level, radiusKm }, at) => {
-      const tallies = episodes.map(({ chances }) => chances[at]!);
-      const skills = tallies
-        .map(({ brierSkill }) => brierSkill)
-        .filter((skill) => !Number.isNaN(skill));
-      const bands = BANDS.map((_, band) => {
-        const [cases, said, came] = (['cases', 'said', 'came'] as const).map((count) =>
-          tallies.reduce((sum, { bands }) => sum + bands[band]![count], 0),
-        ) as [number, number, number];
-        return cases < LEAST_CASES
-          ? '–'
-          : `${figure((100 * said) / cases, 0)} / ${figure((100 * came) / cases, 0)}`;
-      });
-      const worst = skills.length > 0 ? Math.min(...skills) : NaN;
-      return row(
-        `  level ${level} within ${radiusKm} km`,
-        figure(mean(skills), 3),
-        figure(worst, 3),
-        String(skills.length),
-        ...bands,
-      );
-    }),
+    row('The words at towns, read 8 minutes late', 'cases', '%'),
+    ...FIGURES.map((shown) => share(`hit after "${shown || 'under 10'}%"`, pooled(all, `shown ${shown}`))),
+    share('hit in the hour after an all-clear', pooled(all, 'hit after clear')),
+    share('hit later in the hour than "may ease"', pooled(all, 'hit after ease')),
+    share('arrivals before the "from" time', early),
+    share('"overhead" with a storm within 2 km', pooled(all, 'overhead true')),
+    share('storms within 2 km that are called overhead', pooled(all, 'overhead told')),
+    share('a chance from 25% up moves 20 points in 5 min', pooled(all, 'jump 5')),
+    share('the same where frames are 10 minutes apart', pooled(all, 'jump 10')),
+    row('Median wait after the "from" time, minutes', figure(quantile(waits, 0.5))),
+    row('Words, in nine English forecasts of ten', figure(quantile(words, 0.9))),
+    row('Forecasts with more than one percentage', pooled(all, 'percentages').filter((count) => count > 1).length),
   ];
 }
 
-function trackTable(all: readonly Scores[]): string[] {
-  const line = (
-    name: string,
-    digits: number,
-    valueOf: (leads: Scores['leads']) => number,
-  ): string =>
-    row(
-      name,
-      ...all[0]!.leads.map((_, at) => figure(valueOf(all.map(({ leads }) => leads[at]!)), digits)),
-    );
-  const arrivals = all.flatMap(({ arrivalErrorsMinutes }) => arrivalErrorsMinutes);
+function leadTimeTable(all: readonly Scores[]): string[] {
+  const line = (name: string, valueAt: (minutes: number) => string): string =>
+    row(name, ...TRACK_MINUTES.map(valueAt));
   return [
-    row('Lead', ...all[0]!.leads.map(({ minutes }) => `+${minutes}`)),
-    line('  pixel CSI at 35 dBZ', 3, (leads) => meanOf(leads, ({ pixels }) => pixels.csi)),
-    line('    persistence', 3, (leads) =>
-      meanOf(leads, ({ persistedPixels }) => persistedPixels.csi),
-    ),
-    line('  track error, median (km)', 1, (leads) =>
-      median(leads.flatMap((lead) => lead.trackErrorsKm)),
-    ),
-    line('    persistence', 1, (leads) => median(leads.flatMap((lead) => lead.persistedErrorsKm))),
-    row('Arrival error, mean size (min)', figure(mean(arrivals.map(Math.abs)), 1)),
-    row('Arrival bias, + is late (min)', figure(mean(arrivals), 1)),
+    line('Minutes ahead', (at) => `+${at}`),
+    line('  Brier skill of the chance at that stop', (at) => meanScore(all, `at ${at}`, 'brierSkill')),
+    line('  pixel CSI at 35 dBZ', (at) => meanScore(all, `pixels ${at}`, 'csi')),
+    line('  median track error, km', (at) => figure(quantile(pooled(all, `track ${at}`), 0.5), 1)),
   ];
 }
 
-function steadinessTable(all: readonly Scores[]): string[] {
-  const total = (countOf: (scores: Scores) => number): number =>
-    all.reduce((sum, scores) => sum + countOf(scores), 0);
-  const cells = total(({ steadiness }) => steadiness.cells);
-  const share = (count: 'newIds' | 'renamed' | 'levelChanges' | 'flickers'): string =>
-    `${figure((100 * total(({ steadiness }) => steadiness[count])) / cells, 1)}%`;
-  return [
-    row('Cells of level 2 and up', String(cells)),
-    row('  new id, newly formed', share('newIds')),
-    row('  new id, split from another', share('renamed')),
-    row('  level changed', share('levelChanges')),
-    row('  level changed straight back', share('flickers')),
-    row(
-      '  arrow turned, mean (°)',
-      figure(mean(all.flatMap(({ steadiness }) => steadiness.turnsDeg)), 1),
-    ),
-    row('Level 3 cells in the coverage', String(total((scores) => scores.strongCellsInCoverage))),
-  ];
-}
-
-export function reportOf(episodes: readonly EpisodeResult[], leftOut: boolean): string {
-  const all = episodes.map(({ scores }) => scores);
+export function reportOf(byEpisode: Map<string, Scores>, leftOut: boolean): string {
+  const all = [...byEpisode.values()];
   const note = leftOut
-    ? 'Brier skill and reliability are by weights fitted without the episode. "Shipped" is by the app’s own, which may have seen it.'
-    : 'No episode is left out: all chances are by the app’s own weights, which may have been fitted on these frames.';
-  return [
-    episodeTable(episodes),
-    chanceTable(episodes),
-    [note],
-    trackTable(all),
-    steadinessTable(all),
-  ]
+    ? 'Each episode is scored by weights fitted without it.'
+    : 'No episode is left out: all chances are by the shipped weights, which may have been fitted on these frames.';
+  return [episodeTable(byEpisode), wordsTable(all), leadTimeTable(all), [note]]
     .map((lines) => lines.join('\n'))
     .join('\n\n');
 }

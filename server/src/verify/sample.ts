@@ -1,81 +1,57 @@
-import {
-  chanceFrom,
-  hazardOf,
-  type ChanceWeights,
-  type Ring,
-  type StormCell,
-} from '@storm-alert/domain';
+import { SLOT_MS } from '@storm-alert/domain';
 
-import { forEachCase, MAIN_QUESTION, QUESTIONS, type Issue, type Level } from './replay.ts';
+import { BLOCK_PX, blockOf, emptyPlane } from '../chance/blocks.ts';
+import { rateOf } from '../chance/planes.ts';
+import { visitTerms } from '../chance/terms.ts';
+import { colOf, rowOf } from '../radar/grid.ts';
+import { FIRST_GUESS, type Case, type Sample } from './fit.ts';
+import type { Replay } from './replay.ts';
+import { ByName, Tally } from './tally.ts';
 
-/** Cases kept from an episode for the main question, and its share of the loss. The others split as many again, and half the share. */
-const MAIN = { cases: 8000, weight: 0.5 };
-const OTHER = {
-  cases: MAIN.cases / (QUESTIONS.length - 1),
-  weight: MAIN.weight / 2 / (QUESTIONS.length - 1),
-};
-/** An episode in which a level hardly occurs counts as if it did this often. */
-const LEAST_VARIANCE = 0.003;
-/** A case far from any cell is kept this much more rarely than one that a storm reached. */
-const RAREST = 0.01;
+const CASES_A_SEQUENCE = 3000;
 
-export interface Case {
-  ring: Ring;
-  level: Level;
-  came: boolean;
-  /** The weighted squared errors of an episode add up to about 1 − its Brier skill. */
-  weight: number;
-}
+/** The terms are those of a block's centre, so a place stands for its block only within a pixel of that. */
+const isCentral = (px: number): boolean => Math.abs((px % BLOCK_PX) - BLOCK_PX / 2) <= 1;
 
-/** The cases kept from one forecast. */
-export interface Batch {
-  cells: readonly StormCell[];
-  cases: Case[];
-}
-
-/**
- * An even sample of an episode's cases, weighted to stand for all. Most cases are clear skies that
- * teach little, so those that `rough` finds doubtful, or that a storm reached, are kept more often.
- */
-export function sampleOf(issues: readonly Issue[], rough: ChanceWeights): Batch[] {
-  const batches = issues.map(({ cells }): Batch => ({ cells, cases: [] }));
-  const doubts = issues.map(({ cells, places }) => {
-    const hazards = cells.map((cell) => hazardOf(cell, rough));
-    return Float32Array.from(places, ({ lat, lon }) =>
-      Math.max(RAREST, chanceFrom(hazards, { lat, lon, radiusKm: 20 }, 3, rough)),
-    );
-  });
-  for (const question of QUESTIONS) {
-    const forAll = (
-      visit: (at: number, place: number, came: boolean, worth: number) => void,
-    ): void =>
-      issues.forEach((issue, at) =>
-        forEachCase(issue, question, (place, came) =>
-          visit(at, place, came, came ? 1 : doubts[at]![place]!),
-        ),
-      );
-    let [count, storms, totalWorth] = [0, 0, 0];
-    forAll((_at, _place, came, worth) => {
-      count++;
-      storms += Number(came);
-      totalWorth += worth;
+/** Most places are far from any storm and teach little. Few of those are kept, and each counts for more. */
+function addCases(sample: Sample, { lattice, forecasts }: Replay): void {
+  const places = lattice.points
+    .map(({ lat, lon }, place) => ({ place, col: colOf(lon), row: rowOf(lat) }))
+    .filter(({ col, row }) => isCentral(col) && isCentral(row))
+    .map(({ place, col, row }) => ({ place, block: blockOf(col, row) }));
+  for (const { history, motion, timeMs, over, later } of forecasts) {
+    const interest = emptyPlane();
+    visitTerms(history, motion, (block, _, terms) => {
+      interest[block] = Math.max(interest[block]!, Math.sqrt(rateOf(terms, FIRST_GUESS)));
     });
-    const { cases, weight } = question === MAIN_QUESTION ? MAIN : OTHER;
-    const variance = Math.max(LEAST_VARIANCE, (storms / count) * (1 - storms / count));
+    const total = places.reduce((sum, { block }) => sum + interest[block]!, 1e-9);
+    const keepers = new Map<number, (stop: number, terms: number[]) => void>();
     let due = 0.5;
-    forAll((at, place, came, worth) => {
-      const share = Math.min(1, (worth * cases) / totalWorth);
-      due += share;
-      if (due < 1) return;
+    for (const { place, block } of places) {
+      const came = later.some((frame) => frame.over.lattice[place]);
+      if (!over.lattice[place]) sample.outcomes.add(0, came);
+      const share = Math.min(1, (interest[block]! * CASES_A_SEQUENCE) / forecasts.length / total);
+      if ((due += share) < 1) continue;
       due--;
-      const { lat, lon } = issues[at]!.places[place]!;
-      batches[at]!.cases.push({
-        ring: { lat, lon, radiusKm: question.radiusKm },
-        level: question.level,
-        came,
-        weight: weight / (share * count * variance),
+      const then = later[sample.at.length % later.length]!;
+      const hour: Case = { stops: [], came, standsFor: 1 / share };
+      const at: Case = { stops: [], came: then.over.lattice[place] === 1, standsFor: 1 / share };
+      if (!over.lattice[place]) sample.hour.push(hour);
+      sample.at.push(at);
+      keepers.set(block, (stop, terms) => {
+        hour.stops.push(terms);
+        if (timeMs + (stop + 1) * SLOT_MS === then.timeMs) at.stops.push(terms);
       });
-    });
+    }
+    visitTerms(history, motion, (block, stop, terms) => keepers.get(block)?.(stop, [...terms]));
   }
-  return batches;
+}
+
+/** The cases to fit on, of each episode in which a storm reached a place. */
+export async function samplesOf(
+  replays: AsyncIterable<[string, Replay]>,
+): Promise<Map<string, Sample>> {
+  const samples = new ByName((): Sample => ({ at: [], hour: [], outcomes: new Tally() }));
+  for await (const [episode, replayed] of replays) addCases(samples.of(episode), replayed);
+  return new Map([...samples].filter(([, { outcomes }]) => outcomes.baseError > 0));
 }

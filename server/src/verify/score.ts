@@ -1,152 +1,85 @@
 import {
   centroidAt,
+  chanceAt,
   contactMinutes,
   courseOf,
   haversineKm,
   INTENSITY_DBZ,
-  isInCoverage,
   MINUTE_MS,
+  SLOT_MINUTES,
   TRACK_MINUTES,
-  type Point,
-  type StormCell,
 } from '@storm-alert/domain';
 
+import { chancePlanesOf, type Weights } from '../chance/planes.ts';
 import { extrapolate } from '../nowcast/extrapolate.ts';
-import type { Analysis } from '../nowcast/nowcast.ts';
-import { encodeDbz, UNOBSERVED, type Field } from '../radar/field.ts';
-import { forEachCase, MAIN_QUESTION, type Issue, type Replay } from './replay.ts';
-import { Tally } from './tally.ts';
+import { encodeDbz, UNOBSERVED } from '../radar/field.ts';
+import { ALERT_RULE, type Forecast, type Replay } from './replay.ts';
+import { scoreWords, type Figures } from './scoreWords.ts';
+import type { Scores } from './tally.ts';
 
-/** Motion has all its frames from this one on. */
-const SETTLED_FRAME = 4;
-const RAIN_CODE = encodeDbz(INTENSITY_DBZ[1]);
+const HEAVY = encodeDbz(INTENSITY_DBZ[1]);
+const isHeavy = (code: number): boolean => code >= HEAVY && code !== UNOBSERVED;
 
-interface LeadScores {
-  minutes: number;
-  pixels: Tally;
-  persistedPixels: Tally;
-  trackErrorsKm: number[];
-  persistedErrorsKm: number[];
-}
-
-export interface Scores {
-  issues: number;
-  alerts: { product: Tally; persistence: Tally; nearby: Tally };
-  /** Forecast minus observed first contact, for each hit. */
-  arrivalErrorsMinutes: number[];
-  leads: LeadScores[];
-  /** Over every cell of level 2 and up in every frame but the first. */
-  steadiness: {
-    cells: number;
-    newIds: number;
-    renamed: number;
-    levelChanges: number;
-    flickers: number;
-    turnsDeg: number[];
-  };
-  strongCellsInCoverage: number;
-}
-
-const centroidOf = (cell: StormCell): Point => ({ lat: cell.centroidLat, lon: cell.centroidLon });
-
-function tallyPixels(tally: Tally, area: Uint8Array, forecast: Field, observed: Field): void {
-  for (let i = 0; i < observed.length; i++) {
-    if (!area[i] || observed[i] === UNOBSERVED) continue;
-    tally.add(forecast[i]! >= RAIN_CODE && forecast[i] !== UNOBSERVED, observed[i]! >= RAIN_CODE);
-  }
-}
-
-function addSteadiness(counts: Scores['steadiness'], analyses: readonly Analysis[]): void {
-  analyses.forEach(({ cells, ancestry }, index) => {
-    for (const cell of index > 0 ? cells.filter(({ intensity }) => intensity > 1) : []) {
-      const [before, earlier] = [1, 2].map((back) =>
-        analyses[index - back]?.cells.find(({ id }) => id === cell.id),
-      );
-      counts.cells++;
-      if (cell.trend === 'new') counts[ancestry[cell.id] ? 'renamed' : 'newIds']++;
-      if (!before) continue;
-      if (before.intensity !== cell.intensity) counts.levelChanges++;
-      if (before.intensity !== cell.intensity && earlier?.intensity === cell.intensity)
-        counts.flickers++;
-      if (index >= SETTLED_FRAME)
-        counts.turnsDeg.push(
-          Math.abs(((cell.directionDeg - before.directionDeg + 540) % 360) - 180),
-        );
-    }
+/** The hour's chance is scored only where no storm is overhead yet. */
+function scoreChance(
+  { tallies }: Scores,
+  { lattice }: Replay,
+  { timeMs, over, later }: Forecast,
+  planes: Uint8Array,
+): void {
+  const stops = later.map((frame) => {
+    const minutes = (frame.timeMs - timeMs) / MINUTE_MS;
+    return { stop: minutes / SLOT_MINUTES - 1, tally: tallies.of(`at ${minutes}`), frame };
+  });
+  lattice.points.forEach((point, place) => {
+    const { at, by } = chanceAt(planes, point)!;
+    for (const { stop, tally, frame } of stops) tally.add(at[stop]!, frame.over.lattice[place]!);
+    const came = later.some((frame) => frame.over.lattice[place]);
+    if (!over.lattice[place]) tallies.of('hour').add(by.at(-1)!, came);
   });
 }
 
-function addAlerts({ alerts, arrivalErrorsMinutes }: Scores, issue: Issue): void {
-  const { level, radiusKm } = MAIN_QUESTION;
-  const courses = issue.cells
-    .filter(({ intensity }) => intensity >= level)
-    .map((cell) => courseOf(cell));
-  forEachCase(issue, MAIN_QUESTION, (place, came) => {
-    const { lat, lon } = issue.places[place]!;
-    const contact = courses.reduce(
-      (first, course) => Math.min(first, contactMinutes(course, lat, lon, radiusKm)),
-      Infinity,
-    );
-    alerts.product.add(contact < Infinity, came);
-    alerts.persistence.add(contact === 0, came);
-    alerts.nearby.add(issue.nowKm[level][place]! <= 2 * radiusKm, came);
-    if (came && contact < Infinity)
-      arrivalErrorsMinutes.push(
-        contact - issue.later.find(({ km }) => km[level][place]! <= radiusKm)!.minutes,
-      );
+function scoreAlerts({ tallies }: Scores, { lattice }: Replay, forecast: Forecast): void {
+  const { level, radiusKm } = ALERT_RULE;
+  const courses = forecast.cells.flatMap((cell) => (cell.intensity >= level ? courseOf(cell) : []));
+  lattice.points.forEach(({ lat, lon }, place) => {
+    if (forecast.inRadius[place]) return;
+    const came = forecast.later.some(({ inRadius }) => inRadius[place]);
+    const fires = courses.some((course) => contactMinutes(course, lat, lon, radiusKm) < Infinity);
+    tallies.of('alerts').add(fires, came);
+    tallies.of('nearby').add(forecast.nearby[place]!, came);
   });
 }
 
-function addLeads({ leads }: Scores, { frames, analyses, area }: Replay, index: number): void {
-  const [{ timeMs, field }, { cells, motion }] = [frames[index]!, analyses[index]!];
-  for (const lead of leads) {
-    const then = frames.findIndex((later) => later.timeMs === timeMs + lead.minutes * MINUTE_MS);
-    if (then < 0) continue;
-    tallyPixels(
-      lead.pixels,
-      area,
-      extrapolate(field, motion, [lead.minutes])[0]!,
-      frames[then]!.field,
-    );
-    tallyPixels(lead.persistedPixels, area, field, frames[then]!.field);
+/** The forecast pictures and the cells' tracks. */
+function scoreMotion(scores: Scores, { area }: Replay, forecast: Forecast): void {
+  const { timeMs, field, motion, cells, later } = forecast;
+  for (const minutes of TRACK_MINUTES) {
+    const then = later.find((frame) => frame.timeMs === timeMs + minutes * MINUTE_MS);
+    if (!then) continue;
+    const picture = extrapolate(field, motion, [minutes])[0]!;
+    const pixels = scores.tallies.of(`pixels ${minutes}`);
+    for (let i = 0; i < area.length; i++)
+      if (area[i] && then.field[i] !== UNOBSERVED)
+        pixels.add(isHeavy(picture[i]!), isHeavy(then.field[i]!));
     for (const cell of cells.filter(({ intensity }) => intensity > 1)) {
-      const later = analyses[then]!.cells.find(({ id }) => id === cell.id);
-      if (!later) continue;
-      lead.trackErrorsKm.push(haversineKm(centroidAt(cell, lead.minutes), centroidOf(later)));
-      lead.persistedErrorsKm.push(haversineKm(centroidOf(cell), centroidOf(later)));
+      const found = then.cells.find(({ id }) => id === cell.id);
+      if (found)
+        scores.note(`track ${minutes}`, haversineKm(centroidAt(cell, minutes), centroidAt(found, 0)));
     }
   }
 }
 
-export function noScores(): Scores {
-  return {
-    issues: 0,
-    alerts: { product: new Tally(), persistence: new Tally(), nearby: new Tally() },
-    arrivalErrorsMinutes: [],
-    leads: TRACK_MINUTES.map((minutes) => ({
-      minutes,
-      pixels: new Tally(),
-      persistedPixels: new Tally(),
-      trackErrorsKm: [],
-      persistedErrorsKm: [],
-    })),
-    steadiness: { cells: 0, newIds: 0, renamed: 0, levelChanges: 0, flickers: 0, turnsDeg: [] },
-    strongCellsInCoverage: 0,
-  };
-}
-
-/** Adds how the alert rule, the forecast pictures and the tracks did on one sequence. */
-export function addScores(scores: Scores, replayed: Replay): Scores {
-  addSteadiness(scores.steadiness, replayed.analyses);
-  scores.strongCellsInCoverage += replayed.analyses
-    .flatMap(({ cells }) => cells)
-    .filter(
-      (cell) => cell.intensity >= MAIN_QUESTION.level && isInCoverage(centroidOf(cell)),
-    ).length;
-  for (const issue of replayed.issues) {
-    scores.issues++;
-    addAlerts(scores, issue);
-    addLeads(scores, replayed, issue.index);
+/** Adds how every forecast of one sequence did. */
+export function addScores(scores: Scores, replayed: Replay, weights: Weights): Scores {
+  let figures: Figures | undefined;
+  for (const forecast of replayed.forecasts) {
+    const planes = chancePlanesOf(forecast.history, forecast.motion, weights);
+    scores.note('forecasts', 1);
+    scoreChance(scores, replayed, forecast, planes);
+    scoreAlerts(scores, replayed, forecast);
+    scoreMotion(scores, replayed, forecast);
+    figures = scoreWords(scores, replayed.towns.points, forecast, planes, figures);
   }
   return scores;
 }

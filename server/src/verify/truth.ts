@@ -1,8 +1,8 @@
+// What really happened. It shares no code with the cell finder or the chance.
 import {
   INTENSITY_DBZ,
   KM_PER_DEGREE,
   kmPerDegreeLon,
-  RADII_KM,
   type Bounds,
   type Intensity,
   type Point,
@@ -15,9 +15,6 @@ import { colOf, GRID, pixelKm, rowOf } from '../radar/grid.ts';
 const LATTICE_KM = 5;
 const LEAST_STORM_KM2 = 4;
 const OBSERVED = { radiusKm: 10, leastShare: 0.9 };
-const FURTHEST_KM = Math.max(...RADII_KM);
-/** The distance given to a place with no storm within the widest radius. */
-export const FAR_KM = 255;
 
 const { width, height } = GRID;
 const NEIGHBOURS = [-width - 1, -width, -width + 1, -1, 1, width - 1, width, width + 1];
@@ -51,77 +48,52 @@ function isWatched({ lat, lon }: Point, alwaysSeen: Uint8Array): boolean {
   return seen >= OBSERVED.leastShare * all;
 }
 
-/** What really happened at a lattice of places. It shares no code with the cell finder. */
-export class Truth {
-  /** Each has most of the ground around it observed in every frame. */
-  readonly places: Point[] = [];
-  /** 1 for each pixel that is scored. */
-  readonly area: Uint8Array;
-  private readonly index: KDBush;
-  private readonly pixels: { col: number; row: number }[];
+export function latticeOver([west, south, east, north]: Bounds): Point[] {
+  const points = [];
+  for (let lat = south; lat <= north; lat += LATTICE_KM / KM_PER_DEGREE)
+    for (let lon = west; lon <= east; lon += LATTICE_KM / kmPerDegreeLon(lat))
+      points.push({ lat, lon });
+  return points;
+}
 
-  constructor(fields: readonly Field[], bounds: Bounds) {
-    const [west, south, east, north] = bounds;
-    this.area = maskOf(bounds);
-    const alwaysSeen = this.area.slice();
-    for (const field of fields)
-      for (let i = 0; i < GRID.size; i++) if (field[i] === UNOBSERVED) alwaysSeen[i] = 0;
-    for (let lat = south; lat <= north; lat += LATTICE_KM / KM_PER_DEGREE) {
-      for (let lon = west; lon <= east; lon += LATTICE_KM / kmPerDegreeLon(lat))
-        if (isWatched({ lat, lon }, alwaysSeen)) this.places.push({ lat, lon });
-    }
-    this.pixels = this.places.map(({ lat, lon }) => ({ col: colOf(lon), row: rowOf(lat) }));
-    this.index = new KDBush(this.places.length);
-    for (const { col, row } of this.pixels) this.index.add(col, row);
+/** The pixels of every storm: an 8-connected region of 4 km² at the level's reflectivity. */
+export function stormPixels(field: Field, level: Intensity, area: Uint8Array): number[] {
+  const least = encodeDbz(INTENSITY_DBZ[level]);
+  const unvisited = area.slice();
+  const claim = (i: number): boolean => {
+    if (field[i]! < least || field[i] === UNOBSERVED || !unvisited[i]) return false;
+    unvisited[i] = 0;
+    return true;
+  };
+  const storms: number[][] = [];
+  for (let seed = 0; seed < GRID.size; seed++) {
+    if (!claim(seed)) continue;
+    const region = [seed];
+    for (const i of region) for (const step of NEIGHBOURS) if (claim(i + step)) region.push(i + step);
+    if (region.length * pixelKm(seed / width) ** 2 >= LEAST_STORM_KM2) storms.push(region);
+  }
+  return storms.flat();
+}
+
+/** The places at which forecasts are scored: those with most of the ground around them always seen. */
+export class Places {
+  readonly points: Point[];
+  private readonly index: KDBush;
+
+  constructor(candidates: readonly Point[], alwaysSeen: Uint8Array) {
+    this.points = candidates.filter((point) => isWatched(point, alwaysSeen));
+    this.index = new KDBush(this.points.length);
+    for (const { lat, lon } of this.points) this.index.add(colOf(lon), rowOf(lat));
     this.index.finish();
   }
 
-  /** From each place to the nearest storm of the level, rounded up to whole km. */
-  distancesKm(field: Field, level: Intensity): Uint8Array {
-    const { mask, storms } = this.stormsIn(field, level);
-    const distances = Uint8Array.from(this.pixels, ({ col, row }) =>
-      mask[Math.floor(row) * width + Math.floor(col)] ? 0 : FAR_KM,
-    );
-    for (const i of storms.flat()) {
-      if (mask[i - 1] && mask[i + 1] && mask[i - width] && mask[i + width]) continue;
+  /** 1 for each place within the distance of any of the pixels. */
+  near(pixels: readonly number[], km: number): Uint8Array {
+    const near = new Uint8Array(this.points.length);
+    for (const i of pixels) {
       const [x, y] = [(i % width) + 0.5, Math.floor(i / width) + 0.5];
-      const km = pixelKm(y);
-      for (const place of this.index.within(x, y, FURTHEST_KM / km)) {
-        const { col, row } = this.pixels[place]!;
-        distances[place] = Math.min(
-          distances[place]!,
-          Math.ceil(km * Math.sqrt((col - x) ** 2 + (row - y) ** 2)),
-        );
-      }
+      for (const place of this.index.within(x, y, km / pixelKm(y))) near[place] = 1;
     }
-    return distances;
-  }
-
-  /** A storm is an 8-connected region of 4 km² at the level's reflectivity. */
-  private stormsIn(field: Field, level: Intensity): { mask: Uint8Array; storms: number[][] } {
-    const least = encodeDbz(INTENSITY_DBZ[level]);
-    const isStorm = (i: number): boolean =>
-      field[i]! >= least && field[i] !== UNOBSERVED && this.area[i] === 1;
-    const mask = new Uint8Array(GRID.size);
-    const regions: number[][] = [];
-    for (let seed = 0; seed < GRID.size; seed++) {
-      if (field[seed]! < least || mask[seed] || !isStorm(seed)) continue;
-      const region = [seed];
-      mask[seed] = 1;
-      for (const i of region) {
-        for (const step of NEIGHBOURS) {
-          if (mask[i + step] || !isStorm(i + step)) continue;
-          mask[i + step] = 1;
-          region.push(i + step);
-        }
-      }
-      regions.push(region);
-    }
-    const storms = regions.filter(
-      (region) => region.length * pixelKm(region[0]! / width) ** 2 >= LEAST_STORM_KM2,
-    );
-    mask.fill(0);
-    for (const storm of storms) for (const i of storm) mask[i] = 1;
-    return { mask, storms };
+    return near;
   }
 }
