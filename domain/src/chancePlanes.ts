@@ -28,7 +28,6 @@ const HEADER = { widthAt: 16, heightAt: 18, bytes: 20 };
 /** A byte is the chance's square root times this, so small chances have the finest steps. */
 const CERTAIN = 100;
 const CHANCE_OF_BYTE = Array.from({ length: CERTAIN }, (_, byte) => (byte / CERTAIN) ** 2);
-const STOPS = Array.from({ length: HORIZON_SLOTS }, (_, stop) => stop);
 /** It follows the stops' planes. */
 export const HOUR_PLANE = HORIZON_SLOTS;
 
@@ -68,11 +67,14 @@ export function readChance(bytes: Uint8Array): ChanceReader | null {
  * their rates add up as squares, which leaves most to the highest.
  */
 function byOf(at: readonly number[], hour: number): number[] {
+  const rateOf = (chance: number): number => -Math.log(1 - Math.min(0.999, chance));
+  const by: number[] = [];
   let sum = 0;
-  const sums = at.map((chance) => (sum += Math.log(1 - Math.min(0.99, chance)) ** 2 + 1e-12));
-  return sums.map((soFar) =>
-    soFar === sum ? hour : 1 - (1 - Math.min(0.99, hour)) ** Math.sqrt(soFar / sum),
-  );
+  for (const chance of at) by.push((sum += rateOf(chance) ** 2));
+  const rate = rateOf(hour);
+  for (let stop = 0; stop < HORIZON_SLOTS; stop++)
+    by[stop] = by[stop] === sum ? hour : 1 - Math.exp(-rate * Math.sqrt(by[stop]! / sum));
+  return by;
 }
 
 const mix = (from: number, to: number, share: number): number => from + (to - from) * share;
@@ -83,20 +85,24 @@ export function chanceAt(bytes: Uint8Array | null | undefined, point: Point): Ch
   if (!planes) return null;
   const { width, height, valueAt } = planes;
   const [west, south, east, north] = planes.bounds;
+  const top = mercator.y(north);
   const across = (point.lon - west) / (east - west);
-  const down =
-    (mercator.y(point.lat) - mercator.y(north)) / (mercator.y(south) - mercator.y(north));
+  const down = (mercator.y(point.lat) - top) / (mercator.y(south) - top);
   if (!(across >= 0 && across <= 1 && down >= 0 && down <= 1)) return null;
 
   const [x, y] = [Math.max(0, across * width - 0.5), Math.max(0, down * height - 0.5)];
-  const pixel = Math.floor(y) * width + Math.floor(x);
-  const [right, below] = [x < width - 1 ? 1 : 0, y < height - 1 ? width : 0];
-  const onRow = (plane: number, i: number): number =>
-    mix(valueAt(plane, i), valueAt(plane, i + right), x - Math.floor(x));
-  const here = (plane: number): number =>
-    mix(onRow(plane, pixel), onRow(plane, pixel + below), y - Math.floor(y));
-  const at = STOPS.map(here);
-  return { at, by: byOf(at, here(HOUR_PLANE)) };
+  const [col, row] = [Math.floor(x), Math.floor(y)];
+  const upper = row * width + col;
+  const lower = row < height - 1 ? upper + width : upper;
+  const right = col < width - 1 ? 1 : 0;
+  const values: number[] = [];
+  for (let plane = 0; plane <= HOUR_PLANE; plane++) {
+    const above = mix(valueAt(plane, upper), valueAt(plane, upper + right), x - col);
+    const below = mix(valueAt(plane, lower), valueAt(plane, lower + right), x - col);
+    values.push(mix(above, below, y - row));
+  }
+  const hour = values.pop()!;
+  return { at: values, by: byOf(values, hour) };
 }
 
 export const ZONE_PERCENTS = [20, 40, 60] as const;

@@ -1,5 +1,4 @@
 export * from './alert.ts';
-export * from './chance.ts';
 export * from './chancePlanes.ts';
 export * from './contours.ts';
 export * from './coverage.ts';

@@ -1,5 +1,3 @@
-import type { Bounds } from './weather.ts';
-
 /** The one XYZ tile that holds a whole radar frame, and its side in pixels. */
 export const FRAME_TILE = { z: 5, x: 16, y: 11, sizePx: 1024 } as const;
 
@@ -10,15 +8,6 @@ export const mercator = {
   lon: (x: number): number => (x - 0.5) * 360,
   lat: (y: number): number => (Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) * 180) / Math.PI,
 };
-
-const TILES_ACROSS = 2 ** FRAME_TILE.z;
-
-export const FRAME_TILE_BOUNDS: Bounds = [
-  mercator.lon(FRAME_TILE.x / TILES_ACROSS),
-  mercator.lat((FRAME_TILE.y + 1) / TILES_ACROSS),
-  mercator.lon((FRAME_TILE.x + 1) / TILES_ACROSS),
-  mercator.lat(FRAME_TILE.y / TILES_ACROSS),
-];
 
 export function frameTileUrl(tileUrlTemplate: string): string {
   return tileUrlTemplate.replace(/\{([zxy])\}/g, (_, axis: 'z' | 'x' | 'y') =>
