@@ -34,24 +34,6 @@ export const radarFrameSchema = z.object({
 });
 export type RadarFrame = z.infer<typeof radarFrameSchema>;
 
-/** What a cell and the rain around it show of how it will fare. "Around" is within about 10 km. */
-export const signsSchema = z.object({
-  coreKm2: z.number().min(0).describe('Its area of 42 dBZ or more'),
-  peakChangeDb: z.number().describe('Of `maxDbz`, in up to 20 minutes'),
-  rainAround: z.number().describe('The share of the ground around it that has 20 dBZ or more'),
-  rainBehind: z.number().describe('The same, half an hour upwind'),
-  strongAround: z.number().min(0).describe('The share around it that has 45 dBZ or more'),
-  growth: z
-    .number()
-    .describe('The logarithm of how 30 dBZ has spread within about 40 km, in up to 20 minutes'),
-  buildingKm: z
-    .tuple([z.number(), z.number()])
-    .describe(
-      'How far east and north the rain around it has shifted in that time, beyond its motion',
-    ),
-});
-export type Signs = z.infer<typeof signsSchema>;
-
 export const stormCellSchema = z.object({
   id: z.string(),
   frameTime: instantSchema,
@@ -71,7 +53,6 @@ export const stormCellSchema = z.object({
   track: z
     .array(z.object({ minutes: z.literal(TRACK_MINUTES), lat: z.number(), lon: z.number() }))
     .describe('The centroid, in minutes after the observation that the cell comes from'),
-  signs: signsSchema.optional().describe('For `stormChance`; they may change with the model'),
 });
 export type StormCell = z.infer<typeof stormCellSchema>;
 

@@ -3,7 +3,6 @@ import { expect, it } from 'vitest';
 
 import { chanceAt, mercator, packChance, stormCellSchema } from '../src/index.ts';
 import { roundCell, TURIN } from './cells.ts';
-import './seed.ts';
 
 const bounds = [6, 42, 10, 48];
 const everywhere = (at, hour) =>

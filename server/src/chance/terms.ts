@@ -62,7 +62,10 @@ export function visitTerms(
         const y = row - minutes * south[i]!;
         if (isOnPlane(x, y)) {
           const from = nearestBlock(x, y);
-          const midStep = nearestBlock(x + (col - x) / (2 * stop + 2), y + (row - y) / (2 * stop + 2));
+          const midStep = nearestBlock(
+            x + (col - x) / (2 * stop + 2),
+            y + (row - y) / (2 * stop + 2),
+          );
           storm += bilinear(comes, width, x, y);
           growthOnPath[i]! += (groundGrowth[midStep]! * SLOT_MINUTES) / GROWTH_MINUTES;
           east[i] = wind.east[from]!;

@@ -5,12 +5,13 @@ import type { FastifyReply } from 'fastify';
 
 const TAKES_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
-/** Sends JSON that was compressed once for everyone. The rare client without gzip has it unpacked. */
-export async function sendGzippedJson(
+/** Sends what was compressed once for everyone. The rare client without gzip has it unpacked. */
+export async function sendGzipped(
   reply: FastifyReply,
   gzipped: Uint8Array,
+  type = 'application/json',
 ): Promise<FastifyReply> {
-  reply.type('application/json').header('vary', 'accept-encoding');
+  reply.type(type).header('vary', 'accept-encoding');
   return TAKES_GZIP.test(reply.request.headers['accept-encoding'] ?? '')
     ? reply.header('content-encoding', 'gzip').send(gzipped)
     : reply.send(await promisify(gunzip)(gzipped));

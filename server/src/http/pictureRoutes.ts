@@ -1,30 +1,32 @@
-import type { RadarFrame } from '@storm-alert/domain';
+import type { FramesReply, RadarFrame } from '@storm-alert/domain';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
-import type { FrameRecord } from '../runs/run.ts';
+import type { FrameRecord, Run } from '../runs/run.ts';
 import { PaintCache, MOST_TILES_WAITING, TooManyTiles } from '../tiles/paintCache.ts';
 import type { Subject } from '../tiles/paint.ts';
 import { TILE_ZOOMS } from '../tiles/renderTile.ts';
 import { PaintThread } from '../tiles/thread.ts';
 import type { Api, ApiDeps } from './api.ts';
 import { Refused } from './errors.ts';
-import { sendGzippedJson } from './gzipped.ts';
+import { sendGzipped } from './gzipped.ts';
 
 const IMMUTABLE = 'public, max-age=7200, immutable';
 
-const SMOOTH_FILES = {
+const DRAWN_FILES = {
   'observed.png': { part: 'rain', kind: 'observed' },
   'forecast.png': { part: 'rain', kind: 'forecast' },
   'contours.json': { part: 'contours' },
+  'zones.json': { part: 'zones' },
 } satisfies Record<string, Subject>;
 
 const wholeNumber = z.coerce.number().int().min(0);
-const tileSchema = z.object({ field: z.string(), z: wholeNumber, x: wholeNumber, y: wholeNumber });
+const tileSchema = z.object({ key: z.string(), z: wholeNumber, x: wholeNumber, y: wholeNumber });
 const smoothSchema = z.object({
-  field: z.string(),
-  file: z.enum(Object.keys(SMOOTH_FILES) as (keyof typeof SMOOTH_FILES)[]),
+  key: z.string(),
+  file: z.enum(['observed.png', 'forecast.png', 'contours.json']),
 });
+const chanceSchema = z.object({ key: z.string(), file: z.enum(['planes.bin', 'zones.json']) });
 
 export const notFound = (message: string): Refused =>
   new Refused(404, { code: 'not_found', message });
@@ -42,48 +44,54 @@ export function pictureUrlsOf(
   };
 }
 
-function sendPng(reply: FastifyReply, png: Uint8Array): FastifyReply {
-  return reply.type('image/png').header('cache-control', IMMUTABLE).send(png);
+export function chanceUrlsOf(key: string): Pick<FramesReply, 'chanceUrl' | 'zonesUrl'> {
+  return { chanceUrl: `/chance/${key}/planes.bin`, zonesUrl: `/chance/${key}/zones.json` };
 }
 
-/** A frame's pictures. Each is named by what it is drawn from, so it never changes. */
+function send(reply: FastifyReply, file: string, bytes: Uint8Array): unknown {
+  reply.header('cache-control', IMMUTABLE);
+  if (file.endsWith('.png')) return reply.type('image/png').send(bytes);
+  return sendGzipped(reply, bytes, file.endsWith('.bin') ? 'application/octet-stream' : undefined);
+}
+
+/** A frame's pictures and its chance. Each is named by what it is made from, so it never changes. */
 export function pictureRoutes(api: Api, { published }: ApiDeps): void {
   const thread = new PaintThread();
-  const cache = new PaintCache(async (field, subject) =>
-    thread.paint(await published.part(field), subject),
+  const cache = new PaintCache(async (key, subject) =>
+    thread.paint(await published.part(key), subject),
   );
   api.addHook('onClose', () => thread.stop());
 
-  async function listedFrame(key: string): Promise<FrameRecord> {
-    const frame = await published.frameWith('field', key);
-    if (!frame) throw notFound('This frame is no longer listed');
-    return frame;
+  async function mustBeListed(isIn: (run: Run) => boolean): Promise<void> {
+    if (!(await published.find((run) => isIn(run) || undefined)))
+      throw notFound('This frame is no longer listed');
   }
+  const mustBeField = (key: string): Promise<void> =>
+    mustBeListed((run) => [...run.observed, ...run.forecast].some(({ field }) => field === key));
+
+  api.get('/radar/:key/:file', { schema: { params: smoothSchema } }, async ({ params }, reply) => {
+    await mustBeField(params.key);
+    return send(reply, params.file, await cache.get(params.key, DRAWN_FILES[params.file]));
+  });
+
+  api.get('/chance/:key/:file', { schema: { params: chanceSchema } }, async ({ params }, reply) => {
+    const { key, file } = params;
+    await mustBeListed(({ chance }) => chance === key);
+    const bytes = file === 'planes.bin' ? published.part(key) : cache.get(key, DRAWN_FILES[file]);
+    return send(reply, file, await bytes);
+  });
 
   api.get(
-    '/radar/:field/:file',
-    { schema: { params: smoothSchema } },
-    async ({ params }, reply) => {
-      const { field } = await listedFrame(params.field);
-      const subject = SMOOTH_FILES[params.file];
-      const bytes = await cache.get(field, subject);
-      return subject.part === 'rain'
-        ? sendPng(reply, bytes)
-        : sendGzippedJson(reply.header('cache-control', IMMUTABLE), bytes);
-    },
-  );
-
-  api.get(
-    '/tiles/:field/:z/:x/:y.png',
+    '/tiles/:key/:z/:x/:y.png',
     { schema: { params: tileSchema } },
-    async ({ params: { field, ...address } }, reply) => {
+    async ({ params: { key, ...address } }, reply) => {
       const { z: zoom, x, y } = address;
       if (zoom < TILE_ZOOMS.least || zoom > TILE_ZOOMS.most)
         throw notFound(`z: tiles are served at zooms ${TILE_ZOOMS.least} to ${TILE_ZOOMS.most}`);
       if (Math.max(x, y) >= 2 ** zoom) throw notFound('x, y: no such tile at this zoom');
-      await listedFrame(field);
+      await mustBeField(key);
       try {
-        return sendPng(reply, await cache.get(field, { part: 'tile', address }));
+        return send(reply, '.png', await cache.get(key, { part: 'tile', address }));
       } catch (error) {
         if (!(error instanceof TooManyTiles)) throw error;
         reply.header('retry-after', 1);

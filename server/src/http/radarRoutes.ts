@@ -19,8 +19,8 @@ import { creditsOf, nextFrameAfterMs } from '../feeds/about.ts';
 import { GRID_BOUNDS } from '../radar/grid.ts';
 import { latestOf, type FrameRecord } from '../runs/run.ts';
 import type { Api, ApiDeps } from './api.ts';
-import { sendGzippedJson } from './gzipped.ts';
-import { notFound, pictureRoutes, pictureUrlsOf } from './pictureRoutes.ts';
+import { sendGzipped } from './gzipped.ts';
+import { chanceUrlsOf, notFound, pictureRoutes, pictureUrlsOf } from './pictureRoutes.ts';
 
 const RETRY_MS = 30_000;
 /** The frames of two runs. */
@@ -68,7 +68,7 @@ export function radarRoutes(api: Api, deps: ApiDeps): void {
       const { nowMs } = time;
       const frames = [...listed('observed', run?.observed), ...listed('forecast', run?.forecast)];
       // The minute is in the tag, so that a 304 never leaves a phone with an old clock.
-      const etag = `W/"${hash('sha1', JSON.stringify(frames)).slice(0, 16)}-${Math.floor(nowMs / MINUTE_MS)}"`;
+      const etag = `W/"${hash('sha1', JSON.stringify([frames, run?.chance])).slice(0, 16)}-${Math.floor(nowMs / MINUTE_MS)}"`;
       reply.headers({ etag, 'cache-control': BRIEFLY });
       if (request.headers['if-none-match']?.includes(etag)) return reply.code(304).send();
       return {
@@ -80,6 +80,7 @@ export function radarRoutes(api: Api, deps: ApiDeps): void {
         credits: creditsOf(choice),
         frames,
         unobserved: run?.unobserved ?? [],
+        ...(run?.chance && chanceUrlsOf(run.chance)),
       };
     },
   );
@@ -90,10 +91,7 @@ export function radarRoutes(api: Api, deps: ApiDeps): void {
       schema: {
         querystring: z.object({
           time: timeSchema.optional(),
-          v: z
-            .string()
-            .optional()
-            .describe('As in the frame’s cellsUrl, which changes when its cells are revised'),
+          v: z.string().optional().describe('As in the frame’s cellsUrl'),
         }),
         response: { 200: cellsReplySchema },
       },
@@ -121,7 +119,7 @@ export function radarRoutes(api: Api, deps: ApiDeps): void {
       const gzipped = await gzippedCells.forceFetch(cells ?? `${latest.cells} ${minutes}`, {
         context: cells ? () => published.part(cells) : moved,
       });
-      return sendGzippedJson(reply.header('cache-control', lifetime), gzipped) as never;
+      return sendGzipped(reply.header('cache-control', lifetime), gzipped) as never;
     },
   );
 

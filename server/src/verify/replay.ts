@@ -46,7 +46,9 @@ export interface Replay {
 /** Runs radar through the product's own cleaning and analysis, which never see a later frame. */
 export function replay(radar: readonly Observation[], { bounds, warmUpMinutes }: Scope): Replay {
   const area = maskOf(bounds);
-  const seen = area.map((inside, i) => +(inside && radar.every(({ field }) => field[i] !== UNOBSERVED)));
+  const seen = area.map(
+    (inside, i) => +(inside && radar.every(({ field }) => field[i] !== UNOBSERVED)),
+  );
   const [lattice, towns] = [new Places(latticeOver(bounds), seen), new Places(TOWNS, seen)];
   const frames = Array.from(analyseAll(radar), (analysis): Frame => {
     const cleaned = analysis.history.at(-1)!;
@@ -65,7 +67,9 @@ export function replay(radar: readonly Observation[], { bounds, warmUpMinutes }:
     .filter(({ timeMs }) => timeMs + HOUR_MS <= frames.at(-1)!.timeMs)
     .map((frame) => ({
       ...frame,
-      later: frames.filter(({ timeMs }) => timeMs > frame.timeMs && timeMs <= frame.timeMs + HOUR_MS),
+      later: frames.filter(
+        ({ timeMs }) => timeMs > frame.timeMs && timeMs <= frame.timeMs + HOUR_MS,
+      ),
     }));
   return { area, lattice, towns, frames, forecasts };
 }

@@ -44,7 +44,9 @@ function wordsTable(all: readonly Scores[]): string[] {
   const early = waits.map((minutes) => +(minutes < 0));
   return [
     row('The words at towns, read 8 minutes late', 'cases', '%'),
-    ...FIGURES.map((shown) => share(`hit after "${shown || 'under 10'}%"`, pooled(all, `shown ${shown}`))),
+    ...FIGURES.map((shown) =>
+      share(`hit after "${shown || 'under 10'}%"`, pooled(all, `shown ${shown}`)),
+    ),
     share('hit in the hour after an all-clear', pooled(all, 'hit after clear')),
     share('hit later in the hour than "may ease"', pooled(all, 'hit after ease')),
     share('arrivals before the "from" time', early),
@@ -54,7 +56,10 @@ function wordsTable(all: readonly Scores[]): string[] {
     share('the same where frames are 10 minutes apart', pooled(all, 'jump 10')),
     row('Median wait after the "from" time, minutes', figure(quantile(waits, 0.5))),
     row('Words, in nine English forecasts of ten', figure(quantile(words, 0.9))),
-    row('Forecasts with more than one percentage', pooled(all, 'percentages').filter((count) => count > 1).length),
+    row(
+      'Forecasts with more than one percentage',
+      pooled(all, 'percentages').filter((count) => count > 1).length,
+    ),
   ];
 }
 
@@ -63,7 +68,9 @@ function leadTimeTable(all: readonly Scores[]): string[] {
     row(name, ...TRACK_MINUTES.map(valueAt));
   return [
     line('Minutes ahead', (at) => `+${at}`),
-    line('  Brier skill of the chance at that stop', (at) => meanScore(all, `at ${at}`, 'brierSkill')),
+    line('  Brier skill of the chance at that stop', (at) =>
+      meanScore(all, `at ${at}`, 'brierSkill'),
+    ),
     line('  pixel CSI at 35 dBZ', (at) => meanScore(all, `pixels ${at}`, 'csi')),
     line('  median track error, km', (at) => figure(quantile(pooled(all, `track ${at}`), 0.5), 1)),
   ];

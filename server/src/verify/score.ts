@@ -65,7 +65,10 @@ function scoreMotion(scores: Scores, { area }: Replay, forecast: Forecast): void
     for (const cell of cells.filter(({ intensity }) => intensity > 1)) {
       const found = then.cells.find(({ id }) => id === cell.id);
       if (found)
-        scores.note(`track ${minutes}`, haversineKm(centroidAt(cell, minutes), centroidAt(found, 0)));
+        scores.note(
+          `track ${minutes}`,
+          haversineKm(centroidAt(cell, minutes), centroidAt(found, 0)),
+        );
     }
   }
 }

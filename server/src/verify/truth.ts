@@ -69,7 +69,8 @@ export function stormPixels(field: Field, level: Intensity, area: Uint8Array): n
   for (let seed = 0; seed < GRID.size; seed++) {
     if (!claim(seed)) continue;
     const region = [seed];
-    for (const i of region) for (const step of NEIGHBOURS) if (claim(i + step)) region.push(i + step);
+    for (const i of region)
+      for (const step of NEIGHBOURS) if (claim(i + step)) region.push(i + step);
     if (region.length * pixelKm(seed / width) ** 2 >= LEAST_STORM_KM2) storms.push(region);
   }
   return storms.flat();
