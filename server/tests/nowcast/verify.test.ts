@@ -3,14 +3,15 @@ import { mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-import { CHANCE_WEIGHTS, chanceFrom, hazardOf, MINUTE_MS, offsetByKm } from '@storm-alert/domain';
+import { MINUTE_MS } from '@storm-alert/domain';
 import { describe, expect, it } from 'vitest';
 
-import { NOON, roundCell, TURIN } from '../../../domain/tests/cells.ts';
+import { NOON } from '../../../domain/tests/cells.ts';
+import { chanceOfRate, rateOf, SHIPPED_WEIGHTS } from '../../src/chance/planes.ts';
 import { chance } from '../../src/feeds/standIn/noise.ts';
-import { ChanceTally } from '../../src/verify/chanceScore.ts';
-import { weightsWithoutEach } from '../../src/verify/crossValidate.ts';
 import { findEpisodes } from '../../src/verify/episodes.ts';
+import { weightsWithoutEach } from '../../src/verify/fit.ts';
+import { Tally } from '../../src/verify/tally.ts';
 import { writeStormFrame } from '../support/radarFiles.ts';
 import { recordingLog, scratchFolder } from '../support/scratch.ts';
 import { moving } from './skies.ts';
@@ -47,7 +48,7 @@ it('groups frames into sequences by folder and gap, and into episodes by the day
 
 it('gives a Brier skill of 1 to certainty, 0 to the base rate, and less to a wrong yes', () => {
   const skillOf = (said) => {
-    const tally = new ChanceTally();
+    const tally = new Tally();
     said.forEach((value, i) => tally.add(value, i === 0));
     return tally.brierSkill;
   };
@@ -56,36 +57,31 @@ it('gives a Brier skill of 1 to certainty, 0 to the base rate, and less to a wro
 });
 
 it('fits the weights that score an episode on the other episodes alone', () => {
-  const places = Array.from({ length: 900 }, (_, i) =>
-    offsetByKm(TURIN, 3 * (i % 30) - 30, 3 * Math.floor(i / 30) - 45),
-  );
-  const cells = [roundCell()];
-  const chancesBy = (weights, radiusKm = 10) => {
-    const hazards = cells.map((cell) => hazardOf(cell, weights));
-    return places.map((place) => chanceFrom(hazards, { ...place, radiusKm }, 3, weights));
+  /** An episode in which storms come exactly as often as these weights say. */
+  const sampleBy = (weights) => {
+    const outcomes = new Tally();
+    const casesOf = (count) =>
+      Array.from({ length: 200 }, (_, i) => {
+        const stops = Array.from({ length: count }, (_, stop) =>
+          weights.map((_, term) => (term === 0 ? 1 : -2 * chance(i, 10 * stop + term))),
+        );
+        const share = chanceOfRate(Math.hypot(...stops.map((terms) => rateOf(terms, weights))));
+        outcomes.add(0, share);
+        return [
+          { stops, came: true, standsFor: share },
+          { stops, came: false, standsFor: 1 - share },
+        ];
+      }).flat();
+    return { at: casesOf(1), hour: casesOf(3), outcomes };
   };
-  /** An episode in which strong storms come within 5 and 10 km as often as these weights say. */
-  const episodeBy = (weights) => {
-    const none = new Uint8Array(places.length);
-    const [inner, outer] = [chancesBy(weights, 5), chancesBy(weights, 10)];
-    const soonKm = none.map((_, i) =>
-      chance(i, 7) < inner[i] ? 5 : chance(i, 7) < outer[i] ? 10 : 255,
-    );
-    const nowKm = { 2: none, 3: none.map(() => 15), 4: none };
-    return { issues: [{ cells, places, nowKm, soonKm: { 2: none, 3: soonKm, 4: none } }] };
-  };
-  const [calm, wild] = [-1, 1].map((more) => ({
-    ...CHANCE_WEIGHTS,
-    base: CHANCE_WEIGHTS.base + more,
-  }));
-  const meanOf = (weights) =>
-    chancesBy(weights).reduce((sum, value) => sum + value) / places.length;
-  const [withoutCalm, withoutWild] = weightsWithoutEach(
-    [episodeBy(calm), episodeBy(wild)],
-    () => {},
+  const calm = [-0.5, -0.2, 0.7, 0.5, 0, 0.2, 0];
+  const wild = [1, 0.3, 1.2, 0, 0.4, 0, 0.6];
+  const near = (weights) => weights.map((weight) => expect.closeTo(weight, 1));
+  const fitted = weightsWithoutEach(
+    new Map(Object.entries({ calm: sampleBy(calm), wild: sampleBy(wild) })),
   );
-  expect(meanOf(withoutCalm) / meanOf(wild)).toBeCloseTo(1, 0.5);
-  expect(meanOf(withoutWild) / meanOf(calm)).toBeCloseTo(1, 0.5);
+  expect(fitted.get('calm')).toEqual({ at: near(wild), hour: near(wild) });
+  expect(fitted.get('wild')).toEqual({ at: near(calm), hour: near(calm) });
 });
 
 describe('the commands', { timeout: 180_000 }, () => {
@@ -114,10 +110,10 @@ describe('the commands', { timeout: 180_000 }, () => {
     ]);
     // A storm that never changes is all but certain, to weights that have seen one like it.
     for (const name of ['2026-07-11', '2026-07-14'])
-      expect(stdout).toMatch(new RegExp(`${name} +1 +(1\\.000|0\\.9\\d+)( +\\S+){2} +0\\.[7-9]`));
+      expect(stdout).toMatch(new RegExp(`${name} +1 +0\\.[7-9]\\d+ +(1\\.000|0\\.9)`));
     const [first, second] = files.map((file) => readFileSync(file, 'utf8'));
     expect(second).toBe(first);
-    expect(Object.keys(JSON.parse(first).weights)).toEqual(Object.keys(CHANCE_WEIGHTS));
+    expect(Object.keys(JSON.parse(first).weights)).toEqual(Object.keys(SHIPPED_WEIGHTS));
   });
 
   it('say why frames cannot be scored or fitted on', async () => {
@@ -132,6 +128,6 @@ describe('the commands', { timeout: 180_000 }, () => {
         join(root, 'out.json'),
         await record(join(root, 'dry'), HOUR_AND_TEN),
       ),
-    ).rejects.toThrow('No strong storm');
+    ).rejects.toThrow('No storm reaches');
   });
 });
