@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { outlookSchema } from './outlook/schema.ts';
 import { ALERT_INTENSITIES, RADII_KM, type DeliveryMode } from './subscription.ts';
 import { instantSchema, pointSchema, stormCellSchema } from './weather.ts';
 
@@ -31,17 +32,16 @@ export const alertSchema = z.object({
   distanceKm: z.number(),
   issuedAt: instantSchema,
   state: z.enum(['sent', 'suppressed_night', 'expired']),
-  delivery: z
-    .enum(['silent', 'vibrate', 'sound', 'voice'])
-    .describe('How it was announced, after the night and one-sound rules'),
+  delivery: z.enum(['silent', 'vibrate', 'sound', 'voice']).describe('How its push was announced'),
   outcome: z.enum(ALERT_OUTCOMES).optional().describe('What became of its push'),
-  quiet: z.boolean().optional().describe('Not news for its target, so it does not interrupt'),
+  quiet: z.boolean().optional().describe('Its push held no news, and did not interrupt'),
   test: z.boolean().optional().describe('Asked for by the user, and about no storm'),
   erased: z
     .boolean()
     .optional()
     .describe('Its spot is erased. The name, cell, ETA, contact time and distance are then filler'),
   frameTime: instantSchema.optional().describe('The observation that raised it'),
+  said: outlookSchema.optional().describe('Its target’s outlook then. Erased with the spot'),
 });
 export type Alert = z.infer<typeof alertSchema>;
 

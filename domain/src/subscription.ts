@@ -54,7 +54,6 @@ export const deviceBodySchema = deviceSettingsSchema.extend({
   platform: z.enum(['ios', 'android', 'web']),
   timeZone: z.string().min(1).max(64),
   clientTime: instantSchema,
-  quietChannel: z.boolean().optional().describe('Whether the app has the quiet Android channel'),
 });
 export type DeviceBody = z.infer<typeof deviceBodySchema>;
 

@@ -1,6 +1,6 @@
 import type { AddressInfo } from 'node:net';
 
-import { AlertService } from './alerts/alertService.ts';
+import type { AlertHost, AlertService } from './alerts/alertService.ts';
 import { ServerTime } from './clock.ts';
 import type { FeedChoice } from './feeds/feed.ts';
 import { createApi } from './http/createApi.ts';
@@ -8,7 +8,7 @@ import type { Ingest } from './leader/ingest.ts';
 import { leadWhenPossible } from './leader/lead.ts';
 import { keepRetention } from './leader/retention.ts';
 import { messageOf, type Log } from './log.ts';
-import type { Senders } from './push/sender.ts';
+import type { PushAccounts } from './push/accounts.ts';
 import { Published } from './runs/published.ts';
 import type { Settings } from './settings.ts';
 import { loadNote, saveNote } from './store/notes.ts';
@@ -21,14 +21,15 @@ export interface ServerDeps {
   settings: Settings;
   store: Store;
   ingest: Ingest;
-  senders: Senders;
+  accounts: PushAccounts;
+  startAlerts: (host: AlertHost) => AlertService;
   wallNow: () => number;
   log: Log;
 }
 
 export interface Server {
   url: string;
-  /** Stops serving, ingesting and sending. The store and the senders are the caller's to close. */
+  /** Stops serving, ingesting and sending. The store is the caller's to close. */
   stop(): Promise<void>;
 }
 
@@ -38,7 +39,7 @@ const LISTEN_FAULTS: Record<string, string> = {
 };
 
 export async function startServer(deps: ServerDeps): Promise<Server> {
-  const { host, port, choice, store, senders, log } = deps;
+  const { host, port, choice, store, log } = deps;
   const { db } = store;
   if (choice.mode === 'live') await saveNote(db, 'served live', true);
   else if (await loadNote(db, 'served live')) {
@@ -48,7 +49,7 @@ export async function startServer(deps: ServerDeps): Promise<Server> {
   }
   const time = new ServerTime(choice.mode, deps.wallNow);
   const published = new Published(store, choice.mode, log, (latestMs) => time.follow(latestMs));
-  const alerts = new AlertService({ store, published, senders, time, log });
+  const alerts = deps.startAlerts({ part: (key) => published.part(key), warn: log.warn });
   let onStarted!: () => void;
   const started = new Promise<void>((resolve) => (onStarted = resolve));
 

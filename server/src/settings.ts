@@ -6,11 +6,9 @@ const webAddress = z
 
 const address = (fallback: string): z.ZodType<string> => webAddress.default(fallback);
 
-const count = (fallback: number): z.ZodType<number> =>
-  z.coerce
-    .number({ error: 'expected a number' })
-    .positive('expected a number above 0')
-    .default(fallback);
+const positive = z.coerce
+  .number({ error: 'expected a number' })
+  .positive('expected a number above 0');
 
 const settingsSchema = z.strictObject({
   DATABASE_URL: z
@@ -19,8 +17,8 @@ const settingsSchema = z.strictObject({
     .optional(),
   STORM_ALERT_WEB_DIR: z.string().optional(),
   STORM_ALERT_TRUST_PROXY: z.string().optional(),
-  STORM_ALERT_REQUESTS_PER_MINUTE: count(12_000),
-  STORM_ALERT_NEW_DEVICES_PER_HOUR: count(120),
+  STORM_ALERT_REQUESTS_PER_MINUTE: positive.optional(),
+  STORM_ALERT_NEW_DEVICES_PER_HOUR: positive.default(120),
   STORM_ALERT_OPERATOR_NAME: z.string().optional(),
   STORM_ALERT_OPERATOR_CONTACT: z.string().optional(),
 
@@ -30,7 +28,7 @@ const settingsSchema = z.strictObject({
   STORM_ALERT_OPERA_URL: address('https://s3.waw3-1.cloudferro.com/openradar-24h'),
   STORM_ALERT_METEOHUB_URL: address('https://meteohub.agenziaitaliameteo.it'),
   STORM_ALERT_ESOH_URL: address('https://observations.meteogate.eu'),
-  STORM_ALERT_FEED_TIMEOUT_SECONDS: count(20),
+  STORM_ALERT_FEED_TIMEOUT_SECONDS: positive.default(20),
 
   STORM_ALERT_APNS_KEY_FILE: z.string().optional(),
   STORM_ALERT_APNS_KEY_ID: z.string().optional(),
@@ -42,6 +40,10 @@ const settingsSchema = z.strictObject({
   STORM_ALERT_APNS_URL: webAddress.optional(),
   STORM_ALERT_FCM_KEY_FILE: z.string().optional(),
   STORM_ALERT_FCM_URL: address('https://fcm.googleapis.com'),
+
+  // The app's build reads these, often in the same shell. The server ignores them.
+  STORM_ALERT_APP_ID: z.string().optional(),
+  STORM_ALERT_BUILD: z.string().optional(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
 
@@ -105,7 +105,7 @@ it.each([
 it.each(['SIGINT', 'SIGTERM'])(
   'says that no phone will be reached, and stops cleanly on %s',
   async (signal) => {
-    const server = await startServerProcess(['--feed', 'stand-in']);
+    const server = await startServerProcess(['--feed', scratchFolder()]);
     expect((await getJson(`${server.url}/health`)).push.warning).toContain(
       'no phone will be reached',
     );
@@ -113,6 +113,14 @@ it.each(['SIGINT', 'SIGTERM'])(
     expect(server.output()).toMatch(/no phone will be reached[^]*Stopped\.\n$/);
   },
 );
+
+it('starts in a shell that holds the app’s build settings', async () => {
+  const config = readFileSync(join(import.meta.dirname, '../../mobile/app.config.ts'), 'utf8');
+  const names = config.match(/STORM_ALERT_\w+/g);
+  expect(names).toContain('STORM_ALERT_APP_ID');
+  const env = Object.fromEntries(names.map((name) => [name, '1']));
+  expect(await (await startServerProcess(['--feed', scratchFolder()], env)).stop()).toBe(0);
+});
 
 it('with no --feed, serves the live feeds', async () => {
   const sky = geoTiffOf(paintStorms([]));

@@ -1,156 +1,170 @@
 import {
   freshnessOf,
   MINUTE_MS,
-  skyOf,
-  type DeviceBody,
+  type FeedMode,
   type Sky,
   type TestAlertReply,
 } from '@storm-alert/domain';
 
-import { repeat, wallClock, type ServerTime } from '../clock.ts';
+import { repeat, ServerTime, wallClock } from '../clock.ts';
 import { messageOf, type Log } from '../log.ts';
-import type { Senders } from '../push/sender.ts';
-import { FAULT_MEMORY_MS, ServiceState } from '../push/serviceState.ts';
-import type { Published } from '../runs/published.ts';
+import type { PushAccounts } from '../push/accounts.ts';
+import type { Platform, Senders } from '../push/sender.ts';
 import { latestOf, type Run } from '../runs/run.ts';
-import { queueState } from '../store/alertQueue.ts';
+import { skyOfRun } from '../runs/sky.ts';
+import { queueState, type WaitingAlert } from '../store/alertQueue.ts';
 import { forgetTokens } from '../store/devices.ts';
 import { loadNote, saveNote } from '../store/notes.ts';
-import type { Store } from '../store/store.ts';
+import type { StoreAddress } from '../store/openStore.ts';
+import { promptly, type Store } from '../store/store.ts';
 import type { DeviceRow } from '../store/tables.ts';
 import { checkFrame } from './check.ts';
 import { Lane } from './lane.ts';
-import { pushFor } from './payload.ts';
+import { pushFor, type Push } from './payload.ts';
 import { testPush } from './testAlert.ts';
+import { RECENT_MS, WatchedSender } from './watchedSender.ts';
 
 const FAULT_NOTE = 'push fault';
-const NOTE_EVERY_MS = 2000;
+const RETRY_EVERY_MS = 1000;
 const OVERDUE_AFTER_MS = 5 * MINUTE_MS;
 
-interface Deps {
-  store: Store;
-  published: Pick<Published, 'latestCells'>;
-  senders: Senders;
-  time: ServerTime;
-  log: Log;
+/** What the alerts need from the API's thread. */
+export interface AlertHost extends Pick<Log, 'warn'> {
+  part(key: string): Promise<Uint8Array>;
 }
 
-export interface PushHealth {
+export interface AlertThreadData {
+  address: StoreAddress;
+  accounts: PushAccounts;
+  mode: FeedMode;
+}
+
+interface Deps extends AlertHost {
+  store: Store;
+  senders: Senders;
+  mode: FeedMode;
+  wallNow: () => number;
+}
+
+interface AlertHealth {
   waiting: number;
   oldestWaitingSeconds: number | null;
   /** Of the alerts of the last 15 minutes. */
   recentFailures: number;
-  /** Why phones are not being reached, if they are not. */
+  /** Why due alerts are not reaching phones, if they are not. */
   fault: string | null;
+  /** Why alerts cannot be stored, read or marked, if they cannot. */
+  storeError: string | null;
 }
 
-type Platform = DeviceBody['platform'];
-
-/** Checks each frame and sends what that stores. Only the leading server checks and serves. */
+/**
+ * Checks each frame and sends what that stores. Only the leading server checks and serves. The
+ * command calls it from another thread, so every public method is async and takes plain data.
+ */
 export class AlertService {
-  private readonly services = new Map<Platform, ServiceState>();
+  private readonly time: ServerTime;
+  private readonly senders = new Map<Platform, WatchedSender>();
   /** One for each platform, so that a slow service delays no other. */
   private readonly lanes: Lane[] = [];
+  private run: Run | undefined;
   /** The newest frame, which a push is worded from as it leaves. */
   private sky: Sky | undefined;
-  private leading: AbortSignal | undefined;
+  private leading: AbortController | undefined;
+  private checking = Promise.resolve(0);
   private checkError: string | null = null;
 
   constructor(private readonly deps: Deps) {
-    const { store, senders, time, log } = deps;
-    for (const platform of Object.keys(senders) as Platform[]) {
-      const service = new ServiceState(senders[platform]);
-      this.services.set(platform, service);
-      this.lanes.push(
-        new Lane({
-          store,
-          platform,
-          service,
-          pushFor: (row) => pushFor(row, this.sky, time.nowMs),
-          log,
-        }),
-      );
+    this.time = new ServerTime(deps.mode, deps.wallNow);
+    const pushNow = (rows: WaitingAlert[]): Push => pushFor(rows, this.sky!, this.time.nowMs);
+    const isOpen = (): boolean => this.sky !== undefined;
+    for (const platform of Object.keys(deps.senders) as Platform[]) {
+      const sender = new WatchedSender(deps.senders[platform]);
+      this.senders.set(platform, sender);
+      this.lanes.push(new Lane({ ...deps, platform, sender, isOpen, pushFor: pushNow }));
     }
   }
 
-  /** Why alerts cannot be stored, read or marked, if they cannot. */
-  get storeError(): string | null {
-    return this.checkError ?? this.lanes.find((lane) => lane.storeError)?.storeError ?? null;
+  /** Resolves to the number of alerts stored, without waiting for any to be sent. */
+  check(run: Run): Promise<number> {
+    this.run = run;
+    return (this.checking = this.checking.then(() => this.checkNow(run)));
   }
 
-  /** Resolves to the number of alerts stored, without waiting for any to be sent. Never rejects. */
-  async check(run: Run): Promise<number> {
-    const { store, published, time, log } = this.deps;
-    const { nowMs, wallMs } = time;
-    const moment = { frameMs: latestOf(run).timeMs, ancestry: run.ancestry, nowMs, wallMs };
-    if (freshnessOf(moment.frameMs, nowMs) === 'outdated') return 0;
-    let issued = 0;
-    try {
-      const cells = await published.latestCells(run);
-      this.sky = skyOf(cells, moment.frameMs, run.unobserved);
-      for await (const stored of checkFrame(store, cells, moment)) {
-        issued += stored;
-        if (stored > 0) for (const lane of this.lanes) lane.wake();
-        // The next leader repeats the check.
-        if (this.leading?.aborted) break;
-      }
-      this.checkError = null;
-    } catch (error) {
-      this.checkError = messageOf(error);
-      log.warn(`The alert check failed, and runs again on the next frame: ${this.checkError}`);
-    }
-    return issued;
+  /** Until `standBy`: sends, repeats a failed check, and tells the other servers how that is going. */
+  async serve(): Promise<void> {
+    const { signal } = (this.leading = new AbortController());
+    const watching = repeat(wallClock, signal, async () => {
+      await this.checking;
+      if (this.checkError !== null) await this.check(this.run!);
+      await saveNote(this.deps.store.db, FAULT_NOTE, this.ownFault()).catch(() => undefined);
+      return RETRY_EVERY_MS;
+    });
+    await Promise.all([watching, ...this.lanes.map((lane) => lane.serve(signal))]);
+    await this.checking;
+    // What went wrong while it led is no longer this server's to report.
+    [this.leading, this.sky, this.checkError] = [undefined, undefined, null];
   }
 
-  /** Sends until the signal aborts, and tells the other servers how that is going. */
-  async serve(signal: AbortSignal): Promise<void> {
-    this.leading = signal;
-    const noting = repeat(wallClock, signal, () =>
-      saveNote(this.deps.store.db, FAULT_NOTE, this.ownFault()).then(
-        () => NOTE_EVERY_MS,
-        () => NOTE_EVERY_MS,
-      ),
-    );
-    await Promise.all([noting, ...this.lanes.map((lane) => lane.serve(signal))]);
+  async standBy(): Promise<void> {
+    this.leading?.abort();
   }
 
-  /** What went wrong while it led is no longer this server's to report. */
-  standBy(): void {
-    this.leading = undefined;
-    this.sky = undefined;
-    this.checkError = null;
-  }
-
-  async sendTest(device: DeviceRow): Promise<TestAlertReply['outcome']> {
-    const { store, time, log } = this.deps;
+  async sendTest(device: DeviceRow, nowMs: number): Promise<TestAlertReply['outcome']> {
     const { pushToken, platform } = device;
     if (pushToken === null) return 'no_token';
-    const service = this.services.get(platform)!;
-    const answer = await service.send(pushToken, testPush(device, time.nowMs));
-    if (answer === 'dead_token') await forgetTokens(store.db, [pushToken]);
-    if (typeof answer === 'string') return answer;
-    log.warn(`A test alert failed: ${answer.message}`);
+    const result = await this.senders.get(platform)!.send(pushToken, testPush(device, nowMs));
+    if (result === 'dead_token') await forgetTokens(this.deps.store.db, [pushToken]);
+    if (typeof result === 'string') return result;
+    this.deps.warn(`A test alert failed: ${result.message}`);
     return 'failed';
   }
 
-  async health(): Promise<PushHealth> {
-    const { store, time } = this.deps;
-    const { waiting, oldestStoredMs, failed } = await queueState(
-      store.db,
-      time.wallMs - FAULT_MEMORY_MS,
+  async health(): Promise<AlertHealth> {
+    const { db } = this.deps.store;
+    const { wallMs } = this.time;
+    const [{ waiting, oldestStoredMs, failed }, leadersFault] = await promptly(
+      Promise.all([queueState(db, wallMs - RECENT_MS), loadNote<string>(db, FAULT_NOTE)]),
     );
-    const ageMs = oldestStoredMs === null ? null : Math.max(0, time.wallMs - oldestStoredMs);
-    const fault = this.leading ? this.ownFault() : await loadNote<string>(store.db, FAULT_NOTE);
+    const ageMs = oldestStoredMs === null ? null : Math.max(0, wallMs - oldestStoredMs);
+    const fault = this.leading ? this.ownFault() : leadersFault;
     const overdue = (ageMs ?? 0) > OVERDUE_AFTER_MS ? 'An alert has waited over 5 minutes' : null;
     return {
       waiting,
       oldestWaitingSeconds: ageMs && Math.round(ageMs / 1000),
       recentFailures: failed,
       fault: fault ?? overdue,
+      storeError: this.checkError ?? this.lanes.find((lane) => lane.storeError)?.storeError ?? null,
     };
   }
 
+  private async checkNow(run: Run): Promise<number> {
+    const { store, part, warn } = this.deps;
+    const frameMs = latestOf(run).timeMs;
+    this.time.follow(frameMs);
+    const { nowMs, wallMs } = this.time;
+    let issued = 0;
+    try {
+      const sky = (this.sky = await skyOfRun(run, part));
+      const moment = { sky, frameMs, ancestry: run.ancestry, nowMs, wallMs };
+      const isOutdated = freshnessOf(frameMs, nowMs) === 'outdated';
+      for await (const stored of isOutdated ? [] : checkFrame(store, moment)) {
+        issued += stored;
+        if (stored > 0) for (const lane of this.lanes) lane.wake();
+        // The next leader repeats the check.
+        if (this.leading?.signal.aborted) break;
+      }
+      this.checkError = null;
+    } catch (error) {
+      const message = messageOf(error);
+      if (message !== this.checkError)
+        warn(`The alert check failed, and is tried again: ${message}`);
+      this.checkError = message;
+    }
+    return issued;
+  }
+
   private ownFault(): string | null {
-    return [...this.services.values()].find(({ fault }) => fault)?.fault ?? null;
+    for (const [platform, { fault }] of this.senders) if (fault) return `${platform}: ${fault}`;
+    return null;
   }
 }

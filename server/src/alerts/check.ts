@@ -1,62 +1,66 @@
-import { ALERT_INTENSITIES, courseOf, type Course, type StormCell } from '@storm-alert/domain';
+import { setImmediate } from 'node:timers/promises';
 
-import { nextTurn } from '../nextTurn.ts';
-import { addAlerts, saveAlertCells } from '../store/newAlerts.ts';
+import { ALERT_INTENSITIES, MINUTE_MS, type Course } from '@storm-alert/domain';
+
+import { addAlerts, loadSubscribers, saveAlertCells } from '../store/newAlerts.ts';
 import type { Store } from '../store/store.ts';
 import { activeTargetsAfter } from '../store/targets.ts';
 import { alertsFor, type Moment } from './issue.ts';
 import { matchTargets, PAGE_SIZE } from './match.ts';
+import { isUrgent } from './rules.ts';
 
-/** About this many matches are decided in one transaction, and requests are served in between. */
+/** This many devices' alerts are stored in one transaction, and other writers go in between. */
 const BATCH = 200;
 
-/** The cells that reach any of a device's targets, by device. */
-type Threatened = Map<string, Set<Course>>;
+interface Threatened {
+  deviceId: string;
+  /** The cells that reach any of its targets. */
+  courses: Set<Course>;
+  contactMs: number;
+}
 
-/** In order of device, which is the order that the store lies in. */
+/** Batches of devices. Those with an urgent threat come as they are found, and the rest after them. */
 async function* threatenedDevices(
   { db }: Store,
   courses: readonly Course[],
-  wallMs: number,
-): AsyncGenerator<Threatened> {
-  let batch: Threatened = new Map();
-  let size = 0;
+  { frameMs, nowMs, wallMs }: Moment,
+): AsyncGenerator<Threatened[]> {
+  const [urgent, later]: [Threatened[], Threatened[]] = [[], []];
   let page = await activeTargetsAfter(db, '', PAGE_SIZE, wallMs);
   while (page.length > 0) {
-    const reaching: Course[][] = [];
-    matchTargets(page, courses, (index, course) => (reaching[index] ??= []).push(course));
-    for (const [index, { deviceId }] of page.entries()) {
-      const found = reaching[index];
-      if (!found) continue;
-      if (size >= BATCH && !batch.has(deviceId)) {
-        yield batch;
-        [batch, size] = [new Map(), 0];
-      }
-      batch.set(deviceId, new Set([...(batch.get(deviceId) ?? []), ...found]));
-      size += found.length;
+    const found = new Map<string, Threatened>();
+    matchTargets(page, courses, ({ deviceId }, course, contact) => {
+      const device = found.get(deviceId) ?? { deviceId, courses: new Set(), contactMs: Infinity };
+      device.courses.add(course);
+      device.contactMs = Math.min(device.contactMs, frameMs + Math.floor(contact) * MINUTE_MS);
+      found.set(deviceId, device);
+    });
+    // The store lies in order of device, so a batch in that order touches few of its pages.
+    for (const deviceId of [...found.keys()].sort()) {
+      const device = found.get(deviceId)!;
+      (isUrgent({ contactMs: device.contactMs, issuedMs: nowMs }) ? urgent : later).push(device);
     }
-    await nextTurn();
+    while (urgent.length >= BATCH) yield urgent.splice(0, BATCH);
+    await setImmediate();
     page = await activeTargetsAfter(db, page.at(-1)!.deviceId, PAGE_SIZE, wallMs);
   }
-  if (size > 0) yield batch;
+  const rest = urgent.concat(later);
+  for (let from = 0; from < rest.length; from += BATCH) yield rest.slice(from, from + BATCH);
 }
 
 /** The spec's trigger for one frame. It yields the number stored after each batch. */
-export async function* checkFrame(
-  store: Store,
-  cells: readonly StormCell[],
-  moment: Moment,
-): AsyncGenerator<number> {
-  const storms = cells.filter(({ intensity }) => intensity >= ALERT_INTENSITIES[0]);
+export async function* checkFrame(store: Store, moment: Moment): AsyncGenerator<number> {
+  const storms = moment.sky.courses.filter(({ cell }) => cell.intensity >= ALERT_INTENSITIES[0]);
   if (storms.length === 0) return;
-  const courses = storms.map((cell) => courseOf(cell));
+  const cells = storms.map(({ cell }) => cell);
   let cellsSaved;
-  for await (const batch of threatenedDevices(store, courses, moment.wallMs)) {
+  for await (const batch of threatenedDevices(store, storms, moment)) {
     // All of them, since a list of those that matched would tell where the targets are.
-    await (cellsSaved ??= saveAlertCells(store.db, storms, moment));
-    yield await addAlerts(store, [...batch.keys()], moment, (device) =>
-      alertsFor(device, batch.get(device.id)!, moment),
-    );
-    await nextTurn();
+    await (cellsSaved ??= saveAlertCells(store.db, cells, moment));
+    const reaching = new Map(batch.map(({ deviceId, courses }) => [deviceId, courses]));
+    const devices = await loadSubscribers(store, [...reaching.keys()], moment);
+    const alerts = devices.flatMap((device) => alertsFor(device, reaching.get(device.id)!, moment));
+    yield alerts.length && (await addAlerts(store, alerts));
+    await setImmediate();
   }
 }

@@ -1,120 +1,112 @@
-import { MINUTE_MS, type AlertOutcome, type DeviceBody } from '@storm-alert/domain';
+import { setTimeout as wait } from 'node:timers/promises';
+
+import type { AlertOutcome } from '@storm-alert/domain';
 
 import { wallClock } from '../clock.ts';
 import { messageOf, type Log } from '../log.ts';
-import { nextTurn } from '../nextTurn.ts';
-import type { ServiceState } from '../push/serviceState.ts';
-import { saveAnswers, waitingAlerts, type Answer, type WaitingAlert } from '../store/alertQueue.ts';
+import { PUSH_LIFETIME_MS, type Platform } from '../push/sender.ts';
+import {
+  saveOutcomes,
+  waitingPhones,
+  type Settled,
+  type WaitingAlert,
+} from '../store/alertQueue.ts';
 import type { Store } from '../store/store.ts';
-import type { pushFor } from './payload.ts';
+import type { Push } from './payload.ts';
+import type { WatchedSender } from './watchedSender.ts';
 
-/** Pushes whose outcome is not yet stored, and which a kill therefore repeats. */
-export const IN_FLIGHT = 200;
-/** A push that takes longer gives its place to the next, up to this many in all. */
-const SLOW = { afterMs: 1000, inFlight: 500 };
-const RETRY_MS = 250;
+/** The one cap on a platform's pushes. A kill repeats at most these, while outcomes can be stored. */
+export const IN_FLIGHT = 500;
+const REST_MS = { busy: 10, idle: 500 };
 const LOG_EVERY_MS = 10_000;
 
-interface Deps {
+interface Deps extends Pick<Log, 'warn'> {
   store: Store;
-  platform: DeviceBody['platform'];
-  service: ServiceState;
-  pushFor(row: WaitingAlert): ReturnType<typeof pushFor>;
-  log: Log;
+  platform: Platform;
+  sender: WatchedSender;
+  /** False until there is radar to word a push from. */
+  isOpen(): boolean;
+  pushFor(rows: WaitingAlert[]): Push;
 }
 
-/** Sends one platform's alerts. The store is the queue, so a restart picks up where a kill left off. */
+/**
+ * Sends one platform's alerts, all that wait for a phone in one push. The store is the queue, so a
+ * restart picks up where a kill left off.
+ */
 export class Lane {
-  /** When each push left, by its serial. */
-  private readonly flying = new Map<number, number>();
-  private readonly unsaved: Answer[] = [];
-  /** In flight or unsaved: waiting as far as the store knows, but never to be sent again. */
-  private readonly taken = new Set<number>();
+  private flying = 0;
+  private readonly unsaved: Settled[] = [];
+  /** Devices whose push is in flight, held back or unsaved, though the store has it as waiting. */
+  private readonly taken = new Set<string>();
   private readonly faults = new Map<string, number>();
   private loggedMs = -Infinity;
-  private bell = new AbortController();
+  private idleRest: AbortController | undefined;
   /** Why the queue cannot be read or marked, if it cannot. */
   storeError: string | null = null;
 
   constructor(private readonly deps: Deps) {}
 
   wake(): void {
-    if (!this.bell.signal.aborted) this.bell.abort();
+    this.idleRest?.abort('woken');
   }
 
   /** Sends until the signal aborts, then waits for the pushes in flight. */
   async serve(signal: AbortSignal): Promise<void> {
+    const { store, platform, sender, isOpen } = this.deps;
     signal.addEventListener('abort', () => this.wake());
     for (let last = false; !last;) {
-      last = signal.aborted && this.flying.size === 0;
-      this.bell = new AbortController();
-      const room = this.room();
-      const errors: unknown[] = [];
-      await this.save().catch((error) => errors.push(error));
-      const drained =
-        room > 0 &&
-        !signal.aborted &&
-        (await this.send(room).catch((error) => void errors.push(error)));
-      this.report(errors[0]);
-      const idle = drained && this.taken.size === 0;
-      if (!last) await wallClock.sleep(idle ? MINUTE_MS : RETRY_MS, this.bell.signal);
-      await nextTurn();
+      last = signal.aborted && this.flying === 0;
+      this.idleRest = new AbortController();
+      const room = signal.aborted || !isOpen() ? 0 : sender.allowance(IN_FLIGHT) - this.flying;
+      let storeError: string | null = null;
+      const noteError = (error: unknown): undefined => void (storeError ??= messageOf(error));
+      // Sending goes on when saving fails: a second push after a kill does less harm than none.
+      await this.save().catch(noteError);
+      const phones =
+        room > 0 ? await waitingPhones(store, platform, room, this.taken).catch(noteError) : [];
+      for (const rows of phones ?? []) void this.send(rows);
+      this.report(storeError);
+      const isBusy = signal.aborted || this.flying > 0 || (this.unsaved.length > 0 && !storeError);
+      if (isBusy) await wait(REST_MS.busy);
+      else await wallClock.sleep(REST_MS.idle, this.idleRest.signal);
     }
     this.storeError = null;
   }
 
-  private room(): number {
-    const { service } = this.deps;
-    if (service.pauseMs > 0) return 0;
-    const sinceMs = performance.now() - SLOW.afterMs;
-    const fresh = [...this.flying.values()].filter((leftMs) => leftMs > sinceMs).length;
-    return Math.min((service.isDown ? 1 : IN_FLIGHT) - fresh, SLOW.inFlight - this.flying.size);
-  }
-
   private async save(): Promise<void> {
-    while (this.unsaved.length > 0) {
-      const answers = this.unsaved.slice(0, SLOW.inFlight);
-      await saveAnswers(this.deps.store, answers);
-      this.unsaved.splice(0, answers.length);
-      for (const { serial } of answers) this.taken.delete(serial);
+    for (let left = this.unsaved.length; left > 0; left -= IN_FLIGHT) {
+      const batch = this.unsaved.slice(0, IN_FLIGHT);
+      await saveOutcomes(this.deps.store, batch);
+      this.unsaved.splice(0, batch.length);
+      for (const { deviceId } of batch) this.taken.delete(deviceId);
     }
   }
 
-  /** Resolves to whether the queue was empty. */
-  private async send(room: number): Promise<boolean> {
-    const { store, platform, service } = this.deps;
-    const rows = await waitingAlerts(store.db, platform, room, this.taken);
-    if (rows.length > 0) await nextTurn();
-    if (service.pauseMs > 0) return false;
-    for (const row of rows) {
-      const { serial, pushToken } = row;
-      this.taken.add(serial);
-      this.flying.set(serial, performance.now());
-      void this.outcomeOf(row)
-        .catch((error) => this.failed(error))
-        .then((outcome) => {
-          this.flying.delete(serial);
-          if (outcome === 'waiting') this.taken.delete(serial);
-          else this.unsaved.push({ serial, outcome, pushToken });
-          this.wake();
-        });
+  private async send(rows: WaitingAlert[]): Promise<void> {
+    const { deviceId, pushToken } = rows[0]!;
+    this.taken.add(deviceId);
+    this.flying++;
+    let push: Push | undefined;
+    let outcome: AlertOutcome = 'failed';
+    try {
+      push = this.deps.pushFor(rows);
+      const result = push.payload && (await this.deps.sender.send(pushToken!, push.payload));
+      if (typeof result === 'string') outcome = result;
+      else if (result?.kind === 'unread') {
+        this.tally(`not taken and will be offered again: ${result.message}`);
+        const heldMs = Math.min(result.retryAfterMs ?? 0, PUSH_LIFETIME_MS);
+        return void setTimeout(() => this.taken.delete(deviceId), heldMs).unref();
+      } else if (result) this.tally(`failed and will not be retried: ${result.message}`);
+    } catch (error) {
+      this.tally(`could not be worded: ${messageOf(error)}`);
+    } finally {
+      this.flying--;
     }
-    return rows.length === 0;
-  }
-
-  private async outcomeOf(row: WaitingAlert): Promise<AlertOutcome> {
-    const push = this.deps.pushFor(row);
-    if (typeof push === 'string') return push;
-    const answer = await this.deps.service.send(push.token, push.payload);
-    if (typeof answer === 'string') return answer;
-    if (answer.kind !== 'unread') return this.failed(answer);
-    this.tally(`not taken and will be offered again: ${answer.message}`);
-    return 'waiting';
-  }
-
-  private failed(error: unknown): 'failed' {
-    this.tally(`failed and will not be retried: ${messageOf(error)}`);
-    return 'failed';
+    const alerts = rows.map((row) => ({
+      serial: row.serial,
+      outcome: push?.unsent.get(row) ?? outcome,
+    }));
+    this.unsaved.push({ deviceId, pushToken, alerts });
   }
 
   private tally(fault: string): void {
@@ -122,17 +114,16 @@ export class Lane {
   }
 
   /** One line for each kind of fault, when the lane comes to rest or has been busy for a while. */
-  private report(error: unknown): void {
-    const { platform, log } = this.deps;
-    const storeError = error === undefined ? null : messageOf(error);
+  private report(storeError: string | null): void {
+    const { platform, warn } = this.deps;
     if (storeError !== null && storeError !== this.storeError)
-      log.warn(`Alerts could not be read or marked: ${storeError}`);
+      warn(`Alerts could not be read or marked: ${storeError}`);
     this.storeError = storeError;
 
-    if (this.flying.size > 0 && performance.now() - this.loggedMs < LOG_EVERY_MS) return;
+    if (this.flying > 0 && performance.now() - this.loggedMs < LOG_EVERY_MS) return;
     this.loggedMs = performance.now();
     for (const [fault, count] of this.faults)
-      log.warn(`${count} ${platform} push${count === 1 ? '' : 'es'} ${fault}`);
+      warn(`${count} ${platform} push${count === 1 ? '' : 'es'} ${fault}`);
     this.faults.clear();
   }
 }

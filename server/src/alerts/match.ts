@@ -9,7 +9,7 @@ import KDBush from 'kdbush';
 
 import type { TargetPoint } from '../store/targets.ts';
 
-/** Targets are read and indexed this many at a time, so that requests are served in between. */
+/** Targets are read and indexed this many at a time, so that pushes leave in between. */
 export const PAGE_SIZE = 2500;
 
 /** With a metre to spare for rounding. */
@@ -19,7 +19,7 @@ const WIDEST_KM = Math.max(...RADII_KM) + 0.001;
 export function matchTargets(
   targets: readonly TargetPoint[],
   courses: readonly Course[],
-  onMatch: (index: number, course: Course) => void,
+  onMatch: (target: TargetPoint, course: Course, contactMinutes: number) => void,
 ): void {
   const index = new KDBush(targets.length);
   for (const { lon, lat } of targets) index.add(lon, lat);
@@ -43,7 +43,7 @@ export function matchTargets(
       const target = targets[at]!;
       if (course.cell.intensity < target.minIntensity) continue;
       const contact = contactMinutes(course, target.lat, target.lon, target.radiusKm);
-      if (contact < Infinity) onMatch(at, course);
+      if (contact < Infinity) onMatch(target, course, contact);
     }
   }
 }

@@ -1,39 +1,63 @@
-import { notificationText, type Sky } from '@storm-alert/domain';
+import {
+  outlookOf,
+  pushText,
+  rankOf,
+  type Alert,
+  type AlertOutcome,
+  type Sky,
+} from '@storm-alert/domain';
 
 import { PUSH_LIFETIME_MS, type PushPayload } from '../push/sender.ts';
 import type { WaitingAlert } from '../store/alertQueue.ts';
 import { alertOf } from '../store/alerts.ts';
 import { isSameSpot } from './rules.ts';
 
-/** The push for a stored alert, in words that are true now, or the reason why none is sent. */
-export function pushFor(
-  row: WaitingAlert,
-  sky: Sky | undefined,
-  nowMs: number,
-): { token: string; payload: PushPayload } | 'withdrawn' | 'no_token' | 'too_late' {
-  const { lat, lon, targetLat, targetLon, pushToken, language, timeZone } = row;
-  if (lat === null || lon === null || targetLat === null || targetLon === null) return 'withdrawn';
-  const spot = { lat: targetLat, lon: targetLon };
-  if (!isSameSpot(row.placeName, { lat, lon }, spot)) return 'withdrawn';
-  if (pushToken === null) return 'no_token';
-  const leftMs = row.issuedMs + PUSH_LIFETIME_MS - nowMs;
-  if (leftMs <= 0) return 'too_late';
+export interface Push {
+  /** Undefined when none of the alerts is left to send. */
+  payload: PushPayload | undefined;
+  /** The alerts that are left out, each with the reason. */
+  unsent: Map<WaitingAlert, AlertOutcome>;
+}
 
+/** A stored alert with an outlook that is true now, or the reason why it is not sent. */
+function alertNow(row: WaitingAlert, sky: Sky, nowMs: number): Alert | AlertOutcome {
+  const { targetLat: lat, targetLon: lon, placeName: name, radiusKm } = row;
+  if (lat === null || lon === null || !isSameSpot(row, { name, lat, lon, radiusKm }))
+    return 'withdrawn';
+  if (row.pushToken === null) return 'no_token';
+  if (row.issuedMs + PUSH_LIFETIME_MS <= nowMs) return 'too_late';
+
+  const alert = alertOf(row, nowMs);
   // Whoever reads a push has received it.
-  const alert = alertOf({ ...row, outcome: 'delivered' }, nowMs);
-  const { title, body } = notificationText(
-    alert,
-    { language, timeZone, nowMs },
-    sky && { sky, spot },
-  );
+  alert.outcome = 'delivered';
+  if (alert.said && row.frameMs >= sky.observedMs) return alert;
+  alert.said = outlookOf(sky, { lat, lon, radiusKm });
+  const stormHasGone = alert.said.worst === undefined;
+  return stormHasGone ? 'too_late' : alert;
+}
+
+/** The one push for all the alerts that wait for a phone. It sounds if any of them is to. */
+export function pushFor(rows: WaitingAlert[], sky: Sky, nowMs: number): Push {
+  const unsent: Push['unsent'] = new Map();
+  const alerts: Alert[] = [];
+  for (const row of rows) {
+    const alert = alertNow(row, sky, nowMs);
+    if (typeof alert === 'string') unsent.set(row, alert);
+    else alerts.push(alert);
+  }
+  const [leading] = alerts.sort((a, b) => rankOf(b.said!) - rankOf(a.said!));
+  if (!leading) return { payload: undefined, unsent };
+
+  const { quiet, delivery } = alerts.find((alert) => !alert.quiet) ?? leading;
+  const { language, timeZone, issuedMs } = rows.at(-1)!;
+  const { title, body } = pushText(alerts, { language, timeZone, nowMs });
   const payload = {
     title,
     body,
-    alert,
-    // A target's quiet alerts replace each other, and nothing replaces one that sounded.
-    collapseId: row.quiet ? `quiet:${row.targetId}` : row.id,
-    lifetimeSeconds: Math.ceil(leftMs / 1000),
-    quietChannel: row.quietChannel === 1,
+    alert: Object.assign(leading, { quiet, delivery }),
+    // A target's quiet pushes replace each other, and nothing replaces one that sounded.
+    collapseId: quiet ? `quiet:${leading.placeId ?? 'position'}` : leading.id,
+    lifetimeSeconds: Math.ceil((issuedMs + PUSH_LIFETIME_MS - nowMs) / 1000),
   };
-  return { token: pushToken, payload };
+  return { payload, unsent };
 }

@@ -1,7 +1,7 @@
-import { clockTime, haversineKm, type Intensity, type Point } from '@storm-alert/domain';
+import { clockTime, haversineKm, MINUTE_MS, type Intensity } from '@storm-alert/domain';
 
 import type { Ancestor } from '../nowcast/ancestry.ts';
-import type { PastAlert, Target } from '../store/newAlerts.ts';
+import type { ActiveTarget, PastAlert } from '../store/newAlerts.ts';
 import type { DeviceRow } from '../store/tables.ts';
 
 type NightSettings = Pick<
@@ -21,15 +21,27 @@ export function isNight(
     : time >= nightStart || time < nightEnd;
 }
 
-/** A place that has moved further than this is a new spot, of which nothing has been told. */
+/** A saved place that is moved further than this is a new spot, of which nothing has been told. */
 const SAME_SPOT_KM = 1;
+const URGENT_WITHIN_MS = 15 * MINUTE_MS;
+/** The usual wait after a storm before going back outside. */
+const SHELTERING_MS = 30 * MINUTE_MS;
 
-const isSoon = ({ etaMinutes }: { etaMinutes: number }): boolean => etaMinutes <= 15;
-const isLoud = ({ quiet, outcome }: PastAlert): boolean => !quiet && outcome !== 'suppressed';
+/** In the radius or due within 15 minutes, by the time really left when the alert is issued. */
+export function isUrgent({
+  contactMs,
+  issuedMs,
+}: Pick<PastAlert, 'contactMs' | 'issuedMs'>): boolean {
+  return contactMs !== null && contactMs - issuedMs <= URGENT_WITHIN_MS;
+}
 
-/** The current position is one target wherever it goes. */
-export function isSameSpot(placeName: string | null, then: Point, now: Point): boolean {
-  return placeName === null || haversineKm(then, now) <= SAME_SPOT_KM;
+/** Whether a target is still where an alert found it. A position may roam within its radius. */
+export function isSameSpot(
+  { lat, lon }: Pick<PastAlert, 'lat' | 'lon'>,
+  target: Pick<ActiveTarget, 'name' | 'lat' | 'lon' | 'radiusKm'>,
+): boolean {
+  const limitKm = target.name === null ? target.radiusKm : SAME_SPOT_KM;
+  return lat !== null && lon !== null && haversineKm({ lat, lon }, target) <= limitKm;
 }
 
 /** Whether an alert reached its phone, or still may, or there is no phone to try again. */
@@ -38,41 +50,42 @@ function counts({ outcome }: PastAlert, reachable: boolean): boolean {
   return outcome === 'waiting' || outcome === 'delivered' || outcome === 'recorded';
 }
 
-export interface Case {
-  target: Pick<Target, 'id' | 'name' | 'lat' | 'lon'>;
+interface Case {
+  target: ActiveTarget;
   cellId: string;
   ancestors: readonly Ancestor[];
   intensity: Intensity;
-  etaMinutes: number;
+  contactMs: number;
+  issuedMs: number;
   frameMs: number;
   night: boolean;
   /** Whether the device has a push token. */
   reachable: boolean;
 }
 
-/**
- * What to do about a cell that reaches a target, given the device's alerts of the last hour. A
- * device's cases come strongest first, and each alert joins `past` before the next case.
- */
-export function decide(
-  now: Case,
-  past: readonly PastAlert[],
-): 'repeat' | 'suppressed' | 'quiet' | 'news' {
-  const { target, cellId, ancestors, intensity, frameMs, night, reachable } = now;
-  const isHere = (alert: PastAlert): boolean =>
-    alert.targetId === target.id && isSameSpot(target.name, alert, target);
-  const isStorm = (alert: PastAlert): boolean =>
-    alert.cellId === cellId ||
-    ancestors.some((older) => older.cellId === alert.cellId && alert.frameMs < older.untilMs);
-  const loud = past.filter((alert) => isLoud(alert) && alert.intensity >= intensity);
-  const sounded = loud.filter((alert) => counts(alert, reachable));
-  // A quiet alert leans on a sound, and tells nobody if that sound was lost.
-  const unheard = loud.length > 0 && sounded.length === 0;
+export type Verdict = 'repeat' | 'suppressed' | 'quiet' | 'news';
 
-  const sameStorm = past.filter((alert) => isStorm(alert) && isHere(alert));
+/** What to do about a cell that reaches a target, given the device's alerts of the last hour. */
+export function decide(now: Case, past: readonly PastAlert[]): Verdict {
+  const { target, cellId, ancestors, intensity, frameMs, night, reachable } = now;
+  const own = past.filter(({ targetId }) => targetId === target.id);
+  const here = own.filter((alert) => isSameSpot(alert, target));
+  const loud = here.filter(
+    (alert) => !alert.quiet && alert.outcome !== 'suppressed' && alert.intensity >= intensity,
+  );
+  const sounded = loud.filter((alert) => counts(alert, reachable));
+  // An alert is quiet because another sounded. If that push was lost, nobody has been warned.
+  const soundWasLost = loud.length > 0 && sounded.length === 0;
+
+  // The spec's "once in 60 minutes" holds for the current position wherever it goes.
+  const sameStorm = (target.name === null ? own : here).filter(
+    (alert) =>
+      alert.cellId === cellId ||
+      ancestors.some((older) => older.cellId === alert.cellId && alert.frameMs < older.untilMs),
+  );
   const told = (alert: PastAlert): boolean =>
     alert.frameMs === frameMs ||
-    (alert.intensity >= intensity && counts(alert, reachable) && !(alert.quiet && unheard));
+    (alert.intensity >= intensity && counts(alert, reachable) && !(alert.quiet && soundWasLost));
   if (sameStorm.some(told)) return 'repeat';
   if (night && intensity < 4) {
     const logged = (alert: PastAlert): boolean =>
@@ -80,15 +93,10 @@ export function decide(
     return sameStorm.some(logged) ? 'repeat' : 'suppressed';
   }
 
-  if (sounded.some((alert) => alert.frameMs === frameMs)) return 'quiet';
   // At night only level 4 comes this far, and it always sounds: the last may have woken nobody.
-  if (night) return 'news';
-  const soundedHere = sounded.filter(isHere);
-  if (soundedHere.length === 0) return 'news';
-  const sooner = isSoon(now) && !soundedHere.some(isSoon);
-  // That leaves a sound for each higher level, and so four in an hour at most.
-  const spare =
-    past.filter((alert) => isLoud(alert) && counts(alert, reachable) && isHere(alert)).length <
-    intensity;
-  return sooner && spare ? 'news' : 'quiet';
+  if (night || sounded.length === 0) return 'news';
+  const isSheltering = sounded.some(
+    (alert) => isUrgent(alert) && frameMs - alert.frameMs < SHELTERING_MS,
+  );
+  return isUrgent(now) && !isSheltering ? 'news' : 'quiet';
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { notificationText, toIso, type Alert } from '@storm-alert/domain';
+import { pushText, toIso, type Alert } from '@storm-alert/domain';
 
 import type { PushPayload } from '../push/sender.ts';
 import type { DeviceRow } from '../store/tables.ts';
@@ -28,10 +28,9 @@ export function testPush(device: DeviceRow, nowMs: number): PushPayload {
     test: true,
   };
   return {
-    ...notificationText(alert, { language, timeZone, nowMs }),
+    ...pushText([alert], { language, timeZone, nowMs }),
     alert,
     collapseId: alert.id,
     lifetimeSeconds: LIFETIME_SECONDS,
-    quietChannel: device.quietChannel === 1,
   };
 }

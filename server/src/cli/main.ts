@@ -1,8 +1,10 @@
 // The `storm-alert` command.
+import type { AlertThreadData } from '../alerts/alertService.ts';
 import { wallClock } from '../clock.ts';
+import { callableThread } from '../entries.ts';
 import { ingestInThread } from '../leader/thread.ts';
 import { messageOf, type Log } from '../log.ts';
-import { createSenders, pushWarning } from '../push/createSenders.ts';
+import { pushWarning, readPushAccounts } from '../push/accounts.ts';
 import { startServer } from '../server.ts';
 import { readSettings, type Settings } from '../settings.ts';
 import { openStore, type StoreAddress } from '../store/openStore.ts';
@@ -21,8 +23,10 @@ function storeAddressOf({ data }: Options, { DATABASE_URL: databaseUrl }: Settin
 async function main(): Promise<void> {
   const options = readOptions(process.argv);
   const settings = readSettings(process.env);
-  const senders = await createSenders(settings);
-  const store = await openStore(storeAddressOf(options, settings));
+  const accounts = readPushAccounts(settings);
+  const address = storeAddressOf(options, settings);
+  const store = await openStore(address);
+  const alertData: AlertThreadData = { address, accounts, mode: options.choice.mode };
   const ingest = ingestInThread(
     { choice: options.choice, archive: options.archive, settings },
     log,
@@ -31,7 +35,8 @@ async function main(): Promise<void> {
     ...options,
     settings,
     store,
-    senders,
+    accounts,
+    startAlerts: (host) => callableThread('alerts/alertsMain.ts', alertData, host),
     ingest,
     log,
     wallNow: wallClock.now,
@@ -40,17 +45,14 @@ async function main(): Promise<void> {
   let stopping: Promise<void> | undefined;
   const stop = async (): Promise<void> => {
     await server.stop();
-    await Promise.all([
-      store.db.destroy(),
-      ...Object.values(senders).map((sender) => sender.close?.()),
-    ]);
+    await store.db.destroy();
     log.info('Stopped.');
     process.exit(0);
   };
   // Under npm, Ctrl-C arrives twice.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= stop()));
 
-  const warning = pushWarning(senders);
+  const warning = pushWarning(accounts);
   if (warning) log.info(warning);
   log.info(`Storm Alert is serving ${FEED_WORDS[options.choice.mode]} at ${server.url}`);
 }

@@ -43,7 +43,7 @@ export function alertRoutes(api: Api, { db, alerts, time }: ApiDeps): void {
       async (request, reply) => {
         const device = await requireDevice(db, request);
         await countTest(request, reply);
-        return { outcome: await alerts.sendTest(device) };
+        return { outcome: await alerts.sendTest(device, time.nowMs) };
       },
     );
   });

@@ -11,7 +11,7 @@ import type { AlertService } from '../alerts/alertService.ts';
 import type { ServerTime } from '../clock.ts';
 import type { FeedChoice } from '../feeds/feed.ts';
 import type { Log } from '../log.ts';
-import type { Senders } from '../push/sender.ts';
+import type { PushAccounts } from '../push/accounts.ts';
 import type { Published } from '../runs/published.ts';
 import type { Settings } from '../settings.ts';
 import type { Db } from '../store/tables.ts';
@@ -30,7 +30,7 @@ export interface ApiDeps {
   settings: Settings;
   published: Published;
   alerts: AlertService;
-  senders: Senders;
+  accounts: PushAccounts;
   time: ServerTime;
   log: Log;
   /** Resolves once a replay's or the stand-in's first hour is in. */

@@ -19,7 +19,7 @@ import type { Api, ApiDeps } from './api.ts';
 import { deviceRoutes } from './deviceRoutes.ts';
 import { BODY_LIMIT_BYTES, errorHandler, Refused } from './errors.ts';
 import { healthRoute } from './healthRoute.ts';
-import { CLIENTS_COUNTED, limitOf } from './limits.ts';
+import { limitAddresses, limitOf } from './limits.ts';
 import { placeRoutes } from './placeRoutes.ts';
 import { privacyRoute } from './privacyRoute.ts';
 import { radarRoutes } from './radarRoutes.ts';
@@ -94,16 +94,8 @@ export async function createApi(deps: ApiDeps): Promise<Api> {
 
   // No cookies are used, so another site's page gains nothing by calling.
   await api.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 7200 });
-  await api.register(rateLimit, {
-    max: settings.STORM_ALERT_REQUESTS_PER_MINUTE,
-    timeWindow: '1 minute',
-    cache: CLIENTS_COUNTED,
-    errorResponseBuilder: (_, { max }) =>
-      new Refused(429, {
-        code: 'rate_limited',
-        message: `More than ${max} requests a minute from this address`,
-      }),
-  });
+  await api.register(rateLimit, { global: false });
+  limitAddresses(api, settings.STORM_ALERT_REQUESTS_PER_MINUTE);
   await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await api.register(swagger, {
     openapi: {

@@ -43,7 +43,7 @@ export function deviceRoutes(api: Api, { db, settings: limits, time }: ApiDeps):
     },
     async (request, reply) => {
       const credential = credentialOf(request);
-      const { deviceId = credential.id, clientTime, quietChannel, ...settings } = request.body;
+      const { deviceId = credential.id, clientTime, ...settings } = request.body;
       if (deviceId.toLowerCase() !== credential.id)
         throw new Refused(403, {
           code: 'wrong_device',
@@ -56,13 +56,12 @@ export function deviceRoutes(api: Api, { db, settings: limits, time }: ApiDeps):
         ...credential,
         nightMode: settings.nightMode ? 1 : 0,
         currentPosEnabled: settings.currentPosEnabled ? 1 : 0,
-        quietChannel: quietChannel ? 1 : 0,
         timeZone,
         clockOffsetMs: Date.parse(clientTime) - time.wallMs,
         heardMs: time.wallMs,
       });
       if (!saved) throw unknownDevice();
-      return { ...settings, quietChannel, deviceId: credential.id };
+      return { ...settings, deviceId: credential.id };
     },
   );
 

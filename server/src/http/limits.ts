@@ -4,7 +4,7 @@ import type { Api } from './api.ts';
 import { credentialOf } from './auth.ts';
 import { Refused } from './errors.ts';
 
-export const CLIENTS_COUNTED = 100_000;
+const CLIENTS_COUNTED = 100_000;
 
 interface Limit {
   max: number;
@@ -40,4 +40,28 @@ export function limitOf(
       message: `More than ${max} ${what} in ${period} from this ${from}`,
     });
   };
+}
+
+/**
+ * Counts an address's requests in three groups, so that reading the radar cannot use up the allowance
+ * for saving. By default 2,000 phones behind one carrier's address can open the app in a minute.
+ */
+export function limitAddresses(api: Api, perMinute: number | undefined): void {
+  const counter = (usualMax: number): ReturnType<typeof limitOf> =>
+    limitOf(api, {
+      max: perMinute ?? usualMax,
+      what: 'requests',
+      period: '1 minute',
+      from: 'address',
+    });
+  const [countDevice, countHealth, countPublic] = [
+    counter(20_000),
+    counter(20_000),
+    counter(200_000),
+  ];
+  api.addHook('onRequest', (request, reply) => {
+    const { schema, url } = request.routeOptions;
+    const count = schema?.security ? countDevice : url === '/health' ? countHealth : countPublic;
+    return count(request, reply);
+  });
 }

@@ -23,12 +23,9 @@ interface Deps {
 function hostOf({ published, alerts, log, onStarted }: Deps): IngestHost {
   return {
     async publish(publication, cycleMs) {
-      const before = await published.current();
       await published.publish(publication, cycleMs);
       onStarted();
-      const { timeMs, cells } = latestOf(publication.run);
-      // Radar that comes late can revise the latest frame's cells, which are then checked again.
-      if (before && latestOf(before).timeMs === timeMs && latestOf(before).cells === cells) return;
+      const { timeMs } = latestOf(publication.run);
       const issued = await alerts.check(publication.run);
       log.info(
         `Published ${toIso(timeMs)} in ${cycleMs} ms; ${issued} new alert${issued === 1 ? '' : 's'}.`,
@@ -43,17 +40,20 @@ async function leadWhile(deps: Deps, signal: AbortSignal): Promise<void> {
   const { published, alerts, ingest } = deps;
   const stored = await published.resume();
   if (stored?.run) deps.onStarted();
-  const ended = new AbortController();
-  const sending = alerts.serve(AbortSignal.any([signal, ended.signal]));
+  const sendingEnded = new AbortController();
+  const sending = alerts.serve();
+  sending.catch(() => sendingEnded.abort());
+  const standBy = (): Promise<void> => alerts.standBy().catch(() => undefined);
+  signal.addEventListener('abort', standBy);
   try {
     // The last leader may have died before it finished this check. Repeating it repeats no alert.
     if (stored?.run) await alerts.check(stored.run);
-    await ingest(stored, hostOf(deps), signal);
+    await ingest(stored, hostOf(deps), AbortSignal.any([signal, sendingEnded.signal]));
   } finally {
+    signal.removeEventListener('abort', standBy);
     published.standBy();
-    ended.abort();
+    await standBy();
     await sending;
-    alerts.standBy();
   }
 }
 
@@ -74,6 +74,8 @@ export function leadWhenPossible(deps: Deps, signal: AbortSignal): Promise<void>
       say('warn', `The ingest stopped, and will start again: ${messageOf(error)}`);
     }
     onStarted();
+    // A standby follows the run even while nobody asks, to have it if the store goes down.
+    if (!signal.aborted) void deps.published.current();
     return TRY_LEAD_EVERY_MS;
   });
 }

@@ -2,9 +2,8 @@ import { sign } from 'node:crypto';
 
 import { IOS_VIBRATE_SOUND, MINUTE_MS, type DeliveryMode } from '@storm-alert/domain';
 
-import { PATIENCE } from './connection.ts';
-import { ConnectionPool } from './connectionPool.ts';
-import { PushFault, type FaultKind, type Sender } from './sender.ts';
+import { connectTo, PATIENCE } from './connection.ts';
+import type { PushFault, Sender } from './sender.ts';
 
 export const APNS_URL = {
   production: 'https://api.push.apple.com',
@@ -18,8 +17,14 @@ const SOUND: Record<DeliveryMode, string | undefined> = {
   voice: 'default',
 };
 const GONE = 410;
-/** A 403 is about our key, and comes before the notification is looked at. */
-const FAULT_KIND: Record<number, FaultKind> = { 400: 'device', 403: 'unread', 413: 'device' };
+/** A 403 is about our key, and comes before the notification is read. A 429 is about one token. */
+const FAULT_KIND: Record<number | string, PushFault['kind']> = {
+  400: 'device',
+  403: 'unread',
+  413: 'device',
+  429: 'device',
+  TooManyProviderTokenUpdates: 'unread',
+};
 /** Apple refuses a token that is renewed within 20 minutes, or is over an hour old. */
 const RENEW_AFTER_MS = 40 * MINUTE_MS;
 
@@ -43,17 +48,16 @@ function providerToken({ key, keyId, teamId }: AppleAccount, nowMs: number): str
 }
 
 export function apnsSender(account: AppleAccount, patience = PATIENCE): Sender {
-  const pool = new ConnectionPool('APNs', account.url, patience);
+  const post = connectTo(account.url, patience);
   let [authorization, signedMs] = ['', -Infinity];
   return {
-    name: 'apns',
     async send(token, { title, body, alert, collapseId, lifetimeSeconds }) {
-      // The token becomes part of the request's path.
-      if (!/^[\da-f]+$/i.test(token)) throw new PushFault('device', 'the token is not hexadecimal');
+      // Apple's tokens are hexadecimal, and this one becomes part of the request's path.
+      if (!/^[\da-f]+$/i.test(token)) return 'dead_token';
       const nowMs = Date.now();
       if (Math.abs(nowMs - signedMs) > RENEW_AFTER_MS)
         [authorization, signedMs] = [`bearer ${providerToken(account, nowMs)}`, nowMs];
-      const reply = await pool.post(
+      const reply = await post(
         {
           ':path': `/3/device/${token}`,
           authorization,
@@ -74,15 +78,12 @@ export function apnsSender(account: AppleAccount, patience = PATIENCE): Sender {
           body: alert,
         }),
       );
+      if ('kind' in reply) return reply;
       if (reply.status === 200) return 'delivered';
       if (reply.status === GONE) return 'dead_token';
       const reason = /"reason"\s*:\s*"(\w+)"/.exec(reply.body)?.[1] ?? 'no reason given';
-      throw new PushFault(
-        FAULT_KIND[reply.status] ?? 'service',
-        `APNs ${reply.status}: ${reason}`,
-        reply.retryAfterMs,
-      );
+      const kind = FAULT_KIND[reason] ?? FAULT_KIND[reply.status] ?? 'service';
+      return { kind, message: `APNs ${reply.status}: ${reason}`, retryAfterMs: reply.retryAfterMs };
     },
-    close: () => pool.close(),
   };
 }

@@ -1,134 +1,128 @@
 import { connect, constants, type ClientHttp2Session, type OutgoingHttpHeaders } from 'node:http2';
 
 import { messageOf } from '../log.ts';
-import { PushFault } from './sender.ts';
+import type { PushFault } from './sender.ts';
 
-export interface Patience {
-  /** For the answer to a request, and for a free stream to send it on. */
-  answerMs: number;
+export const PATIENCE = {
+  /** For the answer to a request. */
+  answerMs: 10_000,
   /** For a new connection's first word, and for the answer to a ping. */
-  pingMs: number;
-}
-
-export const PATIENCE: Patience = { answerMs: 10_000, pingMs: 4000 };
+  pingMs: 4000,
+};
 
 /** A connection can die without a sign, so after this much silence it must answer a ping. */
 const TRUSTED_MS = 250;
+/** What FCM allows. Where a peer allows fewer, Node queues the rest. */
+const STREAMS_PER_CONNECTION = 100;
+const TRIES_WHILE_UNREAD = 3;
 
 export interface Reply {
   status: number;
   body: string;
-  retryAfterMs: number;
+  retryAfterMs: number | undefined;
 }
+
+type Post = (headers: OutgoingHttpHeaders, body: string) => Promise<Reply | PushFault>;
 
 /** The header holds seconds or a date. */
-function delayMsOf(retryAfter = ''): number {
+function delayMsOf(retryAfter: string): number | undefined {
   return /^\d+$/.test(retryAfter)
     ? 1000 * Number(retryAfter)
-    : Date.parse(retryAfter) - Date.now() || 0;
+    : Date.parse(retryAfter) - Date.now() || undefined;
 }
 
-/** One HTTP/2 connection, which takes a request only when it is alive and its peer allows one. */
-export class Connection {
+/** One HTTP/2 connection, which puts a request on the wire only when it is known to be alive. */
+class Connection {
   private readonly session: ClientHttp2Session;
-  private streams = 0;
-  private maxStreams = 0;
   private heardMs = -Infinity;
-  /** Runs while the peer owes a sign of life. */
-  private deadline: NodeJS.Timeout | undefined;
-  /** Why it ended, if it broke. */
-  fault: string | undefined;
+  /** Pending while the peer owes a sign of life. */
+  private signOfLife: Promise<void> | undefined;
+  private fault = 'the connection ended';
+  requests = 0;
 
   constructor(
     origin: string,
-    private readonly patience: Patience,
-    private readonly onChange: () => void,
+    private readonly patience: typeof PATIENCE,
   ) {
-    this.session = connect(origin)
-      .on('remoteSettings', ({ maxConcurrentStreams = Infinity }) => {
-        this.maxStreams = maxConcurrentStreams;
-        this.heard();
-      })
-      .on('error', (error) => (this.fault = messageOf(error)))
-      .on('close', () => {
-        clearTimeout(this.deadline);
-        onChange();
-      });
-    this.expectSign();
+    this.session = connect(origin).on('error', (error) => (this.fault = messageOf(error)));
+    this.expectSign((heard) => this.session.once('remoteSettings', heard));
   }
 
   get ended(): boolean {
     return this.session.closed || this.session.destroyed;
   }
 
-  /** Whether it has ever answered. */
-  get opened(): boolean {
-    return this.heardMs > -Infinity;
+  post: Post = async (headers, body) => {
+    this.requests++;
+    try {
+      if (!this.signOfLife && performance.now() - this.heardMs > TRUSTED_MS)
+        this.expectSign((heard) => this.session.ping(heard));
+      await this.signOfLife;
+      if (this.ended) return { kind: 'unread', message: this.fault };
+      return await this.request(headers, body);
+    } finally {
+      this.requests--;
+    }
+  };
+
+  private expectSign(ask: (heard: () => void) => void): void {
+    const deadline = setTimeout(
+      () => this.session.destroy(new Error('the connection is silent')),
+      this.patience.pingMs,
+    );
+    this.signOfLife = new Promise((resolve) => {
+      const settle = (): void => {
+        clearTimeout(deadline);
+        this.session.off('close', settle);
+        [this.signOfLife, this.heardMs] = [undefined, performance.now()];
+        resolve();
+      };
+      this.session.once('close', settle);
+      ask(settle);
+    });
   }
 
-  get inDoubt(): boolean {
-    return this.deadline !== undefined;
-  }
-
-  /** Whether it takes a request now. Asking one that has been silent makes it ping. */
-  isReady(): boolean {
-    if (this.inDoubt || this.ended) return false;
-    if (performance.now() - this.heardMs <= TRUSTED_MS) return this.streams < this.maxStreams;
-    this.expectSign();
-    this.session.ping((error) => error || this.heard());
-    return false;
-  }
-
-  /** Resolves to undefined if the peer refused the stream, which it then has not read. */
-  post(headers: OutgoingHttpHeaders, body: string): Promise<Reply | undefined> {
-    return new Promise((resolve, reject) => {
+  private request(headers: OutgoingHttpHeaders, body: string): Promise<Reply | PushFault> {
+    return new Promise((resolve) => {
       const stream = this.session.request({ ':method': 'POST', ...headers });
-      this.streams++;
-      let head: Omit<Reply, 'body'> | undefined;
       // Over TLS, Node can hand over a reply's body before its headers.
-      let text = '';
-      let fault = 'the connection ended';
+      const reply: Reply = { status: 0, body: '', retryAfterMs: undefined };
+      let message = 'the connection ended';
       const timer = setTimeout(() => {
-        fault = 'no answer came';
+        message = 'no answer came';
         stream.close(constants.NGHTTP2_CANCEL);
         // A dead connection would never get to send that.
         stream.destroy();
       }, this.patience.answerMs);
       stream
-        .setEncoding('utf8')
         .on('response', ({ ':status': status = 0, 'retry-after': retryAfter }) => {
-          head = { status, retryAfterMs: retryAfter ? delayMsOf(retryAfter) : 0 };
+          reply.status = status;
+          if (retryAfter) reply.retryAfterMs = delayMsOf(retryAfter);
           this.heardMs = performance.now();
         })
-        .on('data', (chunk) => (text += chunk))
-        .on('error', (error) => (fault = messageOf(error)))
+        .on('data', (chunk) => (reply.body += chunk))
+        .on('error', (error) => (message = messageOf(error)))
         .on('close', () => {
           clearTimeout(timer);
-          this.streams--;
-          if (head) resolve({ ...head, body: text });
-          else if (stream.rstCode === constants.NGHTTP2_REFUSED_STREAM) resolve(undefined);
-          else reject(new PushFault('service', fault));
-          this.onChange();
+          const refused = stream.rstCode === constants.NGHTTP2_REFUSED_STREAM;
+          resolve(reply.status ? reply : { kind: refused ? 'unread' : 'service', message });
         })
         .end(body);
     });
   }
+}
 
-  close(): void {
-    this.session.destroy();
-  }
-
-  private expectSign(): void {
-    this.deadline = setTimeout(
-      () => this.session.destroy(new Error('the connection is silent')),
-      this.patience.pingMs,
-    );
-  }
-
-  private heard(): void {
-    clearTimeout(this.deadline);
-    this.deadline = undefined;
-    this.heardMs = performance.now();
-    this.onChange();
-  }
+/** Posts to one service over as many connections as the requests in flight need. */
+export function connectTo(origin: string, patience = PATIENCE): Post {
+  let connections: Connection[] = [];
+  return async (headers, body) => {
+    for (let tries = 1; ; tries++) {
+      connections = connections.filter(({ ended }) => !ended);
+      let free = connections.find(({ requests }) => requests < STREAMS_PER_CONNECTION);
+      if (!free) connections.push((free = new Connection(origin, patience)));
+      const result = await free.post(headers, body);
+      if ('status' in result || result.kind !== 'unread' || tries === TRIES_WHILE_UNREAD)
+        return result;
+    }
+  };
 }

@@ -1,21 +1,19 @@
-import { ANDROID_CHANNEL, ANDROID_QUIET_CHANNEL } from '@storm-alert/domain';
+import { ANDROID_CHANNEL, ANDROID_QUIET_CHANNEL, MINUTE_MS } from '@storm-alert/domain';
 import { JWT } from 'google-auth-library';
-import { z } from 'zod';
 
 import { messageOf } from '../log.ts';
-import { PATIENCE } from './connection.ts';
-import { ConnectionPool } from './connectionPool.ts';
-import { PushFault, type FaultKind, type Sender } from './sender.ts';
+import { connectTo, PATIENCE } from './connection.ts';
+import type { PushFault, Sender } from './sender.ts';
 
-export const serviceAccountSchema = z.object({
-  project_id: z.string(),
-  client_email: z.string(),
-  private_key: z.string(),
-  token_uri: z.url().default('https://oauth2.googleapis.com/token'),
-});
+/** The service's address, and the fields of a service account's key file. */
+export type GoogleAccount = Record<
+  'url' | 'project_id' | 'client_email' | 'private_key' | 'token_uri',
+  string
+>;
 
+const OVER_QUOTA = 429;
 /** The last two are about our account, and come before the message is looked at. */
-const FAULT_KIND: Record<string, FaultKind> = {
+const FAULT_KIND: Record<string, PushFault['kind']> = {
   INVALID_ARGUMENT: 'device',
   SENDER_ID_MISMATCH: 'device',
   THIRD_PARTY_AUTH_ERROR: 'device',
@@ -29,12 +27,8 @@ function codeIn(body: string): string {
   return found?.[1] ?? 'no reason given';
 }
 
-export function fcmSender(
-  account: z.infer<typeof serviceAccountSchema>,
-  url: string,
-  patience = PATIENCE,
-): Sender {
-  const pool = new ConnectionPool('FCM', url, patience);
+export function fcmSender(account: GoogleAccount, patience = PATIENCE): Sender {
+  const post = connectTo(account.url, patience);
   const signIn = (): JWT =>
     new JWT({
       email: account.client_email,
@@ -48,11 +42,8 @@ export function fcmSender(
     });
   let auth = signIn();
   return {
-    name: 'fcm',
-    async send(token, { title, body, alert, collapseId: tag, lifetimeSeconds, quietChannel }) {
-      // On a channel that the app lacks, Android would fall back to one that sounds.
-      const channelId =
-        alert.quiet && quietChannel ? ANDROID_QUIET_CHANNEL : ANDROID_CHANNEL[alert.delivery];
+    async send(token, { title, body, alert, collapseId: tag, lifetimeSeconds }) {
+      const channelId = alert.quiet ? ANDROID_QUIET_CHANNEL : ANDROID_CHANNEL[alert.delivery];
       const message = {
         token,
         // After a tap, expo-notifications rebuilds the content from `data` alone, and parses its body.
@@ -60,13 +51,13 @@ export function fcmSender(
         android: {
           priority: 'HIGH',
           ttl: `${lifetimeSeconds}s`,
-          notification: { title, body, channelId, tag },
+          // FCM keeps only the last such block for a phone that is offline: never a quiet one.
+          notification: alert.quiet ? undefined : { title, body, channelId, tag },
         },
       };
-      const access = await auth.getAccessToken().catch((error) => {
-        throw new PushFault('unread', `FCM sign-in: ${messageOf(error)}`);
-      });
-      const reply = await pool.post(
+      const access = await auth.getAccessToken().catch(messageOf);
+      if (typeof access === 'string') return { kind: 'unread', message: `FCM sign-in: ${access}` };
+      const reply = await post(
         {
           ':path': `/v1/projects/${encodeURIComponent(account.project_id)}/messages:send`,
           authorization: `Bearer ${access.token}`,
@@ -74,16 +65,16 @@ export function fcmSender(
         },
         JSON.stringify({ message }),
       );
+      if ('kind' in reply) return reply;
       if (reply.status === 200) return 'delivered';
       const code = codeIn(reply.body);
       if (code === 'UNREGISTERED') return 'dead_token';
       if (code === 'UNAUTHENTICATED') auth = signIn();
-      throw new PushFault(
-        FAULT_KIND[code] ?? 'service',
-        `FCM ${reply.status}: ${code}`,
-        reply.retryAfterMs,
-      );
+      const { status, retryAfterMs } = reply;
+      const cause = `FCM ${status}: ${code}`;
+      return status === OVER_QUOTA
+        ? { kind: 'unread', message: cause, retryAfterMs: retryAfterMs ?? MINUTE_MS }
+        : { kind: FAULT_KIND[code] ?? 'service', message: cause, retryAfterMs };
     },
-    close: () => pool.close(),
   };
 }

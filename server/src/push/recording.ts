@@ -11,7 +11,6 @@ export interface RecordingSender extends Sender {
 export function recordingSender(): RecordingSender {
   const messages: RecordingSender['messages'] = [];
   return {
-    name: 'recording',
     messages,
     async send(token, payload) {
       if (messages.push({ token, payload }) > MESSAGES_KEPT) messages.shift();

@@ -6,39 +6,31 @@ export const PUSH_LIFETIME_MS = 20 * MINUTE_MS;
 export interface PushPayload {
   title: string;
   body: string;
+  /** The leading alert, which a tap opens. */
   alert: Alert;
   /** A phone replaces a notification that has the same one, rather than adding another. */
   collapseId: string;
   lifetimeSeconds: number;
-  /** Whether the app has the quiet Android channel. Release 0.1 has not. */
-  quietChannel: boolean;
 }
 
-/**
- * `unread`: the service never took the request up, so it was no attempt. `service`: it failed, and
- * others may too. `device`: it was turned down for a reason of its own, such as a malformed token.
- */
-export type FaultKind = 'unread' | 'service' | 'device';
-
-/** Its message never holds the token. */
-export class PushFault extends Error {
-  constructor(
-    readonly kind: FaultKind,
-    message: string,
-    /** How long the service asked to be left alone. */
-    readonly retryAfterMs = 0,
-  ) {
-    super(message);
-  }
+export interface PushFault {
+  /**
+   * `unread`: the service never took the request up, so it was no attempt. `service`: it failed, and
+   * others may too. `device`: it was turned down for a reason that concerns this phone alone.
+   */
+  kind: 'unread' | 'service' | 'device';
+  /** Never holds the token. */
+  message: string;
+  /** How long the service asked to be left alone. */
+  retryAfterMs?: number;
 }
 
-export type Sent = 'delivered' | 'recorded' | 'dead_token';
+export type PushResult = 'delivered' | 'recorded' | 'dead_token' | PushFault;
 
 export interface Sender {
-  name: 'apns' | 'fcm' | 'recording';
-  /** Tries once, and rejects with a `PushFault`. */
-  send(token: string, payload: PushPayload): Promise<Sent>;
-  close?(): void;
+  /** Tries once. */
+  send(token: string, payload: PushPayload): Promise<PushResult>;
 }
 
-export type Senders = Record<DeviceBody['platform'], Sender>;
+export type Platform = DeviceBody['platform'];
+export type Senders = Record<Platform, Sender>;

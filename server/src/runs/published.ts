@@ -10,20 +10,14 @@ import type { SourceStatus } from '../feeds/feed.ts';
 import { messageOf, type Log } from '../log.ts';
 import { loadNote, saveNote } from '../store/notes.ts';
 import { loadPart, loadRunsAfter, saveRun } from '../store/runs.ts';
-import type { Store } from '../store/store.ts';
-import {
-  jsonOf,
-  latestOf,
-  partsOf,
-  runSchema,
-  type FrameRecord,
-  type Publication,
-  type Run,
-} from './run.ts';
+import { promptly, type Store } from '../store/store.ts';
+import { jsonOf, latestOf, partsOf, runSchema, type Publication, type Run } from './run.ts';
 import { loadStored, readJson, type Stored } from './stored.ts';
 
 /** Two runs take about 5 MB on a wet day. */
 const CACHE_BYTES = 12 * 2 ** 20;
+
+const NOTES_KEPT_MS = 2000;
 
 function keysIn(json: string): string[] {
   const run = readJson(runSchema, json);
@@ -38,13 +32,15 @@ interface Notes {
 
 /**
  * What is being served: the latest run and the one before it. The store has the master copy, but
- * what this server made itself is served even if the store cannot take it.
+ * each server holds all of it in memory too, and serves that while the store fails.
  */
 export class Published {
   private runs: Run[] = [];
   private serial = 0;
   private refreshing: Promise<void> | undefined;
   private leading = false;
+  private storeAnswers = true;
+  private notesLoadedMs = -Infinity;
   private readonly notes: Partial<Notes> = {};
   private readonly parts = new LRUCache<string, Uint8Array>({
     maxSize: CACHE_BYTES,
@@ -63,18 +59,22 @@ export class Published {
 
   /** A standby asks the store each time, so that it never lists less than the leader does. */
   async current(): Promise<Run | undefined> {
-    if (!this.leading)
-      await (this.refreshing ??= this.refresh().finally(() => (this.refreshing = undefined)));
+    if (!this.leading) {
+      this.refreshing ??= promptly(this.refresh())
+        .then(
+          () => void (this.storeAnswers = true),
+          () => void (this.storeAnswers = false),
+        )
+        .finally(() => (this.refreshing = undefined));
+      if (this.storeAnswers) await this.refreshing;
+    }
     return this.runs.at(-1);
   }
 
-  /** The previous run's pictures stay readable, for phones that are still loading them. */
-  async frameWith(part: 'field', key: string): Promise<FrameRecord | undefined> {
-    const find = (): FrameRecord | undefined =>
-      this.runs
-        .flatMap(({ observed, forecast }) => [...observed, ...forecast])
-        .find((frame) => frame[part] === key);
-    return find() ?? this.current().then(find);
+  /** The first that `pick` finds in either run: phones may still be loading the previous one. */
+  async find<T>(pick: (run: Run) => T | undefined): Promise<T | undefined> {
+    const look = (): T | undefined => this.runs.map(pick).find((found) => found !== undefined);
+    return look() ?? this.current().then(look);
   }
 
   part(key: string): Promise<Uint8Array> {
@@ -114,7 +114,7 @@ export class Published {
     }
     for (const [key, bytes] of publication.parts) this.parts.set(key, bytes);
     this.adopt(publication.run);
-    await this.note('lastCycleMs', cycleMs);
+    void this.note('lastCycleMs', cycleMs);
   }
 
   /** Notes are rewritten within minutes, so one that cannot be stored is only missed by standbys. */
@@ -124,20 +124,24 @@ export class Published {
   }
 
   async noted<K extends keyof Notes>(name: K): Promise<Notes[K] | undefined> {
-    return (
-      (this.leading ? (this.notes[name] as Notes[K] | undefined) : undefined) ??
-      loadNote<Notes[K]>(this.store.db, `${this.mode} ${name}`)
-    );
+    await this.current();
+    return this.notes[name];
   }
 
   private async refresh(): Promise<void> {
     for (const { serial, json } of await loadRunsAfter(this.store.db, this.serial)) {
-      if (serial <= this.serial) continue;
-      this.serial = serial;
       const run = readJson(runSchema, json);
       // A live server never shows what a replay or the stand-in left in its store.
-      if (run?.mode === this.mode) this.adopt(run);
+      const isOurs = run?.mode === this.mode;
+      if (isOurs) await Promise.allSettled(partsOf(run).map((key) => this.part(key)));
+      if (serial <= this.serial) continue;
+      this.serial = serial;
+      if (isOurs) this.adopt(run);
     }
+    if (performance.now() - this.notesLoadedMs < NOTES_KEPT_MS) return;
+    for (const name of ['stations', 'feeds', 'lastCycleMs'] as const)
+      this.notes[name] = await loadNote<never>(this.store.db, `${this.mode} ${name}`);
+    this.notesLoadedMs = performance.now();
   }
 
   private adopt(run: Run): void {

@@ -1,4 +1,4 @@
-import type { AlertOutcome, Point } from '@storm-alert/domain';
+import { HOUR_MS, type AlertOutcome, type Point } from '@storm-alert/domain';
 import { sql, type RawBuilder } from 'kysely';
 
 import { forgetTokens } from './devices.ts';
@@ -6,48 +6,61 @@ import type { Store } from './store.ts';
 import type { AlertRow, Db, DeviceRow } from './tables.ts';
 
 export type WaitingAlert = AlertRow &
-  Pick<DeviceRow, 'pushToken' | 'language' | 'timeZone' | 'quietChannel'> & {
+  Pick<DeviceRow, 'pushToken' | 'language' | 'timeZone'> & {
     /** Where its target is now; null if it is deleted or its alerts are off. */
     targetLat: Point['lat'] | null;
     targetLon: Point['lon'] | null;
   };
 
-export interface Answer {
-  serial: number;
-  outcome: AlertOutcome;
+/** What became of the alerts that waited for one phone. */
+export interface Settled {
+  deviceId: string;
   pushToken: string | null;
+  alerts: Pick<AlertRow, 'serial' | 'outcome'>[];
 }
 
 /** A partial index serves only a query that spells its condition out. */
 const outcomeIs = (outcome: AlertOutcome): RawBuilder<boolean> =>
   sql`outcome = ${sql.lit(outcome)}`;
 
-/**
- * The most urgent alerts that wait and are not taken, with what it takes to send them: those that
- * sound before the quiet ones, then the sooner ETA, then the stronger cell, whatever their frame.
- */
-export async function waitingAlerts(
+/** The soonest ETA first, then those that sound, then the stronger cell, whatever their frame. */
+async function headOfQueue(
   db: Db,
   platform: DeviceRow['platform'],
-  limit: number,
-  taken: ReadonlySet<number>,
-): Promise<WaitingAlert[]> {
-  const queue = await db
-    .selectFrom('alerts')
-    .select('serial')
-    .where('platform', '=', platform)
-    .where(outcomeIs('waiting'))
-    .orderBy('quiet')
-    .orderBy('etaMinutes')
-    .orderBy('intensity', 'desc')
-    .orderBy('serial')
-    .limit(limit + taken.size)
-    .execute();
-  const serials = queue
-    .map(({ serial }) => serial)
-    .filter((serial) => !taken.has(serial))
-    .slice(0, limit);
-  if (serials.length === 0) return [];
+  count: number,
+  taken: ReadonlySet<string>,
+): Promise<Pick<AlertRow, 'deviceId' | 'frameMs'>[]> {
+  for (let limit = 2 * (count + taken.size); ; limit *= 4) {
+    const head = await db
+      .selectFrom('alerts')
+      .select(['deviceId', 'frameMs'])
+      .where('platform', '=', platform)
+      .where(outcomeIs('waiting'))
+      .orderBy('etaMinutes')
+      .orderBy('quiet')
+      .orderBy('intensity', 'desc')
+      .orderBy('serial')
+      .limit(limit)
+      .execute();
+    const free = head.filter(({ deviceId }) => !taken.has(deviceId));
+    if (free.length > 0 || head.length < limit) return free;
+  }
+}
+
+/** The most urgent phones that are not taken, each as all the alerts that wait for it, oldest first. */
+export async function waitingPhones(
+  { db, isAmong }: Store,
+  platform: DeviceRow['platform'],
+  count: number,
+  taken: ReadonlySet<string>,
+): Promise<WaitingAlert[][]> {
+  const phones = new Map<string, WaitingAlert[]>();
+  let oldestMs = Infinity;
+  for (const { deviceId, frameMs } of await headOfQueue(db, platform, count, taken)) {
+    oldestMs = Math.min(oldestMs, frameMs);
+    if (phones.set(deviceId, []).size === count) break;
+  }
+  if (phones.size === 0) return [];
 
   const rows = await db
     .selectFrom('alerts')
@@ -59,30 +72,35 @@ export async function waitingAlerts(
         .on('alertsOn', '=', 1),
     )
     .selectAll('alerts')
-    .select(['pushToken', 'language', 'timeZone', 'quietChannel'])
+    .select(['pushToken', 'language', 'timeZone'])
     .select(['targets.lat as targetLat', 'targets.lon as targetLon'])
-    .where('serial', 'in', serials)
+    .where(isAmong('alerts.deviceId', [...phones.keys()]))
+    .where('frameMs', '>', oldestMs - HOUR_MS)
+    // Joined into one text, so that the planner goes by device and does not walk the whole queue.
+    .where(sql`alerts.platform || ' ' || outcome`, '=', `${platform} waiting`)
     .execute();
-  const bySerial = new Map(rows.map((row) => [row.serial, row]));
-  return serials.flatMap((serial) => bySerial.get(serial) ?? []);
+  for (const row of rows.sort((a, b) => a.serial - b.serial)) phones.get(row.deviceId)!.push(row);
+  return [...phones.values()].filter(({ length }) => length > 0);
 }
 
 /** The first outcome stands, even against a stalled leader's. A dead token is forgotten. */
-export async function saveAnswers(store: Store, answers: readonly Answer[]): Promise<void> {
-  await store.writeInBulk(async (trx) => {
-    const dead = answers.filter(({ outcome }) => outcome === 'dead_token');
-    if (dead.length > 0)
-      await forgetTokens(
-        trx,
-        dead.map(({ pushToken }) => pushToken!),
-      );
-    for (const outcome of new Set(answers.map((answer) => answer.outcome))) {
-      const serials = answers.filter((answer) => answer.outcome === outcome).map((a) => a.serial);
+export function saveOutcomes(
+  { writeInBulk, isAmong }: Store,
+  phones: readonly Settled[],
+): Promise<void> {
+  const alerts = phones.flatMap((phone) => phone.alerts);
+  const deadTokens = phones
+    .filter((phone) => phone.alerts.some(({ outcome }) => outcome === 'dead_token'))
+    .map(({ pushToken }) => pushToken!);
+  return writeInBulk(async (trx) => {
+    if (deadTokens.length > 0) await forgetTokens(trx, deadTokens);
+    for (const outcome of new Set(alerts.map((alert) => alert.outcome))) {
+      const serials = alerts.filter((alert) => alert.outcome === outcome).map((a) => a.serial);
       await trx
         .updateTable('alerts')
         .set({ outcome, platform: null })
-        .where('serial', 'in', serials)
-        .where('outcome', '=', 'waiting')
+        .where(isAmong('serial', serials))
+        .where('platform', 'is not', null)
         .execute();
     }
   });

@@ -3,6 +3,7 @@ import {
   toIso,
   type Alert,
   type AlertDetail,
+  type Outlook,
   type StormCell,
 } from '@storm-alert/domain';
 import { LRUCache } from 'lru-cache';
@@ -10,7 +11,7 @@ import { LRUCache } from 'lru-cache';
 import type { AlertRow, Db } from './tables.ts';
 import { currentTargetId } from './targets.ts';
 
-export const HISTORY_LENGTH = 100;
+const HISTORY_LENGTH = 100;
 
 /** A frame's alerts share a few dozen instants, and formatting one takes over a microsecond. */
 const instants = new LRUCache<number, string>({ max: 500, memoMethod: toIso });
@@ -23,6 +24,7 @@ const isoOf = (timeMs: number): string => instants.get(timeMs) ?? instants.memo(
 export function alertOf(row: AlertRow, nowMs: number): Alert {
   const { id, deviceId, radiusKm, intensity, delivery, outcome } = row;
   const isPlace = row.targetId !== currentTargetId(deviceId);
+  const erased = row.lat === null;
   return {
     id,
     deviceId,
@@ -30,7 +32,7 @@ export function alertOf(row: AlertRow, nowMs: number): Alert {
     placeId: isPlace ? row.targetId : null,
     placeName: isPlace ? (row.placeName ?? '–') : null,
     radiusKm,
-    cellId: row.cellId ?? '',
+    cellId: erased ? '' : row.cellId!,
     intensity,
     etaMinutes: row.etaMinutes ?? 0,
     contactAt: isoOf(row.contactMs ?? row.issuedMs),
@@ -46,7 +48,8 @@ export function alertOf(row: AlertRow, nowMs: number): Alert {
     delivery,
     outcome,
     quiet: row.quiet === 1,
-    erased: row.lat === null,
+    erased,
+    said: row.said === null ? undefined : (JSON.parse(row.said) as Outlook),
   };
 }
 
@@ -85,6 +88,6 @@ export async function findAlert(
   return {
     ...alertOf(row, nowMs),
     place: lat === null || lon === null ? null : { name, lat, lon, radiusKm },
-    cell: json === null ? null : (JSON.parse(json) as StormCell),
+    cell: json === null || lat === null ? null : (JSON.parse(json) as StormCell),
   };
 }

@@ -1,9 +1,9 @@
 // What the alert check reads and writes.
 import { HOUR_MS, type StormCell } from '@storm-alert/domain';
-import { CompiledQuery, type NotNull } from 'kysely';
+import { CompiledQuery } from 'kysely';
 
 import type { Dialect, Store } from './store.ts';
-import type { Db, DeviceRow, LocatedAlert, TargetRow } from './tables.ts';
+import type { AlertRow, Db, DeviceRow, LocatedAlert, TargetRow } from './tables.ts';
 import { activeTargets } from './targets.ts';
 
 const ROWS_PER_INSERT = 50;
@@ -26,19 +26,20 @@ const PAST_COLUMNS = [
   'lon',
   'cellId',
   'intensity',
-  'etaMinutes',
+  'contactMs',
+  'issuedMs',
   'frameMs',
   'quiet',
   'outcome',
 ] as const;
 
-export type PastAlert = Pick<LocatedAlert, (typeof PAST_COLUMNS)[number]>;
+export type PastAlert = Pick<AlertRow, (typeof PAST_COLUMNS)[number]>;
 export type NewAlert = Omit<LocatedAlert, 'serial'>;
-export type Target = Omit<TargetRow, 'alertsOn' | 'createdAt' | 'updatedAt'>;
+export type ActiveTarget = Omit<TargetRow, 'alertsOn' | 'createdAt' | 'updatedAt'>;
 
 export interface Subscriber extends Pick<DeviceRow, (typeof DEVICE_COLUMNS)[number]> {
-  targets: Target[];
-  /** Its alerts from the hour up to the frame, but for those whose spot is erased. */
+  targets: ActiveTarget[];
+  /** Its alerts from the hour up to the frame. */
   past: PastAlert[];
 }
 
@@ -62,47 +63,60 @@ async function insertAlerts(db: Db, dialect: Dialect, alerts: NewAlert[]): Promi
   return Number(inserted.numAffectedRows);
 }
 
-/**
- * Stores the alerts that `alertsFor` gives for each device, and resolves to their number. The
- * devices are held meanwhile, so that a spot which is being erased cannot come back in an alert.
- */
-export function addAlerts(
-  { writeInBulk, dialect }: Store,
+export async function loadSubscribers(
+  { db, isAmong }: Store,
   deviceIds: string[],
   { frameMs, wallMs }: { frameMs: number; wallMs: number },
-  alertsFor: (subscriber: Subscriber) => NewAlert[],
-): Promise<number> {
-  return writeInBulk(async (trx) => {
-    const devices = await trx
-      .selectFrom('devices')
-      .select(DEVICE_COLUMNS)
-      .where('id', 'in', deviceIds)
-      .orderBy('id')
-      .$if(dialect === 'postgres', (query) => query.forShare())
-      .execute();
-    const subscribers = new Map<string, Subscriber>(
-      devices.map((device) => [device.id, Object.assign(device, { targets: [], past: [] })]),
-    );
-    const targets = await activeTargets(trx, wallMs)
-      .select(['id', 'name', 'reportedMs'])
-      .where('deviceId', 'in', deviceIds)
-      .execute();
-    for (const target of targets) subscribers.get(target.deviceId)?.targets.push(target);
-    const past = await trx
+): Promise<Subscriber[]> {
+  const isTheirs = isAmong('deviceId', deviceIds);
+  const [devices, targets, past] = await Promise.all([
+    db.selectFrom('devices').select(DEVICE_COLUMNS).where(isAmong('id', deviceIds)).execute(),
+    activeTargets(db, wallMs).select(['id', 'name', 'reportedMs']).where(isTheirs).execute(),
+    db
       .selectFrom('alerts')
       .select(PAST_COLUMNS)
-      .where('deviceId', 'in', deviceIds)
+      .where(isTheirs)
       .where('frameMs', '>', frameMs - HOUR_MS)
       .where('frameMs', '<=', frameMs)
-      .where('cellId', 'is not', null)
-      .$narrowType<{ lat: NotNull; lon: NotNull; cellId: NotNull; etaMinutes: NotNull }>()
-      .execute();
-    for (const alert of past) subscribers.get(alert.deviceId)?.past.push(alert);
+      .execute(),
+  ]);
+  const subscribers = new Map<string, Subscriber>(
+    devices.map((device) => [device.id, Object.assign(device, { targets: [], past: [] })]),
+  );
+  for (const target of targets) subscribers.get(target.deviceId)?.targets.push(target);
+  for (const alert of past) subscribers.get(alert.deviceId)?.past.push(alert);
+  return [...subscribers.values()];
+}
 
-    const alerts = [...subscribers.values()].flatMap(alertsFor);
+/**
+ * Stores the alerts whose target still exists, and resolves to their number. The targets are held
+ * meanwhile, so that a spot which is being erased cannot come back in an alert.
+ */
+export function addAlerts(
+  { writeInBulk, dialect, isAmong }: Store,
+  alerts: NewAlert[],
+): Promise<number> {
+  const deviceIds = [...new Set(alerts.map(({ deviceId }) => deviceId))];
+  return writeInBulk(async (trx) => {
+    // Whoever changes a target holds its device's row. SQLite has one writer anyway.
+    if (dialect === 'postgres')
+      await trx
+        .selectFrom('devices')
+        .select([])
+        .where(isAmong('id', deviceIds))
+        .orderBy('id')
+        .forShare()
+        .execute();
+    const targets = await trx
+      .selectFrom('targets')
+      .select('id')
+      .where(isAmong('deviceId', deviceIds))
+      .execute();
+    const existing = new Set(targets.map(({ id }) => id));
+    const due = alerts.filter(({ targetId }) => existing.has(targetId));
     let stored = 0;
-    for (let from = 0; from < alerts.length; from += ROWS_PER_INSERT)
-      stored += await insertAlerts(trx, dialect, alerts.slice(from, from + ROWS_PER_INSERT));
+    for (let from = 0; from < due.length; from += ROWS_PER_INSERT)
+      stored += await insertAlerts(trx, dialect, due.slice(from, from + ROWS_PER_INSERT));
     return stored;
   });
 }

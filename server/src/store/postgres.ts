@@ -1,4 +1,6 @@
-import { Kysely, PostgresDialect } from 'kysely';
+import { Socket } from 'node:net';
+
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 
 import { migrate } from './migrations/index.ts';
@@ -6,7 +8,7 @@ import type { Lock, Store } from './store.ts';
 import type { Db, Tables } from './tables.ts';
 
 const INGEST_LOCK = 0x53746f72;
-const HEARTBEAT_MS = 10_000;
+const HEARTBEAT_MS = 5000;
 
 // Serials and counts are 64-bit there, and far below 2^53 here.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -16,7 +18,7 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
  * the silent session; if the database vanishes, the holder's heartbeat fails and it stands down.
  */
 async function tryLock(config: pg.ClientConfig, heartbeatMs: number): Promise<Lock | undefined> {
-  const client = new pg.Client({ ...config, query_timeout: heartbeatMs });
+  const client = new pg.Client(config);
   const lost = new AbortController();
   const heartbeat = setInterval(
     () => client.query('select 1').catch(() => lost.abort()),
@@ -42,6 +44,12 @@ async function tryLock(config: pg.ClientConfig, heartbeatMs: number): Promise<Lo
   }
 }
 
+/** After a failover the old connections go silent, and only a broken one leaves the pool. */
+function socketThatBreaksAfter(silenceMs: number): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(silenceMs, () => socket.destroy(new Error('The database is silent')));
+}
+
 function connect(config: pg.PoolConfig): Db {
   const pool = new pg.Pool(config);
   // A broken connection fails the query that uses it, and the pool opens another for the next.
@@ -50,19 +58,22 @@ function connect(config: pg.PoolConfig): Db {
 }
 
 export function openPostgres(connectionString: string, heartbeatMs = HEARTBEAT_MS): Store {
-  const config = {
+  const patientConfig = {
     connectionString,
-    connectionTimeoutMillis: HEARTBEAT_MS,
-    // A server that stalls in a transaction loses its rows before it loses the lead.
-    idle_in_transaction_session_timeout: 2 * heartbeatMs,
+    connectionTimeoutMillis: 2 * heartbeatMs,
+    // A server that stalls in a transaction loses its rows before another gives up waiting for them.
+    idle_in_transaction_session_timeout: 1.5 * heartbeatMs,
   };
-  const db = connect({ ...config, query_timeout: 6 * HEARTBEAT_MS });
+  const config = { ...patientConfig, stream: () => socketThatBreaksAfter(2 * heartbeatMs) };
+  // The pool closes an unused connection before its silence would break it.
+  const db = connect({ ...config, idleTimeoutMillis: heartbeatMs });
   return {
     db,
     dialect: 'postgres',
+    isAmong: (column, values) => sql`${sql.ref(column)} = any(${values})`,
     async migrate() {
       // Copying a large table takes longer than a query is otherwise given.
-      const patient = connect(config);
+      const patient = connect(patientConfig);
       await migrate(patient, 'postgres').finally(() => patient.destroy());
     },
     writeInBulk: (work) => db.transaction().execute(work),

@@ -1,7 +1,9 @@
-import { HOUR_MS, POSITION_LIFETIME_MS } from '@storm-alert/domain';
+import { setImmediate } from 'node:timers/promises';
 
-import { nextTurn } from '../nextTurn.ts';
-import { NO_SPOT } from './erase.ts';
+import { HOUR_MS, POSITION_LIFETIME_MS } from '@storm-alert/domain';
+import { sql } from 'kysely';
+
+import { NO_POSITION, NO_SPOT } from './erase.ts';
 import type { Db } from './tables.ts';
 
 const DAY_MS = 24 * HOUR_MS;
@@ -15,7 +17,7 @@ async function drain<Row>(
   due: { limit(count: number): { execute(): Promise<Row[]> } },
   remove: (rows: Row[]) => { execute(): Promise<unknown> },
 ): Promise<void> {
-  for (let rows; (rows = await due.limit(BATCH).execute()).length > 0; await nextTurn())
+  for (let rows; (rows = await due.limit(BATCH).execute()).length > 0; await setImmediate())
     await remove(rows).execute();
 }
 
@@ -36,13 +38,18 @@ export async function purge(db: Db, wallMs: number): Promise<void> {
         .where('id', 'in', ids(rows))
         .where(...stale),
   );
-  await drain(
-    db
-      .selectFrom('alerts')
-      .select('serial')
-      .where(...stale),
-    (rows) => db.updateTable('alerts').set(NO_SPOT).where('serial', 'in', serials(rows)),
-  );
+  // An alert keeps its cell until it is an hour old, so that the same storm does not sound again.
+  const staleAlerts = db
+    .selectFrom('alerts')
+    .select('serial')
+    .where(...stale);
+  for (const [due, erased] of [
+    [staleAlerts.where('storedMs', '<', wallMs - HOUR_MS), NO_SPOT],
+    [staleAlerts.where('lat', 'is not', null), NO_POSITION],
+  ] as const)
+    await drain(due, (rows) =>
+      db.updateTable('alerts').set(erased).where('serial', 'in', serials(rows)),
+    );
 
   const oldMs = wallMs - ALERTS_KEPT_MS;
   await drain(db.selectFrom('alerts').select('serial').where('storedMs', '<', oldMs), (rows) =>
@@ -63,7 +70,8 @@ export async function purge(db: Db, wallMs: number): Promise<void> {
       .selectFrom('devices')
       .select('id')
       .where(...silent)
-      .where('pushToken', 'is', null),
+      // Spelt as in its index. Nothing is sent to a browser, so its token is never found dead.
+      .where(sql<boolean>`("pushToken" is null or platform = 'web') is true`),
     (rows) =>
       db
         .deleteFrom('devices')

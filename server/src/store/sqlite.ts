@@ -2,7 +2,7 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import Database from 'better-sqlite3';
-import { Kysely } from 'kysely';
+import { Kysely, sql } from 'kysely';
 
 import { migrate } from './migrations/index.ts';
 import { Sqlite } from './sqliteDialect.ts';
@@ -10,7 +10,6 @@ import type { Lock, Store } from './store.ts';
 import type { Tables } from './tables.ts';
 
 export const DATABASE_FILE = 'storm-alert.db';
-const BUSY_TIMEOUT_MS = 5000;
 
 /** The system drops a file's lock when its process dies, however it dies. */
 function tryLock(path: string): Lock | undefined {
@@ -28,18 +27,22 @@ function tryLock(path: string): Lock | undefined {
 export function openSqlite(folder: string): Store {
   // It holds home addresses, so it is the owner's alone.
   mkdirSync(folder, { recursive: true, mode: 0o700 });
-  const database = new Database(join(folder, DATABASE_FILE), { timeout: BUSY_TIMEOUT_MS });
+  const database = new Database(join(folder, DATABASE_FILE));
   // "Full" makes an acknowledged write survive a power cut too. What is deleted is overwritten.
   database.exec('pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on');
   const db = new Kysely<Tables>({ dialect: new Sqlite(database) });
   return {
     db,
     dialect: 'sqlite',
+    isAmong: (column, values) =>
+      sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
     async migrate() {
       await migrate(db, 'sqlite');
       // Release 0.1 left deleted rows in free pages. A vacuum cannot be part of a migration.
       if (database.pragma('user_version', { simple: true }) === 0)
         database.exec('vacuum; pragma user_version = 1');
+      // From here on the dialect waits for a lock, without blocking the thread.
+      database.pragma('busy_timeout = 0');
     },
     writeInBulk: (work) =>
       db.connection().execute(async (connection) => {
@@ -53,13 +56,6 @@ export function openSqlite(folder: string): Store {
     tryLock: async () => tryLock(join(folder, 'ingest.lock')),
     // The write-ahead log keeps earlier copies of pages. A backup that is reading it is not waited for.
     scrub: () =>
-      db.connection().execute(async () => {
-        database.exec('pragma busy_timeout = 0');
-        try {
-          database.pragma('wal_checkpoint(truncate)');
-        } finally {
-          database.exec(`pragma busy_timeout = ${BUSY_TIMEOUT_MS}`);
-        }
-      }),
+      db.connection().execute(async () => void database.pragma('wal_checkpoint(truncate)')),
   };
 }

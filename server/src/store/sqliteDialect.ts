@@ -1,3 +1,5 @@
+import { setTimeout as wait } from 'node:timers/promises';
+
 import type Database from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -7,10 +9,13 @@ import {
   type DatabaseConnection,
   type DialectAdapter,
   type Driver,
+  type QueryResult,
   type SqliteDatabase,
   type SqliteStatement,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+
+const LOCK_TIMEOUT_MS = 5000;
 
 /** SQLite can roll back a half-done migration, though Kysely does not ask it to by default. */
 class AtomicMigrations extends SqliteAdapter {
@@ -19,8 +24,25 @@ class AtomicMigrations extends SqliteAdapter {
   }
 }
 
-/** A transaction that reads first would fail if another server wrote before it came to write. */
-class ImmediateTransactions extends SqliteDriver {
+/** For a file that other threads and servers write to as well. */
+class SharedFileDriver extends SqliteDriver {
+  /** SQLite's own wait for a lock would stop the thread, and with it the radar's routes. */
+  override async acquireConnection(): Promise<DatabaseConnection> {
+    const connection = await super.acquireConnection();
+    async function executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
+      for (const deadlineMs = performance.now() + LOCK_TIMEOUT_MS; ; await wait(1)) {
+        try {
+          return await connection.executeQuery<Row>(query);
+        } catch (error) {
+          const isLocked = (error as { code?: string }).code?.startsWith('SQLITE_BUSY');
+          if (!isLocked || performance.now() > deadlineMs) throw error;
+        }
+      }
+    }
+    return { executeQuery, streamQuery: connection.streamQuery.bind(connection) };
+  }
+
+  /** A transaction that reads first would fail if another wrote before it came to write. */
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
   }
@@ -67,7 +89,7 @@ export class Sqlite extends SqliteDialect {
   }
 
   override createDriver(): Driver {
-    return new ImmediateTransactions({ database: this.database });
+    return new SharedFileDriver({ database: this.database });
   }
 
   override createAdapter(): DialectAdapter {

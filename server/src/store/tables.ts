@@ -25,7 +25,6 @@ interface Devices {
   currentPosEnabled: Flag;
   currentPosRadiusKm: RadiusKm;
   timeZone: string;
-  quietChannel: Flag;
   /** How far the phone's clock is ahead of the wall clock. */
   clockOffsetMs: number;
   /** By the wall clock: when it last changed anything. */
@@ -58,6 +57,8 @@ interface Spot extends Pick<Alert, 'placeName' | 'cellId' | 'etaMinutes' | 'dist
   /** The position's, which the alert's copy must not outlive. Null for a place. */
   reportedMs: number | null;
   contactMs: number;
+  /** The JSON of the target's outlook when the alert was issued. Null in alerts from before 0.3. */
+  said: string | null;
 }
 
 type Erasable = { [Column in keyof Spot]: Spot[Column] | null };

@@ -30,7 +30,7 @@ onEachStore((emptyStore) => {
     await server.publish(0, [storm(15)]);
     expect(server.pushesTo(wide)).toMatchObject([
       {
-        title: expect.stringMatching(/Strong.*Home/),
+        title: 'Home',
         body: expect.stringContaining('km'),
         alert: { etaMinutes: 0, intensity: 3, distanceKm: expect.closeTo(15, -0.3), state: 'sent' },
       },
@@ -105,14 +105,14 @@ onEachStore((emptyStore) => {
     await server.publish(0, [storm(-32)]);
     expect(server.pushesTo(device)).toMatchObject([
       {
-        title: expect.stringMatching(/forte.*Casa/),
+        title: 'Casa',
         body: expect.stringMatching(/15:[2-4][05]/),
         alert: { etaMinutes: 30 },
       },
     ]);
   });
 
-  it('alerts home and the current position with one sound, until the position is stale, outside or off', async () => {
+  it('alerts home and the current position with one push, until the position is stale, outside or off', async () => {
     let laterMs = 0;
     const server = await serve({ wallNow: () => Date.now() + laterMs });
     const following = async (places = []) => {
@@ -128,7 +128,7 @@ onEachStore((emptyStore) => {
     await off.register({ currentPosEnabled: false });
     await off.call('POST', '/position', TURIN);
     await server.publish(0, [storm(15)]);
-    expect(server.pushesTo(both).map(({ alert }) => alert.delivery)).toEqual(['sound', 'silent']);
+    expect(server.pushesTo(both).map(({ alert }) => alert.delivery)).toEqual(['sound']);
     expect([levels(server, left), levels(server, off)]).toEqual([[], []]);
 
     laterMs = 125 * MINUTE_MS;
@@ -137,7 +137,7 @@ onEachStore((emptyStore) => {
       server
         .pushesTo(both)
         .map(({ alert }) => alert.target)
-        .slice(2),
+        .slice(1),
     ).toEqual(['place']);
   });
 
@@ -171,12 +171,13 @@ onEachStore((emptyStore) => {
     expect(levels(second, device)).toEqual([3]);
   });
 
-  it('purges old alerts, stale positions and long-dead devices, and nothing else', async () => {
+  it('purges old alerts, stale positions and long-silent devices that no push reaches, and nothing else', async () => {
     const server = await serve();
     await (
       await deviceWith(server, [home()], { currentPosEnabled: true })
     ).call('POST', '/position', TURIN);
     await deviceWith(server, [home()], { pushToken: null });
+    await deviceWith(server, [home()], { platform: 'web' });
     await server.publish(0, [storm(15)]);
     const after = async (hours) => {
       await purge(server.db, Date.now() + hours * HOUR_MS);
@@ -187,9 +188,9 @@ onEachStore((emptyStore) => {
       );
     };
     expect([await after(1), await after(3), await after(8 * 24), await after(401 * 24)]).toEqual([
-      [2, 3, 2, 1],
-      [2, 2, 2, 1],
-      [2, 2, 0, 0],
+      [3, 4, 3, 1],
+      [3, 3, 3, 1],
+      [3, 3, 0, 0],
       [1, 1, 0, 0],
     ]);
   });

@@ -1,37 +1,32 @@
-import { join } from 'node:path';
-
-import { courseOf, HOUR_MS, MINUTE_MS, offsetByKm } from '@storm-alert/domain';
-import { TOWNS } from '@storm-alert/domain/towns';
+import { HOUR_MS, MINUTE_MS, offsetByKm, skyOf, toIso } from '@storm-alert/domain';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { roundCell, TURIN } from '../../../domain/tests/cells.ts';
 import { alertsFor } from '../../src/alerts/issue.ts';
-import { analyse } from '../../src/nowcast/nowcast.ts';
-import { readEvent } from '../../src/verify/readEvent.ts';
 import { deviceWith } from '../support/client.ts';
 import { deviceRow, placeRow } from '../support/crowd.ts';
 import { serveHere, START_MS } from '../support/inProcess.ts';
-import { hasRealRadar, REAL_RADAR } from '../support/realRadar.ts';
-import { recordingLog } from '../support/scratch.ts';
 
 /** A device that remembers its alerts as the store would. */
-function subscriber(spots, settings) {
+function subscriber(spots, { radarAgeMinutes = 0, ...settings } = {}) {
   const device = deviceRow({ minIntensity: 2, ...settings });
   const targets = spots.map((spot) => placeRow(device, spot));
   const all = [];
-  function check(frameMs, courses, ancestry = {}) {
+  function at(minutes, ...cells) {
+    const frameMs = START_MS + minutes * MINUTE_MS;
     const past = all.filter((alert) => alert.frameMs > frameMs - HOUR_MS);
-    const moment = { frameMs, ancestry, nowMs: frameMs, wallMs: frameMs };
-    const alerts = alertsFor({ ...device, targets, past }, courses, moment);
-    all.push(...alerts);
-    return alerts;
-  }
-  const at = (minutes, ...cells) =>
-    check(START_MS + minutes * MINUTE_MS, cells.map(courseOf)).map(
-      ({ cellId, delivery, quiet }) => `${cellId} ${quiet ? 'quiet' : delivery}`,
+    const sky = skyOf(
+      cells.map((one) => ({ ...one, frameTime: toIso(frameMs) })),
+      frameMs,
     );
-  return { all, check, at };
+    const nowMs = frameMs + radarAgeMinutes * MINUTE_MS;
+    const moment = { sky, frameMs, ancestry: {}, nowMs, wallMs: nowMs };
+    const alerts = alertsFor({ ...device, targets, past }, sky.courses, moment);
+    all.push(...alerts);
+    return alerts.map(({ cellId, delivery, quiet }) => `${cellId} ${quiet ? 'quiet' : delivery}`);
+  }
+  return { all, at };
 }
 
 /** A cell that comes from the west at a kilometre a minute, and is `minutes` from a 10 km ring. */
@@ -51,29 +46,29 @@ it('sounds for a target’s first storm, for a stronger one, and again after an 
     at(0, cell('a', 3)),
     at(5, cell('b', 3), cell('c', 2)),
     at(10, cell('d', 4)),
-    at(65, cell('e', 3)),
-    at(70, cell('f', 3)),
+    at(65, cell('e', 3, 40)),
+    at(70, cell('f', 3, 40)),
   ]).toEqual([['a sound'], ['b quiet', 'c quiet'], ['d sound'], ['e quiet'], ['f sound']]);
 });
 
-it('sounds for a storm due within 15 minutes if none that sounded was', () => {
+it('sounds for a storm due within 15 minutes, unless one as strong and as close did in the last 30', () => {
   const { at } = subscriber([TURIN]);
-  expect([
-    at(0, cell('a', 3, 50)),
-    at(5, cell('b', 3, 25)),
-    at(10, cell('c', 2, 10)),
-    at(15, cell('d', 2, 0)),
-  ]).toEqual([['a sound'], ['b quiet'], ['c sound'], ['d quiet']]);
+  expect(
+    [
+      at(0, cell('a', 3, 50)),
+      at(5, cell('b', 3, 25)),
+      at(10, cell('c', 2, 10)),
+      at(15, cell('d', 2, 0)),
+      at(20, cell('e', 3, 0)),
+      at(45, cell('f', 3, 0)),
+      at(50, cell('g', 3, 0)),
+    ].flat(),
+  ).toEqual(['a sound', 'b quiet', 'c sound', 'd quiet', 'e sound', 'f quiet', 'g sound']);
 });
 
-it('gives a frame’s one sound to the strongest news, not the nearest', () => {
-  const { at } = subscriber([TURIN, offsetByKm(TURIN, 0, 2)], { deliveryMode: 'voice' });
-  expect(at(0, cell('near', 2), cell('worst', 4, 40))).toEqual([
-    'worst voice',
-    'worst quiet',
-    'near quiet',
-    'near quiet',
-  ]);
+it('counts those 15 minutes from now, not from radar that is 10 minutes old', () => {
+  const { at } = subscriber([TURIN], { radarAgeMinutes: 10 });
+  expect([at(0, cell('a', 3, 50)), at(5, cell('b', 3, 24))]).toEqual([['a sound'], ['b sound']]);
 });
 
 it('sounds for every new level 4 at night', () => {
@@ -90,9 +85,9 @@ it.each([
   ['delivered', []],
 ])('raises a quiet alert’s storm again only if the sound was lost: %s', (outcome, expected) => {
   const { all, at } = subscriber([TURIN]);
-  at(0, cell('a', 3), cell('b', 2));
+  expect([at(0, cell('a', 3)), at(5, cell('b', 2))]).toEqual([['a sound'], ['b quiet']]);
   [all[0].outcome, all[1].outcome] = [outcome, 'delivered'];
-  expect([at(0, cell('a', 3), cell('b', 2)), at(5, cell('b', 2))]).toEqual([[], expected]);
+  expect([at(5, cell('b', 2)), at(10, cell('b', 2))]).toEqual([[], expected]);
 });
 
 it('sounds for a place that is moved along the same storm’s path, not for a nudge', async () => {
@@ -108,67 +103,59 @@ it('sounds for a place that is moved along the same storm’s path, not for a nu
   ).toEqual([['sound', 'sound'], ['sound']]);
 });
 
-it('lets a place’s quiet alerts replace each other, and never the one that sounded', async () => {
+async function following(server) {
+  const device = await deviceWith(server, [], { currentPosEnabled: true });
+  await device.call('POST', '/position', TURIN);
+  const sounds = () => server.pushesTo(device).map(({ alert }) => !alert.quiet);
+  return { ...device, sounds, moveTo: (spot) => device.call('POST', '/position', spot) };
+}
+const over = (spot) => ({ ...spot, radiusKm: 3, peakDbz: 50 });
+
+it('sounds for a position that has moved 60 km under another storm, not for one that stayed', async () => {
   const server = await serveHere();
-  const device = await deviceWith(server, [{ ...TURIN, radiusKm: 20 }], { quietChannel: true });
-  const storms = [-15, 0, 15].map((km) => ({
-    ...offsetByKm(TURIN, km, 0),
-    radiusKm: 3,
-    peakDbz: 50,
-  }));
-  await server.publish(0, storms);
-  const [loud, ...quiet] = server.pushesTo(device);
-  expect(loud.alert).toMatchObject({ quiet: false, delivery: 'sound' });
-  const { collapseId } = quiet[0];
-  expect(quiet).toMatchObject(
-    Array(2).fill({ collapseId, quietChannel: true, alert: { quiet: true, delivery: 'silent' } }),
-  );
-  expect(loud.collapseId).not.toBe(collapseId);
+  const [moved, stayed] = [await following(server), await following(server)];
+  await server.publish(0, [over(TURIN)]);
+  const far = offsetByKm(TURIN, 60, 0);
+  await moved.moveTo(far);
+  await stayed.moveTo(offsetByKm(TURIN, 0, 6));
+  await server.publish(5, [TURIN, far, offsetByKm(TURIN, 0, 16)].map(over));
+  expect([moved.sounds(), stayed.sounds()]).toEqual([
+    [true, true],
+    [true, false],
+  ]);
 });
 
-/** For each alert, the sounds of the hour up to it, one of which must be of its level or higher. */
-const soundsBeforeEach = (alerts) =>
-  alerts.map((alert) => {
-    const sounds = alerts.filter(
-      ({ quiet, frameMs }) =>
-        !quiet && frameMs <= alert.frameMs && frameMs > alert.frameMs - HOUR_MS,
-    );
-    expect(sounds.some(({ intensity }) => intensity >= alert.intensity)).toBe(true);
-    return sounds.length;
-  });
+it('does not sound again for a storm when the position that it was raised on is erased', async () => {
+  let laterMs = 0;
+  const server = await serveHere({ wallNow: () => Date.now() + laterMs });
+  const device = await following(server);
+  laterMs = 110 * MINUTE_MS;
+  await server.publish(0, [over(TURIN)]);
+  await device.moveTo(offsetByKm(TURIN, 0, 1));
+  laterMs = 121 * MINUTE_MS;
+  await expect.poll(device.alerts).toMatchObject([{ erased: true, cellId: '' }]);
+  await server.publish(10, [over(TURIN)]);
+  expect(device.sounds()).toEqual([true]);
 
-it('rings a place at most 4 times in an hour, whatever storms come', () => {
+  const kept = () => server.db.selectFrom('alerts').selectAll().executeTakeFirst();
+  expect(await kept()).toMatchObject({ lat: null, lon: null, distanceKm: null, said: null });
+  laterMs = 171 * MINUTE_MS;
+  await expect.poll(kept).toMatchObject({ cellId: null });
+});
+
+it('leaves no alert without a sound of its level in the hour, nor an urgent one in 30 minutes', () => {
   const storm = fc.tuple(fc.constantFrom(2, 2, 2, 3, 3, 4), fc.constantFrom(0, 40));
-  let most = 0;
   fc.assert(
     fc.property(fc.array(storm, { minLength: 30, maxLength: 30 }), (storms) => {
       const { all, at } = subscriber([TURIN]);
       storms.forEach(([level, minutes], index) => at(5 * index, cell(`${index}`, level, minutes)));
-      most = Math.max(most, ...soundsBeforeEach(all));
+      const covers = (sound, { frameMs, intensity, etaMinutes }) =>
+        !sound.quiet &&
+        sound.intensity >= intensity &&
+        sound.frameMs <= frameMs &&
+        sound.frameMs > frameMs - (etaMinutes === 0 ? HOUR_MS / 2 : HOUR_MS);
+      expect(all.some(({ quiet }) => quiet)).toBe(true);
+      expect(all.filter((alert) => !all.some((sound) => covers(sound, alert)))).toEqual([]);
     }),
-    { numRuns: 500 },
   );
-  expect(most).toBe(4);
 });
-
-it.skipIf(!hasRealRadar)(
-  'rings no town over 4 times in an hour on 16 April 2025, and leaves no alert without a sound (needs recorded radar)',
-  async () => {
-    const frames = await readEvent(join(REAL_RADAR, 'events/dpc-20250416'), recordingLog());
-    const homes = TOWNS.filter((_, index) => index % 10 === 0).flatMap((town) => [
-      subscriber([{ ...town, radiusKm: 20 }]),
-      subscriber([town], { minIntensity: 3 }),
-    ]);
-    let tracker = null;
-    for (const [index, { timeMs }] of frames.entries()) {
-      const analysis = analyse(frames.slice(Math.max(0, index - 12), index + 1), tracker);
-      tracker = analysis.tracker;
-      const courses = analysis.cells.map((storm) => courseOf(storm));
-      for (const home of homes) home.check(timeMs, courses, analysis.ancestry);
-    }
-
-    const counts = homes.flatMap(({ all }) => soundsBeforeEach(all));
-    expect(counts.length).toBeGreaterThan(1000);
-    expect(Math.max(...counts)).toBeLessThanOrEqual(4);
-  },
-);

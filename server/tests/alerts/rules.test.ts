@@ -66,7 +66,7 @@ it('matches through the index exactly as by trying every pair', () => {
         const courses = cells.map((options, id) => courseOf(roundCell({ ...options, id })));
         const targets = rows.map((row, serial) => ({ ...row, ...row.point, serial }));
         const indexed = [];
-        matchTargets(targets, courses, (serial, { cell: { id } }) =>
+        matchTargets(targets, courses, ({ serial }, { cell: { id } }) =>
           indexed.push(`${serial} ${id}`),
         );
         const everyPair = targets.flatMap(({ serial, lat, lon, radiusKm, minIntensity }) =>

@@ -1,58 +1,29 @@
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { TURIN } from '../../../domain/tests/cells.ts';
-import { IN_FLIGHT } from '../../src/alerts/lane.ts';
 import { openStore } from '../../src/store/openStore.ts';
 import { openPostgres } from '../../src/store/postgres.ts';
 import { deviceWith } from '../support/client.ts';
 import { storeCrowd } from '../support/crowd.ts';
-import { serveHere, START_MS } from '../support/inProcess.ts';
-import { loopbackCertificate } from '../support/loopback.ts';
-import { loopbackApple } from '../support/pushServices.ts';
-import { writeStormFrame } from '../support/radarFiles.ts';
-import { scratchFolder } from '../support/scratch.ts';
-import { startServerProcess } from '../support/serverProcess.ts';
-import { commandFor, onEachStore, onPostgres } from '../support/stores.ts';
+import { serveHere } from '../support/inProcess.ts';
+import { onEachStore, onPostgres } from '../support/stores.ts';
+import { serveWithPush } from '../support/withPush.ts';
 
 const STORM = [{ ...TURIN, radiusKm: 5, peakDbz: 50 }];
 
 onEachStore((emptyStore) => {
   it('repeats after a kill only the push that had no answer, over TLS', async () => {
-    const [address, folder, keys] = [await emptyStore(), scratchFolder(), scratchFolder()];
-    const { db } = await openStore(address);
-    onTestFinished(() => db.destroy());
-    const tokens = await storeCrowd(db, 3 * IN_FLIGHT, TURIN);
-    const tls = await loopbackCertificate();
-    const apple = await loopbackApple({ tls });
-    onTestFinished(apple.close);
-    writeFileSync(join(keys, 'ca.pem'), tls.cert);
-    async function start() {
-      const { args, env } = commandFor(address);
-      const server = await startServerProcess(['--feed', folder, ...args], {
-        ...env,
-        ...apple.settingsIn(keys),
-        NODE_EXTRA_CA_CERTS: join(keys, 'ca.pem'),
-      });
-      onTestFinished(() => server.kill());
-      return server;
-    }
-    const waiting = () =>
-      db.selectFrom('alerts').select('id').where('outcome', '=', 'waiting').execute();
-
-    const first = await start();
+    const first = await serveWithPush({ address: await emptyStore() });
+    const apple = first.services.ios;
+    const tokens = await storeCrowd(first.db, 600, TURIN);
     let count = 0;
     apple.answer = () => (count++ === 50 ? 'hang' : undefined);
-    await writeStormFrame(folder, START_MS, STORM);
-    await expect.poll(() => apple.seen.length).toBe(tokens.length);
-    await expect.poll(waiting).toHaveLength(1);
+    await first.publish(0, STORM, { sent: false });
+    await expect.poll(first.waiting).toHaveLength(1);
     await first.kill();
 
-    await start();
-    await expect.poll(waiting).toEqual([]);
+    await (await serveWithPush(first)).allSent();
     expect(apple.accepted.map(({ token }) => token).sort()).toEqual(tokens);
     expect(apple.seen.slice(tokens.length)).toMatchObject([
       { token: apple.seen[50].token, collapseId: apple.seen[50].collapseId },

@@ -180,3 +180,43 @@ it.each([
   for (let i = 0; i < 3; i++) await from('192.0.2.1');
   expect([await from('192.0.2.1'), await from('192.0.2.2')]).toEqual([429, status]);
 });
+
+it('counts an address’s radar reads apart from its changes and from /health', async () => {
+  const server = await serveHere({ env: { STORM_ALERT_REQUESTS_PER_MINUTE: '5' } });
+  await server.publish(0, []);
+  const reads = await Promise.all(Array.from(Array(9), () => fetch(`${server.url}/frames`)));
+  expect(reads.filter(({ status }) => status === 429)).toHaveLength(4);
+  expect((await deviceWith(server, [TURIN])).placeIds).toHaveLength(1);
+  expect(await server.health()).toMatchObject({ status: 200 });
+});
+
+it('answers every request of release 0.2’s API page', async () => {
+  const server = await serveHere();
+  const settings = { quietChannel: true, pushToken: null, platform: 'web' };
+  const device = await deviceWith(server, [TURIN], settings);
+  await server.publish(0, STORM);
+  const { frames } = (await device.call('GET', '/frames')).body;
+  const [{ tileUrlTemplate, smooth, cellsUrl }] = frames;
+  const reads = [
+    ...['5/16/11', '8/133/92'].map((tile) => tileUrlTemplate.replace('{z}/{x}/{y}', tile)),
+    ...[
+      smooth.rainUrl,
+      smooth.contoursUrl,
+      cellsUrl,
+      '/cells',
+      `/cells?time=${frames.at(-1).time}`,
+    ],
+    ...['/stations', '/health', '/privacy?lang=it', '/openapi.json', '/places', '/alerts'],
+    `/alerts/${(await device.alerts())[0].id}`,
+  ];
+  const headers = { authorization: `Bearer ${device.id}.${device.secret}` };
+  for (const path of reads)
+    expect((await fetch(server.url + path, { headers })).status, path).toBe(200);
+  const changes = [
+    await device.call('POST', '/position', TURIN),
+    await device.call('POST', '/alerts/test'),
+    await device.call('DELETE', `/places/${device.placeIds[0]}`),
+    await device.call('DELETE', '/devices'),
+  ];
+  expect(changes.map(({ status }) => status)).toEqual([204, 200, 204, 204]);
+});

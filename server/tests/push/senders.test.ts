@@ -1,25 +1,35 @@
 import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { constants } from 'node:http2';
-import { connect, createServer } from 'node:net';
+import { createServer } from 'node:net';
 import { setTimeout as wait } from 'node:timers/promises';
+import tls from 'node:tls';
 
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { createSenders, pushWarning } from '../../src/push/createSenders.ts';
+import { pushWarning, readPushAccounts } from '../../src/push/accounts.ts';
 import { readSettings } from '../../src/settings.ts';
-import { listen } from '../support/loopback.ts';
-import { loopbackApple, loopbackGoogle, PUSH_SERVICES } from '../support/pushServices.ts';
+import { listen, relayTo } from '../support/loopback.ts';
+import {
+  CERTIFICATE,
+  loopbackApple,
+  loopbackGoogle,
+  PUSH_SERVICES,
+} from '../support/pushServices.ts';
 import { scratchFolder } from '../support/scratch.ts';
 
-const payload = (alert = {}, more = {}) => ({
+// A running process can be given a certificate in no other way.
+const { createSecureContext } = tls;
+vi.spyOn(tls, 'createSecureContext').mockImplementation((options) =>
+  createSecureContext({ ...options, ca: CERTIFICATE }),
+);
+
+const payload = (alert = {}) => ({
   title: 'Title',
   body: 'Body',
   alert: { id: randomUUID(), delivery: 'sound', ...alert },
   collapseId: 'same-storm',
   lifetimeSeconds: 1200,
-  quietChannel: true,
-  ...more,
 });
 const QUIET = { delivery: 'silent', quiet: true };
 
@@ -28,9 +38,10 @@ async function open(start) {
   onTestFinished(service.close);
   const senderWith = (...options) => {
     const sender = service.sender(...options);
-    onTestFinished(sender.close);
     const send = (sent = payload()) =>
-      sender.send('abc123', sent).catch(({ kind, message }) => `${kind}: ${message}`);
+      sender
+        .send('abc123', sent)
+        .then((result) => (result.kind ? `${result.kind}: ${result.message}` : result));
     return {
       sender,
       send,
@@ -85,6 +96,8 @@ describe('APNs', () => {
   it.each([
     [410, 'Unregistered', 'dead_token'],
     [400, 'BadDeviceToken', 'device: APNs 400: BadDeviceToken'],
+    [429, 'TooManyRequests', 'device: APNs 429: TooManyRequests'],
+    [429, 'TooManyProviderTokenUpdates', 'unread: APNs 429: TooManyProviderTokenUpdates'],
     [500, 'InternalServerError', 'service: APNs 500: InternalServerError'],
   ])('tries once when it answers %d %s', async (status, reason, outcome) => {
     const { service, send } = await open(loopbackApple);
@@ -126,18 +139,37 @@ describe('FCM', () => {
     ]);
   });
 
-  it('puts a quiet alert on the quiet channel, or on the silent one of release 0.1', async () => {
+  it('sends a quiet alert as data alone, on the quiet channel', async () => {
     const { service, send } = await open(loopbackGoogle);
-    for (const quietChannel of [true, false]) await send(payload(QUIET, { quietChannel }));
-    expect(service.seen.map(({ body }) => body.android.notification.channelId)).toEqual([
-      'storm-quiet-v1',
-      'storm-silent-v1',
-    ]);
+    await send(payload(QUIET));
+    const [{ body }] = service.seen;
+    expect(body.android).toEqual({ priority: 'HIGH', ttl: '1200s' });
+    expect(body.data).toMatchObject({
+      title: 'Title',
+      message: 'Body',
+      channelId: 'storm-quiet-v1',
+    });
+  });
+
+  it('waits after a 429 for Retry-After, in seconds or as a date, and else for a minute', async () => {
+    const { service, sender } = await open(loopbackGoogle);
+    const minutes = [];
+    for (const retryAfter of [
+      '600',
+      new Date(Date.now() + 600_000).toUTCString(),
+      'soon',
+      undefined,
+    ]) {
+      service.answer = () => ({ status: 429, retryAfter });
+      minutes.push(Math.round((await sender.send('abc123', payload())).retryAfterMs / 60_000));
+    }
+    expect(minutes).toEqual([10, 10, 1, 1]);
   });
 
   it.each([
     [404, 'UNREGISTERED', 'dead_token'],
     [400, 'INVALID_ARGUMENT', 'device: FCM 400: INVALID_ARGUMENT'],
+    [429, 'QUOTA_EXCEEDED', 'unread: FCM 429: QUOTA_EXCEEDED'],
     [503, 'UNAVAILABLE', 'service: FCM 503: UNAVAILABLE'],
   ])('tries once when it answers %d %s', async (status, reason, outcome) => {
     const { service, send } = await open(loopbackGoogle);
@@ -183,32 +215,21 @@ describe.each(PUSH_SERVICES)('the connections for %s', (_, start) => {
 
   it('lose nothing to a connection that has died silently', async () => {
     const { service, senderWith } = await open(start);
-    const links = [];
-    const port = await listen(
-      createServer((near) => {
-        const far = connect(new URL(service.url).port, '127.0.0.1');
-        near.pipe(far).pipe(near);
-        links.push(...[near, far].map((socket) => socket.on('error', () => {})));
-      }),
-    );
-    onTestFinished(() => links.forEach((socket) => socket.destroy()));
-    const { sendMany } = senderWith(
-      { url: `http://127.0.0.1:${port}` },
-      { answerMs: 30_000, pingMs: 1500 },
-    );
+    const { url, silence } = await relayTo(service.url);
+    const { sendMany } = senderWith({ url }, { answerMs: 30_000, pingMs: 1000 });
     await sendMany(1);
-    for (const socket of links) socket.unpipe();
+    silence();
     await wait(300);
     expect(await sendMany(7)).toEqual(allDelivered(7));
   });
 
   it('fail a request that hangs, and go on', async () => {
     const { service, senderWith } = await open(start);
-    const { send } = senderWith({}, { answerMs: 1500, pingMs: 30_000 });
+    const { send } = senderWith({}, { answerMs: 1000, pingMs: 30_000 });
     const fates = ['hang'];
     service.answer = () => fates.pop();
     expect([await send(), await send()]).toEqual([
-      expect.stringMatching(/^service: .* no answer/),
+      expect.stringMatching(/^service: no answer/),
       'delivered',
     ]);
   });
@@ -216,19 +237,8 @@ describe.each(PUSH_SERVICES)('the connections for %s', (_, start) => {
   it('count a service that cannot be reached as no attempt', async () => {
     const { senderWith } = await open(start);
     const port = await listen(createServer((socket) => socket.destroy()));
-    const { sendMany } = senderWith({ url: `http://127.0.0.1:${port}` });
-    expect(await sendMany(3)).toEqual(
-      Array(3).fill(expect.stringMatching(/^unread: .* not reached/)),
-    );
-  });
-
-  it('pass on Retry-After, in seconds or as a date', async () => {
-    const { service, sender } = await open(start);
-    for (const retryAfter of ['600', new Date(Date.now() + 600_000).toUTCString()]) {
-      service.answer = () => ({ status: 429, retryAfter });
-      const fault = await sender.send('abc123', payload()).catch((error) => error);
-      expect(fault.retryAfterMs / 600_000).toBeCloseTo(1, 0.5);
-    }
+    const { sendMany } = senderWith({ url: `https://127.0.0.1:${port}` });
+    expect(await sendMany(3)).toEqual(Array(3).fill(expect.stringMatching(/^unread/)));
   });
 });
 
@@ -239,8 +249,8 @@ it('takes key files as Windows saves them, and says which phones are left out', 
     env.STORM_ALERT_FCM_KEY_FILE,
     `\ufeff${JSON.stringify(service.account, null, 2).replaceAll('\n', '\r\n')}`,
   );
-  const warning = async (settings) => pushWarning(await createSenders(readSettings(settings)));
-  expect([await warning({}), await warning(env)]).toEqual([
+  const warning = (settings) => pushWarning(readPushAccounts(readSettings(settings)));
+  expect([warning({}), warning(env)]).toEqual([
     expect.stringContaining('no phone'),
     expect.stringContaining('no iPhone'),
   ]);

@@ -4,11 +4,12 @@ import { expect, it, onTestFinished } from 'vitest';
 import { TURIN } from '../../../domain/tests/cells.ts';
 import { openStore } from '../../src/store/openStore.ts';
 import { deviceWith, getJson } from '../support/client.ts';
+import { commandFor } from '../support/databases.ts';
 import { serveHere, START_MS } from '../support/inProcess.ts';
 import { writeStormFrame } from '../support/radarFiles.ts';
 import { scratchFolder } from '../support/scratch.ts';
 import { startServerProcess } from '../support/serverProcess.ts';
-import { commandFor, onEachStore } from '../support/stores.ts';
+import { onEachStore } from '../support/stores.ts';
 
 const stormOf = (peakDbz) => [{ ...TURIN, radiusKm: 5, peakDbz }];
 

@@ -1,18 +1,19 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 
 import { DEFAULT_SETTINGS } from '@storm-alert/domain';
+
+export const CROWD_SECRET = 'a-secret-that-the-whole-crowd-shares';
 
 export function deviceRow(settings) {
   const id = randomUUID();
   return {
     ...DEFAULT_SETTINGS,
     id,
-    secretHash: id.repeat(2).slice(0, 64),
+    secretHash: hash('sha256', CROWD_SECRET),
     pushToken: id.replaceAll('-', '').repeat(2),
     platform: 'ios',
     nightMode: 0,
     currentPosEnabled: 0,
-    quietChannel: 1,
     timeZone: 'Europe/Rome',
     clockOffsetMs: 0,
     heardMs: Date.now(),
@@ -26,13 +27,16 @@ export function placeRow({ id: deviceId, minIntensity }, { lat, lon, radiusKm = 
   return { ...place, deviceId, minIntensity, lat, lon, radiusKm };
 }
 
-/** Stores up to 2,000 devices that each watch the spot, and resolves to their tokens, sorted. */
+/** Stores devices that each watch the spot, and resolves to their tokens, sorted. */
 export async function storeCrowd(db, count, spot, settings) {
   const devices = Array.from(Array(count), () => deviceRow(settings));
-  await db.insertInto('devices').values(devices).execute();
-  await db
-    .insertInto('targets')
-    .values(devices.map((device) => placeRow(device, spot)))
-    .execute();
+  for (let from = 0; from < count; from += 1000) {
+    const batch = devices.slice(from, from + 1000);
+    await db.insertInto('devices').values(batch).execute();
+    await db
+      .insertInto('targets')
+      .values(batch.map((device) => placeRow(device, spot)))
+      .execute();
+  }
   return devices.map(({ pushToken }) => pushToken).sort();
 }

@@ -1,6 +1,7 @@
 import { MINUTE_MS, toIso } from '@storm-alert/domain';
 import { expect, onTestFinished } from 'vitest';
 
+import { AlertService } from '../../src/alerts/alertService.ts';
 import { wallClock } from '../../src/clock.ts';
 import { createFeed } from '../../src/feeds/createFeed.ts';
 import { ingestHere } from '../../src/leader/ingest.ts';
@@ -37,7 +38,15 @@ export async function serveHere({
     settings,
     store,
     log,
-    senders: { ios: recording, android: recording, web: recording, ...senders },
+    accounts: {},
+    startAlerts: (host) =>
+      new AlertService({
+        ...host,
+        store,
+        mode: choice.mode,
+        wallNow,
+        senders: { ios: recording, android: recording, web: recording, ...senders },
+      }),
     ingest: ingestHere(choice.mode, createFeed(choice, { settings, log, clock }), log),
     wallNow,
   });
@@ -46,25 +55,34 @@ export async function serveHere({
   onTestFinished(stop);
   await (await fetch(`${server.url}/health`)).text();
 
-  const checked = (timeMs) =>
-    expect.poll(() => log.lines.join('\n')).toContain(`Published ${toIso(timeMs)}`);
-  const allSent = () =>
-    expect
-      .poll(() =>
-        store.db.selectFrom('alerts').select('id').where('outcome', '=', 'waiting').execute(),
-      )
-      .toEqual([]);
   return {
-    url: server.url,
+    ...controlsOf(server.url, folder, store.db, () => log.lines.join('\n')),
     stop,
     log,
-    folder,
     address,
-    checked,
-    allSent,
-    db: store.db,
     pushesTo: ({ token }) =>
       recording.messages.filter((message) => message.token === token).map(({ payload }) => payload),
+  };
+}
+
+/** What a test does with a server on a folder feed, in this process or another. */
+export function controlsOf(url, folder, db, output) {
+  const often = { interval: 10 };
+  const checked = (timeMs) => expect.poll(output, often).toContain(`Published ${toIso(timeMs)}`);
+  const waiting = () =>
+    db.selectFrom('alerts').select('id').where('outcome', '=', 'waiting').execute();
+  const allSent = () => expect.poll(waiting, often).toEqual([]);
+  return {
+    url,
+    folder,
+    db,
+    checked,
+    waiting,
+    allSent,
+    async health() {
+      const response = await fetch(`${url}/health`);
+      return { status: response.status, ...(await response.json()) };
+    },
     /** Puts a frame into the folder, and waits until its alerts have been stored and sent. */
     async publish(minutes, storms, { sent = true } = {}) {
       await writeStormFrame(folder, START_MS + minutes * MINUTE_MS, storms);

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
 
-import { generate } from 'selfsigned';
 import { onTestFinished } from 'vitest';
 
 /** Starts an HTTP or HTTP/2 server on a free loopback port until the test ends. */
@@ -13,11 +13,23 @@ export async function listen(server) {
   return server.address().port;
 }
 
-export async function loopbackCertificate() {
-  const { private: key, cert } = await generate([{ name: 'commonName', value: 'localhost' }], {
-    keyType: 'ec',
-    algorithm: 'sha256',
-    extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
+/** Passes connections on to a loopback address, until a test breaks them as a network would. */
+export async function relayTo(address) {
+  const { hostname, port: farPort } = new URL(address);
+  const links = [];
+  const server = createServer({ allowHalfOpen: true }, (near) => {
+    const far = connect(farPort, hostname);
+    near.pipe(far).pipe(near);
+    links.push(...[near, far].map((socket) => socket.setNoDelay().on('error', () => {})));
   });
-  return { key, cert };
+  const port = await listen(server);
+  const cut = () => links.splice(0).forEach((socket) => socket.destroy());
+  onTestFinished(cut);
+  return {
+    url: Object.assign(new URL(address), { hostname: '127.0.0.1', port }).href,
+    /** The open connections pass nothing more, while new ones work. */
+    silence: () => links.forEach((socket) => socket.unpipe()),
+    goDown: () => server.close() && cut(),
+    comeBack: () => once(server.listen(port, '127.0.0.1'), 'listening'),
+  };
 }

@@ -1,10 +1,12 @@
-// Apple's and Google's push services on loopback, as their documentation describes them.
+// Apple's and Google's push services on loopback, over TLS, as their documentation describes them.
 import { generateKeyPairSync, randomUUID, verify } from 'node:crypto';
 import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { createServer as createHttpServer } from 'node:http';
-import { constants, createSecureServer, createServer } from 'node:http2';
+import { constants, createSecureServer } from 'node:http2';
 import { join } from 'node:path';
+
+import { generate } from 'selfsigned';
 
 import { apnsSender } from '../../src/push/apns.ts';
 import { fcmSender } from '../../src/push/fcm.ts';
@@ -16,6 +18,18 @@ const PEM = {
 const APPLE_KEY = generateKeyPairSync('ec', { namedCurve: 'P-256', ...PEM });
 let googleKey;
 
+const TLS = await generate([{ name: 'commonName', value: 'localhost' }], {
+  keyType: 'ec',
+  algorithm: 'sha256',
+  extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
+});
+export const CERTIFICATE = TLS.cert;
+
+function trustIn(folder) {
+  writeFileSync(join(folder, 'ca.pem'), CERTIFICATE);
+  return { NODE_EXTRA_CA_CERTS: join(folder, 'ca.pem') };
+}
+
 async function urlOf(server, scheme = 'http') {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return `${scheme}://127.0.0.1:${server.address().port}`;
@@ -23,13 +37,15 @@ async function urlOf(server, scheme = 'http') {
 
 /**
  * `service.answer(push)` decides each request's fate, at once or as a promise: nothing to accept it,
- * 'hang', 'refuse', or `{status, reason, retryAfter}`. `seen` has every request that was read.
+ * 'hang', 'refuse', or `{status, reason, retryAfter}`. `seen` has every request that was read,
+ * unless `remembers` is switched off.
  */
-async function serve({ streams, tls, read, errorBody, acceptedBody }) {
+async function serve({ streams, read, errorBody, acceptedBody }) {
   const options = { settings: { maxConcurrentStreams: streams }, maxSessionMemory: 100 };
-  const server = tls ? createSecureServer({ ...options, ...tls }) : createServer(options);
+  const server = createSecureServer({ ...options, key: TLS.private, cert: TLS.cert });
   const service = {
-    url: await urlOf(server, tls && 'https'),
+    url: await urlOf(server, 'https'),
+    remembers: true,
     seen: [],
     accepted: [],
     sessions: [],
@@ -49,8 +65,8 @@ async function serve({ streams, tls, read, errorBody, acceptedBody }) {
       const push = { headers, atMs: performance.now(), ...read(headers, JSON.parse(text), stream) };
       const fate = push.denied ?? (await service.answer(push));
       if (fate === 'refuse') return stream.close(constants.NGHTTP2_REFUSED_STREAM);
-      service.seen.push(push);
-      if (!fate) service.accepted.push(push);
+      if (service.remembers) service.seen.push(push);
+      if (service.remembers && !fate) service.accepted.push(push);
       if (fate === 'hang' || stream.destroyed || stream.closed) return;
       stream.respond({ ':status': fate?.status ?? 200, 'retry-after': fate?.retryAfter });
       stream.end(JSON.stringify(fate ? errorBody(fate) : acceptedBody?.()));
@@ -73,11 +89,10 @@ function isSigned(authorization) {
 }
 
 /** A new connection has one stream, until a request with a valid token has gone through. */
-export async function loopbackApple({ tls } = {}) {
+export async function loopbackApple() {
   const proven = new WeakMap();
   const service = await serve({
     streams: 1,
-    tls,
     errorBody: ({ reason }) => ({ reason }),
     read(headers, body, { session }) {
       if (proven.get(session) !== headers.authorization && isSigned(headers.authorization)) {
@@ -87,7 +102,10 @@ export async function loopbackApple({ tls } = {}) {
       return {
         denied: proven.has(session) ? undefined : { status: 403, reason: 'InvalidProviderToken' },
         token: headers[':path'].replace('/3/device/', ''),
+        text: `${body.aps.alert.title}\n${body.aps.alert.body}`,
         alert: body.body,
+        // APNs keeps one notification for a phone that is offline.
+        displacesStored: headers['apns-expiration'] !== '0',
         collapseId: headers['apns-collapse-id'],
         body,
       };
@@ -100,6 +118,7 @@ export async function loopbackApple({ tls } = {}) {
     settingsIn(folder) {
       writeFileSync(join(folder, 'apple.p8'), APPLE_KEY.privateKey);
       return {
+        ...trustIn(folder),
         STORM_ALERT_APNS_URL: service.url,
         STORM_ALERT_APNS_KEY_FILE: join(folder, 'apple.p8'),
         STORM_ALERT_APNS_KEY_ID: account.keyId,
@@ -111,10 +130,9 @@ export async function loopbackApple({ tls } = {}) {
 }
 
 /** A connection has 100 streams, and only the latest access token is good. */
-export async function loopbackGoogle({ tls } = {}) {
+export async function loopbackGoogle() {
   const service = await serve({
     streams: 100,
-    tls,
     acceptedBody: () => ({ name: `projects/storms/messages/0:${randomUUID()}` }),
     errorBody: ({ status, reason }) => ({
       error:
@@ -137,7 +155,10 @@ export async function loopbackGoogle({ tls } = {}) {
           ? undefined
           : { status: 401, reason: 'UNAUTHENTICATED' },
       token: message.token,
+      text: `${message.data.title}\n${message.data.message}`,
       alert: JSON.parse(message.data.body),
+      // FCM keeps one notification message for a phone that is offline, and every data message.
+      displacesStored: 'notification' in message || 'notification' in message.android,
       collapseId: message.data.tag,
       body: message,
     }),
@@ -160,10 +181,12 @@ export async function loopbackGoogle({ tls } = {}) {
     account,
     grant: 1,
     signIns: 0,
-    sender: (changes, patience) => fcmSender(account, changes?.url ?? service.url, patience),
+    sender: (changes, patience) =>
+      fcmSender({ ...account, url: service.url, ...changes }, patience),
     settingsIn(folder) {
       writeFileSync(join(folder, 'google.json'), JSON.stringify(account));
       return {
+        ...trustIn(folder),
         STORM_ALERT_FCM_URL: service.url,
         STORM_ALERT_FCM_KEY_FILE: join(folder, 'google.json'),
       };

@@ -1,23 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
-import pg from 'pg';
 import { describe, onTestFinished } from 'vitest';
 
+import { createPostgres } from './databases.ts';
 import { scratchFolder } from './scratch.ts';
 
 const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
-async function administer(statement) {
-  const client = new pg.Client(TEST_DATABASE_URL);
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
-}
-
 async function emptyPostgres() {
-  const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name}`);
-  onTestFinished(() => administer(`drop database ${name} with (force)`));
-  return { databaseUrl: Object.assign(new URL(TEST_DATABASE_URL), { pathname: name }).href };
+  const { address, drop } = await createPostgres();
+  onTestFinished(drop);
+  return address;
 }
 
 export function onPostgres(suite) {
@@ -31,9 +22,3 @@ export function onEachStore(suite) {
   describe('on SQLite', () => suite(async () => ({ folder: scratchFolder() })));
   onPostgres(suite);
 }
-
-/** The command's arguments and settings for a store. */
-export const commandFor = ({ folder, databaseUrl }) => ({
-  args: folder ? ['--data', folder] : [],
-  env: { DATABASE_URL: databaseUrl },
-});

@@ -1,11 +1,25 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
+import { z } from 'zod';
+
 import { messageOf } from '../log.ts';
 import type { Settings } from '../settings.ts';
-import { APNS_URL, apnsSender } from './apns.ts';
-import { recordingSender } from './recording.ts';
-import type { Sender, Senders } from './sender.ts';
+import { APNS_URL, type AppleAccount } from './apns.ts';
+import type { GoogleAccount } from './fcm.ts';
+
+/** A platform with no account has its pushes recorded instead. */
+export interface PushAccounts {
+  ios?: AppleAccount;
+  android?: GoogleAccount;
+}
+
+const serviceAccountSchema = z.object({
+  project_id: z.string(),
+  client_email: z.string(),
+  private_key: z.string(),
+  token_uri: z.url().default('https://oauth2.googleapis.com/token'),
+});
 
 const APNS_SETTINGS = [
   'STORM_ALERT_APNS_KEY_FILE',
@@ -37,7 +51,7 @@ function readKeyFile<T>(
 const checkedKey = (pem: string): string =>
   String(createPrivateKey(pem).export({ type: 'pkcs8', format: 'pem' }));
 
-function iosSender(settings: Settings): Sender | undefined {
+function appleAccount(settings: Settings): AppleAccount | undefined {
   const [file, keyId, teamId, topic] = APNS_SETTINGS.map((name) => settings[name]);
   const missing = APNS_SETTINGS.filter((name) => !settings[name]);
   if (missing.length === APNS_SETTINGS.length) return undefined;
@@ -45,36 +59,25 @@ function iosSender(settings: Settings): Sender | undefined {
     throw new Error(`Apple's push service also needs ${missing.join(', ')}.`);
   const key = readKeyFile(APNS_SETTINGS[0], file, 'a .p8 private key', checkedKey);
   const url = settings.STORM_ALERT_APNS_URL ?? APNS_URL[settings.STORM_ALERT_APNS_ENVIRONMENT];
-  return apnsSender({ url, topic, key, keyId, teamId });
+  return { url, topic, key, keyId, teamId };
 }
 
-async function androidSender({
-  STORM_ALERT_FCM_KEY_FILE: file,
-  STORM_ALERT_FCM_URL: url,
-}: Settings): Promise<Sender | undefined> {
+function googleAccount(settings: Settings): GoogleAccount | undefined {
+  const { STORM_ALERT_FCM_KEY_FILE: file, STORM_ALERT_FCM_URL: url } = settings;
   if (!file) return undefined;
-  const { fcmSender, serviceAccountSchema } = await import('./fcm.ts');
-  return fcmSender(
-    readKeyFile('STORM_ALERT_FCM_KEY_FILE', file, 'a service account’s JSON key', (text) => {
-      const account = serviceAccountSchema.parse(JSON.parse(text));
-      return { ...account, private_key: checkedKey(account.private_key) };
-    }),
-    url,
-  );
+  return readKeyFile('STORM_ALERT_FCM_KEY_FILE', file, 'a service account’s JSON key', (text) => {
+    const account = serviceAccountSchema.parse(JSON.parse(text));
+    return { ...account, url, private_key: checkedKey(account.private_key) };
+  });
 }
 
-export async function createSenders(settings: Settings): Promise<Senders> {
-  const recording = recordingSender();
-  return {
-    ios: iosSender(settings) ?? recording,
-    android: (await androidSender(settings)) ?? recording,
-    web: recording,
-  };
+export function readPushAccounts(settings: Settings): PushAccounts {
+  return { ios: appleAccount(settings), android: googleAccount(settings) };
 }
 
 /** Says which phones are left out, or null if none is. */
-export function pushWarning({ ios, android }: Senders): string | null {
-  const [noIos, noAndroid] = [ios, android].map(({ name }) => name === 'recording');
-  if (!noIos && !noAndroid) return null;
-  return `Push credentials are missing: alerts are recorded, but no ${noIos && noAndroid ? 'phone' : noIos ? 'iPhone' : 'Android phone'} will be reached.`;
+export function pushWarning({ ios, android }: PushAccounts): string | null {
+  if (ios && android) return null;
+  const phone = ios ? 'Android phone' : android ? 'iPhone' : 'phone';
+  return `Push credentials are missing: alerts are recorded, but no ${phone} will be reached.`;
 }
