@@ -22,7 +22,7 @@ function mapWith(order) {
   };
 }
 
-it('keeps radar under cells, tracks, names and pins, and holds three frames, after 30 refreshes and toggles', () => {
+it('keeps zones under radar, radar under cells, tracks, names and pins, and holds three frames, after 30 refreshes and toggles', () => {
   const map = mapWith(['land', 'borders', 'town-names']);
   let [timeline, drawn] = [timelineOf(loadedRun()), []];
   for (let round = 1; round <= 30; round++) {
@@ -43,10 +43,11 @@ it('keeps radar under cells, tracks, names and pins, and holds three frames, aft
     }
   }
   const kinds = map.order
-    .map((id) => /^(land|radar|cells|town-names|track-line|pins)/.exec(id)?.[1])
+    .map((id) => /^(land|chance-fill|radar|cells|town-names|track-line|pins)/.exec(id)?.[1])
     .filter(Boolean);
   expect(kinds.filter((kind, index) => kind !== kinds[index - 1])).toEqual([
     'land',
+    'chance-fill',
     'radar',
     'cells',
     'track-line',

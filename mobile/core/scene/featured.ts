@@ -1,5 +1,7 @@
 import {
   contactMinutes,
+  distanceKm,
+  STORM_LEVEL,
   waypointsOf,
   type Point,
   type StormCell,
@@ -25,18 +27,15 @@ export interface Featured {
   selected: boolean;
 }
 
-const boundFor = weakMapMemoize((cells: readonly StormCell[], place: Target | null): StormCell[] =>
-  !place
-    ? []
-    : coursesOf(cells)
-        .map((course) => ({
-          cell: course.cell,
-          minutes: contactMinutes(course, place.lat, place.lon, place.radiusKm),
-        }))
-        .filter(({ minutes }) => minutes < Infinity)
-        .sort((a, b) => b.cell.intensity - a.cell.intensity || a.minutes - b.minutes)
-        .map(({ cell }) => cell),
-);
+/** Storms before showers, and the nearest first, as in the panel's words. */
+const boundFor = weakMapMemoize((cells: readonly StormCell[], place: Target): StormCell[] => {
+  const isShower = ({ intensity }: StormCell): number => Number(intensity < STORM_LEVEL);
+  return coursesOf(cells)
+    .filter((course) => contactMinutes(course, place.lat, place.lon, place.radiusKm) < Infinity)
+    .map((course) => ({ cell: course.cell, km: distanceKm(course, place.lat, place.lon) }))
+    .sort((a, b) => isShower(a.cell) - isShower(b.cell) || a.km - b.km)
+    .map(({ cell }) => cell);
+});
 
 /** A cell clear of the coverage counts as a level and a half weaker. */
 const ranked = weakMapMemoize((cells: readonly StormCell[]): StormCell[] =>
@@ -80,7 +79,7 @@ export const featuredOf = weakMapMemoize(
       inView().length < most && !inView().some((other) => areNear(other.path, path));
 
     for (const cell of cells) if (cell.id === selectedId) offer(cell, () => true);
-    for (const cell of boundFor(cells, chosen))
+    for (const cell of chosen ? boundFor(cells, chosen) : [])
       offer(cell, (path) => cell.intensity >= ALWAYS_FROM_LEVEL || hasRoom(path, FEW));
     // However many are bound for the place, the strongest of the rest has a turn.
     const most = Math.max(FEW, inView().length + 1);
