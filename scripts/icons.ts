@@ -78,7 +78,7 @@ function arrow(file: string, fill: string, rim: string): Picture {
 
 /** What a track's label is written on. The map stretches it to the text. */
 function plate(file: string, fill: string): Picture {
-  const drawing = `<rect x="1" y="1" width="78" height="38" rx="15" fill="${fill}"/>`;
+  const drawing = `<rect x="1" y="1" width="78" height="38" rx="10" fill="${fill}"/>`;
   return { file, width: 80, height: 40, viewBox: '0 0 80 40', drawing };
 }
 

@@ -24,7 +24,7 @@ export const MAP_COLOURS = {
       haze: WHITE,
       rainOpacity: 0.85,
       chance: '#A8432A',
-      chanceTint: 'rgba(232, 112, 76, 0.13)',
+      chanceTint: 'rgba(255, 132, 84, 0.12)',
       arrow: 'arrow-light',
       veryStrongPin: 'pin-4',
       plates: { plain: 'plate-light', selected: 'plate-dark' },

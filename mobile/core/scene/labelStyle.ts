@@ -3,12 +3,14 @@ import type { SymbolLayerSpecification } from '@maplibre/maplibre-gl-style-spec'
 import { INSTANT } from './group.ts';
 
 /** Stretches a symbol's picture around its text. */
-export const ON_PLATE = {
-  'icon-text-fit': 'both',
-  'icon-text-fit-padding': [2, 6, 2, 6],
-  'icon-padding': 1,
-  'text-max-width': 20,
-} satisfies SymbolLayerSpecification['layout'];
+export function onPlate(marginPx: number): SymbolLayerSpecification['layout'] {
+  return {
+    'icon-text-fit': 'both',
+    'icon-text-fit-padding': [marginPx, marginPx + 4, marginPx, marginPx + 4],
+    'icon-padding': 1,
+    'text-max-width': 14,
+  };
+}
 
 export function symbolOpacity(shown: boolean): SymbolLayerSpecification['paint'] {
   return {

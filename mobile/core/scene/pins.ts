@@ -54,11 +54,20 @@ export function pinsOf(reports: readonly Report[], chosen: Report | undefined): 
 const THREATENED: ExpressionSpecification = ['get', 'threatened'];
 
 /**
- * Earlier pins lie on top, and have the first claim to a label. Labels have a source of their own,
- * so that pins still draw when a phone lacks the font.
+ * Earlier pins lie on top, and have the first claim to a label. A threatened place's label may
+ * cover a calm pin, but never a threatened one, which is drawn again over the labels. Those have a
+ * source of their own, so that pins still draw when a phone lacks the font.
  */
 export const pinGroups = weakMapMemoize((pins: readonly Pin[], theme: MapTheme): Group[] => {
   const source = sourceOf(pins.map((pin, rank) => pointFeature(pin, { ...pin, rank })));
+  const layout: SymbolLayerSpecification['layout'] = {
+    'icon-image': ['match', ['get', 'image'], 'pin-4', theme.veryStrongPin, ['get', 'image']],
+    'icon-anchor': 'bottom',
+    'icon-size': ['case', THREATENED, 0.32, 0.26],
+    'icon-allow-overlap': true,
+    'icon-padding': 0,
+    'symbol-sort-key': ['-', 0, ['get', 'rank']],
+  };
   const label: SymbolLayerSpecification['layout'] = {
     'text-field': ['get', 'label'],
     'text-font': theme.font,
@@ -67,56 +76,35 @@ export const pinGroups = weakMapMemoize((pins: readonly Pin[], theme: MapTheme):
     'text-line-height': 1.15,
     'symbol-sort-key': ['get', 'rank'],
   };
-  return [
+  const labels: Group['layers'] = [
     {
-      id: 'pin-labels',
-      source,
-      layers: [
-        {
-          id: 'pin-names',
-          type: 'symbol',
-          minzoom: NAMES_ZOOM,
-          filter: ['!', THREATENED],
-          layout: { ...label, 'text-radial-offset': 3 },
-          paint: { ...textPaint(theme), 'text-color': theme.accent, 'text-halo-width': 2 },
-        },
-        {
-          id: 'pin-threats',
-          type: 'symbol',
-          filter: THREATENED,
-          layout: {
-            ...label,
-            ...ON_PLATE,
-            'icon-image': theme.plates.selected,
-            'text-radial-offset': 3.7,
-          },
-          paint: { 'text-color': theme.halo },
-        },
-      ],
+      id: 'pin-names',
+      type: 'symbol',
+      minzoom: NAMES_ZOOM,
+      filter: ['!', THREATENED],
+      layout: { ...label, 'text-radial-offset': 2.5 },
+      paint: { ...textPaint(theme), 'text-color': theme.accent, 'text-halo-width': 2 },
     },
     {
-      id: 'pins',
+      id: 'pin-threats',
+      type: 'symbol',
+      filter: ['all', THREATENED, ['!=', ['get', 'label'], '']],
+      layout: {
+        ...label,
+        ...onPlate(4),
+        'icon-image': theme.plates.selected,
+        'text-radial-offset': 3.7,
+      },
+      paint: { 'text-color': theme.halo },
+    },
+  ];
+  return [
+    { id: 'pins', source, layers: [{ id: 'pins', type: 'symbol', layout }] },
+    { id: 'pin-labels', source, layers: labels },
+    {
+      id: 'pins-on-top',
       source,
-      layers: [
-        {
-          id: 'pins',
-          type: 'symbol',
-          layout: {
-            'icon-image': [
-              'match',
-              ['get', 'image'],
-              'pin-4',
-              theme.veryStrongPin,
-              ['get', 'image'],
-            ],
-            'icon-anchor': 'bottom',
-            'icon-size': ['case', THREATENED, 0.32, 0.26],
-            'icon-allow-overlap': true,
-            'icon-padding': 0,
-            'symbol-sort-key': ['-', 0, ['get', 'rank']],
-          },
-        },
-      ],
+      layers: [{ id: 'pins-on-top', type: 'symbol', filter: THREATENED, layout }],
     },
   ];
 });

@@ -14,7 +14,8 @@ import { stationsGroup } from './stations.ts';
 import { labelsGroup, labelsOf, type TrackWords } from './trackLabels.ts';
 import { arrowsGroup, arrowsOf } from './tracks.ts';
 import { trailsGroup, trailsOf } from './trails.ts';
-import { zoneLabelsGroup, zonesGroup } from './zones.ts';
+import { zoneLabelsGroup, zoneLabelsOf } from './zoneLabels.ts';
+import { zonesGroup } from './zones.ts';
 
 interface Setting {
   trackWords: TrackWords;
@@ -44,14 +45,14 @@ function trackGroups(
 
 /** The Map at the timeline's instant. Its groups are memoised, so a step costs next to nothing. */
 export function mapScene(input: SceneInput): Scene {
-  const { timeline, theme, pins, chosen, selectedId } = input;
+  const { timeline, theme, pins, chosen, selectedId, viewport } = input;
   const { run } = timeline;
   const shown = shownFrame(timeline);
   const observed = stopsOf(timeline).filter(({ kind }) => kind === 'observed');
   const recent = freshnessIn(timeline) === 'outdated' ? null : run;
   const cells = (recent && ready(recent.latest.cells)) ?? NO_CELLS;
   const zones = recent && ready(recent.zones);
-  const featured = featuredOf(cells, selectedId, chosen, input.viewport);
+  const featured = featuredOf(cells, selectedId, chosen, viewport);
   const trails = trailsOf(featured, selectedId, ...observed.map(({ cells }) => ready(cells)));
   const ahead = !shown || shown.timeMs >= run!.latest.timeMs;
 
@@ -61,7 +62,7 @@ export function mapScene(input: SceneInput): Scene {
     coverageGroup(theme),
     ringsGroup(input.targets, chosen, theme),
     trailsGroup(trails, theme, ahead || selectedId !== null),
-    zoneLabelsGroup(zones, theme, ahead),
+    zoneLabelsGroup(zoneLabelsOf(zones, cells, featured, pins, viewport), theme, ahead),
     ...trackGroups(featured, input, ahead),
     stationsGroup(input.stations, theme),
     ...pinGroups(pins, theme),

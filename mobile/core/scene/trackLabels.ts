@@ -11,7 +11,7 @@ import {
   type SceneSource,
   type Viewport,
 } from './group.ts';
-import { ON_PLATE, symbolOpacity } from './labelStyle.ts';
+import { onPlate, symbolOpacity } from './labelStyle.ts';
 import { isWithin } from './view.ts';
 
 const MOST_LABELS = 8;
@@ -79,13 +79,13 @@ export const labelsGroup = weakMapMemoize(
       type: 'symbol',
       filter: only(slope),
       layout: {
-        ...ON_PLATE,
+        ...onPlate(1),
         'icon-image': ['case', ['get', 'selected'], theme.plates.selected, theme.plates.plain],
         'text-field': ['get', 'text'],
         'text-font': theme.font,
         'text-size': 12,
         'text-variable-anchor': [...ANCHORS[slope]],
-        'text-radial-offset': slope === 'flat' ? 1 : 1.5,
+        'text-radial-offset': slope === 'flat' ? 1 : 1.3,
         'symbol-sort-key': ['get', 'rank'],
       },
       paint: {

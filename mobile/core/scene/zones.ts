@@ -1,8 +1,7 @@
 import type { Zones } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
-import { byZoom, INSTANT, ROUND, sourceOf, textPaint, type Group, type MapTheme } from './group.ts';
-import { symbolOpacity } from './labelStyle.ts';
+import { byZoom, INSTANT, ROUND, sourceOf, type Group, type MapTheme } from './group.ts';
 
 const zoneSource = weakMapMemoize((zones: Zones | null) => sourceOf(zones?.features ?? []));
 
@@ -33,30 +32,9 @@ export const zonesGroup = weakMapMemoize(
             ['step', ['get', 'percent'], 0.5, 40, 0.7, 60, 0.9],
             ['step', ['get', 'percent'], 1, 40, 1.5, 60, 2],
           ),
-          'line-opacity': shown ? 0.8 : 0,
+          'line-opacity': shown ? 0.6 : 0,
           'line-opacity-transition': INSTANT,
         },
-      },
-    ],
-  }),
-);
-
-export const zoneLabelsGroup = weakMapMemoize(
-  (zones: Zones | null, theme: MapTheme, shown: boolean): Group => ({
-    id: 'chance-labels',
-    source: zoneSource(zones),
-    layers: [
-      {
-        id: 'chance-labels',
-        type: 'symbol',
-        layout: {
-          'symbol-placement': 'line',
-          'text-field': ['concat', ['get', 'percent'], '%'],
-          'text-font': theme.font,
-          'text-size': 12,
-          'text-rotation-alignment': 'viewport',
-        },
-        paint: { ...textPaint(theme), 'text-color': theme.chance, ...symbolOpacity(shown) },
       },
     ],
   }),
