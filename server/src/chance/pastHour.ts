@@ -14,7 +14,7 @@ const HALF_BELIEVED_MS = 30 * MINUTE_MS;
 const TRACE = 0.03;
 
 interface PastHour {
-  /** The mean storm cover around each block. */
+  /** The mean storm cover around each block, for as long as it was observed. */
   activity: Plane;
   /** How heavy rain grew as it crossed each block, as it does over a slope or a line of convergence. */
   groundGrowth: Plane;
@@ -59,8 +59,9 @@ export function pastHourOf(history: readonly Observation[], wind: Wind): PastHou
     );
   }
 
+  const storm = meanCover(frames, 'storm').map((mean, i) => mean && mean / (1 - unobserved[i]!));
   return {
-    activity: blur(meanCover(frames, 'storm'), 12),
+    activity: blur(storm, 12),
     groundGrowth: growth('heavy', 6),
     regionGrowth: growth('rain', 25),
   };
