@@ -63,8 +63,8 @@ export function pictureRoutes(api: Api, { published }: ApiDeps): void {
   api.addHook('onClose', () => thread.stop());
 
   async function mustBeListed(isIn: (run: Run) => boolean): Promise<void> {
-    const run = await published.current();
-    if (!run || !isIn(run)) throw notFound('This frame is no longer listed');
+    if (!(await published.find((run) => isIn(run) || undefined)))
+      throw notFound('This frame is no longer listed');
   }
   const mustBeField = (key: string): Promise<void> =>
     mustBeListed((run) => [...run.observed, ...run.forecast].some(({ field }) => field === key));

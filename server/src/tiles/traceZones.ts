@@ -13,6 +13,8 @@ import { roundRing } from './roundRing.ts';
 
 /** About 70 m. */
 const TOLERANCE_PX = 0.02;
+/** The ring around a single pixel, which is left out. */
+const SPECK_POINTS = 5;
 
 /** The contours of the hour's chance, ready to draw. */
 export function traceZones(planes: Uint8Array): Zones {
@@ -31,7 +33,8 @@ export function traceZones(planes: Uint8Array): Zones {
     contours()
       .size([width, height])
       .contour(chances, percent / 100)
-      .coordinates.map((rings) => rings.map(inDegrees).filter((ring) => ring.length >= 4))
+      .coordinates.filter(([outer]) => outer!.length > SPECK_POINTS)
+      .map((rings) => rings.map(inDegrees).filter((ring) => ring.length >= 4))
       .filter((rings) => rings.length > 0)
       .map((coordinates): Zones['features'][number] => ({
         type: 'Feature',
