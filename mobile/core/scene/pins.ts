@@ -7,7 +7,7 @@ import { weakMapMemoize } from 'reselect';
 
 import { HERE_ID, SPOT_ID, type Report } from '../outlook/report.ts';
 import { pointFeature, sourceOf, textPaint, type Group, type MapTheme } from './group.ts';
-import { ON_PLATE } from './labelStyle.ts';
+import { onPlate } from './labelStyle.ts';
 
 /** From further out, only a threatened place is named. */
 const NAMES_ZOOM = 7;
