@@ -82,7 +82,7 @@ test('acceptance 10: offline, the kept radar shows and a new place waits to sync
   const { page, url, publish } = await installApp();
   await publish(stormNear(TURIN, 60));
   await page.goto(url);
-  await waitForPictures(page, 14);
+  await waitForPictures(page);
   const online = await onScreen(page);
   await page.waitForFunction(() => Object.values(localStorage).some((v) => v.includes('T14:05')));
   await allSent(page);
@@ -97,7 +97,7 @@ test('acceptance 10: offline, the kept radar shows and a new place waits to sync
   await page.context().setOffline(true);
   await page.goto(url);
   await page.getByText('Offline – showing data from 16:05').waitFor();
-  await waitForPictures(page, 14);
+  await waitForPictures(page);
   expect(online.cells).not.toEqual([]);
   expect(await onScreen(page)).toEqual(online);
 

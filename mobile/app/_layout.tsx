@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { i18n } from '../state/device/language.ts';
 import { openStoredState, useStorageStatus, useStored } from '../state/device/stored.ts';
+import { sync } from '../state/device/sync.ts';
 import { ServerData } from '../state/platform/ServerData.tsx';
 import { useKeptChoices } from '../state/radar/keptChoices.ts';
 import { RadarSync } from '../state/radar/RadarSync.tsx';
@@ -58,7 +59,8 @@ export default function RootLayout(): ReactElement | null {
   // The system's own font will do: an alert must not wait on a typeface.
   const ready = (fontsLoaded || fontError !== null) && phase !== 'closed' && choicesRead;
 
-  useEffect(() => void openStoredState(), []);
+  // Also before onboarding, since an erasure may be waiting.
+  useEffect(() => void openStoredState().then(sync), []);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);

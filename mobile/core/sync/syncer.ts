@@ -116,8 +116,8 @@ export function createSyncer(context: SyncContext): Syncer {
     attemptWaiting = true;
     lastAttempt = lastAttempt.then(async () => {
       attemptWaiting = false;
-      if (isOnline())
-        fault.setState((await drain().catch((error: unknown) => error)) ?? null, true);
+      const error = isOnline() ? await drain().catch((thrown: unknown) => thrown) : null;
+      fault.setState(error ?? null, true);
     });
     return lastAttempt;
   }

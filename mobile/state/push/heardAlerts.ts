@@ -3,8 +3,9 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { erasedIfGone, withAlert } from '../../core/outlook/history.ts';
+import { DEVICE } from '../../core/stored/schema.ts';
 import { useStored } from '../device/stored.ts';
-import { deviceApi } from '../device/sync.ts';
+import { deviceApi, useSyncState } from '../device/sync.ts';
 import { queryClient } from '../platform/ServerData.tsx';
 
 const NONE: readonly Alert[] = [];
@@ -41,7 +42,8 @@ function eraseDeleted(): void {
 
 /** Fetches the history at launch, on resume and on reconnection, and erases what the user deletes. */
 export function useKeptHistory(): void {
-  useQuery({ ...historyQuery, notifyOnChangeProps: [] });
+  const registered = useSyncState(DEVICE) === 'synced';
+  useQuery({ ...historyQuery, enabled: registered, notifyOnChangeProps: [] });
   useEffect(() => {
     eraseDeleted();
     return useStored.subscribe(eraseDeleted);

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { alertWords, MINUTE_MS, offsetByKm, outlookOf, skyOf } from '@storm-alert/domain';
+import { alertWords, MINUTE_MS, offsetByKm, outlookOf, skyOf, toIso } from '@storm-alert/domain';
 import * as Notifications from 'expo-notifications';
 import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 
@@ -7,7 +7,7 @@ import firstHistory from '../fixtures/keptQueries.0.1.json';
 import secondHistory from '../fixtures/keptQueries.0.2.json';
 import releasedState from '../fixtures/storedState.v1.json';
 import { alertWith, placeNamed } from '../support/device.ts';
-import { roundCell } from '../support/runs.ts';
+import { at, listingAt, roundCell } from '../support/runs.ts';
 import { carrying, installed, launch, pass, receive, serve, setOnline, tap } from './launch.ts';
 
 const QUERIES = 'storm-alert.queries';
@@ -108,6 +108,20 @@ test('what was said at issue reads the same 25 minutes later', async () => {
   jest.setSystemTime(timeMs + 25 * MINUTE_MS);
   await pass(5000);
   expect(issuedText()).toEqual(atFirst);
+});
+
+test.each([
+  [67, 0],
+  [8, 1],
+])('an unlikely storm %i km away says to go indoors %i times', async (km, times) => {
+  const alert = homeAlert({ frameTime: toIso(at(0)), issuedAt: toIso(at(1)) });
+  server.alerts.push(alert);
+  server.answer(/frames/, 200, listingAt());
+  server.answer(/cells/, 200, {
+    cells: [roundCell({ at: offsetByKm(home, -km - 4, 0), speedKmh: 70 })],
+  });
+  await launch(withHome, `/alert/${alert.id}`, new RegExp(`${km}.km west`));
+  expect(screen.queryAllByText(/^Go indoors/)).toHaveLength(times);
 });
 
 test('after its place has moved, an alert names the spot of then and the spot of now', async () => {

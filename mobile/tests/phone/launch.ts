@@ -4,11 +4,13 @@ import * as Notifications from 'expo-notifications';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { freshState } from '../../core/stored/schema.ts';
+import { useClockOffset } from '../../state/clock.ts';
 import { STATE_KEY, useStorageStatus, useStored } from '../../state/device/stored.ts';
 import { syncFault } from '../../state/device/sync.ts';
 import { queryClient } from '../../state/platform/ServerData.tsx';
 import { useLocationAccess } from '../../state/position/locationAccess.ts';
-import { listingAt, TURIN } from '../support/runs.ts';
+import { useTimeline } from '../../state/radar/timelineStore.ts';
+import { bodyAt, listingAt, TURIN } from '../support/runs.ts';
 
 export const PATIENT = { timeout: 60_000 };
 
@@ -25,6 +27,7 @@ function bodyFor(url, alerts) {
     return { ...listingAt(), frames: [], serverTime: now, nextExpectedAt: now };
   if (resource === 'places') return { places: useStored.getState().places };
   if (url === '/alerts') return { alerts };
+  if (resource !== 'alerts') return bodyAt(url);
   const alert = alerts.find((each) => each.id === id);
   return alert && { ...alert, place: { ...TURIN, name: null, radiusKm: 10 }, cell: null };
 }
@@ -40,7 +43,13 @@ export function serve() {
     const { status, json } = rule ?? { status: usual ? 200 : 404, json: usual };
     if (status === 'lost' || !onlineManager.isOnline())
       throw new TypeError('Network request failed');
-    return { ok: status < 400, status, json: async () => json };
+    return {
+      ok: status < 400,
+      status,
+      json: async () => json,
+      text: async () => JSON.stringify(json),
+      arrayBuffer: async () => json.buffer,
+    };
   };
   return {
     writes,
@@ -70,6 +79,8 @@ export async function coldStorage(stored) {
   useStorageStatus.setState({ phase: 'closed', lastWriteFailed: false });
   useLocationAccess.setState(null);
   syncFault.setState(null);
+  useClockOffset.setState(null);
+  useTimeline.setState(useTimeline.getInitialState(), true);
   queryClient.clear();
   await AsyncStorage.clear();
   if (stored === null) return;

@@ -56,7 +56,8 @@ test('an erasure whose reply is lost stands, and is repeated after a restart unt
   screen.unmount();
   await launch(await onDisk(), '/', /has not yet confirmed/);
   server.recover();
-  await screen.findByText('Your data has been deleted.', {}, PATIENT);
+  await pass(5000);
+  expect(screen.getByText('Your data has been deleted.')).toBeTruthy();
   expect(screen.queryByText(/has not yet confirmed/)).toBeNull();
   const erasure = { route: 'DELETE /devices', authorization: `Bearer ${owner}` };
   const since = writes.slice(writes.findIndex(({ route }) => route === erasure.route));

@@ -16,9 +16,7 @@ export function AlertFacts({ alert, children }: PropsWithChildren<{ alert: Alert
   const reader = useReader();
   const time = dayAndTime(alert.issuedAt, reader.language);
   // Without `said`, the alert's words are its ETA already.
-  const hint = (alert as { said?: unknown }).said
-    ? `${time} · ${alertArrival(alert, reader)}`
-    : time;
+  const hint = alert.said ? `${time} · ${alertArrival(alert, reader)}` : time;
   const fate = fateOf(alert);
   return (
     <Card label={t('alert.asIssued')}>
@@ -26,7 +24,8 @@ export function AlertFacts({ alert, children }: PropsWithChildren<{ alert: Alert
         <LevelBadge level={alert.intensity} size={28} />
       </Row>
       <CardBody testID="as-issued">
-        {!alert.erased && <OutlookCard words={alertWords(alert, reader)} />}
+        {/* Navy is for a threat of this moment. */}
+        {!alert.erased && <OutlookCard words={{ ...alertWords(alert, reader), mood: 'unknown' }} />}
         {children}
       </CardBody>
       {fate && <Row label={t('alert.outcome')} hint={t(`alert.fate.${fate}`)} />}

@@ -52,7 +52,7 @@ export function GroupRows({ group }: { group: AlertGroup }): ReactElement {
         ) : null}
       </ButtonRow>
       <View style={styles.members}>
-        {open && group.map((alert) => <GroupRows key={alert.id} group={[alert]} />)}
+        {open && several && group.map((alert) => <GroupRows key={alert.id} group={[alert]} />)}
       </View>
     </View>
   );

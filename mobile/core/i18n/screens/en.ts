@@ -215,7 +215,7 @@ export const en = {
       confirm: 'Delete all',
       done: 'Your data has been deleted.',
       waiting:
-        'Your data is gone from this phone. The server has not yet confirmed that it has erased it: keep the app, which will go on asking.',
+        'Your data is gone from this phone. Keep the app until the server confirms that it has erased its copy.',
     },
   },
   storage: {

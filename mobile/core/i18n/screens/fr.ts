@@ -225,7 +225,7 @@ export const fr: typeof en = {
       confirm: 'Tout supprimer',
       done: 'Vos données ont été supprimées.',
       waiting:
-        'Vos données ne sont plus sur ce téléphone. Le serveur n’a pas encore confirmé leur effacement\u00A0: gardez l’app, qui le redemandera.',
+        'Vos données ne sont plus sur ce téléphone. Gardez l’app jusqu’à ce que le serveur confirme avoir effacé sa copie.',
     },
   },
   storage: {

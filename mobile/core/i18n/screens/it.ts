@@ -223,7 +223,7 @@ export const it: typeof en = {
       confirm: 'Elimina tutto',
       done: 'I tuoi dati sono stati eliminati.',
       waiting:
-        'I tuoi dati non sono più sul telefono. Il server non ha ancora confermato di averli cancellati: non disinstallare l’app, che continuerà a chiederlo.',
+        'I tuoi dati non sono più sul telefono. Tieni l’app finché il server non conferma di aver cancellato la sua copia.',
     },
   },
   storage: {
