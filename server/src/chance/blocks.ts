@@ -11,6 +11,8 @@ const width = Math.ceil(GRID.width / BLOCK_PX);
 const height = Math.ceil(GRID.height / BLOCK_PX);
 const bounds: Bounds = [lonOf(0), latOf(height * BLOCK_PX), lonOf(width * BLOCK_PX), latOf(0)];
 export const PLANE = { width, height, size: width * height, bounds };
+/** A cover that counts as none. */
+const DRY = 1e-4;
 
 export const emptyPlane = (): Plane => new Float32Array(PLANE.size);
 
@@ -25,10 +27,11 @@ function blurRows(plane: Plane, across: number, kernel: Float32Array): Plane {
   for (let row = 0, i = 0; row < down; row++) {
     for (let col = 0; col < across; col++, i++) {
       const value = plane[i]!;
-      if (value < 1e-5) continue;
-      const last = Math.min(across - 1, col + reach);
-      for (let to = Math.max(0, col - reach); to <= last; to++)
-        blurred[to * down + row]! += value * kernel[to - col + reach]!;
+      if (value < DRY) continue;
+      const first = Math.max(0, reach - col);
+      const end = Math.min(kernel.length, reach + across - col);
+      for (let k = first, to = (col - reach + k) * down + row; k < end; k++, to += down)
+        blurred[to]! += value * kernel[k]!;
     }
   }
   return blurred;

@@ -7,7 +7,7 @@ import { coverOf, type Cover } from './cover.ts';
 import { isOnPlane, type Wind } from './wind.ts';
 
 const { width, size } = PLANE;
-export const GROWTH_MINUTES = 10;
+const GROWTH_MINUTES = 10;
 /** Growth that is measured over this long is half believed. */
 const HALF_BELIEVED_MS = 30 * MINUTE_MS;
 /** A cover well under this says nothing of growth. */
@@ -23,15 +23,15 @@ interface PastHour {
 }
 
 function meanCover(frames: readonly Observation[], kind: keyof Cover): Plane {
-  const mean = emptyPlane();
+  const [mean, share] = [emptyPlane(), 1 / frames.length];
   for (const { field } of frames) {
     const plane = coverOf(field)[kind];
-    for (let i = 0; i < size; i++) mean[i]! += plane[i]! / frames.length;
+    for (let i = 0; i < size; i++) mean[i]! += plane[i]! * share;
   }
   return mean;
 }
 
-/** Growth is the logarithm of the cover over that of the same air 10 minutes before. */
+/** Growth is logarithmic and by the minute: the cover against that of the same air 10 minutes before. */
 export function pastHourOf(history: readonly Observation[], wind: Wind): PastHour {
   const nowMs = history.at(-1)!.timeMs;
   const frames = history.filter(({ timeMs }) => timeMs >= nowMs - HOUR_MS);
@@ -55,11 +55,11 @@ export function pastHourOf(history: readonly Observation[], wind: Wind): PastHou
     }
     const expected = blur(brought, sigmaKm);
     return blur(found, sigmaKm).map(
-      (cover, i) => belief * Math.log((cover + TRACE) / (expected[i]! + TRACE)),
+      (cover, i) => (belief / GROWTH_MINUTES) * Math.log((cover + TRACE) / (expected[i]! + TRACE)),
     );
   }
 
-  const storm = meanCover(frames, 'storm').map((mean, i) => mean && mean / (1 - unobserved[i]!));
+  const storm = meanCover(frames, 'storm').map((mean, i) => mean && mean / Math.max(0.01, 1 - unobserved[i]!));
   return {
     activity: blur(storm, 12),
     groundGrowth: growth('heavy', 6),

@@ -1,10 +1,10 @@
-import { HORIZON_SLOTS, SLOT_MINUTES } from '@storm-alert/domain';
+import { HORIZON_MINUTES, HORIZON_SLOTS, SLOT_MINUTES } from '@storm-alert/domain';
 
 import { bilinear, type EchoMotion } from '../nowcast/motion/motionField.ts';
 import type { Observation } from '../radar/field.ts';
 import { BLOCK_KM, blur, emptyPlane, PLANE } from './blocks.ts';
 import { coverOf, stormCoverOf } from './cover.ts';
-import { GROWTH_MINUTES, pastHourOf } from './pastHour.ts';
+import { pastHourOf } from './pastHour.ts';
 import { isOnPlane, nearestBlock, windOf } from './wind.ts';
 
 /** What speaks for a storm at one block and stop. docs/forecast.md gives each one's reason. */
@@ -23,12 +23,11 @@ const { width, height } = PLANE;
 const SPREAD = { km: 1.3, kmh: 6.5, unknownKmh: 25 };
 /** In an hour, new storms add this share of the past hour's activity. */
 const NEWBORN = 0.04;
-/** Less storm cover than this gives a chance of under 1%. */
-const LEAST_STORM = 1e-4;
+/** Less storm cover than this gives a chance of about 1% at most. */
+const LEAST_STORM = 3e-4;
 
-/** Follows small values, and never passes the limit, so no freak of the radar rules the chance. */
-const limited = (value: number, limit: number): number =>
-  value / Math.sqrt(1 + (value * value) / (limit * limit));
+/** Leaves small values as they are and never passes ±1, so no fault of the radar rules the chance. */
+const limited = (growth: number): number => growth / Math.sqrt(1 + growth * growth);
 
 /** Visits each block and stop that a storm could reach. `terms` is in the order of `TERMS`, and is reused. */
 export function visitTerms(
@@ -51,9 +50,10 @@ export function visitTerms(
 
   for (let stop = 0; stop < HORIZON_SLOTS; stop++) {
     const minutes = (stop + 1) * SLOT_MINUTES;
-    const hours = minutes / 60;
+    const [hours, midMinutes] = [minutes / 60, minutes - SLOT_MINUTES / 2];
     const spreadKm = SPREAD.km + hours * (motion.known ? SPREAD.kmh : SPREAD.unknownKmh);
-    const [stays, comes] = [blur(standing, spreadKm), blur(moving, spreadKm)];
+    const comes = blur(moving, spreadKm);
+    const stays = motion.standing.length > 0 ? blur(standing, spreadKm) : standing;
     terms[1] = Math.log(hours);
     for (let row = 0, i = 0; row < height; row++) {
       for (let col = 0; col < width; col++, i++) {
@@ -62,19 +62,16 @@ export function visitTerms(
         const y = row - minutes * south[i]!;
         if (isOnPlane(x, y)) {
           const from = nearestBlock(x, y);
-          const midStep = nearestBlock(
-            x + (col - x) / (2 * stop + 2),
-            y + (row - y) / (2 * stop + 2),
-          );
+          const midStep = nearestBlock(col - midMinutes * east[i]!, row - midMinutes * south[i]!);
           storm += bilinear(comes, width, x, y);
-          growthOnPath[i]! += (groundGrowth[midStep]! * SLOT_MINUTES) / GROWTH_MINUTES;
+          growthOnPath[i]! += groundGrowth[midStep]! * SLOT_MINUTES;
           east[i] = wind.east[from]!;
           south[i] = wind.south[from]!;
         }
         if (storm < LEAST_STORM) continue;
         terms[2] = Math.log(storm);
-        terms[3] = limited(growthOnPath[i]!, 1);
-        terms[4] = limited(regionGrowth[i]!, 0.2);
+        terms[3] = limited(growthOnPath[i]!);
+        terms[4] = limited(regionGrowth[i]! * HORIZON_MINUTES);
         terms[5] = logActivity[i]!;
         terms[6] = logSpeed[i]!;
         visit(i, stop, terms);

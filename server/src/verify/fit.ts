@@ -17,8 +17,8 @@ export type Sample = Record<keyof Weights, Case[]> & { outcomes: Tally };
 
 /** Where every fit starts: the rate is the storm cover itself. */
 export const FIRST_GUESS = TERMS.map((term): number => (term === 'storm' ? 1 : 0));
-/** Holds a weight near the guess where the episodes say nothing of it. */
-const RIDGE = 1e-4;
+/** Holds a weight near the guess where the episodes say little of it, as one day does of speed. */
+const RIDGE = 0.004;
 /** Half steps, since a whole one can overshoot while the guess is far off. */
 const HALF_STEPS = 16;
 

@@ -53,7 +53,7 @@ export function scoreWords(
     if (percentages === 0 || chance === null) return null;
     scores.note(`shown ${shownPercent(chance)}`, hitsMs.length > 0);
     const last = before?.chances[town];
-    if (last && last >= 0.25)
+    if (last && Math.max(last, chance) >= 0.25)
       scores.note(`jump ${(timeMs - before.timeMs) / MINUTE_MS}`, Math.abs(chance - last) >= 0.2);
     return chance;
   });
