@@ -1,4 +1,5 @@
 import { chanceAt, type ChanceCurve } from '../chancePlanes.ts';
+import { isInCoverage } from '../coverage.ts';
 import { OUTDATED_AFTER_MS } from '../freshness.ts';
 import { STORM_LEVEL, type Intensity } from '../intensity.ts';
 import type { Course } from '../reach.ts';
@@ -33,10 +34,10 @@ function easeMsOf(sky: Sky, { at }: ChanceCurve): number {
   return stopMs(sky, at.findLastIndex((chance) => 100 * chance >= TIMED_PERCENT) + 1);
 }
 
-type Named = Pick<Outlook, 'storm' | 'level' | 'nearestKm'>;
+type Seen = Pick<Outlook, 'state' | 'storm' | 'level' | 'worst' | 'nearestKm'>;
 
 /** The nearest of the storms that is not leaving, or else the nearest. */
-function stormToName(sky: Sky, storms: Course[], target: Target): Named {
+function stormToName(sky: Sky, storms: Course[], target: Target): Omit<Seen, 'state'> {
   const nearestFirst = storms
     .map((course) => ({ course, km: gapToCell(course, target).km }))
     .sort((a, b) => a.km - b.km);
@@ -55,16 +56,16 @@ function stormToName(sky: Sky, storms: Course[], target: Target): Named {
 }
 
 /** What the radar shows at and around the place, if anything. */
-function seenAt(sky: Sky, target: Target): Partial<Outlook> | undefined {
+function seenAt(sky: Sky, target: Target): Seen | undefined {
   const due = sky.courses.filter((course) => contactMsOf(sky, course, target) !== undefined);
   const storms = due.filter(({ cell }) => cell.intensity >= STORM_LEVEL);
   const overhead = sky.stormGround && levelOver(sky.stormGround, target);
   const worst = Math.max(overhead ?? 0, ...storms.map(({ cell }) => cell.intensity)) as Intensity;
-  const named = stormToName(sky, storms, target);
-  if (overhead) return { ...named, state: 'overhead', level: overhead, worst };
+  const { storm, level, nearestKm } = stormToName(sky, storms, target);
+  if (overhead) return { state: 'overhead', level: overhead, worst, storm, nearestKm };
   // Only the contours tell a storm's edge from its core.
-  const edge = sky.stormGround && named.nearestKm === 0;
-  if (named.storm) return { ...named, state: edge ? 'edge' : 'near', worst };
+  const edge = sky.stormGround && nearestKm === 0;
+  if (storm) return { state: edge ? 'edge' : 'near', level, worst, storm, nearestKm };
 
   const untracked = sky.courses.filter(
     (course) =>
@@ -100,7 +101,7 @@ export function outlookOf(sky: Sky, target: Target): Outlook {
   const blind = unobservedAirAt(sky, target) ?? undefined;
   const blindSoon = blind !== undefined && blind.fromMs <= observedMs + OUTDATED_AFTER_MS;
   if (!seen && (chance ?? 0) < NOTABLE_CHANCE)
-    outlook.state = curve && !blindSoon ? 'clear' : 'limited';
+    outlook.state = curve && !blindSoon && isInCoverage(target) ? 'clear' : 'limited';
   if (blindSoon || outlook.state === 'clear') outlook.blind = blind;
   return outlook;
 }

@@ -1,5 +1,4 @@
-import { isInCoverage } from '../coverage.ts';
-import { haversineKm, offsetByKm, RADIANS_PER_DEGREE } from '../geo.ts';
+import { KM_PER_DEGREE, kmPerDegreeLon, offsetByKm, RADIANS_PER_DEGREE } from '../geo.ts';
 import { HORIZON_MINUTES, MINUTE_MS, SLOT_MINUTES } from '../time.ts';
 import type { Point } from '../weather.ts';
 import { compassPoint, type Target } from './gap.ts';
@@ -11,28 +10,30 @@ import type { Sky } from './sky.ts';
 const UNKNOWN_DRIFT_KMH = 40;
 /** As far as the fastest storms go in an hour. */
 export const HOURS_REACH_KM = 100;
-/** A cell this far off has half the say in the wind at a place. */
-const HALF_SAY_KM = 30;
+/** A cell this far off counts half in the wind at a place. */
+const HALF_WEIGHT_KM = 30;
 
 /** The motion of the cells around a point, in km/h east and north. */
 function driftAt({ cells }: Sky, point: Point): [number, number] | null {
-  let [east, north, says] = [0, 0, 0];
-  for (const { centroidLat, centroidLon, speedKmh, directionDeg } of cells) {
+  const kmEast = kmPerDegreeLon(point.lat);
+  const sum = { east: 0, north: 0, weight: 0 };
+  for (const { centroidLat, centroidLon, speedKmh, track } of cells) {
     if (speedKmh === 0) continue;
-    const awayKm = haversineKm(point, { lat: centroidLat, lon: centroidLon });
-    const say = 1 / (1 + (awayKm / HALF_SAY_KM) ** 2);
-    east += say * speedKmh * Math.sin(directionDeg * RADIANS_PER_DEGREE);
-    north += say * speedKmh * Math.cos(directionDeg * RADIANS_PER_DEGREE);
-    says += say;
+    const x = (centroidLon - point.lon) * kmEast;
+    const y = (centroidLat - point.lat) * KM_PER_DEGREE;
+    const weight = 1 / (HALF_WEIGHT_KM * HALF_WEIGHT_KM + x * x + y * y);
+    const inAnHour = track[track.length - 1]!;
+    sum.east += weight * (inAnHour.lon - centroidLon) * kmEast;
+    sum.north += weight * (inAnHour.lat - centroidLat) * KM_PER_DEGREE;
+    sum.weight += weight;
   }
-  return says > 0 ? [east / says, north / says] : null;
+  return sum.weight > 0 ? [sum.east / sum.weight, sum.north / sum.weight] : null;
 }
 
 /** Null if the radar has seen all the air that will cross the radius within the hour. */
 export function unobservedAirAt(sky: Sky, target: Target): UnobservedAir | null {
   const { observedMs, unobserved } = sky;
   const { radiusKm } = target;
-  if (!isInCoverage(target)) return { fromMs: observedMs, side: null };
   const nearest = gapToGround(unobserved, target, radiusKm + HOURS_REACH_KM);
   if (!nearest) return null;
   if (nearest.km <= radiusKm)
