@@ -40,7 +40,7 @@ async function expectInSight(page, points) {
 
 it('gives one storm the same words in the panel and Places, and the same ETA on its sheet, and keeps its past apart', async () => {
   const work = { name: 'Work', ...offsetByKm(stormAt(0), -2, 14), alertsOn: false };
-  const page = await openMap(await sharedStorm(), { places: [work, HOME], viewport: SMALL });
+  const page = await openMap(await sharedStorm(), { places: [work, HOME], ...SMALL });
   await waitForPictures(page);
   await button(page, /Choose place/).click();
   await page.getByRole('menuitem', { name: /Home.*Strong storm/ }).click();
@@ -115,7 +115,7 @@ it('cuts off no line at 360 × 640 in any language, and leaves the map 56% under
     { ...HOME, ...offsetByKm(ASTI, -12, -12), name: 'Casa dei nonni in collina, sopra il lago' },
   ];
   for (const language of LANGUAGES) {
-    const page = await openMap(server, { places, language, viewport: SMALL });
+    const page = await openMap(server, { places, language, ...SMALL });
     await headline(page).toContain(PHRASES[language].name[4]);
     const cut = await page
       .getByTestId(/^outlook(-line)?$/)
@@ -127,7 +127,7 @@ it('cuts off no line at 360 × 640 in any language, and leaves the map 56% under
       );
     expect(cut).toEqual([false, false, false]);
     const { y } = await page.getByTestId('outlook-panel').boundingBox();
-    expect(y / SMALL.height).toBeGreaterThanOrEqual(0.56);
+    expect(y / SMALL.viewport.height).toBeGreaterThanOrEqual(0.56);
     await page.close();
   }
 });

@@ -1,25 +1,28 @@
 import type { Contours } from '../contours.ts';
-import { STORM_LEVEL, type Intensity } from '../intensity.ts';
+import { STORM_LEVEL } from '../intensity.ts';
 import { courseOf, type Course } from '../reach.ts';
+import type { AlertIntensity } from '../subscription.ts';
 import type { Point, Polygon, StormCell } from '../weather.ts';
 import { gapToGround, groundOf, groundOfContour, patchKm2, type Ground } from './ground.ts';
 
-/** A storm is this much ground with 40 dBZ or more, and it is over a place when it is this near. */
-const STORM = { leastKm2: 4, overKm: 2 };
+/** A storm is this much ground with 40 dBZ or more. */
+const STORM_KM2 = 4;
+/** It is over a place within 2 km of a pixel's centre. Its contour lies a little outside those. */
+const OVER_KM = 1.8;
 
 /** The ground under storms, then its parts that are strong, and very strong. */
 export type StormGround = readonly Ground[];
 
 export function stormGroundOf({ levels }: Contours): StormGround {
   const [moderate = [], ...stronger] = levels.slice(STORM_LEVEL - 1).map(groundOfContour);
-  return [moderate.filter((patch) => patchKm2(patch) >= STORM.leastKm2), ...stronger];
+  return [moderate.filter((patch) => patchKm2(patch) >= STORM_KM2), ...stronger];
 }
 
 /** The level measured at a place that has a storm over it. A cell's core may be far away. */
-export function levelOver(stormGround: StormGround, point: Point): Intensity | undefined {
+export function levelOver(stormGround: StormGround, point: Point): AlertIntensity | undefined {
   let found = 0;
-  while (stormGround[found] && gapToGround(stormGround[found]!, point, STORM.overKm)) found++;
-  return found > 0 ? ((STORM_LEVEL - 1 + found) as Intensity) : undefined;
+  while (stormGround[found] && gapToGround(stormGround[found]!, point, OVER_KM)) found++;
+  return found > 0 ? ((STORM_LEVEL - 1 + found) as AlertIntensity) : undefined;
 }
 
 /** One observation, prepared once for the outlooks of any number of places. */

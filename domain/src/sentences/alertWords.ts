@@ -1,6 +1,5 @@
 import type { Alert } from '../alert.ts';
 import { HAIL_LEVEL } from '../intensity.ts';
-import type { Outlook } from '../outlook/schema.ts';
 import { MINUTE_MS, slotOf } from '../time.ts';
 import { clockTime } from './clock.ts';
 import { outlookWords, type Words } from './outlookWords.ts';
@@ -10,7 +9,7 @@ import { minutesLeft, percentOf, PHRASES, plainName, type Reader } from './reade
 const PRESENT_MS = 10 * MINUTE_MS;
 const OTHERS_NAMED = 3;
 
-export type AlertFacts = Pick<
+type AlertFacts = Pick<
   Alert,
   | 'placeId'
   | 'placeName'
@@ -21,7 +20,8 @@ export type AlertFacts = Pick<
   | 'contactAt'
   | 'issuedAt'
   | 'test'
-> & { said?: Outlook | null };
+  | 'said'
+>;
 
 /** When the alert's storm was due inside the radius, in words that stay true later. */
 export function alertArrival(alert: AlertFacts, { language, timeZone }: Reader): string {
@@ -96,12 +96,4 @@ export function pushText(
   const others = alerts.filter(({ placeId }) => placeId !== first.placeId);
   const texts = [headline, ...lines.map(({ text }) => text), othersLine(others, reader), asOf];
   return { title: plainName(first.placeName) ?? say.here, body: texts.filter(Boolean).join('\n') };
-}
-
-export function notificationText(
-  alert: AlertFacts,
-  reader: Reader,
-  _seen?: unknown,
-): { title: string; body: string } {
-  return pushText([alert], reader);
 }

@@ -7,7 +7,7 @@ import { HOUR_MS, MINUTE_MS } from '../time.ts';
 import { clockTime } from './clock.ts';
 import { clockAhead, etaOf, percentOf, PHRASES, whereOf, type Reader } from './reader.ts';
 
-export interface Line {
+interface Line {
   text: string;
   /** On the line that says how bad it is. */
   level?: Intensity;
@@ -105,12 +105,16 @@ function lastLine(outlook: Outlook, reader: Reader): string | undefined {
   return state === 'clear' ? blindLine(outlook, reader) : undefined;
 }
 
-function briefOf({ state, chance, fromMs, storm }: Outlook, reader: Reader): string | undefined {
-  const { forecast, seen } = PHRASES[reader.language];
+function briefOf(outlook: Outlook, reader: Reader): string | undefined {
+  const { state, chance, fromMs, storm, worst, blind } = outlook;
+  const { forecast, seen, percent } = PHRASES[reader.language];
   if (state === 'overhead') return seen.overheadBrief;
-  if (!fromMs) return undefined;
-  const clock = storm?.motion !== 'unknown' && clockAhead(fromMs, reader);
-  return percentOf(chance!, reader) + (clock ? ` ${forecast.from(clock)}` : '');
+  if (chance === null || blind || storm?.motion === 'unknown' || !(fromMs || worst))
+    return undefined;
+  const shown = shownPercent(chance);
+  if (shown === 0) return `<${percent(10)}`;
+  const clock = fromMs && clockAhead(fromMs, reader);
+  return clock ? `${percent(shown)} ${forecast.from(clock)}` : percent(shown);
 }
 
 function adviceOf(outlook: Outlook, reader: Reader): string | undefined {

@@ -8,7 +8,6 @@ import {
   PHRASES,
   rankOf,
   type Alert,
-  type AlertFacts,
   type Outlook,
   type Reader,
   type Sky,
@@ -75,7 +74,7 @@ export function radarlessWords({ reader, radarMs, loading }: Knowledge): Words {
 export function reportOf(knowledge: Knowledge, place: Watched): Report {
   const { sky, reader } = knowledge;
   const alert = alertAhead(knowledge, place);
-  const outlook = alert ? (alert as AlertFacts).said : sky && outlookAt(sky, place);
+  const outlook = alert ? alert.said : sky && outlookAt(sky, place);
   if (outlook)
     return { place, outlook, words: outlookWords(outlook, reader), rank: rankOf(outlook) };
   return alert

@@ -7,7 +7,7 @@ import {
   stormGroundOf,
   unobservedAirAt,
   type Contours,
-  type Intensity,
+  type AlertIntensity,
   type PackedArea,
   type Point,
   type Sky,
@@ -21,7 +21,7 @@ import { outlookAt } from './sky.ts';
 /** The place itself at one stop. */
 export interface Bar {
   /** What was observed there. A forecast stop is only wet or dry, under its chance. */
-  weather: Intensity | 'rain' | 'dry' | 'unknown';
+  weather: AlertIntensity | 'rain' | 'dry' | 'unknown';
   /** That a storm is there at a forecast stop. */
   chance?: number;
 }
@@ -57,7 +57,7 @@ export function stripOf(
     const contours = ready(frame.picture)?.contours;
     if (frame.kind === 'observed')
       return { weather: contours ? observedAt(contours, target) : 'unknown' };
-    if (!sky || !curve) return { weather: 'unknown' };
+    if (!moving || !curve) return { weather: 'unknown' };
     const chance = curve.at[(frame.timeMs - sky.observedMs) / SLOT_MS - 1];
     if (contours && covers(contours.rain, target)) return { weather: 'rain', chance };
     return { weather: contours && frame.timeMs <= knownUntilMs ? 'dry' : 'unknown', chance };

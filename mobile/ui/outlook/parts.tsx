@@ -4,6 +4,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import type { StyleProp, TextProps, ViewStyle } from 'react-native';
 
 import { face, useColours, type Colours } from '../../theme/index.ts';
+import { MAP_COLOURS } from '../../theme/mapColours.ts';
 import { AppText } from '../kit/AppText.tsx';
 import { Icon } from '../kit/Icon.tsx';
 import { LevelBadge } from '../kit/LevelBadge.tsx';
@@ -42,14 +43,18 @@ export function MoodMark({ words, size }: { words: Words; size: number }): React
 }
 
 const LOUD = { fontFamily: face.semibold };
+/** On navy, the forecast has the colour of the map's zones of chance. */
+const FORECAST_ON_NAVY = { color: MAP_COLOURS.dark.marks.chance };
 
 /** The lines under a headline. The forecast is loud, and so is hail. */
 export function OutlookLines({
   words,
   large,
+  style,
   ...text
 }: TextProps & { words: Words; large?: boolean }): ReactElement[] {
   const tones = tonesOf(words);
+  const forecastStyle = [{ width: '100%' } as const, words.mood === 'threat' && FORECAST_ON_NAVY];
   return words.lines.map((line, at) => {
     const loud = at === 0 ? words.mood !== 'clear' : line.level === HAIL_LEVEL;
     return (
@@ -58,7 +63,7 @@ export function OutlookLines({
         testID="outlook-line"
         kind={large ? 'body' : loud && at === 0 ? 'label' : 'caption'}
         tone={loud ? tones.strong : tones.soft}
-        style={loud && LOUD}
+        style={[loud && LOUD, at === 0 && forecastStyle, style]}
         {...text}
       >
         {line.text}

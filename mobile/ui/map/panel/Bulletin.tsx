@@ -31,12 +31,12 @@ export function Bulletin({ words, onPress, children }: Props): ReactElement {
         testID="outlook"
         tone={tonesOf(words).strong}
         maxFontSizeMultiplier={PANEL_TEXT_SCALE}
-        style={{ fontFamily: face.bold, fontSize, lineHeight: fontSize + 3 }}
+        style={{ fontFamily: face.bold, fontSize, lineHeight: fontSize + 3, width: '100%' }}
       >
         {words.headline}
       </AppText>
-      <OutlookLines words={words} maxFontSizeMultiplier={PANEL_TEXT_SCALE} />
-      <AsOf words={words} maxFontSizeMultiplier={PANEL_TEXT_SCALE} />
+      <OutlookLines words={words} style={styles.line} maxFontSizeMultiplier={PANEL_TEXT_SCALE} />
+      <AsOf words={words} style={styles.line} maxFontSizeMultiplier={PANEL_TEXT_SCALE} />
     </>
   );
   return (
@@ -67,11 +67,15 @@ const styles = StyleSheet.create({
     paddingRight: gap.xs,
     pointerEvents: 'box-none',
   },
+  // A row that wraps, so that the radar's time shares the last line where there is room.
   words: {
-    alignItems: 'stretch',
-    justifyContent: 'flex-start',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: gap.sm,
     paddingHorizontal: gap.gutter,
     paddingBottom: gap.xs + 1,
   },
+  line: { lineHeight: 16 },
   roomy: { paddingBottom: gap.sm + 1 },
 });

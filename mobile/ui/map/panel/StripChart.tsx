@@ -8,17 +8,17 @@ import { useColours, useScheme } from '../../../theme/index.ts';
 import { MAP_COLOURS } from '../../../theme/mapColours.ts';
 import { AXIS_INSET } from '../metrics.ts';
 
-export const CHART_HEIGHT = 28;
+export const CHART_HEIGHT = 26;
 const HEIGHTS: Record<Bar['weather'], number> = {
   dry: 1.5,
-  rain: 5,
+  rain: 4,
   unknown: 10,
-  1: 5,
   2: 15,
   3: 20,
   4: 24,
 };
-const CERTAIN_HEIGHT = 24;
+/** A chance stands on the rain. Its height goes by the square root, so that 20% can be seen. */
+const CHANCE = { base: 5.5, certainHeight: 19 };
 
 /** A solid bar for the weather at each stop, and an outlined one for the chance of a storm. */
 export const StripChart = memo(function StripChart(props: {
@@ -30,9 +30,9 @@ export const StripChart = memo(function StripChart(props: {
   const fills = { ...marks.levels, rain: accentFill, dry: faint, unknown: faint };
   const axisWidth = props.width - 2 * AXIS_INSET;
   const width = (0.72 * axisWidth) / STOP_MINUTES.length;
-  const box = (stop: number, height: number): RectProps => ({
+  const box = (stop: number, height: number, base = 0): RectProps => ({
     x: AXIS_INSET + shareOf(STOP_MINUTES[stop]!) * axisWidth - width / 2,
-    y: CHART_HEIGHT - height - 1,
+    y: CHART_HEIGHT - height - base - 1,
     width,
     height,
     rx: Math.min(2.5, height / 2),
@@ -53,7 +53,7 @@ export const StripChart = memo(function StripChart(props: {
             {chance >= NOTABLE_CHANCE && (
               <Rect
                 testID="strip-chance"
-                {...box(stop, Math.max(2, chance * CERTAIN_HEIGHT))}
+                {...box(stop, Math.sqrt(chance) * CHANCE.certainHeight, CHANCE.base)}
                 fill={marks.chance}
                 fillOpacity={0.25}
                 stroke={marks.chance}

@@ -15,7 +15,7 @@ import { Fact } from '../cell/Fact.tsx';
 const SCREEN_SHARE = 0.3;
 
 /** The unfolded panel: the advice, the wait after a storm, and what radar cannot tell. */
-export function WhatToDo({ place, words }: Report): ReactElement {
+export function WhatToDo({ place, words, outlook }: Report): ReactElement {
   const { t } = useTranslation();
   const nowMs = useServerMinute();
   const run = useTimeline((timeline) => timeline.run);
@@ -24,7 +24,7 @@ export function WhatToDo({ place, words }: Report): ReactElement {
   return (
     <ScrollView testID="what-to-do" style={{ maxHeight }} contentContainerStyle={styles.facts}>
       {words.advice && <Fact icon="home-outline" title={words.advice} />}
-      {lastMs !== null && (
+      {outlook && lastMs !== null && (
         <Fact
           icon="time-outline"
           title={t('panel.lastStorm', {
