@@ -1,4 +1,4 @@
-import { offsetByKm, skyOf } from '@storm-alert/domain';
+import { haversineKm, offsetByKm, skyOf } from '@storm-alert/domain';
 import { describe, expect, it } from 'vitest';
 
 import { chosenOf, HERE_ID, reportOf, SPOT_ID } from '../core/outlook/report.ts';
@@ -25,8 +25,8 @@ describe('the zones of chance', () => {
     geometry: roundCell({ radiusKm: 40 - percent / 2 }).polygon,
   }));
   const start = timelineOf(loadedRun(0, { zones: { type: 'FeatureCollection', features } }));
-  const groupsOf = (timeline) =>
-    mapScene({ ...SCENE_INPUT, timeline }).filter(({ id }) => id.includes('chance'));
+  const groupsOf = (timeline, input) =>
+    mapScene({ ...SCENE_INPUT, timeline, ...input }).filter(({ id }) => id.includes('chance'));
   const isSeen = ({ paint }) =>
     Object.entries(paint).some(([name, value]) => name.endsWith('opacity') && value > 0);
 
@@ -41,6 +41,28 @@ describe('the zones of chance', () => {
       .filter(({ source }) => source.data.features.length > 0)
       .flatMap(({ layers }) => layers.filter(isSeen));
     expect(seen.map(({ type }) => type)).toEqual(types);
+  });
+
+  it('have one figure each, on its own line, away from the storm', () => {
+    const storm = offsetByKm(TURIN, -10, 0);
+    const zones = { type: 'FeatureCollection', features };
+    const cellsAt = () => [roundCell({ at: storm, radiusKm: 8 })];
+    const viewport = {
+      zoom: 8,
+      bounds: [storm.lon - 1, storm.lat - 1, storm.lon + 1, storm.lat + 1],
+    };
+    const [, labels] = groupsOf(timelineOf(loadedRun(0, { zones, cellsAt })), { viewport });
+    const figures = labels.source.data.features.map(({ geometry, properties }) => ({
+      lon: geometry.coordinates[0],
+      lat: geometry.coordinates[1],
+      ...properties,
+    }));
+    expect(figures.map((figure) => [figure.text, Math.round(haversineKm(figure, TURIN))])).toEqual([
+      ['60%', 10],
+      ['40%', 20],
+      ['20%', 30],
+    ]);
+    for (const figure of figures) expect(haversineKm(figure, storm)).toBeGreaterThan(10);
   });
 });
 

@@ -50,7 +50,7 @@ export const MAP_COLOURS = {
       haze: '#CDD2DE',
       rainOpacity: 0.7,
       chance: '#F5AE94',
-      chanceTint: 'rgba(240, 120, 80, 0.13)',
+      chanceTint: 'rgba(255, 110, 90, 0.085)',
       arrow: 'arrow-dark',
       veryStrongPin: 'pin-4-dark',
       plates: { plain: 'plate-dark', selected: 'plate-light' },

@@ -17,8 +17,8 @@ import { isWithin, worldPixel, type Pixel } from './view.ts';
 const FEW = 3;
 /** From this level, a cell that is bound for the place has its arrow however many there are. */
 const ALWAYS_FROM_LEVEL = 3;
-/** An optional arrow stays this far from the others. */
-const SPACING_PX = 24;
+/** An optional arrow's marks stay this far from those of the others. */
+const SPACING_PX = 36;
 
 /** A cell that gets the full arrow, with its waypoints on the screen. */
 export interface Featured {
@@ -45,17 +45,8 @@ const ranked = weakMapMemoize((cells: readonly StormCell[]): StormCell[] =>
     .map(({ cell }) => cell),
 );
 
-function pxToLeg({ x, y }: Pixel, from: Pixel, to: Pixel): number {
-  const [dx, dy] = [to.x - from.x, to.y - from.y];
-  const along = ((x - from.x) * dx + (y - from.y) * dy) / (dx * dx + dy * dy || 1);
-  const share = Math.max(0, Math.min(1, along));
-  return Math.hypot(from.x + share * dx - x, from.y + share * dy - y);
-}
-
 function areNear(a: readonly Pixel[], b: readonly Pixel[]): boolean {
-  const passes = (path: readonly Pixel[], point: Pixel): boolean =>
-    path.slice(1).some((to, index) => pxToLeg(point, path[index]!, to) < SPACING_PX);
-  return b.some((point) => passes(a, point)) || a.some((point) => passes(b, point));
+  return a.some((one) => b.some(({ x, y }) => Math.hypot(x - one.x, y - one.y) < SPACING_PX));
 }
 
 /** The selected cell, those bound for the chosen place, and the strongest few in view, in that order. */

@@ -7,35 +7,33 @@ import {
   type Target,
 } from '@storm-alert/domain';
 
-import { centredView, fittedView, revealingView, type MapView, type Window } from './view.ts';
+import {
+  centredView,
+  fittedView,
+  isWithin,
+  uncoveredBounds,
+  type MapView,
+  type Window,
+} from './view.ts';
 
 /** Near enough to read a place's ring, and wide enough to see what is coming. */
 const PLACE_ZOOM = 8;
 const MARGIN_PX = 24;
-/** Keeps a framed place clear of the buttons at the map's side. */
-const BUTTONS_PX = 56;
+/** Keeps what is framed clear of the buttons at the map's side. */
+const BUTTONS_PX = 64;
 
 const positionOf = ({ lat, lon }: Point): [number, number] => [lon, lat];
 
-function withMargin(window: Window, sidePx = MARGIN_PX): Window {
-  const { top, bottom, side } = window;
-  return { ...window, top: top + MARGIN_PX / 2, bottom: bottom + MARGIN_PX, side: side + sidePx };
-}
-
-/** The least pan that uncovers the cell, and as much of its track as fits. Null for none. */
-export function selectionView(view: MapView, cell: StormCell, window: Window): MapView | null {
-  const clear = withMargin(window);
-  const withTrack = revealingView(view, boundsOf(waypointsOf(cell).map(positionOf)), clear);
-  return (
-    revealingView(withTrack ?? view, boundsOf(cell.polygon.coordinates[0]!), clear) ?? withTrack
-  );
+function withMargin(window: Window): Window {
+  const { top, bottom } = window;
+  return { ...window, top: top + MARGIN_PX / 2, bottom: bottom + MARGIN_PX, side: BUTTONS_PX };
 }
 
 /** Centres the cell once it strays from sight, so that the ground stands still for most steps. */
 export function followingView(view: MapView, cell: StormCell, window: Window): MapView | null {
-  const { centroidLat: lat, centroidLon: lon } = cell;
-  const strayed = revealingView(view, [lon, lat, lon, lat], withMargin(window));
-  return strayed && centredView({ lat, lon }, view.zoom, window);
+  const centroid = { lat: cell.centroidLat, lon: cell.centroidLon };
+  const inSight = isWithin(uncoveredBounds(view, withMargin(window)), centroid);
+  return inSight ? null : centredView(centroid, view.zoom, window);
 }
 
 function extentOf(place: Point | Target): Point[] {
@@ -52,5 +50,5 @@ export function framingView(
   if (!cell) return place ? centredView(place, Math.max(view.zoom, PLACE_ZOOM), window) : null;
   const beside = (place ? extentOf(place) : waypointsOf(cell)).map(positionOf);
   const bounds = boundsOf([...cell.polygon.coordinates[0]!, ...beside]);
-  return fittedView(bounds, withMargin(window, BUTTONS_PX), PLACE_ZOOM);
+  return fittedView(bounds, withMargin(window), PLACE_ZOOM);
 }

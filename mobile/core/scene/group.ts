@@ -122,7 +122,3 @@ export function cornersOf([west, south, east, north]: Bounds): [Corner, Corner, 
     [west, south],
   ];
 }
-
-export function textPaint(theme: MapTheme): NonNullable<SymbolLayerSpecification['paint']> {
-  return { 'text-color': theme.ink, 'text-halo-color': theme.halo, 'text-halo-width': 1.6 };
-}

@@ -6,8 +6,8 @@ import type { Point } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
 import { HERE_ID, SPOT_ID, type Report } from '../outlook/report.ts';
-import { pointFeature, sourceOf, textPaint, type Group, type MapTheme } from './group.ts';
-import { onPlate } from './labelStyle.ts';
+import { pointFeature, sourceOf, type Group, type MapTheme } from './group.ts';
+import { onPlate, textPaint } from './paint.ts';
 
 /** From further out, only a threatened place is named. */
 const NAMES_ZOOM = 7;
@@ -83,7 +83,7 @@ export const pinGroups = weakMapMemoize((pins: readonly Pin[], theme: MapTheme):
       minzoom: NAMES_ZOOM,
       filter: ['!', THREATENED],
       layout: { ...label, 'text-radial-offset': 2.5 },
-      paint: { ...textPaint(theme), 'text-color': theme.accent, 'text-halo-width': 2 },
+      paint: { ...textPaint(theme), 'text-color': theme.accent },
     },
     {
       id: 'pin-threats',

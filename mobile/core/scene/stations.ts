@@ -1,7 +1,8 @@
 import type { StationTemp } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
-import { pointFeature, sourceOf, textPaint, type Group, type MapTheme } from './group.ts';
+import { pointFeature, sourceOf, type Group, type MapTheme } from './group.ts';
+import { textPaint } from './paint.ts';
 
 export const STATIONS_ZOOM = 11;
 
@@ -28,7 +29,7 @@ export const stationsGroup = weakMapMemoize(
           'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
           'text-radial-offset': 1.3,
         },
-        paint: { ...textPaint(theme), 'text-halo-width': 2.2 },
+        paint: textPaint(theme),
       },
     ],
   }),

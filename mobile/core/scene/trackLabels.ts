@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Point } from '@storm-alert/domain';
+import { clockTime, MINUTE_MS, type Point } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
 import type { Featured } from './featured.ts';
@@ -11,7 +11,7 @@ import {
   type SceneSource,
   type Viewport,
 } from './group.ts';
-import { onPlate, symbolOpacity } from './labelStyle.ts';
+import { onPlate, opacityOf } from './paint.ts';
 import { isWithin } from './view.ts';
 
 const MOST_LABELS = 8;
@@ -23,8 +23,6 @@ const MARK_ORDER = [3, 1, 0, 2];
 const ANCHORS = { flat: ['top', 'bottom'], steep: ['left', 'right'] } as const;
 
 export interface TrackWords {
-  /** An instant as the time of day. */
-  clock: (timeMs: number) => string;
   notMoving: string;
   motionUnknown: string;
 }
@@ -47,7 +45,7 @@ function labelsFor({ cell, path, selected }: Featured, words: TrackWords): Label
   return MARK_ORDER.slice(0, count).map((index) => {
     const { lat, lon, minutes } = cell.track[index]!;
     const timeMs = Date.parse(cell.frameTime) + minutes * MINUTE_MS;
-    return { lat, lon, text: selected ? words.clock(timeMs) : `+${minutes}`, slope };
+    return { lat, lon, text: selected ? clockTime(timeMs) : `+${minutes}`, slope };
   });
 }
 
@@ -90,7 +88,7 @@ export const labelsGroup = weakMapMemoize(
       },
       paint: {
         'text-color': ['case', ['get', 'selected'], theme.halo, theme.ink],
-        ...symbolOpacity(shown),
+        ...opacityOf(shown ? 1 : 0, 'text', 'icon'),
       },
     })),
   }),

@@ -10,7 +10,6 @@ import { weakMapMemoize } from 'reselect';
 import type { Featured } from './featured.ts';
 import {
   byZoom,
-  INSTANT,
   lineFeature,
   ROUND,
   sourceOf,
@@ -18,6 +17,7 @@ import {
   type MapTheme,
   type SceneSource,
 } from './group.ts';
+import { opacityOf } from './paint.ts';
 
 /** A centroid this far from where its motion says it came from was shifted by a merge or a split. */
 const JUMP_KM = 4;
@@ -86,8 +86,7 @@ export const trailsGroup = weakMapMemoize(
         paint: {
           ...DOTS,
           'line-color': theme.ink,
-          'line-opacity': shown ? 0.7 : 0,
-          'line-opacity-transition': INSTANT,
+          ...opacityOf(shown ? 0.7 : 0, 'line'),
         },
       },
     ],

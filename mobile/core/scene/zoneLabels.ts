@@ -1,4 +1,4 @@
-import { best, waypointsOf, ZONE_PERCENTS, type StormCell, type Zones } from '@storm-alert/domain';
+import { best, ZONE_PERCENTS, type StormCell, type Zones } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
 import { coursesOf } from '../radar/cells.ts';
@@ -6,13 +6,12 @@ import type { Featured } from './featured.ts';
 import {
   pointFeature,
   sourceOf,
-  textPaint,
   type Group,
   type MapTheme,
   type SceneSource,
   type Viewport,
 } from './group.ts';
-import { symbolOpacity } from './labelStyle.ts';
+import { opacityOf, textPaint } from './paint.ts';
 import type { Pin } from './pins.ts';
 import { isWithin, kmPerPixel, worldPixel, type Pixel } from './view.ts';
 
@@ -25,28 +24,7 @@ const AMPLE_PX = 30;
 /** Each point of distance from the middle of the view costs this much room. */
 const PULL_TO_MIDDLE = 0.15;
 /** The radius that each mark takes up, with its label. */
-const RADIUS_PX = { waypoint: 25, pin: 50, figure: 15 };
-
-type Disc = Pixel & { radius: number };
-
-function takenBy(
-  cells: readonly StormCell[],
-  featured: readonly Featured[],
-  pins: readonly Pin[],
-  zoom: number,
-): Disc[] {
-  return [
-    ...coursesOf(cells).map(({ cell, extentKm }) => ({
-      ...worldPixel(waypointsOf(cell)[0]!, zoom),
-      radius: extentKm / kmPerPixel(cell.centroidLat, zoom),
-    })),
-    ...featured.flatMap(({ path }) => path.map((at) => ({ ...at, radius: RADIUS_PX.waypoint }))),
-    ...pins.map((pin) => {
-      const { x, y } = worldPixel(pin, zoom);
-      return { x, y: y - RADIUS_PX.pin, radius: RADIUS_PX.pin };
-    }),
-  ];
-}
+const RADIUS_PX = { waypoint: 25, pin: 50, figure: 30 };
 
 /**
  * One figure on each of the three lines, where there is most room. Left to itself, the map repeats
@@ -63,7 +41,16 @@ export const zoneLabelsOf = weakMapMemoize(
     if (!zones || zoom < FIGURES_ZOOM) return sourceOf([]);
     const [west, south, east, north] = bounds;
     const middle = worldPixel({ lon: (west + east) / 2, lat: (south + north) / 2 }, zoom);
-    const taken = takenBy(cells, featured, pins, zoom);
+    const taken = [
+      ...coursesOf(cells).map(({ cell: { centroidLat: lat, centroidLon: lon }, extentKm }) => ({
+        ...worldPixel({ lat, lon }, zoom),
+        radius: extentKm / kmPerPixel(lat, zoom),
+      })),
+      ...featured.flatMap(({ path }) => path.map((at) => ({ ...at, radius: RADIUS_PX.waypoint }))),
+      ...pins
+        .map((pin) => worldPixel(pin, zoom))
+        .map(({ x, y }) => ({ x, y: y - RADIUS_PX.pin, radius: RADIUS_PX.pin })),
+    ];
     const merit = ({ x, y }: Pixel): number =>
       taken.reduce(
         (room, disc) => Math.min(room, Math.hypot(disc.x - x, disc.y - y) - disc.radius),
@@ -100,8 +87,7 @@ export const zoneLabelsGroup = weakMapMemoize(
         paint: {
           ...textPaint(theme),
           'text-color': theme.chance,
-          'text-halo-width': 2,
-          ...symbolOpacity(shown),
+          ...opacityOf(Number(shown), 'text'),
         },
       },
     ],

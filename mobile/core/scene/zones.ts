@@ -1,7 +1,8 @@
 import type { Zones } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
-import { byZoom, INSTANT, ROUND, sourceOf, type Group, type MapTheme } from './group.ts';
+import { byZoom, ROUND, sourceOf, type Group, type MapTheme } from './group.ts';
+import { opacityOf } from './paint.ts';
 
 const zoneSource = weakMapMemoize((zones: Zones | null) => sourceOf(zones?.features ?? []));
 
@@ -18,8 +19,7 @@ export const zonesGroup = weakMapMemoize(
         paint: {
           'fill-color': theme.chanceTint,
           'fill-antialias': false,
-          'fill-opacity': shown ? 1 : 0,
-          'fill-opacity-transition': INSTANT,
+          ...opacityOf(shown ? 1 : 0, 'fill'),
         },
       },
       {
@@ -28,12 +28,8 @@ export const zonesGroup = weakMapMemoize(
         layout: ROUND,
         paint: {
           'line-color': theme.chance,
-          'line-width': byZoom(
-            ['step', ['get', 'percent'], 0.5, 40, 0.7, 60, 0.9],
-            ['step', ['get', 'percent'], 1, 40, 1.5, 60, 2],
-          ),
-          'line-opacity': shown ? 0.6 : 0,
-          'line-opacity-transition': INSTANT,
+          'line-width': byZoom(0.6, 1.5),
+          ...opacityOf(shown ? 0.6 : 0, 'line'),
         },
       },
     ],

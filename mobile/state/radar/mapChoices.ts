@@ -7,8 +7,8 @@ import type { MapView } from '../../core/scene/view.ts';
 export type Aim =
   /** The panel's place and its storm, while any place is threatened. The Map opens with it. */
   | { kind: 'threat' }
-  /** The selected cell with its track, then the cell alone once the time has moved. */
-  | { kind: 'selection' | 'following' }
+  /** The selected cell, wherever the slider takes it. */
+  | { kind: 'selection' }
   | { kind: 'point'; point: Point }
   | { kind: 'subject'; watchedId?: string | null; cellId?: string | null };
 

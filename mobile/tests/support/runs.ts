@@ -1,11 +1,4 @@
-import {
-  clockTime,
-  COVERAGE_BOUNDS,
-  MINUTE_MS,
-  moveCell,
-  packChance,
-  toIso,
-} from '@storm-alert/domain';
+import { COVERAGE_BOUNDS, MINUTE_MS, moveCell, packChance, toIso } from '@storm-alert/domain';
 
 import { NOON, roundCell } from '../../../domain/tests/cells.ts';
 import { runOf } from '../../core/radar/run.ts';
@@ -136,7 +129,6 @@ export const SCENE_INPUT = {
   selectedId: null,
   radarOn: true,
   trackWords: {
-    clock: clockTime,
     notMoving: 'not moving',
     motionUnknown: 'movement not yet known',
   },

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { corner, depth, gap, themedStyles, MAP_TEXT_SCALE } from '../../theme/index.ts';
-import { AppText } from '../kit/AppText.tsx';
+import { corner, depth, gap, themedStyles } from '../../theme/index.ts';
 import { Icon, type IconName } from '../kit/Icon.tsx';
+import { MapText } from './MapText.tsx';
 
 export interface Status {
   text: string;
@@ -25,24 +25,18 @@ export function Capsule({ text, spoken, icon, notes }: Status & { notes: string[
     >
       {icon && <Icon name={icon} size={18} tone="onWarning" />}
       <View style={styles.lines}>
-        <AppText
-          testID="updated"
-          kind="label"
-          tone={icon ? 'onWarning' : 'heading'}
-          maxFontSizeMultiplier={MAP_TEXT_SCALE}
-        >
+        <MapText testID="updated" kind="label" tone={icon ? 'onWarning' : 'heading'}>
           {text}
-        </AppText>
+        </MapText>
         {notes.map((note) => (
-          <AppText
+          <MapText
             key={note}
             kind="caption"
             tone={icon ? 'onWarning' : 'secondary'}
-            maxFontSizeMultiplier={MAP_TEXT_SCALE}
             style={styles.note}
           >
             {note}
-          </AppText>
+          </MapText>
         ))}
       </View>
     </View>

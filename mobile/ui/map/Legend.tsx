@@ -12,20 +12,12 @@ import { ScrollView, View } from 'react-native';
 
 import { choose, useMapChoices } from '../../state/radar/mapChoices.ts';
 import { useRadar } from '../../state/radar/useRadar.ts';
-import {
-  corner,
-  depth,
-  face,
-  gap,
-  MAP_TEXT_SCALE,
-  themedStyles,
-  useScheme,
-} from '../../theme/index.ts';
+import { corner, depth, face, gap, themedStyles, useScheme } from '../../theme/index.ts';
 import { MAP_COLOURS } from '../../theme/mapColours.ts';
-import { AppText } from '../kit/AppText.tsx';
 import { Icon } from '../kit/Icon.tsx';
 import { TouchTarget } from '../kit/TouchTarget.tsx';
 import { LegendMark, MARKS } from './LegendMark.tsx';
+import { MapText } from './MapText.tsx';
 
 const RAIN = RAIN_RAMP.filter((_, step) => step % 3 === 2);
 
@@ -62,9 +54,9 @@ function ChanceScale({ percents }: { percents: readonly number[] }): ReactElemen
   const [percent, ...higher] = percents;
   return (
     <View style={[styles.zone, { borderColor: chance, backgroundColor: chanceTint }]}>
-      <AppText tone="heading" maxFontSizeMultiplier={MAP_TEXT_SCALE} style={styles.percent}>
+      <MapText tone="heading" style={styles.percent}>
         {percent}%
-      </AppText>
+      </MapText>
       {higher.length > 0 && <ChanceScale percents={higher} />}
     </View>
   );
@@ -82,33 +74,29 @@ function Explanation(): ReactElement {
         {useScale().map(({ word, shades }) => (
           <View key={word} style={styles.step}>
             <Swatch shades={shades} />
-            <AppText tone="heading" maxFontSizeMultiplier={MAP_TEXT_SCALE} style={styles.word}>
+            <MapText tone="heading" style={styles.word}>
               {t(`legend.${word}`)}
-            </AppText>
+            </MapText>
           </View>
         ))}
       </View>
       <View style={styles.row}>
         <ChanceScale percents={ZONE_PERCENTS} />
-        <AppText maxFontSizeMultiplier={MAP_TEXT_SCALE} style={styles.meaning}>
-          {t('legend.chance')}
-        </AppText>
+        <MapText style={styles.meaning}>{t('legend.chance')}</MapText>
       </View>
       <View style={styles.marks}>
         {MARKS.map((mark) => (
           <View key={mark} style={[styles.row, styles.mark]}>
             <LegendMark mark={mark} />
-            <AppText maxFontSizeMultiplier={MAP_TEXT_SCALE} style={styles.meaning}>
-              {t(`legend.marks.${mark}`)}
-            </AppText>
+            <MapText style={styles.meaning}>{t(`legend.marks.${mark}`)}</MapText>
           </View>
         ))}
       </View>
       {names !== '' && (
         <TouchTarget role="link" onPress={() => router.push('/about')} style={styles.credits}>
-          <AppText tone="accentText" maxFontSizeMultiplier={MAP_TEXT_SCALE} style={styles.meaning}>
+          <MapText tone="accentText" style={styles.meaning}>
             {t('credits', { names })}
-          </AppText>
+          </MapText>
           <Icon name="chevron-forward" size={14} tone="accentText" />
         </TouchTarget>
       )}
@@ -127,14 +115,9 @@ export function LegendButton(): ReactElement {
         <View style={styles.sample}>
           <Swatch shades={colours.map(({ shades }) => shades.at(-1)!)} />
         </View>
-        <AppText
-          kind="caption"
-          tone="heading"
-          maxFontSizeMultiplier={MAP_TEXT_SCALE}
-          style={styles.name}
-        >
+        <MapText kind="caption" tone="heading" style={styles.name}>
           {t('legend.title')}
-        </AppText>
+        </MapText>
       </View>
     </TouchTarget>
   );
@@ -152,9 +135,7 @@ export function Legend({ maxHeight }: { maxHeight: number }): ReactElement {
         onPress={() => choose({ legendOpen: false })}
         style={[styles.row, styles.title]}
       >
-        <AppText kind="row" maxFontSizeMultiplier={MAP_TEXT_SCALE}>
-          {t('legend.title')}
-        </AppText>
+        <MapText kind="row">{t('legend.title')}</MapText>
         <Icon name="close" size={20} tone="secondary" />
       </TouchTarget>
       <Explanation />

@@ -1,5 +1,5 @@
 import { isInCoverage } from '@storm-alert/domain';
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -7,47 +7,24 @@ import { ActivityIndicator } from 'react-native-paper';
 import { openSystemSettings } from '../../state/platform/systemSettings.ts';
 import { locateUser } from '../../state/position/location.ts';
 import { choose, useMapChoices } from '../../state/radar/mapChoices.ts';
-import { corner, depth, gap, themedStyles, MAP_TEXT_SCALE } from '../../theme/index.ts';
-import { AppText } from '../kit/AppText.tsx';
-import { Icon, type IconName } from '../kit/Icon.tsx';
+import { corner, depth, gap, themedStyles } from '../../theme/index.ts';
+import { Icon } from '../kit/Icon.tsx';
+import { ButtonRow } from '../kit/Row.tsx';
 import { showLocalToast } from '../kit/Toast.tsx';
 import { TouchTarget } from '../kit/TouchTarget.tsx';
 
-interface LayerRowProps {
-  choice: 'radarOn' | 'temperaturesOn';
-  icon: IconName;
-  label: string;
-  hint?: string;
-}
+type LayerRowProps = ComponentProps<typeof ButtonRow> & { choice: 'radarOn' | 'temperaturesOn' };
 
-function LayerRow({ choice, icon, label, hint }: LayerRowProps): ReactElement {
-  const styles = useStyles();
+function LayerRow({ choice, ...row }: LayerRowProps): ReactElement {
   const on = useMapChoices((choices) => choices[choice]);
   return (
-    <TouchTarget
-      role="switch"
-      aria-checked={on}
-      aria-label={label}
-      onPress={() => choose({ [choice]: !on })}
-      style={styles.row}
-    >
-      <Icon name={icon} size={20} tone="secondary" />
-      <View style={styles.rowText}>
-        <AppText kind="row" maxFontSizeMultiplier={MAP_TEXT_SCALE}>
-          {label}
-        </AppText>
-        {hint && (
-          <AppText kind="caption" maxFontSizeMultiplier={MAP_TEXT_SCALE}>
-            {hint}
-          </AppText>
-        )}
-      </View>
+    <ButtonRow {...row} role="switch" aria-checked={on} onPress={() => choose({ [choice]: !on })}>
       <Icon
         name={on ? 'checkmark-circle' : 'ellipse-outline'}
         size={24}
         tone={on ? 'accentText' : 'secondary'}
       />
-    </TouchTarget>
+    </ButtonRow>
   );
 }
 
@@ -144,9 +121,6 @@ const useStyles = themedStyles((colours) => ({
   menu: {
     backgroundColor: colours.card,
     boxShadow: `${depth.card}, 0 0 0 1px ${colours.divider}`,
-    paddingVertical: gap.xs,
-    minWidth: 232,
+    width: 280,
   },
-  row: { flexDirection: 'row', gap: gap.md, paddingHorizontal: gap.float, paddingVertical: gap.xs },
-  rowText: { flexGrow: 1 },
 }));

@@ -7,13 +7,12 @@ import {
   type StormCell,
   type Target,
 } from '@storm-alert/domain';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { MapTheme, Scene } from '../../core/scene/group.ts';
 import { placeScene } from '../../core/scene/scene.ts';
-import { fittedView, uncoveredBounds, type MapView } from '../../core/scene/view.ts';
+import { fittedView, PAN_BOUNDS } from '../../core/scene/view.ts';
 import { gap } from '../../theme/index.ts';
 import { MapSurface } from './surface/MapSurface';
 import type { SurfaceHandle } from './surface/surfaceTypes.ts';
@@ -28,7 +27,6 @@ interface Props {
 }
 
 const MARGINS = { top: gap.gutter, bottom: gap.gutter, side: gap.gutter };
-const NO_MARGINS = { top: 0, bottom: 0, side: 0 };
 /** How many radii of ground show around the place, at the least. */
 const SURROUNDINGS = 1.6;
 
@@ -58,20 +56,13 @@ export function PlaceMap({ testID, place, cell, onPick }: Props): ReactElement {
     size &&
     fittedView(place ? boundsAround(place, cell) : COVERAGE_BOUNDS, { ...size, ...MARGINS });
 
-  const [restingView, setRestingView] = useState<MapView | null>(null);
   const { lat, lon, radiusKm } = place ?? {};
   const target = useMemo(
     () => (lat === undefined || lon === undefined || !radiusKm ? null : { lat, lon, radiusKm }),
     [lat, lon, radiusKm],
   );
-  const draw = (theme: MapTheme): Scene => {
-    const seen = restingView ?? view!;
-    const viewport = {
-      bounds: uncoveredBounds(seen, { ...size!, ...NO_MARGINS }),
-      zoom: seen.zoom,
-    };
-    return placeScene(target, cell, { theme, viewport, trackWords });
-  };
+  const zoom = view?.zoom ?? 0;
+  const viewport = useMemo(() => ({ bounds: PAN_BOUNDS, zoom }), [zoom]);
 
   // The map goes to a place chosen elsewhere, but stays put under the finger that picked one.
   const follow = useEffectEvent(() => {
@@ -95,9 +86,8 @@ export function PlaceMap({ testID, place, cell, onPick }: Props): ReactElement {
           ref={surface}
           testID={testID}
           label={t('map')}
-          draw={draw}
+          draw={(theme) => placeScene(target, cell, { theme, viewport, trackWords })}
           firstView={view}
-          onView={setRestingView}
           onTap={pick}
           onHold={pick}
         />

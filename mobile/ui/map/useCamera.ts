@@ -2,7 +2,7 @@ import { COVERAGE_BOUNDS, HOUR_MS, type StormCell } from '@storm-alert/domain';
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 
 import { ready } from '../../core/radar/run.ts';
-import { followingView, framingView, selectionView } from '../../core/scene/framing.ts';
+import { followingView, framingView } from '../../core/scene/framing.ts';
 import { isThreatened } from '../../core/scene/pins.ts';
 import { fittedView, type MapView, type Window } from '../../core/scene/view.ts';
 import type { StoredState } from '../../core/stored/schema.ts';
@@ -15,8 +15,8 @@ import type { SurfaceHandle } from './surface/surfaceTypes.ts';
 
 function followOnStep(timeline: Timeline, before: Timeline): void {
   const { aim, cellId } = useMapChoices.getState();
-  const onCell = cellId !== null && (aim?.kind === 'selection' || aim?.kind === 'subject');
-  if (onCell && timeline.pinnedMs !== before.pinnedMs) choose({ aim: { kind: 'following' } });
+  if (cellId && aim?.kind === 'subject' && timeline.pinnedMs !== before.pinnedMs)
+    choose({ aim: { kind: 'selection' } });
 }
 
 /** A phone keeps an app alive for days, so coming back after an hour counts as opening it. */
@@ -54,7 +54,7 @@ export function useCamera(
   const cell = useTimeline(({ run }) =>
     run ? ready(run.latest.cells)?.find(({ id }) => id === wantedId) : undefined,
   );
-  const followed = aim?.kind === 'selection' || aim?.kind === 'following' ? selected : undefined;
+  const followed = aim?.kind === 'selection' ? selected : undefined;
 
   const [watchedId, cellId] = [report?.place.id, cell?.id];
   useEffect(() => {
@@ -63,9 +63,8 @@ export function useCamera(
 
   const move = useEffectEvent(() => {
     const from = surface.current?.viewNow() ?? view;
-    const toCell = aim?.kind === 'following' ? followingView : selectionView;
     const next = followed
-      ? toCell(from, followed, window)
+      ? followingView(from, followed, window)
       : framingView(from, { place, cell }, window);
     if (next) surface.current?.moveTo(next);
   });

@@ -1,4 +1,3 @@
-import { clockTime } from '@storm-alert/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,8 +5,5 @@ import type { TrackWords } from '../../core/scene/trackLabels.ts';
 
 export function useTrackWords(): TrackWords {
   const { t } = useTranslation();
-  return useMemo(
-    () => ({ clock: clockTime, notMoving: t('notMoving'), motionUnknown: t('motionUnknown') }),
-    [t],
-  );
+  return useMemo(() => ({ notMoving: t('notMoving'), motionUnknown: t('motionUnknown') }), [t]);
 }
