@@ -41,7 +41,8 @@ export function packChance({ bounds, width, height, at, hour }: ChancePlanes): U
   header.setUint16(HEADER.heightAt, height);
   [...at, hour].forEach((plane, index) => {
     const start = HEADER.bytes + index * size;
-    for (let i = 0; i < size; i++) if (plane[i]! > 0) bytes[start + i] = CERTAIN * Math.sqrt(plane[i]!) + 0.5;
+    for (let i = 0; i < size; i++)
+      if (plane[i]! > 0) bytes[start + i] = CERTAIN * Math.sqrt(plane[i]!) + 0.5;
   });
   return bytes;
 }

@@ -59,7 +59,9 @@ export function pastHourOf(history: readonly Observation[], wind: Wind): PastHou
     );
   }
 
-  const storm = meanCover(frames, 'storm').map((mean, i) => mean && mean / Math.max(0.01, 1 - unobserved[i]!));
+  const storm = meanCover(frames, 'storm').map(
+    (mean, i) => mean && mean / Math.max(0.01, 1 - unobserved[i]!),
+  );
   return {
     activity: blur(storm, 12),
     groundGrowth: growth('heavy', 6),

@@ -3,8 +3,8 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
 import type { FrameRecord, Run } from '../runs/run.ts';
-import { PaintCache, MOST_TILES_WAITING, TooManyTiles } from '../tiles/paintCache.ts';
 import type { Subject } from '../tiles/paint.ts';
+import { PaintCache, MOST_TILES_WAITING, TooManyTiles } from '../tiles/paintCache.ts';
 import { TILE_ZOOMS } from '../tiles/renderTile.ts';
 import { PaintThread } from '../tiles/thread.ts';
 import type { Api, ApiDeps } from './api.ts';

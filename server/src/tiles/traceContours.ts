@@ -122,7 +122,7 @@ function unobservedArea(field: Field): PackedArea {
     0.5,
     whole,
   );
-  // The polygon that runs around the grid is the last to be closed. It stands for all the rest.
+  // Nothing beyond the grid is observed, so the polygon around it, always the last, takes in the world.
   area.at(-1)![0] = WORLD;
   return area;
 }
