@@ -26,6 +26,7 @@ const SAME_SPOT_KM = 1;
 const URGENT_WITHIN_MS = 15 * MINUTE_MS;
 /** The usual wait after a storm before going back outside. */
 const SHELTERING_MS = 30 * MINUTE_MS;
+const SOUNDS_AN_HOUR = 4;
 
 /** In the radius or due within 15 minutes, by the time really left when the alert is issued. */
 export function isUrgent({
@@ -63,6 +64,19 @@ interface Case {
   reachable: boolean;
 }
 
+/** A higher level than has sounded, or an urgent storm while the person may no longer be sheltering. */
+function isNews(now: Case, sounded: readonly PastAlert[]): boolean {
+  const asStrong = sounded.filter(({ intensity }) => intensity >= now.intensity);
+  if (asStrong.length === 0) return true;
+  // After many sounds, a weaker storm's call to shelter is enough, unless this one may bring hail.
+  const hasRungEnough =
+    now.intensity < 4 && new Set(sounded.map(({ frameMs }) => frameMs)).size >= SOUNDS_AN_HOUR;
+  const isSheltering = (hasRungEnough ? sounded : asStrong).some(
+    (alert) => isUrgent(alert) && now.frameMs - alert.frameMs < SHELTERING_MS,
+  );
+  return isUrgent(now) && !isSheltering;
+}
+
 export type Verdict = 'repeat' | 'suppressed' | 'quiet' | 'news';
 
 /** What to do about a cell that reaches a target, given the device's alerts of the last hour. */
@@ -70,12 +84,11 @@ export function decide(now: Case, past: readonly PastAlert[]): Verdict {
   const { target, cellId, ancestors, intensity, frameMs, night, reachable } = now;
   const own = past.filter(({ targetId }) => targetId === target.id);
   const here = own.filter((alert) => isSameSpot(alert, target));
-  const loud = here.filter(
-    (alert) => !alert.quiet && alert.outcome !== 'suppressed' && alert.intensity >= intensity,
-  );
+  const loud = here.filter(({ quiet, outcome }) => !quiet && outcome !== 'suppressed');
   const sounded = loud.filter((alert) => counts(alert, reachable));
+  const isAsStrong = (alert: PastAlert): boolean => alert.intensity >= intensity;
   // An alert is quiet because another sounded. If that push was lost, nobody has been warned.
-  const soundWasLost = loud.length > 0 && sounded.length === 0;
+  const soundWasLost = loud.some(isAsStrong) && !sounded.some(isAsStrong);
 
   // The spec's "once in 60 minutes" holds for the current position wherever it goes.
   const sameStorm = (target.name === null ? own : here).filter(
@@ -85,7 +98,7 @@ export function decide(now: Case, past: readonly PastAlert[]): Verdict {
   );
   const told = (alert: PastAlert): boolean =>
     alert.frameMs === frameMs ||
-    (alert.intensity >= intensity && counts(alert, reachable) && !(alert.quiet && soundWasLost));
+    (isAsStrong(alert) && counts(alert, reachable) && !(alert.quiet && soundWasLost));
   if (sameStorm.some(told)) return 'repeat';
   if (night && intensity < 4) {
     const logged = (alert: PastAlert): boolean =>
@@ -94,9 +107,5 @@ export function decide(now: Case, past: readonly PastAlert[]): Verdict {
   }
 
   // At night only level 4 comes this far, and it always sounds: the last may have woken nobody.
-  if (night || sounded.length === 0) return 'news';
-  const isSheltering = sounded.some(
-    (alert) => isUrgent(alert) && frameMs - alert.frameMs < SHELTERING_MS,
-  );
-  return isUrgent(now) && !isSheltering ? 'news' : 'quiet';
+  return night || isNews(now, sounded) ? 'news' : 'quiet';
 }

@@ -66,6 +66,16 @@ it('sounds for a storm due within 15 minutes, unless one as strong and as close 
   ).toEqual(['a sound', 'b quiet', 'c sound', 'd quiet', 'e sound', 'f quiet', 'g sound']);
 });
 
+it('spares a fifth sound in the hour to someone just told to shelter, unless it is for level 4', () => {
+  const { at } = subscriber([TURIN]);
+  for (const level of [2, 3, 4]) at(5 * level, cell(`far ${level}`, level, 50));
+  expect([at(40, cell('a', 2)), at(50, cell('b', 3)), at(55, cell('c', 4))].flat()).toEqual([
+    'a sound',
+    'b quiet',
+    'c sound',
+  ]);
+});
+
 it('counts those 15 minutes from now, not from radar that is 10 minutes old', () => {
   const { at } = subscriber([TURIN], { radarAgeMinutes: 10 });
   expect([at(0, cell('a', 3, 50)), at(5, cell('b', 3, 24))]).toEqual([['a sound'], ['b sound']]);
