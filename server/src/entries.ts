@@ -35,9 +35,14 @@ export function startProcess(entry: string, options: ForkOptions): ChildProcess 
 type Functions = Record<string, (...args: unknown[]) => unknown>;
 
 function callsOver(port: Worker | MessagePort, ours: object): BirpcReturn<Functions, object> {
+  // The calls of one turn travel together, since waking a thread costs more than a call.
+  const outbox: unknown[] = [];
   return createBirpc<Functions, object>(ours, {
-    post: (message) => port.postMessage(message),
-    on: (receive) => void port.on('message', receive),
+    post(message) {
+      if (outbox.push(message) === 1) setImmediate(() => port.postMessage(outbox.splice(0)));
+    },
+    on: (receive) =>
+      void port.on('message', (batch: unknown[]) => batch.forEach((one) => receive(one))),
     bind: 'functions',
     timeout: -1,
   });
@@ -47,10 +52,16 @@ function callsOver(port: Worker | MessagePort, ours: object): BirpcReturn<Functi
  * The object that a thread gives to `answerCalls`. A call starts the thread if it is not running,
  * so one that dies fails only the calls that it had.
  */
-export function callableThread<T extends object>(entry: string, workerData: unknown, host = {}): T {
-  let running: Functions | undefined;
-  function start(): Functions {
-    const worker = startThread(entry, { workerData });
+export function callableThread<T extends object>(
+  entry: string,
+  options: WorkerOptions,
+  host = {},
+): T & { terminate(): Promise<unknown> } {
+  let running: { worker: Worker; calls: Functions } | undefined;
+  let terminated = false;
+  function start(): NonNullable<typeof running> {
+    if (terminated) throw new Error('The server is stopping');
+    const worker = startThread(entry, options);
     const calls = callsOver(worker, host);
     let cause = new Error('its thread ended');
     worker.on('error', (error) => (cause = error));
@@ -58,13 +69,14 @@ export function callableThread<T extends object>(entry: string, workerData: unkn
       running = undefined;
       calls.$close(cause);
     });
-    return calls;
+    return { worker, calls };
   }
-  const method =
-    (name: string) =>
-    (...args: unknown[]) =>
-      (running ??= start())[name]!(...args);
-  return new Proxy({} as T, { get: (_, name: string) => method(name) });
+  async function call(name: string, ...args: unknown[]): Promise<unknown> {
+    if (name !== 'terminate') return (running ??= start()).calls[name]!(...args);
+    terminated = true;
+    return running?.worker.terminate();
+  }
+  return new Proxy({} as never, { get: (_, name: string) => call.bind(null, name) });
 }
 
 /** In a thread's entry: serves the object's methods, and gives the host's. */

@@ -6,7 +6,6 @@ import type { FeedChoice } from './feeds/feed.ts';
 import { createApi } from './http/createApi.ts';
 import type { Ingest } from './leader/ingest.ts';
 import { leadWhenPossible } from './leader/lead.ts';
-import { keepRetention } from './leader/retention.ts';
 import { messageOf, type Log } from './log.ts';
 import type { PushAccounts } from './push/accounts.ts';
 import { Published } from './runs/published.ts';
@@ -40,7 +39,7 @@ const LISTEN_FAULTS: Record<string, string> = {
 
 export async function startServer(deps: ServerDeps): Promise<Server> {
   const { host, port, choice, store, log } = deps;
-  const { db } = store;
+  const { db, flush } = store;
   if (choice.mode === 'live') await saveNote(db, 'served live', true);
   else if (await loadNote(db, 'served live')) {
     throw new Error(
@@ -53,7 +52,7 @@ export async function startServer(deps: ServerDeps): Promise<Server> {
   let onStarted!: () => void;
   const started = new Promise<void>((resolve) => (onStarted = resolve));
 
-  const api = await createApi({ ...deps, db, published, alerts, time, started });
+  const api = await createApi({ ...deps, db, flush, published, alerts, time, started });
   await api.listen({ host, port }).catch((cause: NodeJS.ErrnoException) => {
     throw new Error(
       `Cannot listen on ${host}:${port}: ${LISTEN_FAULTS[cause.code!] ?? messageOf(cause)}.`,
@@ -63,12 +62,11 @@ export async function startServer(deps: ServerDeps): Promise<Server> {
 
   const stopping = new AbortController();
   const leading = leadWhenPossible({ ...deps, published, alerts, onStarted }, stopping.signal);
-  const purging = keepRetention(deps, stopping.signal);
   return {
     url: `http://${host.includes(':') ? `[${host}]` : host}:${(api.server.address() as AddressInfo).port}`,
     async stop() {
       stopping.abort();
-      await Promise.all([leading, purging, api.close()]);
+      await Promise.all([leading, api.close()]);
     },
   };
 }

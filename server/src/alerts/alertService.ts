@@ -16,6 +16,7 @@ import { queueState, type WaitingAlert } from '../store/alertQueue.ts';
 import { forgetTokens } from '../store/devices.ts';
 import { loadNote, saveNote } from '../store/notes.ts';
 import type { StoreAddress } from '../store/openStore.ts';
+import { keepRetention } from '../store/retention.ts';
 import { promptly, type Store } from '../store/store.ts';
 import type { DeviceRow } from '../store/tables.ts';
 import { checkFrame } from './check.ts';
@@ -90,7 +91,7 @@ export class AlertService {
     return (this.checking = this.checking.then(() => this.checkNow(run)));
   }
 
-  /** Until `standBy`: sends, repeats a failed check, and tells the other servers how that is going. */
+  /** Until `standBy`: sends, repeats a failed check, purges, and tells the other servers of faults. */
   async serve(): Promise<void> {
     const { signal } = (this.leading = new AbortController());
     const watching = repeat(wallClock, signal, async () => {
@@ -99,7 +100,8 @@ export class AlertService {
       await saveNote(this.deps.store.db, FAULT_NOTE, this.ownFault()).catch(() => undefined);
       return RETRY_EVERY_MS;
     });
-    await Promise.all([watching, ...this.lanes.map((lane) => lane.serve(signal))]);
+    const sending = this.lanes.map((lane) => lane.serve(signal));
+    await Promise.all([watching, keepRetention(this.deps, signal), ...sending]);
     await this.checking;
     // What went wrong while it led is no longer this server's to report.
     [this.leading, this.sky, this.checkError] = [undefined, undefined, null];

@@ -11,7 +11,9 @@ import { AlertService, type AlertHost, type AlertThreadData } from './alertServi
 const { address, accounts, mode } = workerData as AlertThreadData;
 
 const senderFor = (account?: object): Sender =>
-  account ? callableThread('push/senderMain.ts', account) : recordingSender();
+  account
+    ? callableThread<Sender>('push/senderMain.ts', { workerData: account })
+    : recordingSender();
 
 const host: AlertHost = answerCalls(
   new AlertService({

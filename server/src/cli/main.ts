@@ -1,5 +1,5 @@
 // The `storm-alert` command.
-import type { AlertThreadData } from '../alerts/alertService.ts';
+import type { AlertService, AlertThreadData } from '../alerts/alertService.ts';
 import { wallClock } from '../clock.ts';
 import { callableThread } from '../entries.ts';
 import { ingestInThread } from '../leader/thread.ts';
@@ -26,7 +26,7 @@ async function main(): Promise<void> {
   const accounts = readPushAccounts(settings);
   const address = storeAddressOf(options, settings);
   const store = await openStore(address);
-  const alertData: AlertThreadData = { address, accounts, mode: options.choice.mode };
+  const workerData: AlertThreadData = { address, accounts, mode: options.choice.mode };
   const ingest = ingestInThread(
     { choice: options.choice, archive: options.archive, settings },
     log,
@@ -36,7 +36,8 @@ async function main(): Promise<void> {
     settings,
     store,
     accounts,
-    startAlerts: (host) => callableThread('alerts/alertsMain.ts', alertData, host),
+    startAlerts: (host) =>
+      callableThread<AlertService>('alerts/alertsMain.ts', { workerData }, host),
     ingest,
     log,
     wallNow: wallClock.now,
@@ -45,6 +46,8 @@ async function main(): Promise<void> {
   let stopping: Promise<void> | undefined;
   const stop = async (): Promise<void> => {
     await server.stop();
+    // The alert thread's connection stays open, so closing this one would leave SQLite's log as it is.
+    await store.scrub().catch((error) => log.warn(messageOf(error)));
     await store.db.destroy();
     log.info('Stopped.');
     process.exit(0);

@@ -14,7 +14,7 @@ import type { Log } from '../log.ts';
 import type { PushAccounts } from '../push/accounts.ts';
 import type { Published } from '../runs/published.ts';
 import type { Settings } from '../settings.ts';
-import type { Db } from '../store/tables.ts';
+import type { Store } from '../store/store.ts';
 
 export type Api = FastifyInstance<
   RawServerDefault,
@@ -24,8 +24,7 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
-export interface ApiDeps {
-  db: Db;
+export interface ApiDeps extends Pick<Store, 'db' | 'flush'> {
   choice: FeedChoice;
   settings: Settings;
   published: Published;

@@ -69,6 +69,10 @@ function privateRoutes(api: Api, deps: ApiDeps): void {
       from: 'device',
     }),
   );
+  // A change is acknowledged only when it would survive a power cut.
+  api.addHook('onSend', async ({ method }, { statusCode }) => {
+    if (method !== 'GET' && statusCode < 300) await deps.flush();
+  });
   for (const routes of [deviceRoutes, placeRoutes, alertRoutes]) routes(api, deps);
 }
 

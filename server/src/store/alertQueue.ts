@@ -84,15 +84,12 @@ export async function waitingPhones(
 }
 
 /** The first outcome stands, even against a stalled leader's. A dead token is forgotten. */
-export function saveOutcomes(
-  { writeInBulk, isAmong }: Store,
-  phones: readonly Settled[],
-): Promise<void> {
+export function saveOutcomes({ db, isAmong }: Store, phones: readonly Settled[]): Promise<void> {
   const alerts = phones.flatMap((phone) => phone.alerts);
   const deadTokens = phones
     .filter((phone) => phone.alerts.some(({ outcome }) => outcome === 'dead_token'))
     .map(({ pushToken }) => pushToken!);
-  return writeInBulk(async (trx) => {
+  return db.transaction().execute(async (trx) => {
     if (deadTokens.length > 0) await forgetTokens(trx, deadTokens);
     for (const outcome of new Set(alerts.map((alert) => alert.outcome))) {
       const serials = alerts.filter((alert) => alert.outcome === outcome).map((a) => a.serial);

@@ -92,12 +92,9 @@ export async function loadSubscribers(
  * Stores the alerts whose target still exists, and resolves to their number. The targets are held
  * meanwhile, so that a spot which is being erased cannot come back in an alert.
  */
-export function addAlerts(
-  { writeInBulk, dialect, isAmong }: Store,
-  alerts: NewAlert[],
-): Promise<number> {
+export function addAlerts({ db, dialect, isAmong }: Store, alerts: NewAlert[]): Promise<number> {
   const deviceIds = [...new Set(alerts.map(({ deviceId }) => deviceId))];
-  return writeInBulk(async (trx) => {
+  return db.transaction().execute(async (trx) => {
     // Whoever changes a target holds its device's row. SQLite has one writer anyway.
     if (dialect === 'postgres')
       await trx

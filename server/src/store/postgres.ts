@@ -76,7 +76,7 @@ export function openPostgres(connectionString: string, heartbeatMs = HEARTBEAT_M
       const patient = connect(patientConfig);
       await migrate(patient, 'postgres').finally(() => patient.destroy());
     },
-    writeInBulk: (work) => db.transaction().execute(work),
+    flush: async () => undefined,
     tryLock: () => tryLock(config, heartbeatMs),
     // Its own vacuum frees erased rows, and nothing can overwrite its files from here.
     scrub: async () => undefined,

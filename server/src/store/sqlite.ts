@@ -1,4 +1,5 @@
 import { mkdirSync } from 'node:fs';
+import { open } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import Database from 'better-sqlite3';
@@ -28,9 +29,16 @@ export function openSqlite(folder: string): Store {
   // It holds home addresses, so it is the owner's alone.
   mkdirSync(folder, { recursive: true, mode: 0o700 });
   const database = new Database(join(folder, DATABASE_FILE));
-  // "Full" makes an acknowledged write survive a power cut too. What is deleted is overwritten.
-  database.exec('pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on');
+  // Only `flush` and `scrub` wait for the disk, so that no commit stops the API's thread.
+  database.exec(
+    'pragma journal_mode = wal; pragma synchronous = normal; pragma wal_autocheckpoint = 0',
+  );
+  database.pragma('secure_delete = on');
   const db = new Kysely<Tables>({ dialect: new Sqlite(database) });
+  async function flush(): Promise<void> {
+    const log = await open(join(folder, `${DATABASE_FILE}-wal`), 'r+');
+    await log.datasync().finally(() => log.close());
+  }
   return {
     db,
     dialect: 'sqlite',
@@ -44,18 +52,14 @@ export function openSqlite(folder: string): Store {
       // From here on the dialect waits for a lock, without blocking the thread.
       database.pragma('busy_timeout = 0');
     },
-    writeInBulk: (work) =>
-      db.connection().execute(async (connection) => {
-        database.exec('pragma synchronous = normal');
-        try {
-          return await connection.transaction().execute(work);
-        } finally {
-          database.exec('pragma synchronous = full');
-        }
-      }),
+    flush,
     tryLock: async () => tryLock(join(folder, 'ingest.lock')),
     // The write-ahead log keeps earlier copies of pages. A backup that is reading it is not waited for.
-    scrub: () =>
-      db.connection().execute(async () => void database.pragma('wal_checkpoint(truncate)')),
+    async scrub() {
+      await flush();
+      // The first pass does the copying, and holds up no writer.
+      const passes = 'pragma wal_checkpoint(passive); pragma wal_checkpoint(truncate)';
+      await db.connection().execute(async () => void database.exec(passes));
+    },
   };
 }

@@ -15,8 +15,8 @@ export interface Store {
   /** `column in (values)` with the list as one parameter, so that one statement serves any length. */
   isAmong(column: string, values: readonly (string | number)[]): RawBuilder<boolean>;
   migrate(): Promise<void>;
-  /** A transaction that survives a kill, but may wait for the next `scrub` to survive a power cut. */
-  writeInBulk<T>(work: (trx: Db) => Promise<T>): Promise<T>;
+  /** A commit survives a kill. After this, or the next `scrub`, it survives a power cut too. */
+  flush(): Promise<void>;
   /** The right to ingest and alert, or undefined while another server has it. */
   tryLock(): Promise<Lock | undefined>;
   /** Removes erased data from the files too, as far as the database allows. */
