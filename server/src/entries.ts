@@ -5,6 +5,8 @@ import { parentPort, Worker, type MessagePort, type WorkerOptions } from 'node:w
 
 import { createBirpc, type BirpcReturn } from 'birpc';
 
+import { messageOf } from './log.ts';
+
 let folder: string | undefined;
 
 /** Tests and the checkout's tools run the source itself, and take their entries from a build of it. */
@@ -38,7 +40,9 @@ function callsOver(port: Worker | MessagePort, ours: object): BirpcReturn<Functi
   // The calls of one turn travel together, since waking a thread costs more than a call.
   const outbox: unknown[] = [];
   return createBirpc<Functions, object>(ours, {
-    post(message) {
+    post(message: { e?: unknown }) {
+      // The databases' own errors would arrive without their message.
+      message.e &&= new Error(messageOf(message.e));
       if (outbox.push(message) === 1) setImmediate(() => port.postMessage(outbox.splice(0)));
     },
     on: (receive) =>
