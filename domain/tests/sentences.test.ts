@@ -40,6 +40,7 @@ const OUTLOOKS = {
   coming: under([stormAt(-30.4)], due(0.6, 25)),
   'hail behind': under([stormAt(-17, 0, MODERATE), stormAt(-40, 0, HAIL)], due(0.6, 15)),
   distant: under([stormAt(-71)], due(0.04, 60)),
+  'one behind another': under([stormAt(-71), stormAt(8)]),
   leaving: under([stormAt(7, 7)], due(0.2, 5)),
   passing: under([stormAt(0, 9, { speedKmh: 8 })], due(0.1, 5)),
   still: under([stormAt(0, -9, { speedKmh: 0 })], { unobserved: unobservedWestOf(5) }),
@@ -110,7 +111,7 @@ describe('the advice', () => {
     ['one that is likely within 15 minutes', OUTLOOKS.coming, shelter[3]],
     ['one that is likely later', under([stormAt(-50)], due(0.6, 45)), beReady],
     ['one 67 km away at under 10%', OUTLOOKS.distant, beReady],
-    ['a close one that the headline leaves out', under([stormAt(-71), stormAt(8)]), shelter[3]],
+    ['a close one that the headline leaves out', OUTLOOKS['one behind another'], shelter[3]],
     ['a shower', OUTLOOKS.shower, undefined],
     ['an all-clear', OUTLOOKS.clear, undefined],
   ])('fits %s', (_, outlook, advice) => {

@@ -72,6 +72,7 @@ export const en: Phrases = {
   },
   eta: {
     already: (km) => `Already within ${km} km`,
+    another: (km) => `Another is already within ${km} km`,
     anyMinute: (km) => `Within ${km} km any minute`,
     inMinutes: (km, minutes) => `Within ${km} km in about ${minutes} min`,
     about: (km, clock) => `Within ${km} km about ${clock}`,

@@ -78,6 +78,7 @@ export const fr: Phrases = {
   },
   eta: {
     already: (km) => `Déjà à moins de ${km} km`,
+    another: (km) => `Un autre est déjà à moins de ${km} km`,
     anyMinute: (km) => `À moins de ${km} km d’un instant à l’autre`,
     inMinutes: (km, minutes) => `À moins de ${km} km dans environ ${minutes} min`,
     about: (km, clock) => `À moins de ${km} km vers ${clock}`,

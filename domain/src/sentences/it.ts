@@ -79,6 +79,7 @@ export const it: Phrases = {
   },
   eta: {
     already: (km) => `Già entro ${km} km`,
+    another: (km) => `Un altro è già entro ${km} km`,
     anyMinute: (km) => `Entro ${km} km a momenti`,
     inMinutes: (km, minutes) => `Entro ${km} km tra circa ${minutes} min`,
     about: (km, clock) => `Entro ${km} km verso le ${clock}`,

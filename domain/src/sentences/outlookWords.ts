@@ -105,6 +105,17 @@ function lastLine(outlook: Outlook, reader: Reader): string | undefined {
   return state === 'clear' ? blindLine(outlook, reader) : undefined;
 }
 
+function etaLine(
+  { state, storm, nearestKm, radiusKm }: Outlook,
+  reader: Reader,
+): string | undefined {
+  if (state !== 'near') return undefined;
+  const inside = storm!.km <= radiusKm;
+  return !inside && nearestKm! <= radiusKm
+    ? PHRASES[reader.language].eta.another(radiusKm)
+    : etaOf(storm!.contactMs!, inside, radiusKm, reader);
+}
+
 function briefOf(outlook: Outlook, reader: Reader): string | undefined {
   const { state, chance, fromMs, storm, worst, blind } = outlook;
   const { forecast, seen, percent } = PHRASES[reader.language];
@@ -137,7 +148,7 @@ export function asOfLine(observedMs: number, reader: Reader): string | undefined
 
 /** The one wording of an outlook: for the Map's panel, Places, the alert page and a push. */
 export function outlookWords(outlook: Outlook, reader: Reader): Words {
-  const { state, storm, radiusKm } = outlook;
+  const { state, storm } = outlook;
   const lines: Line[] = [{ text: forecastLine(outlook, reader) }];
   const last = lastLine(outlook, reader);
   if (last) lines.push({ text: last, level: outlook.worst });
@@ -148,10 +159,7 @@ export function outlookWords(outlook: Outlook, reader: Reader): Words {
     level: outlook.level,
     cellId: storm?.cellId,
     brief: briefOf(outlook, reader),
-    eta:
-      state === 'near'
-        ? etaOf(storm!.contactMs!, storm!.km <= radiusKm, radiusKm, reader)
-        : undefined,
+    eta: etaLine(outlook, reader),
     advice: adviceOf(outlook, reader),
     asOf: asOfLine(outlook.observedMs, reader),
   };

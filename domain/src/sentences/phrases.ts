@@ -53,6 +53,7 @@ export interface Phrases {
   };
   eta: {
     already: (km: number) => string;
+    another: (km: number) => string;
     anyMinute: (km: number) => string;
     inMinutes: (km: number, minutes: number) => string;
     about: (km: number, clock: string) => string;

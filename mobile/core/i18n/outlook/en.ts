@@ -4,7 +4,6 @@ export const en = {
     choosePlace: 'Choose place, now {{name}}',
     showCell: 'Show this storm',
     whatToDo: 'What to do',
-    save: 'Save',
     saveSpot: 'Save this spot as a place',
     lastStorm: 'A storm was last within {{km}} km at {{time}}, {{minutes}} min ago.',
     wait: 'The usual advice is to wait 30 minutes after the last thunder.',

@@ -6,7 +6,6 @@ export const fr: typeof en = {
     choosePlace: 'Choisir le lieu, actuellement {{name}}',
     showCell: 'Voir cet orage',
     whatToDo: 'Que faire',
-    save: 'Enregistrer',
     saveSpot: 'Enregistrer ce point comme lieu',
     lastStorm: 'Dernier orage à moins de {{km}} km à {{time}}, il y a {{minutes}} min.',
     wait: 'Il est conseillé d’attendre 30 minutes après le dernier coup de tonnerre.',

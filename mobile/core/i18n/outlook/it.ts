@@ -6,7 +6,6 @@ export const it: typeof en = {
     choosePlace: 'Scegli il luogo, ora {{name}}',
     showCell: 'Mostra questo temporale',
     whatToDo: 'Cosa fare',
-    save: 'Salva',
     saveSpot: 'Salva questo punto come luogo',
     lastStorm: 'Ultimo temporale entro {{km}} km alle {{time}}, {{minutes}} min fa.',
     wait: 'Di norma si aspettano 30 minuti dall’ultimo tuono.',

@@ -15,7 +15,7 @@ export function SpotButtons({ place, words }: Report): ReactElement {
       <BarButton
         words={words}
         icon="add-circle"
-        text={t('panel.save')}
+        text={t('form.save')}
         aria-label={t('panel.saveSpot')}
         onPress={() => router.push({ pathname: '/place', params })}
       />
