@@ -62,7 +62,7 @@ function expectOnlyTrueMotion({ times, speedKmh, directionDeg }, stormsAt) {
 }
 
 describe('a storm that forms', () => {
-  it('stands still, and is no threat to a home that it does not reach', () => {
+  it('has no speed, and is no threat to a home that it does not reach', () => {
     const [cell] = replay([-15, -10, -5, 0], (minutes) =>
       minutes < 0 ? [] : [storm(10, -16, { radiusKm: 4, peakDbz: 50 })],
     ).at(-1).cells;
@@ -70,7 +70,7 @@ describe('a storm that forms', () => {
     expect(contactMinutes(courseOf(cell), TURIN.lat, TURIN.lon, 10)).toBe(Infinity);
   });
 
-  it('stands still wherever and whenever it forms in a dry sky', () => {
+  it('has no speed wherever and whenever it forms in a dry sky', () => {
     fc.assert(
       fc.property(fc.record(scene), any(0, 2), ({ times, at, shape }, age) => {
         const born = times.at(-1 - Math.min(age, times.length - 2));

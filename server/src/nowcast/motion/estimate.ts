@@ -2,14 +2,15 @@ import { MINUTE_MS } from '@storm-alert/domain';
 
 import type { Observation } from '../../radar/field.ts';
 import { Evidence } from './evidence.ts';
-import { bilinear, speedAt, stillMotion, type Motion } from './motionField.ts';
+import { bilinear, nodeAt, speedAt, stillMotion, type Motion } from './motionField.ts';
 import { reliefOf, type Relief, type Slopes } from './relief.ts';
+import { scanAges } from './repeats.ts';
 import { stepsOf, type Pair, type Step } from './steps.ts';
 
 /** Three pairs average out one frame's noise and still follow a storm that turns. */
 const PAIRS = 3;
 /** Cells change beyond recognition in a longer gap. */
-export const LONGEST_GAP_MINUTES = 20;
+const LONGEST_GAP_MINUTES = 20;
 const COARSE_PASSES = 3;
 /** How much evidence it takes to leave the wider window's motion: of matched peaks, and of slopes. */
 const PULL = { peaks: 0.05, slopes: 0.1 };
@@ -40,11 +41,10 @@ function compare(
   evidence: Evidence,
   before: Slopes,
   after: Slopes,
-  minutes: number,
+  minutesAt: Float32Array,
   motion: Motion,
 ): void {
   const { scale, width, height, east, south } = after;
-  const reach = minutes / scale;
   for (let row = 1; row < height - 1; row++) {
     const y = (row + 0.5) * scale;
     for (let col = 1, i = row * width + 1; col < width - 1; col++, i++) {
@@ -53,6 +53,8 @@ function compare(
       const now = ax * ax + ay * ay;
       if (now === 0) continue;
       const x = (col + 0.5) * scale;
+      const reach = minutesAt[nodeAt(x, y)]! / scale;
+      if (reach === 0) continue;
       const speedX = speedAt(motion.east, x, y);
       const speedY = speedAt(motion.south, x, y);
       const fromX = col - speedX * reach;
@@ -87,12 +89,14 @@ function compare(
 
 /** The last few pairs of frames, newest first. */
 export function pairsOf(history: readonly Observation[]): Pair[] {
-  const pairs = [];
+  const pairs: Pair[] = [];
+  const ages = scanAges(history, PAIRS + 1);
   for (let i = history.length - 1; i > 0 && pairs.length < PAIRS; i--) {
     const minutes = (history[i]!.timeMs - history[i - 1]!.timeMs) / MINUTE_MS;
     if (minutes > LONGEST_GAP_MINUTES) break;
+    const [ageBefore, ageAfter] = [ages.at(-2 - pairs.length)!, ages.at(-1 - pairs.length)!];
     pairs.push({
-      minutes,
+      minutesAt: ageAfter.map((age, node) => minutes + ageBefore[node]! - age),
       before: reliefOf(history[i - 1]!.field),
       after: reliefOf(history[i]!.field),
     });
@@ -106,9 +110,11 @@ function refine(
   levelsOf: (relief: Relief) => Slopes[],
 ): Motion {
   const evidence = new Evidence();
-  for (const { before, after, minutes } of pairs) {
+  for (const { before, after, minutesAt } of pairs) {
     const earlier = levelsOf(before);
-    levelsOf(after).forEach((level, at) => compare(evidence, earlier[at]!, level, minutes, motion));
+    levelsOf(after).forEach((level, at) =>
+      compare(evidence, earlier[at]!, level, minutesAt, motion),
+    );
   }
   return evidence.solve(motion, PULL.slopes);
 }

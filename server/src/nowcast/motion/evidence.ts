@@ -1,7 +1,7 @@
 import {
   FASTEST_PX_A_MINUTE,
   NODE_COUNT,
-  NODE_PX,
+  nodeAt,
   NODES_ACROSS,
   NODES_DOWN,
   type Motion,
@@ -60,7 +60,7 @@ export class Evidence {
   /** Says that, at this pixel, `x` × east + `y` × south is `value`. */
   add(col: number, row: number, x: number, y: number, value: number, weight: number): void {
     const { sums } = this;
-    const node = (Math.round(row / NODE_PX) * NODES_ACROSS + Math.round(col / NODE_PX)) * TERMS;
+    const node = nodeAt(col, row) * TERMS;
     sums[node]! += weight * x * x;
     sums[node + 1]! += weight * x * y;
     sums[node + 2]! += weight * y * y;

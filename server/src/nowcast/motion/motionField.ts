@@ -28,6 +28,11 @@ export interface Velocity {
   south: number;
 }
 
+/** The node nearest to a position inside the grid. */
+export function nodeAt(col: number, row: number): number {
+  return Math.round(row / NODE_PX) * NODES_ACROSS + Math.round(col / NODE_PX);
+}
+
 export function stillMotion(): Motion {
   return { east: new Float32Array(NODE_COUNT), south: new Float32Array(NODE_COUNT) };
 }

@@ -1,6 +1,6 @@
 import { isEcho, NO_ECHO, type Field } from '../../radar/field.ts';
 import { GRID } from '../../radar/grid.ts';
-import { bilinear, type Velocity } from './motionField.ts';
+import { bilinear, nodeAt, type Velocity } from './motionField.ts';
 import type { Pair } from './steps.ts';
 
 /**
@@ -18,11 +18,12 @@ const SKIRT_PX = 16;
 /** The mean cosine between the slopes at these pixels and where they were, had they come at this velocity. */
 function fitOf(pixels: readonly number[], pairs: readonly Pair[], velocity: Velocity): number {
   let [along, shared, all] = [0, 0, 0];
-  for (const { before, after, minutes } of pairs) {
+  for (const { before, after, minutesAt } of pairs) {
     const { scale, width, height, east, south } = after.fine;
     for (const pixel of pixels) {
       const col = ((pixel % GRID.width) / scale) | 0;
       const row = (pixel / GRID.width / scale) | 0;
+      const minutes = minutesAt[nodeAt(col * scale, row * scale)]!;
       const x = col - (velocity.east * minutes) / scale;
       const y = row - (velocity.south * minutes) / scale;
       if (!(Math.min(x, y) >= 0 && Math.max(x, col) < width - 1 && Math.max(y, row) < height - 1))

@@ -1,6 +1,6 @@
 import KDBush from 'kdbush';
 
-import { FASTEST_PX_A_MINUTE } from './motionField.ts';
+import { FASTEST_PX_A_MINUTE, nodeAt } from './motionField.ts';
 import type { Peak } from './peaks.ts';
 import type { Relief, Slopes } from './relief.ts';
 
@@ -8,7 +8,8 @@ import type { Relief, Slopes } from './relief.ts';
 export interface Pair {
   before: Relief;
   after: Relief;
-  minutes: number;
+  /** The time between the two scans, at each node. It is 0 where one scan was used for both. */
+  minutesAt: Float32Array;
 }
 
 /** A peak's move from one frame to the next, in pixels a minute. */
@@ -62,10 +63,12 @@ function indexOf(points: readonly Peak[]): KDBush {
   return index.finish();
 }
 
-function possibleSteps({ before, after, minutes }: Pair): Step[] {
+function possibleSteps({ before, after, minutesAt }: Pair): Step[] {
   const earlier = indexOf(before.peaks);
-  return after.peaks.flatMap((to) =>
-    earlier.within(to.col, to.row, FASTEST_PX_A_MINUTE * minutes).flatMap((at) => {
+  return after.peaks.flatMap((to) => {
+    const minutes = minutesAt[nodeAt(to.col, to.row)]!;
+    if (minutes === 0) return [];
+    return earlier.within(to.col, to.row, FASTEST_PX_A_MINUTE * minutes).flatMap((at) => {
       const from = before.peaks[at]!;
       const [x, y] = [to.col - from.col, to.row - from.row];
       const still = Math.hypot(x, y) < STILL.px;
@@ -78,8 +81,8 @@ function possibleSteps({ before, after, minutes }: Pair): Step[] {
       return likeness >= LEAST_LIKENESS
         ? [{ from, to, east: x / minutes, south: y / minutes, still, likeness, support: 0 }]
         : [];
-    }),
-  );
+    });
+  });
 }
 
 /** 1 for the same velocity, falling to 0 and below. */
