@@ -4,9 +4,9 @@ import { toIso } from '@storm-alert/domain';
 import { wallClock } from '../clock.ts';
 import type { SourceStatus } from '../feeds/feed.ts';
 import { watchSources } from '../feeds/live/sources.ts';
-import { messageOf } from '../log.ts';
 import { decodeDbz, isEcho } from '../radar/field.ts';
 import { readSettings } from '../settings.ts';
+import { print } from './terminal.ts';
 
 function lineOf(
   { name, lastError, delaySeconds }: SourceStatus,
@@ -45,10 +45,4 @@ async function checkFeeds(): Promise<string[]> {
   ]);
 }
 
-await checkFeeds().then(
-  (lines) => console.log(lines.join('\n')),
-  (error) => {
-    console.error(messageOf(error));
-    process.exitCode = 1;
-  },
-);
+await print(checkFeeds().then((lines) => lines.join('\n')));

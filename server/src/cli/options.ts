@@ -19,7 +19,7 @@ export interface Options {
 
 const ARCHIVE_MB = 1000;
 
-function parsed<T>(schema: z.ZodType<T>, advice: string): (text: string) => T {
+export function parsed<T>(schema: z.ZodType<T>, advice: string): (text: string) => T {
   return (text) => {
     const { data, error } = schema.safeParse(text.trim() || undefined);
     if (error) throw new InvalidArgumentError(advice);
@@ -33,7 +33,7 @@ const instant = z
   .transform(Date.parse)
   .pipe(z.number());
 
-function archiveFolder(given: string, feedFolder: string | undefined): string {
+export function archiveFolder(given: string, feedFolder?: string): string {
   try {
     mkdirSync(given, { recursive: true });
     accessSync(given, constants.W_OK);

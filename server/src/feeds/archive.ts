@@ -46,10 +46,12 @@ function holdsStorm(field: Field): boolean {
 export class Archive {
   /** The last hour's frames that no storm has called for yet. */
   private waiting: Observation[] = [];
-  private stormsMs: number[] = [];
+  private latestMs = -Infinity;
+  private stormMs = -Infinity;
   /** The bytes of each of its files, read from the disk when first needed. */
   private sizes: Map<string, number> | undefined;
-  private failing = false;
+  failing = false;
+  written = 0;
   private readonly comment: string;
 
   constructor(
@@ -61,29 +63,25 @@ export class Archive {
     this.comment = [ORIGINS[feed.mode], ...credits].join('; ');
   }
 
-  /** Takes frames in any order. Never rejects: what could not be written is tried again for an hour. */
+  /** Takes frames oldest first, each once. Never rejects: what could not be written is tried again for an hour. */
   async add(observations: readonly Observation[]): Promise<void> {
     for (const { timeMs, field } of observations) {
+      if (timeMs <= this.latestMs) continue;
+      this.latestMs = timeMs;
+      if (holdsStorm(field)) this.stormMs = timeMs;
+      this.waiting = this.waiting.filter((other) => other.timeMs >= timeMs - HOUR_MS);
       this.waiting.push({ timeMs, field });
-      if (holdsStorm(field)) this.stormsMs.push(timeMs);
-    }
-    const isNear = (aMs: number, bMs: number, hours = 1): boolean =>
-      Math.abs(aMs - bMs) <= hours * HOUR_MS;
-    try {
-      for (const observation of this.waiting) {
-        if (!this.stormsMs.some((stormMs) => isNear(stormMs, observation.timeMs))) continue;
-        await this.write(observation);
-        this.waiting = this.waiting.filter((other) => other !== observation);
+      try {
+        while (this.waiting[0] && this.waiting[0].timeMs <= this.stormMs + HOUR_MS) {
+          await this.write(this.waiting[0]);
+          this.waiting.shift();
+        }
+        this.failing = false;
+      } catch (error) {
+        if (!this.failing) this.log.warn(`The archive cannot be written: ${messageOf(error)}`);
+        [this.failing, this.sizes] = [true, undefined];
       }
-      this.failing = false;
-    } catch (error) {
-      if (!this.failing) this.log.warn(`The archive cannot be written: ${messageOf(error)}`);
-      [this.failing, this.sizes] = [true, undefined];
     }
-    const lastMs = observations.at(-1)?.timeMs ?? NaN;
-    // A frame that fills a gap can be an hour older than the newest, and a storm an hour older again.
-    this.waiting = this.waiting.filter(({ timeMs }) => isNear(timeMs, lastMs));
-    this.stormsMs = this.stormsMs.filter((stormMs) => isNear(stormMs, lastMs, 2));
   }
 
   private async write(observation: Observation): Promise<void> {
@@ -95,6 +93,7 @@ export class Archive {
     await writeFile(join(folder, DRAFT_NAME), bytes);
     await rename(join(folder, DRAFT_NAME), join(folder, name));
     sizes.set(name, onDisk(bytes.length));
+    this.written++;
 
     let total = [...sizes.values()].reduce((sum, size) => sum + size);
     for (const oldest of total > mostBytes ? [...sizes.keys()].sort() : []) {

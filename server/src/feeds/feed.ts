@@ -11,17 +11,18 @@ export interface SourceStatus {
   /** How old its newest data was when it arrived. */
   delaySeconds: number | null;
   lastError: string | null;
+  /** The time of a frame that it offers, and that is refused for being in the future. */
+  futureFrame?: string;
 }
 
 /** Where a feed delivers. */
 export interface FeedSink {
   /**
    * One cycle, oldest first: the newest observation is published and checked for alerts, and the
-   * others are its history. Any that are older than what is already published only fill gaps in the
-   * past hour, unless `anew` says that what is published was misdated and they replace it.
+   * others are its history. Any that is not newer than what is published is ignored.
    * Resolves once published.
    */
-  radar(observations: Observation[], options?: { anew: boolean }): Promise<void>;
+  radar(observations: Observation[]): Promise<void>;
   /** Replaces all readings. */
   stations(stations: StationTemp[]): void;
   /** Replaces all statuses. The first call also says that the start-up is over. */
@@ -30,13 +31,9 @@ export interface FeedSink {
 
 /**
  * Delivers until the signal aborts, then resolves. A bad file or reply is logged and costs only
- * itself. `heldMs` lists the observations that the server has already.
+ * itself. `publishedMs` is the time of the newest frame that the server has, or −Infinity.
  */
-export type Feed = (
-  sink: FeedSink,
-  heldMs: readonly number[],
-  signal: AbortSignal,
-) => Promise<void>;
+export type Feed = (sink: FeedSink, publishedMs: number, signal: AbortSignal) => Promise<void>;
 
 export interface FeedContext {
   settings: Settings;

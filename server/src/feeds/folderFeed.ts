@@ -1,20 +1,19 @@
 import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { HOUR_MS, toIso } from '@storm-alert/domain';
+import { HOUR_MS, MINUTE_MS, toIso } from '@storm-alert/domain';
 
-import { repeat } from '../clock.ts';
+import { isFuture, repeat } from '../clock.ts';
 import { messageOf, type Log } from '../log.ts';
 import type { Observation } from '../radar/field.ts';
 import type { Feed, FeedChoice, FeedContext, SourceStatus } from './feed.ts';
-import { FolderDates } from './folderDates.ts';
 import { namesIn, openFiles, readOrSkip, skipLine, type NamedFile } from './radarFolder.ts';
 
 const LOOK_EVERY_MS = 100;
 /** A look at a large folder takes a while, and must not keep a core busy. */
 const REST_PER_LOOK = 4;
-
-const SILENT: Log = { info: () => undefined, warn: () => undefined };
+/** A folder may be filled faster than time passes: a frame this soon after the last is never in the future. */
+const NEXT_FRAME_MS = 30 * MINUTE_MS;
 
 /**
  * Returns the names that are new or changed since it last gave them, once they have stood still
@@ -58,7 +57,7 @@ export function folderFeed(
 ): Feed {
   const { folder, untilMs = Infinity, paceSeconds } = choice;
   const { clock } = context;
-  return async (sink, heldMs, signal) => {
+  return async (sink, publishedMs, signal) => {
     const status: SourceStatus = {
       name: 'folder',
       lastSuccessAt: null,
@@ -70,39 +69,35 @@ export function folderFeed(
       warn: (line) => context.log.warn((status.lastError = line)),
     };
     const changedNames = watcherOf(folder);
-    const dates = new FolderDates(heldMs, clock.now);
 
-    async function open(names: string[], to = log): Promise<NamedFile[]> {
-      const files = (await openFiles(folder, names, to)).filter(({ timeMs }) => timeMs <= untilMs);
-      for (const { timeMs } of files) dates.note(timeMs);
+    async function open(names: string[]): Promise<NamedFile[]> {
+      const files: NamedFile[] = [];
+      for (const file of await openFiles(folder, names, log)) {
+        if (file.timeMs > untilMs) break;
+        const lastMs = Math.max(publishedMs, files.at(-1)?.timeMs ?? -Infinity);
+        const isAhead = isFuture(file.timeMs, Math.max(clock.now(), lastMs + NEXT_FRAME_MS));
+        status.futureFrame = isAhead ? toIso(file.timeMs) : undefined;
+        if (isAhead)
+          log.warn(skipLine(file.name, `it is dated in the future, ${status.futureFrame}`));
+        else files.push(file);
+      }
       return files;
     }
 
-    function skipStray({ name, timeMs }: NamedFile): void {
-      log.warn(skipLine(name, `it is dated ${toIso(timeMs)}, far ahead of the others`));
-    }
-
     async function deliver(observations: Observation[]): Promise<void> {
-      const newest = observations.at(-1);
-      if (!newest) return;
-      const anew = newest.timeMs < dates.latestMs;
-      if (anew) log.warn(`The frame of ${toIso(dates.latestMs)} was misdated, and is dropped.`);
-      await sink.radar(observations, { anew });
-      dates.latestMs = newest.timeMs;
+      if (observations.length === 0) return;
+      await sink.radar(observations);
+      publishedMs = observations.at(-1)!.timeMs;
       status.lastSuccessAt = toIso(clock.now());
     }
 
     async function take(file: NamedFile): Promise<void> {
-      if (dates.isStray(file.timeMs)) return skipStray(file);
+      if (file.timeMs <= publishedMs)
+        return log.warn(skipLine(file.name, `it is not newer than ${toIso(publishedMs)}`));
       const observation = await readOrSkip(file, log);
       if (!observation) return;
       status.lastError = null;
-      if (file.timeMs > dates.latestMs) return deliver([observation]);
-      if (!dates.isResumedBy(file.timeMs))
-        return log.warn(skipLine(file.name, `it is not newer than ${toIso(dates.latestMs)}`));
-      const all = await open(await namesIn(folder).catch(() => []), SILENT);
-      const before = all.filter(({ timeMs }) => timeMs < file.timeMs);
-      await deliver([...(await lastHourOf(before, SILENT)), observation]);
+      await deliver([observation]);
     }
 
     async function play(files: NamedFile[], restMs: number): Promise<void> {
@@ -115,16 +110,10 @@ export function folderFeed(
     }
 
     const present = await open(await changedNames(true));
-    const straysMs = dates.straysAtStart();
-    present.filter(({ timeMs }) => straysMs.has(timeMs)).forEach(skipStray);
-    const believed = present.filter(({ timeMs }) => !straysMs.has(timeMs));
-    const due = dates.isResumedBy(believed.at(-1)?.timeMs ?? Infinity)
-      ? believed
-      : believed.filter(({ timeMs }) => timeMs > dates.latestMs);
-    if (paceSeconds && !(due[0] && due[0].timeMs < dates.latestMs))
-      await play(due, paceSeconds * 1000);
+    const due = present.filter(({ timeMs }) => timeMs > publishedMs);
+    if (paceSeconds) await play(due, paceSeconds * 1000);
     else await deliver(await lastHourOf(due, log));
-    if (dates.latestMs === -Infinity)
+    if (publishedMs === -Infinity)
       log.info(
         `No radar frame in ${folder}${untilMs < Infinity ? ` up to ${toIso(untilMs)}` : ''} yet; watching it.`,
       );

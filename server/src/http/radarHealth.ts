@@ -1,7 +1,8 @@
 import { inflateSync } from 'node:zlib';
 
-import { freshnessOf, SLOT_MS, toIso } from '@storm-alert/domain';
+import { freshnessOf, toIso } from '@storm-alert/domain';
 
+import { isFuture } from '../clock.ts';
 import { seenShare } from '../radar/areas.ts';
 import type { Published } from '../runs/published.ts';
 import { latestOf, type Run } from '../runs/run.ts';
@@ -25,17 +26,24 @@ export async function radarHealth({
   const latestMs = run && latestOf(run).timeMs;
   // A frame that cannot be read back shows nobody anything.
   const seen = run ? await seenShareOf(run, published).catch(() => 0) : 0;
+  const feeds = (await published.noted('feeds')) ?? [];
+  const isAhead = latestMs !== undefined && isFuture(latestMs, time.nowMs);
+  const futureFrame = isAhead
+    ? toIso(latestMs)
+    : feeds.find((feed) => feed.futureFrame)?.futureFrame;
   const isCurrent =
-    latestMs !== undefined &&
-    freshnessOf(latestMs, time.nowMs) !== 'outdated' &&
-    latestMs <= time.nowMs + SLOT_MS;
+    latestMs !== undefined && freshnessOf(latestMs, time.nowMs) !== 'outdated' && !isAhead;
   return {
     well: isCurrent && seen >= 0.5,
     report: {
       latestFrame: latestMs === undefined ? null : toIso(latestMs),
       coverageSeen: Math.round(seen * 1000) / 1000,
       lastCycleMs: (await published.noted('lastCycleMs')) ?? null,
-      feeds: (await published.noted('feeds')) ?? [],
+      removedEcho: run?.removedEcho ?? null,
+      clockWarning: futureFrame
+        ? `A frame is dated ${futureFrame}, in the future: this machine’s clock may be wrong.`
+        : null,
+      feeds,
     },
   };
 }

@@ -20,23 +20,15 @@ export type Ingest = (
 
 export function ingestHere(mode: FeedMode, feed: Feed, log: Log, archive?: Archive): Ingest {
   return async (stored, host, signal) => {
-    let pipeline = new Pipeline(mode);
+    const pipeline = new Pipeline(mode);
     const cycle = async (work: () => Promise<Publication | undefined>): Promise<void> => {
       const startMs = performance.now();
       const publication = await work();
       if (publication) await host.publish(publication, Math.round(performance.now() - startMs));
+      await archive?.add(pipeline.history);
     };
     if (stored) await cycle(() => pipeline.resume(stored, log));
-    await archive?.add(pipeline.history);
-    const radar: FeedSink['radar'] = async (observations, options) => {
-      if (options?.anew) pipeline = new Pipeline(mode);
-      await cycle(() => pipeline.add(observations));
-      await archive?.add(observations);
-    };
-    return feed(
-      { ...host, radar },
-      pipeline.history.map(({ timeMs }) => timeMs),
-      signal,
-    );
+    const radar: FeedSink['radar'] = (observations) => cycle(() => pipeline.add(observations));
+    return feed({ ...host, radar }, pipeline.publishedMs, signal);
   };
 }

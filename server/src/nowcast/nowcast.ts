@@ -3,6 +3,8 @@ import { HOUR_MS, type StormCell } from '@storm-alert/domain';
 import type { Observation } from '../radar/field.ts';
 import type { Ancestry } from './ancestry.ts';
 import { describe } from './cells/describe.ts';
+import { clean, type Cleaned } from './cleaning/clean.ts';
+import type { FixedEcho } from './cleaning/fixedEcho.ts';
 import { estimateMotion, pairsOf } from './motion/estimate.ts';
 import { meanVelocity, type EchoMotion } from './motion/motionField.ts';
 import { findRegions } from './cells/regions.ts';
@@ -71,17 +73,19 @@ export function analyse(history: readonly Observation[], tracker: TrackerState |
 export interface Memory {
   history: readonly Observation[];
   tracker: TrackerState | null;
+  fixedEcho: FixedEcho;
 }
-export const NO_MEMORY: Memory = { history: [], tracker: null };
+export const NO_MEMORY: Memory = { history: [], tracker: null, fixedEcho: new Map() };
 
-/** Each frame's analysis in turn, oldest first. The server, `verify` and `fit` all go through this. */
+/** Cleans and analyses each frame in turn, oldest first. The server, `verify` and `fit` all go through this. */
 export function* analyseAll(
   frames: readonly Observation[],
   before: Memory = NO_MEMORY,
-): Generator<Analysis> {
-  for (const frame of frames) {
-    const hour = before.history.filter(({ timeMs }) => timeMs >= frame.timeMs - HOUR_MS);
-    const analysis = analyse([...hour, frame], before.tracker);
+): Generator<Analysis & Cleaned> {
+  for (const raw of frames) {
+    const hour = before.history.filter(({ timeMs }) => timeMs >= raw.timeMs - HOUR_MS);
+    const cleaned = clean(raw, before.fixedEcho, hour, lastKnownMotion(before.tracker, raw.timeMs));
+    const analysis = { ...cleaned, ...analyse([...hour, cleaned.frame], before.tracker) };
     before = analysis;
     yield analysis;
   }

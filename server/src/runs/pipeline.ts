@@ -12,6 +12,7 @@ import {
 import { chancePlanesOf } from '../chance/planes.ts';
 import type { Log } from '../log.ts';
 import type { Ancestry } from '../nowcast/ancestry.ts';
+import { fixedEchoRecord, storedFixedEchoSchema } from '../nowcast/cleaning/fixedEcho.ts';
 import { extrapolate } from '../nowcast/extrapolate.ts';
 import { analyse, analyseAll, NO_MEMORY, type Analysis } from '../nowcast/nowcast.ts';
 import { storedTrackerSchema, type Tracked } from '../nowcast/tracking/trackerState.ts';
@@ -56,8 +57,15 @@ export class Pipeline {
     return this.memory.history;
   }
 
+  get publishedMs(): number {
+    return this.history.at(-1)?.timeMs ?? -Infinity;
+  }
+
   /** Carries on from the store. Resolves to a run to publish, if the stored one lacks anything. */
-  async resume({ run, parts, frames }: Stored, log: Log): Promise<Publication | undefined> {
+  async resume(
+    { run, parts, frames, fixedEcho }: Stored,
+    log: Log,
+  ): Promise<Publication | undefined> {
     const history = frames.map(({ timeMs, field }) => ({
       timeMs,
       field: inflateSync(parts.get(field)!),
@@ -66,11 +74,15 @@ export class Pipeline {
       log.warn(
         `The stored ${what} is damaged or of an unknown version, and is rebuilt from ${history.length} stored frames.`,
       );
+    this.memory = {
+      ...NO_MEMORY,
+      fixedEcho: readJson(storedFixedEchoSchema, fixedEcho) ?? new Map(),
+    };
     if (!run) {
       rebuilding('run');
       return this.add(history);
     }
-    const tracker = readJson(storedTrackerSchema, new TextDecoder().decode(parts.get(run.tracker)));
+    const tracker = readJson(storedTrackerSchema, parts.get(run.tracker));
     [this.observed, this.parts] = [run.observed, new Map(parts)];
     this.memory = { ...this.memory, history, tracker: tracker ?? null };
     if (tracker && run.chance) return undefined;
@@ -85,8 +97,7 @@ export class Pipeline {
 
   /** The next run, or undefined if no observation is newer than the last. They come oldest first. */
   async add(observations: readonly Observation[]): Promise<Publication | undefined> {
-    const publishedMs = this.history.at(-1)?.timeMs ?? -Infinity;
-    const fresh = observations.filter(({ timeMs }) => timeMs > publishedMs);
+    const fresh = observations.filter(({ timeMs }) => timeMs > this.publishedMs);
     let newest: Analysis | undefined;
     for (const analysis of analyseAll(fresh, this.memory)) {
       const frame = await this.record(analysis.history.at(-1)!);
@@ -99,7 +110,12 @@ export class Pipeline {
     return newest && this.publication(newest);
   }
 
-  private async publication({ history, motion, ancestry }: Analysis): Promise<Publication> {
+  private async publication({
+    history,
+    motion,
+    ancestry,
+    removedEcho,
+  }: Analysis & Pick<Run, 'removedEcho'>): Promise<Publication> {
     const latest = history.at(-1)!;
     const forecast = extrapolate(latest.field, motion).map((field, slot) =>
       this.record({ timeMs: latest.timeMs + (slot + 1) * SLOT_MS, field }),
@@ -112,6 +128,8 @@ export class Pipeline {
       ancestry,
       unobserved: unobservedOf(latest.field),
       tracker: this.keepJson(this.memory.tracker),
+      fixedEcho: this.keepJson(fixedEchoRecord(this.memory.fixedEcho)),
+      removedEcho,
       forecast: await Promise.all(forecast),
       chance: this.keep(await chance),
     };

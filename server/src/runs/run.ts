@@ -4,6 +4,7 @@ import { feedModeSchema, polygonSchema } from '@storm-alert/domain';
 import { z } from 'zod';
 
 import { ancestrySchema } from '../nowcast/ancestry.ts';
+import { removedEchoSchema } from '../nowcast/cleaning/clean.ts';
 
 /** A frame's parts, each named by its key. */
 export const frameRecordSchema = z.object({
@@ -28,6 +29,9 @@ const currentSchema = z.object({
   tracker: z.string(),
   /** The planes of the chance, gzipped. A migrated run has none until the leader has made them. */
   chance: z.string().optional(),
+  /** The JSON of what has been learnt of fixed echo, and what cleaning took from the latest frame. */
+  fixedEcho: z.string().optional(),
+  removedEcho: removedEchoSchema.optional(),
 });
 export type Run = z.infer<typeof currentSchema>;
 export type ObservedRecord = Run['observed'][number];
@@ -60,7 +64,7 @@ export function servedPartsOf({ observed, forecast, chance }: Run): string[] {
 }
 
 export function partsOf(run: Run): string[] {
-  return [run.tracker, ...servedPartsOf(run)];
+  return [run.tracker, run.fixedEcho, ...servedPartsOf(run)].filter((key) => key !== undefined);
 }
 
 export function jsonOf(part: Uint8Array): unknown {

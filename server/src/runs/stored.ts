@@ -13,18 +13,24 @@ export interface Stored {
   parts: Map<string, Uint8Array>;
   /** The observed frames that are intact, from which all the rest can be made again. */
   frames: FieldRecord[];
+  /** The newest intact record of fixed echo. It takes weeks to learn, so it outlives a damaged run. */
+  fixedEcho: Uint8Array | undefined;
 }
 
 const fieldRecordSchema = frameRecordSchema.pick({ timeMs: true, field: true });
 type FieldRecord = z.infer<typeof fieldRecordSchema>;
 
-/** Every version of a run has these. */
-const remainsSchema = z.object({ mode: z.string(), observed: z.array(fieldRecordSchema) });
+/** What can be saved from a run of any version. */
+const remainsSchema = z.object({
+  mode: z.string(),
+  observed: z.array(fieldRecordSchema),
+  fixedEcho: z.string().optional(),
+});
 
 /** Undefined if the text is not JSON of that shape. */
-export function readJson<T>(schema: z.ZodType<T>, text: string): T | undefined {
+export function readJson<T>(schema: z.ZodType<T>, text: string | Uint8Array = ''): T | undefined {
   try {
-    return schema.parse(JSON.parse(text));
+    return schema.parse(JSON.parse(Buffer.from(text).toString()));
   } catch {
     return undefined;
   }
@@ -45,10 +51,11 @@ export async function loadStored(db: Db, mode: FeedMode): Promise<Stored | undef
     else await deletePart(db, key);
   }
   const run = readJson(runSchema, newest.json);
-  const observed = rows.findLast(({ remains }) => remains?.mode === mode)?.remains?.observed ?? [];
+  const ofMode = rows.flatMap(({ remains }) => (remains?.mode === mode ? [remains] : []));
   return {
     run: run && servedPartsOf(run).every((key) => parts.has(key)) ? run : undefined,
     parts,
-    frames: observed.filter(({ field }) => parts.has(field)),
+    frames: ofMode.at(-1)?.observed.filter(({ field }) => parts.has(field)) ?? [],
+    fixedEcho: ofMode.map(({ fixedEcho = '' }) => parts.get(fixedEcho)).findLast(Boolean),
   };
 }

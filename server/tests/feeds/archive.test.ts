@@ -40,11 +40,10 @@ it.each([
   expect(minutesIn(folder)).toEqual(kept);
 });
 
-it('keeps history that comes after its storm, exactly as it was', async () => {
+it('keeps a frame exactly as it was', async () => {
   const { archive, folder } = archiveIn();
   const past = { timeMs: at(-45), field: standInField(at(-45)).fill(UNOBSERVED, 0, 50_000) };
-  await archive.add([frame(0, STORM)]);
-  await archive.add([past]);
+  await archive.add([past, frame(0, STORM)]);
   const { timeMs, field } = await readRadarFile(join(folder, readdirSync(folder)[0]));
   expect([timeMs, Buffer.compare(field, past.field)]).toEqual([past.timeMs, 0]);
 });

@@ -5,6 +5,7 @@ import { isInCoverage, MINUTE_MS, SLOT_MS, toIso } from '@storm-alert/domain';
 import { describe, expect, it } from 'vitest';
 
 import { TURIN } from '../../../domain/tests/cells.ts';
+import { wallClock } from '../../src/clock.ts';
 import { standInField } from '../../src/feeds/standIn/weather.ts';
 import { analyse } from '../../src/nowcast/nowcast.ts';
 import { deviceWith, getJson } from '../support/client.ts';
@@ -31,6 +32,19 @@ describe('a folder', () => {
       START_MS,
       -5.5,
     );
+  });
+
+  it('refuses a file from the future, at start or later, and takes the next true one', async () => {
+    const folder = scratchFolder();
+    for (const minutes of [-5, 180]) await writeStormFrame(folder, at(minutes), []);
+    const server = await serveHere({ folder, clock: { ...wallClock, now: () => at(0) } });
+    await writeStormFrame(folder, at(525_600), []);
+    await expect
+      .poll(() => server.log.warnings)
+      .toEqual(Array(2).fill(expect.stringContaining('dated in the future')));
+    expect((await getJson(`${server.url}/health`)).clockWarning).toContain('may be wrong');
+    await server.publish(5, []);
+    expect(await observedMinutes(server)).toEqual([-5, 5]);
   });
 
   it('logs one line for each bad or old file, leaves it there, and takes the next good one', async () => {

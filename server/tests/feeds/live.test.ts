@@ -48,8 +48,8 @@ it(
 
     const cellIds = new Set();
     async function stateAt(minutes) {
-      // The two waits at start are still asleep until a minute has passed.
-      await clock.runTo(at(minutes), minutes === 8 ? LOOPS + 2 : LOOPS);
+      // The wait at start is still asleep for half a minute.
+      await clock.runTo(at(minutes), minutes === 8 ? LOOPS + 1 : LOOPS);
       const [{ frames, unobserved }, { cells }, { stations }, { feeds }] = await Promise.all(
         ['frames', 'cells', 'stations', 'health'].map((route) => getJson(`${server.url}/${route}`)),
       );
@@ -143,7 +143,7 @@ it('never mixes invented storms with live ones in one database', async () => {
   const live = await serveHere({ address, choice: { mode: 'live' }, clock, env });
   expect((await getJson(`${live.url}/frames`)).frames).toEqual([]);
 
-  await clock.runTo(at(8), LOOPS + 2);
+  await clock.runTo(at(8), LOOPS + 1);
   await live.stop();
   await expect(serveHere({ address, choice: { mode: 'stand-in' } })).rejects.toThrow(
     'a live server’s',

@@ -9,6 +9,10 @@ import { listen } from './loopback.ts';
 import { feedsAt } from './serverProcess.ts';
 
 export const DELAY_MS = { dpc: 7.5 * MINUTE_MS, opera: 4 * MINUTE_MS, arpa: 3 * MINUTE_MS };
+/** Radar-DPC sends this with status 500. */
+const NO_SUCH_FRAME = {
+  error: 'S3 error: An error occurred (403) when calling the HeadObject operation: Forbidden',
+};
 
 /**
  * The five services on one loopback port, answering as their clients describe them. `data` gives the
@@ -28,7 +32,7 @@ export async function serveAgencies(clock, data) {
       };
     if (url.pathname === '/dpc/downloadProduct') {
       const { productDate } = JSON.parse(await text(request));
-      if (productDate > newest('dpc') || !data.dpc(productDate)) return 500;
+      if (productDate > newest('dpc') || !data.dpc(productDate)) return NO_SUCH_FRAME;
       const [year, month, day, hour, minute] = toIso(productDate).split(/\D/);
       const key = `VMI/${day}-${month}-${year}-${hour}-${minute}.tif`;
       return {
@@ -79,6 +83,7 @@ export async function serveAgencies(clock, data) {
     requests.push({ service, url, headers: request.headers, atMs: clock.now() });
     if (faults[service]?.(response, url)) return;
     const reply = await answer(request, service, url);
+    if (reply === NO_SUCH_FRAME) response.statusCode = 500;
     if (typeof reply === 'number') response.writeHead(reply).end();
     else response.end(Buffer.isBuffer(reply) ? reply : JSON.stringify(reply));
   });

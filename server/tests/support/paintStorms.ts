@@ -1,3 +1,5 @@
+import type { Point } from '@storm-alert/domain';
+
 import {
   paintAround,
   reachKmOf,
@@ -14,5 +16,11 @@ export function paintStorms(storms: readonly PaintedStorm[]): Field {
     paintAround(field, storm, reachKmOf(storm), (east, north) =>
       stormDbz(storm, Math.hypot(east, north)),
     );
+  return field;
+}
+
+/** Adds a fixed echo: 57 dBZ, 4 km across, with no rain around it. */
+export function withWindFarm(field: Field, site: Point): Field {
+  paintAround(field, site, 2, (east, north) => (Math.hypot(east, north) < 2 ? 57 : 0));
   return field;
 }

@@ -15,7 +15,6 @@ export function arpaSources(settings: Settings, download: Download): RadarSource
     const base = `${settings.STORM_ALERT_ARPA_URL}/${folder}/`;
     return {
       name,
-      service: 'Arpa Piemonte',
       async list(nowMs) {
         const files = new Map<number, string>();
         for (const [file, reflectivityOnly] of String(await download(base)).matchAll(VOLUME_NAME)) {

@@ -9,6 +9,8 @@ export interface Ask extends Pick<RequestInit, 'method' | 'body'> {
   headers?: Record<string, string>;
   /** Statuses by which this service says "there is no such thing". */
   absent?: number[];
+  /** What the body must say as well, where such a status can also be a fault. */
+  absentBody?: RegExp;
 }
 
 /** Resolves to the whole body, or to null if it is absent. */
@@ -28,7 +30,7 @@ async function bodyOf(response: Response): Promise<Buffer> {
 
 export function createDownload(settings: Settings): Download {
   const seconds = settings.STORM_ALERT_FEED_TIMEOUT_SECONDS;
-  return async (url, { absent = [], headers, ...init } = {}) => {
+  return async (url, { absent = [], absentBody, headers, ...init } = {}) => {
     const signal = AbortSignal.timeout(seconds * 1000);
     try {
       const response = await fetch(url, {
@@ -37,7 +39,11 @@ export function createDownload(settings: Settings): Download {
         headers: { 'user-agent': `StormAlert/${version}`, ...headers },
       });
       const body = await bodyOf(response);
-      if (absent.includes(response.status)) return null;
+      if (
+        absent.includes(response.status) &&
+        (absentBody?.test(body.toString('utf8', 0, 2000)) ?? true)
+      )
+        return null;
       if (!response.ok) throw new Error(`HTTP ${response.status}`);
       return body;
     } catch (error) {

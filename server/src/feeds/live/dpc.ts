@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { timeInName } from '../../radar/stamp.ts';
 import type { Settings } from '../../settings.ts';
 import { jsonIn, type Download } from './download.ts';
-import { compactTime, slotsBackFrom, type RadarSource } from './radarSource.ts';
+import { compactTime, slotsBackFrom, type RadarSource, type RemoteFrame } from './radarSource.ts';
 
 const latestSchema = z.object({
   lastProducts: z.array(z.object({ time: z.int().min(0).max(1e13) })).min(1),
@@ -12,7 +12,10 @@ const latestSchema = z.object({
 const linkSchema = z.object({ key: z.string(), url: z.url({ protocol: /^https?$/ }) });
 
 /** The Italian national composite of column maxima. */
-export function dpcSource(settings: Settings, download: Download): RadarSource {
+export function dpcSource(
+  settings: Settings,
+  download: Download,
+): RadarSource & { frameAt(slotMs: number): RemoteFrame } {
   const base = settings.STORM_ALERT_DPC_URL;
   const headers = { origin: settings.STORM_ALERT_DPC_ORIGIN };
 
@@ -21,8 +24,9 @@ export function dpcSource(settings: Settings, download: Download): RadarSource {
       method: 'POST',
       headers: { ...headers, 'content-type': 'application/json' },
       body: JSON.stringify({ productType: 'VMI', productDate }),
-      // This service answers 500 for a frame that it does not have.
+      // For a frame that it does not have, this service passes on its storage's refusal as a 500.
       absent: [500],
+      absentBody: /\bS3\b.*\b403\b/s,
     });
 
   /** If the latest is dated ahead, it is a stray that must not hide the rest, or our clock is behind. */
@@ -42,20 +46,21 @@ export function dpcSource(settings: Settings, download: Download): RadarSource {
     return download(url);
   }
 
+  const frameAt = (slotMs: number): RemoteFrame => ({
+    name: `VMI_${compactTime(slotMs)}.tif`,
+    slotMs,
+    fetch: () => fetchFrame(slotMs),
+  });
+
   return {
     name: 'Radar-DPC',
-    service: 'Radar-DPC',
+    frameAt,
     async list(nowMs) {
       const { lastProducts } = jsonIn(
         await download(`${base}/findLastProductByType?type=VMI`, { headers }),
         latestSchema,
       );
-      const slots = await slotsFor(slotOf(lastProducts[0]!.time), nowMs);
-      return slots.map((slotMs) => ({
-        name: `VMI_${compactTime(slotMs)}.tif`,
-        slotMs,
-        fetch: () => fetchFrame(slotMs),
-      }));
+      return (await slotsFor(slotOf(lastProducts[0]!.time), nowMs)).map(frameAt);
     },
   };
 }

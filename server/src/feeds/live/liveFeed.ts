@@ -1,4 +1,3 @@
-import { HORIZON_SLOTS } from '@storm-alert/domain';
 import pLimit from 'p-limit';
 
 import { repeat } from '../../clock.ts';
@@ -7,33 +6,24 @@ import { POLL_MS } from './radarWatch.ts';
 import { freshObservations } from './slots.ts';
 import { watchSources } from './sources.ts';
 
-/** The first publication has enough frames to measure motion; the rest of the hour follows. */
-const FIRST_FRAMES = 4;
-/** At start, a slow source is waited for only this long at each of those two steps. */
-const START_WAIT_MS = [15_000, 60_000];
+/** The wait at start for the past hour. It is fetched newest first, so a slow source loses its oldest frames. */
+const START_WAIT_MS = 30_000;
 
 /** The agencies' feeds. Each source is followed on its own, so none can hold up another. */
 export function liveFeed(context: FeedContext): Feed {
-  const { log } = context;
-  return async (sink, heldMs, signal) => {
+  const { clock, log } = context;
+  return async (sink, publishedMs, signal) => {
     const watches = watchSources(context);
-    const { clock } = watches;
     const radars = [watches.national, ...watches.volumes, watches.opera];
     const report = (): void =>
       sink.status([...radars, ...watches.stations].map(({ health }) => health.status));
-    let deliveredMs = [...heldMs];
     let allFailing = false;
 
-    async function deliver(depth: number): Promise<void> {
-      // What the store holds was dated by a clock that ran ahead.
-      const anew = deliveredMs.some((timeMs) => clock.isFuture(timeMs));
-      const keptMs = anew ? [] : deliveredMs;
-      const fresh = freshObservations(watches, keptMs, depth);
+    async function deliver(): Promise<void> {
+      const fresh = freshObservations(watches, publishedMs);
       if (fresh.length > 0) {
-        deliveredMs = [...keptMs, ...fresh.map(({ timeMs }) => timeMs)]
-          .sort((a, b) => a - b)
-          .slice(-HORIZON_SLOTS - 1);
-        await sink.radar(fresh, { anew });
+        publishedMs = fresh.at(-1)!.timeMs;
+        await sink.radar(fresh);
       }
       const wereAllFailing = allFailing;
       allFailing = radars.every(({ health }) => health.status.lastError !== null);
@@ -46,25 +36,19 @@ export function liveFeed(context: FeedContext): Feed {
     const inTurn = pLimit(1);
 
     async function followRadars(): Promise<void> {
-      for (const [step, depth] of [FIRST_FRAMES, Infinity].entries()) {
-        // The others run a slot or two ahead of the national composite.
-        const polls = radars.map((watch) =>
-          watch.poll(watch === watches.national ? depth : depth + 2),
-        );
-        await Promise.race([Promise.all(polls), clock.sleep(START_WAIT_MS[step]!, signal)]);
-        if (!signal.aborted) await deliver(depth);
-      }
+      const polls = Promise.all(radars.map((watch) => watch.poll()));
+      await Promise.race([polls, clock.sleep(START_WAIT_MS, signal)]);
       await Promise.all([
         ...radars.map(async (watch) => {
           await clock.sleep(watch.restMs, signal);
           await repeat(clock, signal, async () => {
             await watch.poll();
-            await inTurn(deliver, Infinity);
+            await inTurn(deliver);
             return watch.restMs;
           });
         }),
-        // A slot falls overdue by the clock alone.
-        repeat(clock, signal, () => inTurn(deliver, Infinity).then(() => POLL_MS)),
+        // This delivers the first hour, and then each slot that falls overdue by the clock alone.
+        repeat(clock, signal, () => inTurn(deliver).then(() => POLL_MS)),
       ]);
     }
 

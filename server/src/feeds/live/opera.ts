@@ -12,7 +12,6 @@ const EXTRA_SLOTS = 2;
 export function operaSource(settings: Settings, download: Download): RadarSource {
   return {
     name: 'OPERA',
-    service: 'EUMETNET',
     list: async (nowMs) =>
       slotsBackFrom(slotOf(nowMs - SOONEST_MS), EXTRA_SLOTS).map((timeMs) => {
         const name = `OPERA@${compactTime(timeMs)}@0@DBZH.tiff`;

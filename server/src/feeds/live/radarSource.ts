@@ -11,8 +11,6 @@ export interface RemoteFrame {
 
 export interface RadarSource {
   name: string;
-  /** Who runs it. One service's sources share their mistakes. */
-  service: string;
   /** The frames that the hour before `nowMs` may have, and any that are dated later, in any order. */
   list(nowMs: number): Promise<RemoteFrame[]>;
 }

@@ -2,11 +2,11 @@ import { hash } from 'node:crypto';
 
 import { HOUR_MS, MINUTE_MS, SLOT_MS, toIso } from '@storm-alert/domain';
 
+import { isFuture } from '../../clock.ts';
 import { messageOf } from '../../log.ts';
 import { isEcho, type Field, type Picture } from '../../radar/field.ts';
 import { readRadarBytes, type Scan } from '../../radar/readRadarFile.ts';
 import type { FeedContext } from '../feed.ts';
-import type { LiveClock } from './liveClock.ts';
 import type { RadarSource, RemoteFrame } from './radarSource.ts';
 import { SourceHealth } from './sourceHealth.ts';
 
@@ -46,7 +46,7 @@ export class RadarWatch {
 
   constructor(
     private readonly source: RadarSource,
-    private readonly context: FeedContext & { clock: LiveClock },
+    private readonly context: FeedContext,
   ) {
     this.health = new SourceHealth(source.name, context);
   }
@@ -87,7 +87,7 @@ export class RadarWatch {
 
   private isWanted({ taken, missing, refused, datedMs = 0 }: Tries): boolean {
     const isSpent = missing >= MOST_TRIES.missing || refused.length >= MOST_TRIES.refused;
-    return !taken && !isSpent && !this.context.clock.isFuture(datedMs);
+    return !taken && !isSpent && !isFuture(datedMs, this.context.clock.now());
   }
 
   /** Resolves to whether the service answered for its newest frames. */
@@ -111,7 +111,7 @@ export class RadarWatch {
       if (this.pictures.size >= enough || failedInARow >= MOST_FAILED_DOWNLOADS) break;
       const tries = this.tries.get(frame.slotMs)!;
       if (!this.isWanted(tries)) continue;
-      const isNews = frame.slotMs > this.newestMs && !clock.isFuture(frame.slotMs);
+      const isNews = frame.slotMs > this.newestMs && !isFuture(frame.slotMs, clock.now());
       let bytes: Buffer | null | undefined;
       try {
         // The newest frames are asked for until they come.
@@ -127,6 +127,8 @@ export class RadarWatch {
       }
       failedInARow = bytes === undefined ? failedInARow + 1 : 0;
     }
+    const aheadMs = Math.max(...[...this.tries.values()].map(({ datedMs = 0 }) => datedMs));
+    this.health.status.futureFrame = isFuture(aheadMs, clock.now()) ? toIso(aheadMs) : undefined;
     if (faulted && this.health.status.lastError) return answered;
     if (this.pictures.size === 0) throw new Error('it has no frame from the last hour');
     if (clock.now() - this.newestMs > STUCK_AFTER_MS)
@@ -139,7 +141,7 @@ export class RadarWatch {
     try {
       if (tries.refused.includes(digest)) throw new Error('it is unchanged');
       const scan = await readRadarBytes(name, bytes);
-      if (this.context.clock.admits(this.source.service, scan.timeMs)) {
+      if (!isFuture(scan.timeMs, this.context.clock.now())) {
         // One scan can have two names.
         if (!this.pictures.has(scan.timeMs)) this.hold(scan);
         tries.taken = true;

@@ -23,7 +23,7 @@ function mosaicOf({ national, volumes, opera }: Watches, pictureOf: Pictures): F
 function isAwaited(watch: RadarWatch, slotMs: number, nowMs: number): boolean {
   if (!watch.expects(slotMs) || nowMs - watch.newestMs > OUTDATED_AFTER_MS) return false;
   const { least, beyondDelay, most } = LATE_WAIT_MS;
-  // A gap in the past holds nothing up, so it waits for as long as it is asked for.
+  // A source that has moved on leaves a gap, which is better than one frame without its ground.
   return (
     slotMs < watch.newestMs ||
     nowMs - slotMs < Math.min(most, Math.max(least, watch.delayMs + beyondDelay))
@@ -51,24 +51,15 @@ function fieldAt(watches: Watches, slotMs: number): Field | undefined {
   return seenShare(hoped) - seenShare(field) < WORTH_WAITING ? field : undefined;
 }
 
-/** What is ready and not yet delivered, of the newest `depth` slots of the last hour. Oldest first. */
-export function freshObservations(
-  watches: Watches,
-  deliveredMs: readonly number[],
-  depth: number,
-): Observation[] {
+/** What is ready and newer than `publishedMs`, oldest first. A slot that a later one overtakes stays a gap. */
+export function freshObservations(watches: Watches, publishedMs: number): Observation[] {
   const { national, volumes, opera } = watches;
-  const slots = new Set(
-    [national, ...volumes, opera].flatMap(({ pictures }) => [...pictures.keys()]),
-  );
+  const slots = [national, ...volumes, opera].flatMap(({ pictures }) => [...pictures.keys()]);
   const fresh: Observation[] = [];
-  let newestMs = Math.max(...deliveredMs);
-  for (const timeMs of [...slots].sort((a, b) => b - a)) {
-    if (newestMs - timeMs > Math.min(HOUR_MS, (depth - 1) * SLOT_MS)) break;
-    const field = deliveredMs.includes(timeMs) ? undefined : fieldAt(watches, timeMs);
-    if (!field) continue;
-    fresh.unshift({ timeMs, field });
-    newestMs = Math.max(newestMs, timeMs);
+  for (const timeMs of new Set(slots.sort((a, b) => b - a))) {
+    if (timeMs <= publishedMs || timeMs < (fresh.at(-1)?.timeMs ?? 0) - HOUR_MS) break;
+    const field = fieldAt(watches, timeMs);
+    if (field) fresh.unshift({ timeMs, field });
   }
   return fresh;
 }

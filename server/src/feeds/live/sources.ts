@@ -1,25 +1,24 @@
+import type { Clock } from '../../clock.ts';
 import type { FeedContext } from '../feed.ts';
 import { arpaSources } from './arpa.ts';
 import { createDownload } from './download.ts';
 import { dpcSource } from './dpc.ts';
 import { esohSource } from './esoh.ts';
-import { LiveClock } from './liveClock.ts';
 import { meteoHubSource } from './meteoHub.ts';
 import { operaSource } from './opera.ts';
 import { RadarWatch } from './radarWatch.ts';
 import { StationWatch } from './stationWatch.ts';
 
 export interface Watches {
-  clock: LiveClock;
+  clock: Clock;
   national: RadarWatch;
   volumes: RadarWatch[];
   opera: RadarWatch;
   stations: StationWatch[];
 }
 
-export function watchSources({ settings, log, ...given }: FeedContext): Watches {
-  const clock = new LiveClock(given.clock, log);
-  const context = { settings, log, clock };
+export function watchSources(context: FeedContext): Watches {
+  const { settings, clock } = context;
   const download = createDownload(settings);
   return {
     clock,

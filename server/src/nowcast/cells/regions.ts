@@ -17,8 +17,6 @@ const LEAST_CORE_KM2 = 2.5;
 const WIDEST_RADIUS_KM = 20;
 /** A weak or moderate cell's peak is the highest within this many pixels, not another's flank. */
 const PEAK_CLEARANCE_PX = 3;
-/** Interference draws a long thin line along one beam. Unlike a squall line, it has no rain beside it. */
-const SPOKE = { leastElongation: 10, widestSpreadKm: 1.5, besideCode: encodeDbz(20) };
 
 /** One cell's pixels in one frame. `col` and `row` are its centroid. */
 export interface Region {
@@ -93,43 +91,14 @@ function cellAround(echo: Field, claimed: Uint8Array, seed: number, coreCode: nu
   );
 }
 
-/** Unobserved ground counts as rain: a line that cannot be told from a storm is kept as one. */
-function hasRainBeside(field: Field, pixels: number[]): boolean {
-  const inside = new Set(pixels);
-  const beside = pixels.flatMap((i) => SIDES.map((side) => i + side)).filter((i) => !inside.has(i));
-  return beside.filter((i) => field[i]! >= SPOKE.besideCode).length > beside.length / 2;
-}
-
-/** Null for a speck or a spoke. */
-function measure(
-  field: Field,
-  pixels: number[],
-  strength: Pick<Region, 'maxDbz' | 'coreDbz' | 'level'>,
-): Region | null {
-  let [x, y, xx, xy, yy] = [0, 0, 0, 0, 0];
+function extentOf(pixels: readonly number[]): Pick<Region, 'col' | 'row' | 'areaKm2'> {
+  let [x, y] = [0, 0];
   for (const i of pixels) {
-    const col = (i % width) + 0.5;
-    const row = Math.floor(i / width) + 0.5;
-    x += col;
-    y += row;
-    xx += col * col;
-    xy += col * row;
-    yy += row * row;
+    x += (i % width) + 0.5;
+    y += Math.floor(i / width) + 0.5;
   }
-  const count = pixels.length;
-  const [col, row] = [x / count, y / count];
-  const km = pixelKm(row);
-  const [varX, varY] = [xx / count - col * col, yy / count - row * row];
-  const lopsided = Math.hypot((varX - varY) / 2, xy / count - col * row);
-  const [long, short] = [1, -1].map(
-    (sign) => Math.sqrt((varX + varY) / 2 + sign * lopsided + 1 / 12) * km,
-  ) as [number, number];
-  const areaKm2 = count * km * km;
-  const spoke =
-    short < SPOKE.widestSpreadKm &&
-    long > SPOKE.leastElongation * short &&
-    !hasRainBeside(field, pixels);
-  return areaKm2 < LEAST_AREA_KM2 || spoke ? null : { pixels, col, row, areaKm2, ...strength };
+  const [col, row] = [x / pixels.length, y / pixels.length];
+  return { col, row, areaKm2: pixels.length * pixelKm(row) ** 2 };
 }
 
 /** The frame's cells, strongest first. Each pixel belongs to at most one. */
@@ -162,8 +131,9 @@ export function findRegions(field: Field): Region[] {
       // Too small a core for this level; it may yet be the peak of a weaker cell.
       if (!level || level < coreLevel) continue;
       for (const i of pixels) claimed[i] = 1;
-      const region = measure(field, pixels, { maxDbz: decodeDbz(codes.at(-1)!), coreDbz, level });
-      if (region) regions.push(region);
+      const extent = extentOf(pixels);
+      if (extent.areaKm2 >= LEAST_AREA_KM2)
+        regions.push({ pixels, ...extent, maxDbz: decodeDbz(codes.at(-1)!), coreDbz, level });
     }
   }
   return regions;

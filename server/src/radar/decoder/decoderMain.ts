@@ -26,7 +26,7 @@ const guard = startThread('radar/decoder/guardMain.ts', {
 });
 const guarding = once(guard, 'message');
 
-function nextTurn(): void {
+function tellGuard(): void {
   Atomics.add(turn, 0, 1);
   Atomics.notify(turn, 0);
 }
@@ -53,9 +53,9 @@ async function replyTo({ name, args }: Request): Promise<Reply> {
 
 process.on('message', async (request: Request) => {
   await guarding;
-  nextTurn();
+  tellGuard();
   const reply = await replyTo(request);
-  nextTurn();
+  tellGuard();
   process.send!(reply);
 });
 // Ctrl-C reaches this process too. It ends when the server has, not in the middle of a file.

@@ -1,6 +1,6 @@
 import { haversineKm } from '@storm-alert/domain';
 
-import { higher, UNOBSERVED, type Field } from '../field.ts';
+import { higher, type Field } from '../field.ts';
 import type { OdimNode } from './odimFile.ts';
 import { checkLength, reflectivityLayers, type OdimLayer } from './odimLayers.ts';
 import { placementOf, resample, type RasterLayout } from './placement.ts';
@@ -63,7 +63,7 @@ function fieldOf(layer: OdimLayer): Field {
 /** The strongest echo of all its layers, which may be maps at several heights. */
 export function readComposite(root: OdimNode): Field {
   // A composite's grid takes in ground that no radar reaches.
-  const layers = reflectivityLayers(root, UNOBSERVED);
+  const layers = reflectivityLayers(root);
   const endOf = ({ node }: OdimLayer): string =>
     `${node.text('what/enddate')} ${node.text('what/endtime')}`;
   const [first, ...others] = layers.filter((layer) => endOf(layer) === endOf(layers[0]!));

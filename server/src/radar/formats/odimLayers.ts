@@ -20,7 +20,7 @@ export interface OdimLayer {
   codeOf(raw: number): number;
 }
 
-function coderOf(node: OdimNode, data: Dataset, ambiguousCode: number): OdimLayer['codeOf'] {
+function coderOf(node: OdimNode, data: Dataset): OdimLayer['codeOf'] {
   const { type, size, signed } = data.metadata;
   const isFloat = type === HDF5_FLOAT;
   const gain = node.number('what/gain', isFloat ? 1 : undefined);
@@ -39,16 +39,15 @@ function coderOf(node: OdimNode, data: Dataset, ambiguousCode: number): OdimLaye
   });
   const isMarker = (value: number, marker: number | undefined): boolean =>
     value === marker || (Number.isNaN(value) && Number.isNaN(marker));
-  const undetectCode =
-    undetect !== undefined && isMarker(undetect, nodata) ? ambiguousCode : NO_ECHO;
+  // A value that stands for both may be missing data, which must never look like a clear sky.
   return (raw) => {
     const value = exact(raw);
-    if (isMarker(value, undetect)) return undetectCode;
-    return isMarker(value, nodata) ? UNOBSERVED : encodeDbz(value * gain + offset);
+    if (isMarker(value, nodata)) return UNOBSERVED;
+    return isMarker(value, undetect) ? NO_ECHO : encodeDbz(value * gain + offset);
   };
 }
 
-function layerOf(node: OdimNode, ambiguousCode: number): OdimLayer {
+function layerOf(node: OdimNode): OdimLayer {
   const data = node.group.keys().includes('data') && node.group.get('data');
   if (!(data instanceof Dataset)) throw new Error('its reflectivity has no pixels');
   const { type, size, chunks } = data.metadata;
@@ -69,7 +68,7 @@ function layerOf(node: OdimNode, ambiguousCode: number): OdimLayer {
       const ranges = [...leading.map(() => [0, 1]), [top, bottom], [left, right]];
       return data.slice(ranges as [number, number][]) as ArrayLike<number>;
     },
-    codeOf: coderOf(node, data, ambiguousCode),
+    codeOf: coderOf(node, data),
   };
 }
 
@@ -80,11 +79,8 @@ export function checkLength({ node }: OdimLayer, name: string, length: number): 
     throw new Error(`its where/${name} is ${stated}, but its pixels give ${length}`);
 }
 
-/**
- * Every layer of the best reflectivity that the file holds, leaving out what it marks as broken.
- * `ambiguousCode` is what a value means where it stands for both "no data" and "no echo".
- */
-export function reflectivityLayers(root: OdimNode, ambiguousCode: number): OdimLayer[] {
+/** Every layer of the best reflectivity that the file holds, leaving out what it marks as broken. */
+export function reflectivityLayers(root: OdimNode): OdimLayer[] {
   const quantityOf = (node: OdimNode): string =>
     node.text('what/quantity')?.toUpperCase() ?? 'no quantity';
   const all = root
@@ -100,7 +96,7 @@ export function reflectivityLayers(root: OdimNode, ambiguousCode: number): OdimL
   const layers = all
     .filter((node) => quantityOf(node) === best)
     .filter((node) => !node.values('how/malfunc').some((flag) => /^(true|1)/i.test(String(flag))))
-    .map((node) => layerOf(node, ambiguousCode));
+    .map(layerOf);
   if (layers.length === 0) throw new Error('it marks its radar as broken (how/malfunc)');
   checkPixelCount(layers.reduce((sum, { rows, columns }) => sum + rows * columns, 0));
   return layers;

@@ -11,7 +11,7 @@ const turn = (fromDeg: number, toDeg: number): number => clockwise(fromDeg - 180
 /** Where each ray starts and stops, if the file lists them: as arrays, or before ODIM 2.1 as text. */
 function listedRays({ node, rows }: OdimLayer): [number[], number[]] | undefined {
   const [starts, stops, pairs] = (['how/startazA', 'how/stopazA', 'how/azangles'] as const).map(
-    (path) => node.text(path)?.split(','),
+    (path) => node.text(path)?.split(',').filter(Boolean),
   );
   const from = (starts ?? pairs)?.map((text) => Number(text.split(':')[0]));
   if (!from) return undefined;

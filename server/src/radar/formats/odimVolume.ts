@@ -1,7 +1,8 @@
 import { haversineKm, KM_PER_DEGREE, RADIANS_PER_DEGREE, type Point } from '@storm-alert/domain';
 
-import { higher, isEcho, NO_ECHO, UNOBSERVED, type Picture } from '../field.ts';
+import { encodeDbz, higher, isEcho, UNOBSERVED, type Picture } from '../field.ts';
 import { GRID, latOf, lonOf } from '../grid.ts';
+import { isSpike } from '../spikes.ts';
 import { odimVersion, type OdimNode } from './odimFile.ts';
 import { checkLength, reflectivityLayers, type OdimLayer } from './odimLayers.ts';
 import { rayFinder } from './odimRays.ts';
@@ -15,6 +16,8 @@ const BIN_KM = { least: 0.01, most: 10 };
 const SAME_ELEVATION_RAD = 0.15 * RADIANS_PER_DEGREE;
 /** How far one sweep may stand above the next in a storm: 10 dB, in a field's codes. */
 const SWEEP_LEAD = 20;
+/** Heavy rain reaches at least this far above the radar, so any lower beam should see it too. */
+const HEAVY_RAIN = { leastCode: encodeDbz(30), leastDepthKm: 4 };
 
 interface Sweep {
   elevationRad: number;
@@ -49,8 +52,7 @@ function sweepOf(layer: OdimLayer, version: number): Sweep {
 }
 
 export function readVolume(root: OdimNode): Volume {
-  // Every bin of a sweep was scanned.
-  const layers = reflectivityLayers(root, NO_ECHO);
+  const layers = reflectivityLayers(root);
   return {
     site: { lat: root.number('where/lat'), lon: root.number('where/lon') },
     sweeps: layers
@@ -66,16 +68,23 @@ function azimuthDeg(from: Point, to: Point): number {
   return Math.atan2(Math.sin(east) * Math.cos(lat2), north) / RADIANS_PER_DEGREE;
 }
 
-/** The two strongest echoes above a point, at different elevations, from each sweep's nearest bin. */
-export function columnAt(
-  { site, sweeps }: Volume,
-  point: Point,
-): { first: number; second: number } {
+/** What the sweeps' nearest bins show above a point. */
+interface Column {
+  /** The two strongest echoes, at different elevations. */
+  first: number;
+  second: number;
+  /** The strongest is in the lowest beam, and another passes low enough to check it. */
+  atGround: boolean;
+}
+
+export function columnAt({ site, sweeps }: Volume, point: Point): Column {
   const arc = haversineKm(site, point) / EFFECTIVE_EARTH_KM;
   const azimuth = azimuthDeg(site, point);
   let first = UNOBSERVED;
   let second = UNOBSERVED;
   let firstRad = Infinity;
+  let isChecked = false;
+  const lowestRad = sweeps[0]!.elevationRad + SAME_ELEVATION_RAD;
   for (const { elevationRad, rayAt, firstBinKm, binKm, bins, codes } of sweeps) {
     const bin = Math.floor(
       ((EFFECTIVE_EARTH_KM * Math.sin(arc)) / Math.cos(elevationRad + arc) - firstBinKm) / binKm,
@@ -83,6 +92,8 @@ export function columnAt(
     const ray = bin >= 0 && bin < bins ? rayAt(azimuth) : -1;
     if (ray < 0) continue;
     const code = codes[ray * bins + bin]!;
+    const heightKm = EFFECTIVE_EARTH_KM * arc * (elevationRad + arc / 2);
+    isChecked ||= elevationRad > lowestRad && heightKm < HEAVY_RAIN.leastDepthKm;
     const leads = higher(first, code) !== first;
     if (Math.abs(elevationRad - firstRad) > SAME_ELEVATION_RAD)
       second = higher(second, leads ? first : code);
@@ -91,25 +102,35 @@ export function columnAt(
       firstRad = elevationRad;
     }
   }
-  return { first, second };
+  return { first, second, atGround: isChecked && firstRad <= lowestRad };
 }
 
+/**
+ * The strongest echo above each pixel. Clutter and interference show at one elevation only, so heavy
+ * echo that lies at the ground, or is a narrow spike, counts only as far as another sweep confirms it.
+ */
 export function volumePicture(volume: Volume): Required<Picture> {
   const rangeKm = Math.max(
     ...volume.sweeps.map(({ firstBinKm, bins, binKm }) => firstBinKm + bins * binKm),
   );
   const field = new Uint8Array(GRID.size).fill(UNOBSERVED);
   const confirmed = new Uint8Array(GRID.size);
+  const unconfirmed = new Map<number, Column>();
   for (let row = 0; row < GRID.height; row++) {
     const lat = latOf(row + 0.5);
     if (Math.abs(lat - volume.site.lat) * KM_PER_DEGREE > rangeKm) continue;
     for (let col = 0; col < GRID.width; col++) {
-      const { first, second } = columnAt(volume, { lat, lon: lonOf(col + 0.5) });
-      field[row * GRID.width + col] = first;
-      if (isEcho(second)) confirmed[row * GRID.width + col] = Math.min(first, second + SWEEP_LEAD);
+      const i = row * GRID.width + col;
+      const column = columnAt(volume, { lat, lon: lonOf(col + 0.5) });
+      const { first, second } = column;
+      field[i] = first;
+      if (isEcho(second)) confirmed[i] = Math.min(first, second + SWEEP_LEAD);
+      if (first >= HEAVY_RAIN.leastCode && first > second + SWEEP_LEAD) unconfirmed.set(i, column);
     }
   }
   if (field.every((code) => code === UNOBSERVED))
     throw new Error('its radar does not reach the area');
+  const doubted = [...unconfirmed].filter(([i, { atGround }]) => atGround || isSpike(field, i));
+  for (const [i, { second }] of doubted) field[i] = second;
   return { field, confirmed };
 }
