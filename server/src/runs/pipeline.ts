@@ -19,9 +19,7 @@ import { storedTrackerSchema, type Tracked } from '../nowcast/tracking/trackerSt
 import type { Observation } from '../radar/field.ts';
 import { unobservedOf } from '../radar/unobserved.ts';
 import {
-  jsonOf,
   keyOf,
-  latestOf,
   partsOf,
   type FrameRecord,
   type ObservedRecord,
@@ -62,37 +60,28 @@ export class Pipeline {
   }
 
   /** Carries on from the store. Resolves to a run to publish, if the stored one lacks anything. */
-  async resume(
-    { run, parts, frames, fixedEcho }: Stored,
-    log: Log,
-  ): Promise<Publication | undefined> {
-    const history = frames.map(({ timeMs, field }) => ({
+  async resume(stored: Stored, log: Log): Promise<Publication | undefined> {
+    const { run, parts, observed, ancestry } = stored;
+    const history = observed.map(({ timeMs, field }) => ({
       timeMs,
-      field: inflateSync(parts.get(field)!),
+      field: new Uint8Array(inflateSync(parts.get(field)!)),
     }));
-    const rebuilding = (what: string): void =>
-      log.warn(
-        `The stored ${what} is damaged or of an unknown version, and is rebuilt from ${history.length} stored frames.`,
-      );
-    this.memory = {
-      ...NO_MEMORY,
-      fixedEcho: readJson(storedFixedEchoSchema, fixedEcho) ?? new Map(),
-    };
-    if (!run) {
-      rebuilding('run');
-      return this.add(history);
-    }
-    const tracker = readJson(storedTrackerSchema, parts.get(run.tracker));
-    [this.observed, this.parts] = [run.observed, new Map(parts)];
-    this.memory = { ...this.memory, history, tracker: tracker ?? null };
-    if (tracker && run.chance) return undefined;
+    const tracker = (run && readJson(storedTrackerSchema, parts.get(run.tracker))) ?? null;
+    const fixedEcho = readJson(storedFixedEchoSchema, stored.fixedEcho) ?? new Map();
+    [this.observed, this.parts] = [observed, new Map(parts)];
+    this.memory = { history, tracker, fixedEcho };
+    if (tracker && run?.chance) return undefined;
 
-    if (!tracker) rebuilding('tracker state');
+    if (!tracker)
+      log.warn(
+        `The stored run is damaged or of an unknown version, and is rebuilt from ${history.length} stored frames.`,
+      );
+    if (history.length === 0) return undefined;
     const analysis = analyse(history, null);
-    const published = cellsReplySchema.parse(jsonOf(parts.get(latestOf(run).cells)!)).cells;
-    const cells = tracker?.cells ?? asPublished(analysis, published, run.ancestry);
-    this.memory = { ...this.memory, tracker: { ...analysis.tracker, cells } };
-    return this.publication({ ...analysis, ancestry: run.ancestry });
+    const published = readJson(cellsReplySchema, parts.get(observed.at(-1)!.cells))?.cells ?? [];
+    const cells = tracker?.cells ?? asPublished(analysis, published, ancestry);
+    this.memory = { history, tracker: { ...analysis.tracker, cells }, fixedEcho };
+    return this.publication({ ...analysis, ancestry });
   }
 
   /** The next run, or undefined if no observation is newer than the last. They come oldest first. */

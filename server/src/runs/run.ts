@@ -7,7 +7,7 @@ import { ancestrySchema } from '../nowcast/ancestry.ts';
 import { removedEchoSchema } from '../nowcast/cleaning/clean.ts';
 
 /** A frame's parts, each named by its key. */
-export const frameRecordSchema = z.object({
+const frameRecordSchema = z.object({
   timeMs: z.number(),
   /** Its field, deflated. */
   field: z.string(),
@@ -42,6 +42,14 @@ const fromVersion1 = currentSchema
   .transform((run): Run => ({ ...run, version: 2 }));
 
 export const runSchema = z.union([currentSchema, fromVersion1]);
+
+/** What can be saved from a run that is damaged, or of an unknown version. */
+export const remainsSchema = currentSchema.pick({
+  mode: true,
+  observed: true,
+  ancestry: true,
+  fixedEcho: true,
+});
 
 export interface Publication {
   run: Run;

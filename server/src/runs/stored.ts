@@ -1,9 +1,9 @@
 import type { FeedMode } from '@storm-alert/domain';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { deletePart, loadParts, loadRunsAfter } from '../store/runs.ts';
 import type { Db } from '../store/tables.ts';
-import { frameRecordSchema, keyOf, runSchema, servedPartsOf, type Run } from './run.ts';
+import { keyOf, remainsSchema, runSchema, servedPartsOf, type Run } from './run.ts';
 
 /** What a new leader finds in the store. */
 export interface Stored {
@@ -12,20 +12,11 @@ export interface Stored {
   /** Those that are intact. */
   parts: Map<string, Uint8Array>;
   /** The observed frames that are intact, from which all the rest can be made again. */
-  frames: FieldRecord[];
+  observed: Run['observed'];
+  ancestry: Run['ancestry'];
   /** The newest intact record of fixed echo. It takes weeks to learn, so it outlives a damaged run. */
   fixedEcho: Uint8Array | undefined;
 }
-
-const fieldRecordSchema = frameRecordSchema.pick({ timeMs: true, field: true });
-type FieldRecord = z.infer<typeof fieldRecordSchema>;
-
-/** What can be saved from a run of any version. */
-const remainsSchema = z.object({
-  mode: z.string(),
-  observed: z.array(fieldRecordSchema),
-  fixedEcho: z.string().optional(),
-});
 
 /** Undefined if the text is not JSON of that shape. */
 export function readJson<T>(schema: z.ZodType<T>, text: string | Uint8Array = ''): T | undefined {
@@ -52,10 +43,12 @@ export async function loadStored(db: Db, mode: FeedMode): Promise<Stored | undef
   }
   const run = readJson(runSchema, newest.json);
   const ofMode = rows.flatMap(({ remains }) => (remains?.mode === mode ? [remains] : []));
+  const { observed = [], ancestry = {} } = ofMode.at(-1) ?? {};
   return {
     run: run && servedPartsOf(run).every((key) => parts.has(key)) ? run : undefined,
     parts,
-    frames: ofMode.at(-1)?.observed.filter(({ field }) => parts.has(field)) ?? [],
+    observed: observed.filter(({ field, cells }) => parts.has(field) && parts.has(cells)),
+    ancestry,
     fixedEcho: ofMode.map(({ fixedEcho = '' }) => parts.get(fixedEcho)).findLast(Boolean),
   };
 }

@@ -6,20 +6,24 @@ import { GRID } from '../../radar/grid.ts';
 import { NODE_COUNT, nodeAt, NODES_ACROSS } from './motionField.ts';
 
 const RAIN = encodeDbz(20);
-/** Rain is a repeat if at most this share of its pixels has changed at all. */
-const MOST_CHANGED = 0.1;
+/** The share of its pixels that change at all: hardly any in a repeat, and most in a new scan of weather. */
+const CHANGED = { repeat: 0.1, newScan: 0.6 };
 /** Echo that is unchanged for more frames than this stands still. */
 const MOST_REPEATS = 2;
 const NEIGHBOURS = [-1, 0, 1].flatMap((down) => [-1, 0, 1].map((by) => down * NODES_ACROSS + by));
 
-/** At each node: above 0 if the rain around it is an exact copy, below 0 if it has changed, 0 if there was none. */
-function sameness(before: Field, after: Field): Float32Array {
-  const sums = new Float32Array(NODE_COUNT);
-  for (let i = 0; i < GRID.size; i++) {
+/** The share of the rain around each node that has changed. NaN where there was none. */
+function changedShares(before: Field, after: Field): Float32Array {
+  const [rain, changed] = [new Float32Array(NODE_COUNT), new Float32Array(NODE_COUNT)];
+  for (let i = 0; i < before.length; i++) {
     if (before[i]! < RAIN || before[i] === UNOBSERVED) continue;
-    sums[nodeAt(i % GRID.width, i / GRID.width)]! += MOST_CHANGED - Number(before[i] !== after[i]);
+    const node = nodeAt(i % GRID.width, i / GRID.width);
+    rain[node]!++;
+    if (before[i] !== after[i]) changed[node]!++;
   }
-  return sums.map((_, node) => NEIGHBOURS.reduce((sum, by) => sum + (sums[node + by] ?? 0), 0));
+  const around = (counts: Float32Array, node: number): number =>
+    NEIGHBOURS.reduce((sum, by) => sum + (counts[node + by] ?? 0), 0);
+  return rain.map((_, node) => around(changed, node) / around(rain, node));
 }
 
 /**
@@ -28,14 +32,15 @@ function sameness(before: Field, after: Field): Float32Array {
  */
 export function scanAges(history: readonly Observation[], count: number): Float32Array[] {
   const frames = history.slice(-count - MOST_REPEATS - 1);
-  const same = frames.map(({ field }, at) =>
-    at > 0 ? sameness(frames[at - 1]!.field, field) : new Float32Array(NODE_COUNT),
+  const changes = frames.map(({ field }, at) =>
+    at > 0 ? changedShares(frames[at - 1]!.field, field) : undefined,
   );
   const ages = frames.map(({ timeMs }, at) =>
     new Float32Array(NODE_COUNT).map((_, node) => {
+      const changeAt = (frame: number): number => changes[frame]?.[node] ?? NaN;
       let first = at;
-      while (first > at - MOST_REPEATS && same[first]![node]! > 0) first--;
-      return same[first]![node]! < 0 ? (timeMs - frames[first]!.timeMs) / MINUTE_MS : 0;
+      while (first > at - MOST_REPEATS && changeAt(first) <= CHANGED.repeat) first--;
+      return changeAt(first) >= CHANGED.newScan ? (timeMs - frames[first]!.timeMs) / MINUTE_MS : 0;
     }),
   );
   return ages.slice(-count);
