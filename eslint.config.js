@@ -14,7 +14,7 @@ const SERVER_LAYERS = {
   cli: ['leader', 'alerts', 'verify', 'chance', 'feeds', 'push', 'store', 'radar'],
   http: ['alerts', 'runs', 'chance', 'feeds', 'push', 'store', 'tiles', 'radar'],
   leader: ['alerts', 'runs', 'feeds', 'store'],
-  alerts: ['runs', 'chance', 'push', 'store', 'nowcast'],
+  alerts: ['runs', 'push', 'store', 'nowcast'],
   runs: ['chance', 'feeds', 'store', 'tiles', 'nowcast', 'radar'],
   verify: ['chance', 'feeds', 'tiles', 'nowcast', 'radar'],
   chance: ['tiles', 'nowcast', 'radar'],
