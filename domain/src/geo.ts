@@ -22,13 +22,11 @@ export function offsetByKm(from: Point, eastKm: number, northKm: number): Point 
 }
 
 export function boundsOf(positions: readonly (readonly [number, number])[]): Bounds {
-  const lons = positions.map(([lon]) => lon);
-  const lats = positions.map(([, lat]) => lat);
-  return [Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats)];
+  return boundsOfRing(positions.flat());
 }
 
 /** The same for a flat ring: longitude, latitude, longitude… */
-export function boundsOfRing(ring: Float64Array): Bounds {
+export function boundsOfRing(ring: ArrayLike<number>): Bounds {
   const bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
   for (let i = 0; i < ring.length; i++) {
     const degrees = ring[i]!;

@@ -13,8 +13,8 @@ import {
   stormAt,
   unobservedWestOf,
 } from '../../domain/tests/skies.ts';
-import { areaOf, areaWords } from '../core/outlook/area.ts';
-import { placesOnSheet, townsOnPath } from '../core/outlook/cellReport.ts';
+import { areaWords } from '../core/outlook/area.ts';
+import { placesOnSheet } from '../core/outlook/cellReport.ts';
 import { lastStormMs } from '../core/outlook/lastStorm.ts';
 import {
   cellToShow,
@@ -61,14 +61,6 @@ describe('the cell sheet', () => {
       ['Far'],
       [HERE_ID],
     ]);
-  });
-
-  it('lists five towns, in the order in which the outline reaches them', () => {
-    const west = skyOf([stormAt(-30.5)], NOON);
-    const towns = townsOnPath(west, west.courses[0]);
-    expect(towns.find((row) => row.town.name === 'Torino').fromMs).toBe(at(26));
-    const times = towns.map((row) => row.fromMs);
-    expect([times, times.length]).toEqual([[...times].sort(), 5]);
   });
 });
 
@@ -152,7 +144,7 @@ describe('an alert that is newer than the radar', () => {
 describe('with no place', () => {
   const { en } = PHRASES;
   const toldOf = (cells, unobserved) => {
-    const words = areaWords(areaOf(skyOf(cells, NOON, unobserved)), readerAt());
+    const words = areaWords(skyOf(cells, NOON, unobserved), readerAt());
     return [words.cellId, words.headline, ...words.lines.map(({ text }) => text)];
   };
 

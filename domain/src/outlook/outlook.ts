@@ -34,46 +34,43 @@ function easeMsOf(sky: Sky, { at }: ChanceCurve): number {
   return stopMs(sky, at.findLastIndex((chance) => 100 * chance >= TIMED_PERCENT) + 1);
 }
 
+const isStorm = ({ cell }: Course): boolean => cell.intensity >= STORM_LEVEL;
+
 type Seen = Pick<Outlook, 'state' | 'storm' | 'level' | 'worst' | 'nearestKm'>;
 
-/** The nearest of the storms that is not leaving, or else the nearest. */
-function stormToName(sky: Sky, storms: Course[], target: Target): Omit<Seen, 'state'> {
+/** The nearest storm. Those whose motion is `skip` are named only when there is no other. */
+function stormToName(sky: Sky, storms: Course[], target: Target, skip?: 'leaving'): Partial<Seen> {
   const nearestFirst = storms
     .map((course) => ({ course, km: gapToCell(course, target).km }))
     .sort((a, b) => a.km - b.km);
   const nearestKm = nearestFirst[0]?.km;
-  let leaving;
+  let nearest;
   for (const { course } of nearestFirst) {
-    const named = {
-      storm: approachOf(sky, course, target),
-      level: course.cell.intensity,
-      nearestKm,
-    };
-    if (named.storm.motion !== 'leaving') return named;
-    leaving ??= named;
+    const storm = approachOf(sky, course, target);
+    const named = { storm, level: course.cell.intensity, nearestKm };
+    if (storm.motion !== skip) return named;
+    nearest ??= named;
   }
-  return leaving ?? {};
+  return nearest ?? {};
 }
 
 /** What the radar shows at and around the place, if anything. */
 function seenAt(sky: Sky, target: Target): Seen | undefined {
   const due = sky.courses.filter((course) => contactMsOf(sky, course, target) !== undefined);
-  const storms = due.filter(({ cell }) => cell.intensity >= STORM_LEVEL);
+  const storms = due.filter(isStorm);
   const overhead = sky.stormGround && levelOver(sky.stormGround, target);
   const worst = Math.max(overhead ?? 0, ...storms.map(({ cell }) => cell.intensity)) as Intensity;
-  const { storm, level, nearestKm } = stormToName(sky, storms, target);
-  if (overhead) return { state: 'overhead', level: overhead, worst, storm, nearestKm };
+  if (overhead)
+    return { ...stormToName(sky, storms, target), state: 'overhead', level: overhead, worst };
+  const { storm, level, nearestKm } = stormToName(sky, storms, target, 'leaving');
   // Only the contours tell a storm's edge from its core.
   const edge = sky.stormGround && nearestKm === 0;
   if (storm) return { state: edge ? 'edge' : 'near', level, worst, storm, nearestKm };
 
-  const untracked = sky.courses.filter(
-    (course) =>
-      course.cell.motionUnknown &&
-      course.cell.intensity >= STORM_LEVEL &&
-      gapToCell(course, target).km <= target.radiusKm + HOURS_REACH_KM,
-  );
-  if (untracked.length > 0) return { state: 'untracked', ...stormToName(sky, untracked, target) };
+  const unknown = sky.courses.filter((course) => course.cell.motionUnknown && isStorm(course));
+  const untracked = stormToName(sky, unknown, target);
+  if (untracked.storm && untracked.storm.km <= target.radiusKm + HOURS_REACH_KM)
+    return { ...untracked, state: 'untracked' };
   const wet = due.some((shower) => gapToCell(shower, target).km === 0);
   return wet ? { state: 'shower', level: 1 } : undefined;
 }

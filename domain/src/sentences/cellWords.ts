@@ -4,16 +4,11 @@ import type { Language } from '../subscription.ts';
 import type { StormCell } from '../weather.ts';
 import { etaOf, PHRASES, plainName, whereOf, type Reader } from './reader.ts';
 
-export function headingWords(
-  { speedKmh, directionDeg, motionUnknown }: StormCell,
-  tense: 'present' | 'past',
-  language: Language,
-): string {
-  const { still, wasStill, heading, wasHeading } = PHRASES[language].cell;
-  if (motionUnknown) return PHRASES[language].limit.motion;
-  const kmh = Math.round(speedKmh);
-  if (kmh === 0) return tense === 'past' ? wasStill : still;
-  return (tense === 'past' ? wasHeading : heading)(compassPoint(directionDeg), kmh);
+export function headingWords(cell: StormCell, language: Language): string {
+  const { cell: say, limit } = PHRASES[language];
+  if (cell.motionUnknown) return limit.motion;
+  const kmh = Math.round(cell.speedKmh);
+  return kmh === 0 ? say.still : say.heading(compassPoint(cell.directionDeg), kmh);
 }
 
 /** One cell's track, as it concerns one place. It has no chance and no end: another may follow. */

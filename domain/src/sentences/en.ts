@@ -1,4 +1,4 @@
-import type { Phrases } from './phrases.ts';
+import type { Phrases } from './it.ts';
 
 const SIDE = {
   n: 'north',
@@ -89,9 +89,7 @@ export const en: Phrases = {
     lies: (place, where) => `${where} of ${named(place)}`,
     staysOut: (km) => `Its track stays more than ${km} km away`,
     heading: (side, kmh) => `Heading ${SIDE[side]} at ${kmh} km/h`,
-    wasHeading: (side, kmh) => `Was heading ${SIDE[side]} at ${kmh} km/h`,
     still: 'Standing still',
-    wasStill: 'Was standing still',
   },
 
   area: {

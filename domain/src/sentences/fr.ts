@@ -1,5 +1,5 @@
 import type { CompassPoint } from '../outlook/gap.ts';
-import type { Phrases } from './phrases.ts';
+import type { Phrases } from './it.ts';
 
 const SIDE = {
   n: 'nord',
@@ -94,10 +94,8 @@ export const fr: Phrases = {
     covers: (place) => `S’étend sur ${named(place)}`,
     lies: (place, where) => `${where.replace('à', 'À')} ${of(place)}`,
     staysOut: (km) => `Sa trajectoire reste à plus de ${km} km`,
-    heading: (side, kmh) => `Va vers ${the(side)} à ${kmh} km/h`,
-    wasHeading: (side, kmh) => `Allait vers ${the(side)} à ${kmh} km/h`,
-    still: 'Reste sur place',
-    wasStill: 'Restait sur place',
+    heading: (side, kmh) => `Vers ${the(side)} à ${kmh} km/h`,
+    still: 'Stationnaire',
   },
 
   area: {

@@ -2,4 +2,4 @@ export * from './alertWords.ts';
 export * from './cellWords.ts';
 export * from './clock.ts';
 export * from './outlookWords.ts';
-export { clockAhead, PHRASES, whereOf, type Reader } from './reader.ts';
+export { PHRASES, whereOf, type Reader } from './reader.ts';

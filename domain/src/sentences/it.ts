@@ -1,4 +1,4 @@
-import type { Phrases } from './phrases.ts';
+import type { CompassPoint } from '../outlook/gap.ts';
 
 const SIDE = {
   n: 'nord',
@@ -25,25 +25,29 @@ const NAME = {
   4: 'Temporale molto forte',
 };
 
-export const it: Phrases = {
+/**
+ * The table that the other languages follow. `storm` is a level's name and `where` comes from `gap`.
+ * A `place` of null is the current position, and a `clock` of null is a time that has come.
+ */
+export const it = {
   fullName: NAME,
   name: NAME,
   here: 'La tua posizione',
-  gap: (km, side) => `${km} km a ${SIDE[side]}`,
+  gap: (km: number, side: CompassPoint) => `${km} km a ${SIDE[side]}`,
   motion: {
     approaching: 'si avvicina',
     passing: 'in transito',
     leaving: 'si allontana',
     still: 'quasi fermo',
   },
-  percent: (percent) => `${percent}%`,
+  percent: (percent: number) => `${percent}%`,
   underTen: 'meno del 10%',
 
   seen: {
-    overhead: (storm) => `${storm} in corso`,
+    overhead: (storm: string) => `${storm} in corso`,
     overheadBrief: 'in corso',
-    edge: (storm) => `Ai margini di un ${storm}`,
-    veryClose: (storm) => `${storm} vicinissimo`,
+    edge: (storm: string) => `Ai margini di un ${storm}`,
+    veryClose: (storm: string) => `${storm} vicinissimo`,
     possible: 'Possibili temporali',
     limited: 'Nessun temporale rilevato, radar parziale',
     none: 'Nessun temporale rilevato',
@@ -52,13 +56,13 @@ export const it: Phrases = {
     noRadar: 'Nessun dato radar recente',
   },
   forecast: {
-    here: (percent, when) => `Temporale qui: ${percent}${when ? `, ${when}` : ''}`,
-    from: (clock) => `dalle ${clock}`,
+    here: (percent: string, when?: string) => `Temporale qui: ${percent}${when ? `, ${when}` : ''}`,
+    from: (clock: string) => `dalle ${clock}`,
     fromNow: 'da adesso',
     anyMinute: 'a momenti',
-    eases: (clock) => `Può attenuarsi ${clock ? `verso le ${clock}` : 'a breve'}`,
-    lasts: (clock) => `Può durare oltre le ${clock}`,
-    noneUntil: (clock) => `Non ne sono previsti fino alle ${clock}`,
+    eases: (clock: string | null) => `Può attenuarsi ${clock ? `verso le ${clock}` : 'a breve'}`,
+    lasts: (clock: string) => `Può durare oltre le ${clock}`,
+    noneUntil: (clock: string) => `Non ne sono previsti fino alle ${clock}`,
   },
   hazards: {
     1: 'Breve scroscio',
@@ -71,18 +75,18 @@ export const it: Phrases = {
   limit: {
     motion: 'Movimento non ancora noto',
     noForecast: 'Previsione non disponibile',
-    blindSide: (side) => `Il radar non vede a ${SIDE[side]}`,
+    blindSide: (side: CompassPoint) => `Il radar non vede a ${SIDE[side]}`,
     blindHere: 'Il radar non vede questo luogo',
     notRuledOut: 'Non si possono escludere temporali',
-    asOf: (clock) => `Radar delle ${clock}`,
+    asOf: (clock: string) => `Radar delle ${clock}`,
     cutOff: 'Server non raggiungibile',
   },
   eta: {
-    already: (km) => `Già entro ${km} km`,
-    another: (km) => `Un altro è già entro ${km} km`,
-    anyMinute: (km) => `Entro ${km} km a momenti`,
-    inMinutes: (km, minutes) => `Entro ${km} km tra circa ${minutes} min`,
-    about: (km, clock) => `Entro ${km} km verso le ${clock}`,
+    already: (km: number) => `Già entro ${km} km`,
+    another: (km: number) => `Un altro è già entro ${km} km`,
+    anyMinute: (km: number) => `Entro ${km} km a momenti`,
+    inMinutes: (km: number, minutes: number) => `Entro ${km} km tra circa ${minutes} min`,
+    about: (km: number, clock: string) => `Entro ${km} km verso le ${clock}`,
   },
   shelter: {
     2: 'Resta vicino a un riparo ed entra se senti tuonare.',
@@ -92,34 +96,35 @@ export const it: Phrases = {
   beReady: 'Individua un riparo e ricontrolla tra qualche minuto.',
 
   cell: {
-    covers: (place) => `Si estende ${on(place)}`,
-    lies: (place, where) => `${where} ${of(place)}`,
-    staysOut: (km) => `La traiettoria resta a più di ${km} km`,
-    heading: (side, kmh) => `Va verso ${SIDE[side]} a ${kmh} km/h`,
-    wasHeading: (side, kmh) => `Andava verso ${SIDE[side]} a ${kmh} km/h`,
-    still: 'È fermo',
-    wasStill: 'Era fermo',
+    covers: (place: string | null) => `Si estende ${on(place)}`,
+    lies: (place: string | null, where: string) => `${where} ${of(place)}`,
+    staysOut: (km: number) => `La traiettoria resta a più di ${km} km`,
+    heading: (side: CompassPoint, kmh: number) => `Diretto verso ${SIDE[side]} a ${kmh} km/h`,
+    still: 'Fermo',
   },
 
   area: {
-    beside: (storm, town) => `${storm} presso ${town}`,
-    near: (storm, town, where) => `${storm} ${where} di ${town}`,
-    strongestOf: (count) => `Il più forte di ${count} temporali nella zona`,
+    beside: (storm: string, town: string) => `${storm} presso ${town}`,
+    near: (storm: string, town: string, where: string) => `${storm} ${where} di ${town}`,
+    strongestOf: (count: number) => `Il più forte di ${count} temporali nella zona`,
     quiet: 'Nessun temporale nella zona',
     partlyUnobserved: 'Il radar non vede tutta la zona',
   },
 
   alert: {
-    expected: (storm, place, minutes, km) =>
+    expected: (storm: string, place: string | null, minutes: number, km: number) =>
       `${storm} previsto ${on(place)} ${minutes ? `tra circa ${minutes} minuti` : 'a momenti'}, nel raggio di ${km} km`,
-    arrived: (storm, place, km) => `${storm} già entro ${km} km ${from(place)}`,
+    arrived: (storm: string, place: string | null, km: number) =>
+      `${storm} già entro ${km} km ${from(place)}`,
     overhead: 'Sul posto è in corso un temporale',
-    chance: (percent) => `Probabilità di un temporale sul posto: ${percent}`,
-    others: (places) => `Avviso anche per: ${places}`,
+    chance: (percent: string) => `Probabilità di un temporale sul posto: ${percent}`,
+    others: (places: string) => `Avviso anche per: ${places}`,
     hail: 'possibile grandine',
-    earlier: (storm, place, clock) =>
+    earlier: (storm: string, place: string | null, clock: string) =>
       `${storm}: questo avviso per ${place ?? 'la tua posizione'} è delle ${clock}`,
     testTitle: 'Avviso di prova',
     testBody: 'È solo una prova. Un avviso vero ti arriverà nello stesso modo.',
   },
 };
+
+export type Phrases = typeof it;

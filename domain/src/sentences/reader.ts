@@ -5,8 +5,7 @@ import { MINUTE_MS, slotOf } from '../time.ts';
 import { clockTime } from './clock.ts';
 import { en } from './en.ts';
 import { fr } from './fr.ts';
-import { it } from './it.ts';
-import type { Phrases } from './phrases.ts';
+import { it, type Phrases } from './it.ts';
 
 export const PHRASES: Readonly<Record<Language, Phrases>> = { en, it, fr };
 

@@ -9,13 +9,11 @@ import {
   STORM_LEVEL,
   whereOf,
   type Course,
-  type Gap,
   type Reader,
   type Sky,
-  type StormCell,
   type Words,
 } from '@storm-alert/domain';
-import { townName, TOWNS, type Town } from '@storm-alert/domain/towns';
+import { townName, TOWNS } from '@storm-alert/domain/towns';
 
 import { strongestFirst, touchesCoverage } from '../radar/cells.ts';
 
@@ -25,63 +23,39 @@ const LANDMARKS = TOWNS.slice(0, 300);
 const FAME_KM = 12;
 const NEAR_KM = 4;
 
-interface Whereabouts {
-  cell: StormCell;
-  town: Town;
-  gap: Gap;
-}
-
-/** The region's sky, for someone with no place. */
-export interface Area {
-  /** Of the cells in the coverage or heading into it. */
-  strongest: Whereabouts | null;
-  storms: number;
-  observedMs: number;
-  partlyUnobserved: boolean;
-}
-
-function whereaboutsOf(course: Course): Whereabouts {
-  const { cell } = course;
-  const centre = { lat: cell.centroidLat, lon: cell.centroidLon };
+function headlineOf(course: Course, reader: Reader): string {
+  const { area: say, name } = PHRASES[reader.language];
+  const { intensity, centroidLat: lat, centroidLon: lon } = course.cell;
   const town = best(
     LANDMARKS,
-    (landmark) => FAME_KM * Math.log10(landmark.population) - haversineKm(landmark, centre),
+    (landmark) => FAME_KM * Math.log10(landmark.population) - haversineKm(landmark, { lat, lon }),
   )!;
-  return { cell, town, gap: gapToCell(course, town) };
+  const [storm, place] = [name[intensity], townName(town, reader.language)];
+  const gap = gapToCell(course, town);
+  return gap.km < NEAR_KM ? say.beside(storm, place) : say.near(storm, place, whereOf(gap, reader));
 }
 
-export function areaOf(sky: Sky): Area {
+/** For someone with no place: the strongest cell in the coverage or heading into it. */
+export function areaWords(sky: Sky, reader: Reader): Words {
+  const { area: say, seen } = PHRASES[reader.language];
+  const asOf = asOfLine(sky.observedMs, reader);
+  const blind = LANDMARKS.some((town) => gapToGround(sky.unobserved, town, 0));
+  const limit = blind ? [{ text: say.partlyUnobserved }] : [];
   const courses = sky.courses
     .filter(({ cell }) => touchesCoverage(cell))
     .sort((a, b) => strongestFirst(a.cell, b.cell));
-  return {
-    strongest: courses[0] ? whereaboutsOf(courses[0]) : null,
-    storms: courses.filter(({ cell }) => cell.intensity >= STORM_LEVEL).length,
-    observedMs: sky.observedMs,
-    partlyUnobserved: LANDMARKS.some((town) => gapToGround(sky.unobserved, town, 0)),
-  };
-}
-
-/** Where the strongest cell is, and where it is going. */
-export function areaWords(area: Area, reader: Reader): Words {
-  const { strongest, storms, partlyUnobserved } = area;
-  const { language } = reader;
-  const { area: say, name, seen } = PHRASES[language];
-  const asOf = asOfLine(area.observedMs, reader);
-  const limit = partlyUnobserved ? [{ text: say.partlyUnobserved }] : [];
-  if (!strongest) {
-    return partlyUnobserved
+  if (!courses[0]) {
+    return blind
       ? { mood: 'unknown', headline: seen.none, lines: limit, asOf }
       : { mood: 'clear', headline: say.quiet, lines: [], asOf };
   }
-  const { cell, town, gap } = strongest;
-  const [storm, place] = [name[cell.intensity], townName(town, language)];
+  const { cell } = courses[0];
+  const storms = courses.filter((course) => course.cell.intensity >= STORM_LEVEL).length;
   return {
     mood: storms > 0 ? 'watch' : 'shower',
-    headline:
-      gap.km < NEAR_KM ? say.beside(storm, place) : say.near(storm, place, whereOf(gap, reader)),
+    headline: headlineOf(courses[0], reader),
     lines: [
-      { text: headingWords(cell, 'present', language) },
+      { text: headingWords(cell, reader.language) },
       ...(storms > 1 ? [{ text: say.strongestOf(storms) }] : limit),
     ],
     level: cell.intensity,

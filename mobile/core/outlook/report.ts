@@ -4,6 +4,7 @@ import {
   best,
   freshnessOf,
   MINUTE_MS,
+  outlookOf,
   outlookWords,
   PHRASES,
   rankOf,
@@ -14,8 +15,6 @@ import {
   type Target,
   type Words,
 } from '@storm-alert/domain';
-
-import { outlookAt } from './sky.ts';
 
 /** A saved place, or the current position, which has no name. */
 export interface Watched extends Target {
@@ -74,7 +73,7 @@ export function radarlessWords({ reader, radarMs, loading }: Knowledge): Words {
 export function reportOf(knowledge: Knowledge, place: Watched): Report {
   const { sky, reader } = knowledge;
   const alert = alertAhead(knowledge, place);
-  const outlook = alert ? alert.said : sky && outlookAt(sky, place);
+  const outlook = alert ? alert.said : sky && outlookOf(sky, place);
   if (outlook)
     return { place, outlook, words: outlookWords(outlook, reader), rank: rankOf(outlook) };
   return alert

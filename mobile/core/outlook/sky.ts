@@ -1,12 +1,9 @@
-import { outlookOf, skyOf, type Outlook, type Sky, type Target } from '@storm-alert/domain';
+import { skyOf, type Sky } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
 import { ready, type LocalRun } from '../radar/run.ts';
 
 const keptSky = weakMapMemoize(skyOf);
-const keptOutlook = weakMapMemoize((sky: Sky, lat: number, lon: number, radiusKm: number) =>
-  outlookOf(sky, { lat, lon, radiusKm }),
-);
 
 export function isSkyLoading({ latest, chance }: LocalRun): boolean {
   return [latest.cells, latest.picture, chance].includes('loading');
@@ -19,9 +16,4 @@ export function skyIn(run: LocalRun): Sky | null {
   if (!cells || isSkyLoading(run)) return null;
   const contours = ready(latest.picture)?.contours;
   return keptSky(cells, latest.timeMs, listing.unobserved, contours, ready(chance));
-}
-
-/** Worked out once, however many screens show the place. */
-export function outlookAt(sky: Sky, { lat, lon, radiusKm }: Target): Outlook {
-  return keptOutlook(sky, lat, lon, radiusKm);
 }

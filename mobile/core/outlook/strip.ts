@@ -3,6 +3,7 @@ import {
   gapToGround,
   groundOfContour,
   levelOver,
+  outlookOf,
   SLOT_MS,
   stormGroundOf,
   unobservedAirAt,
@@ -16,7 +17,6 @@ import {
 import { weakMapMemoize } from 'reselect';
 
 import { ready, type Frame } from '../radar/run.ts';
-import { outlookAt } from './sky.ts';
 
 /** The place itself at one stop. */
 export interface Bar {
@@ -50,7 +50,7 @@ export function stripOf(
   sky: Sky | null,
 ): (Bar | null)[] {
   const curve = chanceAt(sky?.chance, target);
-  const moving = sky && outlookAt(sky, target).storm?.motion !== 'unknown';
+  const moving = sky && outlookOf(sky, target).storm?.motion !== 'unknown';
   const knownUntilMs = moving ? (unobservedAirAt(sky, target)?.fromMs ?? Infinity) : 0;
   return frames.map((frame) => {
     if (!frame) return null;

@@ -1,7 +1,7 @@
 import { MINUTE_MS, type Reader, type Sky } from '@storm-alert/domain';
 import { useMemo } from 'react';
 
-import { reportOf, type Knowledge, type Report, type Watched } from '../../core/outlook/report.ts';
+import type { Knowledge } from '../../core/outlook/report.ts';
 import { isSkyLoading, skyIn } from '../../core/outlook/sky.ts';
 import { freshnessIn, type Timeline } from '../../core/timeline/timeline.ts';
 import { useServerMinute } from '../clock.ts';
@@ -46,13 +46,5 @@ export function useKnowledge(): Knowledge {
   return useMemo(
     () => ({ sky, radarMs, loading, alerts, reader }),
     [sky, radarMs, loading, alerts, reader],
-  );
-}
-
-export function useReport({ id, name, lat, lon, radiusKm }: Watched): Report {
-  const knowledge = useKnowledge();
-  return useMemo(
-    () => reportOf(knowledge, { id, name, lat, lon, radiusKm }),
-    [knowledge, id, name, lat, lon, radiusKm],
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { corner, gap } from '../../theme/index.ts';
 import { AppText } from '../kit/AppText.tsx';
-import { AsOf, MoodFill, MoodMark, OutlookLines, tonesOf } from './parts.tsx';
+import { MoodFill, MoodMark, OutlookLines, tonesOf } from './parts.tsx';
 
 /** An outlook in full: in a row of a list or, when large, as a card of its own. */
 export function OutlookCard({ words, large }: { words: Words; large?: boolean }): ReactElement {
@@ -26,16 +26,6 @@ export function OutlookCard({ words, large }: { words: Words; large?: boolean })
           </AppText>
         </View>
         <OutlookLines words={words} large={large} />
-        {words.eta && (
-          <AppText
-            testID="outlook-eta"
-            kind={large ? 'body' : 'caption'}
-            tone={tonesOf(words).soft}
-          >
-            {words.eta}
-          </AppText>
-        )}
-        <AsOf words={words} />
       </View>
     </MoodFill>
   );

@@ -46,38 +46,30 @@ const LOUD = { fontFamily: face.semibold };
 /** On navy, the forecast has the colour of the map's zones of chance. */
 const FORECAST_ON_NAVY = { color: MAP_COLOURS.dark.marks.chance };
 
-/** The lines under a headline. The forecast is loud, and so is hail. */
-export function OutlookLines({
-  words,
-  large,
-  style,
-  ...text
-}: TextProps & { words: Words; large?: boolean }): ReactElement[] {
-  const tones = tonesOf(words);
-  const forecastStyle = [{ width: '100%' } as const, words.mood === 'threat' && FORECAST_ON_NAVY];
-  return words.lines.map((line, at) => {
-    const loud = at === 0 ? words.mood !== 'clear' : line.level === HAIL_LEVEL;
+interface LinesProps extends TextProps {
+  words: Words;
+  large?: boolean;
+}
+
+/** All that stands under a headline. The forecast is loud, and so is hail. */
+export function OutlookLines({ words, large, style, ...text }: LinesProps): ReactElement[] {
+  const { mood, lines, eta, asOf } = words;
+  const notes = [eta, asOf].flatMap((note) => (note ? [{ text: note, level: undefined }] : []));
+  const forecastStyle = [{ width: '100%' } as const, mood === 'threat' && FORECAST_ON_NAVY];
+  return [...lines, ...notes].map((line) => {
+    const forecast = line === lines[0];
+    const loud = forecast ? mood !== 'clear' : line.level === HAIL_LEVEL;
     return (
       <AppText
-        key={at}
+        key={line.text}
         testID="outlook-line"
-        kind={large ? 'body' : loud && at === 0 ? 'label' : 'caption'}
-        tone={loud ? tones.strong : tones.soft}
-        style={[loud && LOUD, at === 0 && forecastStyle, style]}
+        kind={large ? 'body' : loud && forecast ? 'label' : 'caption'}
+        tone={tonesOf(words)[loud ? 'strong' : 'soft']}
+        style={[loud && LOUD, forecast && forecastStyle, style]}
         {...text}
       >
         {line.text}
       </AppText>
     );
   });
-}
-
-/** The radar's time, which stands under words that are no longer fresh. */
-export function AsOf({ words, ...text }: TextProps & { words: Words }): ReactElement | null {
-  if (!words.asOf) return null;
-  return (
-    <AppText testID="outlook-as-of" kind="caption" tone={tonesOf(words).soft} {...text}>
-      {words.asOf}
-    </AppText>
-  );
 }

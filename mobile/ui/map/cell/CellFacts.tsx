@@ -22,15 +22,9 @@ function Sighting({ cell, tense }: { cell: StormCell; tense: 'present' | 'past' 
   const styles = useStyles();
   const language = useLanguage();
   const { fullName, hazards } = PHRASES[language];
-  const dbz = `${shownDbz(cell)} dBZ`;
-  const facts =
-    tense === 'past'
-      ? [
-          t('cell.at', { time: clockTime(Date.parse(cell.frameTime)) }),
-          dbz,
-          t(`cell.was.${cell.trend}`),
-        ]
-      : [hazards[cell.intensity], dbz, t(`cell.trend.${cell.trend}`)];
+  const time = clockTime(Date.parse(cell.frameTime));
+  const first = tense === 'past' ? t('cell.at', { time }) : hazards[cell.intensity];
+  const facts = [first, `${shownDbz(cell)} dBZ`, t(`cell.trend.${cell.trend}`)];
   return (
     <View accessible testID={`sighting-${tense}`} style={styles.sighting}>
       <LevelBadge level={cell.intensity} />
@@ -40,7 +34,7 @@ function Sighting({ cell, tense }: { cell: StormCell; tense: 'present' | 'past' 
         </AppText>
         <AppText kind="caption">{facts.join(' · ')}</AppText>
         <AppText kind="label" tone="body">
-          {headingWords(cell, tense, language)}
+          {headingWords(cell, language)}
         </AppText>
       </View>
     </View>

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { areaOf, areaWords } from '../../../core/outlook/area.ts';
+import { areaWords } from '../../../core/outlook/area.ts';
 import { radarlessWords } from '../../../core/outlook/report.ts';
 import { showOnMap } from '../../../state/radar/showOnMap.ts';
 import { useKnowledge } from '../../../state/radar/useOutlook.ts';
@@ -18,8 +18,8 @@ export function AreaOutlook(): ReactElement {
   const { t } = useTranslation();
   const knowledge = useKnowledge();
   const { sky, reader } = knowledge;
-  const area = useMemo(() => sky && areaOf(sky), [sky]);
-  const words = area ? areaWords(area, reader) : radarlessWords(knowledge);
+  const area = useMemo(() => sky && areaWords(sky, reader), [sky, reader]);
+  const words = area ?? radarlessWords(knowledge);
   const { cellId } = words;
   return (
     <Bulletin words={words} onPress={cellId ? () => showOnMap({ cellId }) : undefined}>

@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { corner, face, gap, PANEL_TEXT_SCALE, TOUCH_SIZE } from '../../../theme/index.ts';
 import { AppText } from '../../kit/AppText.tsx';
 import { TouchTarget } from '../../kit/TouchTarget.tsx';
-import { AsOf, MoodFill, OutlookLines, tonesOf } from '../../outlook/parts.tsx';
+import { MoodFill, OutlookLines, tonesOf } from '../../outlook/parts.tsx';
 import { BAR_HEIGHT } from './BarButton.tsx';
 
 /** The headline is as large as fits on one line, by Figtree's mean letter in ems. */
@@ -35,8 +35,11 @@ export function Bulletin({ words, onPress, children }: Props): ReactElement {
       >
         {words.headline}
       </AppText>
-      <OutlookLines words={words} style={styles.line} maxFontSizeMultiplier={PANEL_TEXT_SCALE} />
-      <AsOf words={words} style={styles.line} maxFontSizeMultiplier={PANEL_TEXT_SCALE} />
+      <OutlookLines
+        words={{ ...words, eta: undefined }}
+        style={styles.line}
+        maxFontSizeMultiplier={PANEL_TEXT_SCALE}
+      />
     </>
   );
   return (

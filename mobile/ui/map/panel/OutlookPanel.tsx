@@ -1,12 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Directions,
-  Gesture,
-  GestureDetector,
-  type FlingGesture,
-} from 'react-native-gesture-handler';
 
 import { SPOT_ID, threatElsewhere, type Report } from '../../../core/outlook/report.ts';
 import { showOnMap } from '../../../state/radar/showOnMap.ts';
@@ -20,43 +14,30 @@ import { PlaceStrip } from './PlaceStrip.tsx';
 import { SpotButtons } from './SpotButtons.tsx';
 import { WhatToDo } from './WhatToDo.tsx';
 
-const fling = (direction: number, onStart: () => void): FlingGesture =>
-  Gesture.Fling().direction(direction).runOnJS(true).onStart(onStart);
-
 function PlaceOutlook({ reports, chosen }: { reports: Report[]; chosen: Report }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [unfolded, setUnfolded] = useState(false);
-  const [folding] = useState(() =>
-    Gesture.Race(
-      fling(Directions.UP, () => setUnfolded(true)),
-      fling(Directions.DOWN, () => setUnfolded(false)),
-    ),
-  );
   const { place, words } = chosen;
   const tapped = place.id === SPOT_ID;
   const elsewhere = !tapped && threatElsewhere(reports, chosen);
   const showStorm = (): void => showOnMap({ watchedId: place.id, cellId: words.cellId });
   return (
     <>
-      <GestureDetector gesture={folding}>
-        <View collapsable={false}>
-          <Bulletin words={words} onPress={tapped ? undefined : showStorm}>
-            <PlaceChooser reports={reports} chosen={chosen} />
-            <View style={styles.spacer} />
-            {elsewhere && <ThreatChip report={elsewhere} beside={words} />}
-            <BarButton
-              words={words}
-              icon={unfolded ? 'chevron-down' : 'chevron-up'}
-              text={words.advice && !tapped && !elsewhere ? t('panel.whatToDo') : undefined}
-              aria-label={t('panel.whatToDo')}
-              aria-expanded={unfolded}
-              onPress={() => setUnfolded(!unfolded)}
-            />
-            {tapped && <SpotButtons {...chosen} />}
-          </Bulletin>
-        </View>
-      </GestureDetector>
+      <Bulletin words={words} onPress={tapped ? undefined : showStorm}>
+        <PlaceChooser reports={reports} chosen={chosen} />
+        <View style={styles.spacer} />
+        {elsewhere && <ThreatChip report={elsewhere} beside={words} />}
+        <BarButton
+          words={words}
+          icon={unfolded ? 'chevron-down' : 'chevron-up'}
+          text={words.advice && !tapped && !elsewhere ? t('panel.whatToDo') : undefined}
+          aria-label={t('panel.whatToDo')}
+          aria-expanded={unfolded}
+          onPress={() => setUnfolded(!unfolded)}
+        />
+        {tapped && <SpotButtons {...chosen} />}
+      </Bulletin>
       {unfolded && <WhatToDo {...chosen} />}
       <PlaceStrip {...place} />
     </>
