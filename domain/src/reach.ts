@@ -43,7 +43,13 @@ function turningPoints(waypoints: Waypoint[]): Waypoint[] {
   return straight ? [first, last] : waypoints;
 }
 
+const courses = new WeakMap<StormCell, Course>();
+
 export function courseOf(cell: StormCell): Course {
+  return courses.get(cell) ?? courses.set(cell, newCourse(cell)).get(cell)!;
+}
+
+function newCourse(cell: StormCell): Course {
   const outline = cell.polygon.coordinates[0]!;
   const kmEast = kmPerDegreeLon(cell.centroidLat);
   const ring = new Float64Array(2 * outline.length);

@@ -21,6 +21,14 @@ describe('overhead', () => {
     expect(under([cell], { contours })).toMatchObject({ state: 'overhead', level: 2, worst: 4 });
   });
 
+  it('leads to the storm that is there, even as it leaves and another comes', () => {
+    const [there, coming] = [stormAt(5.5), stormAt(-40)];
+    expect(under([coming, there])).toMatchObject({
+      state: 'overhead',
+      storm: { cellId: there.id },
+    });
+  });
+
   it('needs 4 km² of 40 dBZ: with less, the outline is the storm’s edge', () => {
     const withCore = (radiusKm) =>
       under([stormAt(0)], { contours: contoursOf([stormAt(0, 0, { radiusKm })]) }).state;

@@ -76,7 +76,7 @@ it.each(LANGUAGES)('words everything as the table for %s has it', async (languag
       { ...HOME, name },
       reader,
     );
-    return [headingWords(cell, 'present', language), title, ...lines];
+    return [headingWords(cell, language), title, ...lines];
   };
   const table = {
     ...Object.fromEntries(Object.entries(OUTLOOKS).map(([name, outlook]) => [name, told(outlook)])),

@@ -16,14 +16,7 @@ import {
 import { areaWords } from '../core/outlook/area.ts';
 import { placesOnSheet } from '../core/outlook/cellReport.ts';
 import { lastStormMs } from '../core/outlook/lastStorm.ts';
-import {
-  cellToShow,
-  chosenOf,
-  HERE_ID,
-  placeOf,
-  reportOf,
-  threatElsewhere,
-} from '../core/outlook/report.ts';
+import { chosenOf, HERE_ID, placeOf, reportOf, threatElsewhere } from '../core/outlook/report.ts';
 import { skyIn } from '../core/outlook/sky.ts';
 import { stripOf } from '../core/outlook/strip.ts';
 import { voiceLine } from '../core/push/voiceLine.ts';
@@ -116,11 +109,6 @@ describe('an alert that is newer than the radar', () => {
       mood: 'unknown',
       asOf: `${asOf('14:00')} · ${cutOff}`,
     });
-  });
-
-  it('leads to the storm that the words name, or else to its own', () => {
-    const shown = (cells) => cellToShow(newer, reportOf(knowing(cells), place('Home')));
-    expect([shown([stormAt(0, 0, { id: 'other' })]), shown([])]).toEqual(['other', 'cell']);
   });
 
   it('has no outlook once its place is deleted or its position erased', () => {

@@ -15,6 +15,7 @@ import {
   type Target,
   type Words,
 } from '@storm-alert/domain';
+import { weakMapMemoize } from 'reselect';
 
 /** A saved place, or the current position, which has no name. */
 export interface Watched extends Target {
@@ -70,10 +71,13 @@ export function radarlessWords({ reader, radarMs, loading }: Knowledge): Words {
   return { mood: 'unknown', headline: seen.noRadar, lines: [{ text: limit.notRuledOut }], asOf };
 }
 
+/** Worked out once a frame, however many screens show the place. */
+const keptOutlook = weakMapMemoize(outlookOf);
+
 export function reportOf(knowledge: Knowledge, place: Watched): Report {
   const { sky, reader } = knowledge;
   const alert = alertAhead(knowledge, place);
-  const outlook = alert ? alert.said : sky && outlookOf(sky, place);
+  const outlook = alert ? alert.said : sky && keptOutlook(sky, place);
   if (outlook)
     return { place, outlook, words: outlookWords(outlook, reader), rank: rankOf(outlook) };
   return alert
@@ -103,9 +107,4 @@ export function placeOf(
   const fresh = nowMs - Date.parse(alert.issuedAt) <= ISSUED_SPOT_MS;
   if (place || alert.placeId !== null || !issuedFor || !fresh) return place;
   return { id: HERE_ID, lat: issuedFor.lat, lon: issuedFor.lon, radiusKm: issuedFor.radiusKm };
-}
-
-/** The storm that the place's words name now, or else the alert's own. */
-export function cellToShow({ cellId }: Alert, { words }: Report): string {
-  return words.cellId ?? cellId;
 }

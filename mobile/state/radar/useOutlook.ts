@@ -17,19 +17,12 @@ export function recentSky(timeline: Timeline): Sky | null {
 }
 
 /** Words change once a minute. They go by the minute's end, so no countdown promises time that is gone. */
-function minuteEndMs(nowMs: number): number {
-  return (Math.floor(nowMs / MINUTE_MS) + 1) * MINUTE_MS;
-}
-
 export function useReader(): Reader {
   const language = useLanguage();
-  const nowMs = useServerMinute();
+  const nowMs = (Math.floor(useServerMinute() / MINUTE_MS) + 1) * MINUTE_MS;
   const online = useOnline();
   const cutOff = useListingStatus() === 'unreachable' || !online;
-  return useMemo(
-    () => ({ language, nowMs: minuteEndMs(nowMs), cutOff }),
-    [language, nowMs, cutOff],
-  );
+  return useMemo(() => ({ language, nowMs, cutOff }), [language, nowMs, cutOff]);
 }
 
 export function useKnowledge(): Knowledge {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupsOf } from '../../core/outlook/history.ts';
-import { cellToShow, placeOf, reportOf } from '../../core/outlook/report.ts';
+import { placeOf, reportOf } from '../../core/outlook/report.ts';
 import { hasExpired } from '../../core/push/voiceLine.ts';
 import { useServerNow } from '../../state/clock.ts';
 import { useAlert } from '../../state/push/alerts.ts';
@@ -74,7 +74,9 @@ export function AlertDetail({ id }: { id: string }): ReactElement {
   const report = place && reportOf(knowledge, place);
   const map = <IssuedMap alert={alert} detail={detail} />;
   const seeRadar = (): void =>
-    showOnMap(report ? { watchedId: report.place.id, cellId: cellToShow(alert, report) } : {});
+    showOnMap(
+      report ? { watchedId: report.place.id, cellId: report.words.cellId ?? alert.cellId } : {},
+    );
   return (
     <StackPage
       title={alert ? placeNameOf(alert, t) : t('alert.title')}

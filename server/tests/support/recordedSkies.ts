@@ -19,11 +19,12 @@ export function skyPartsOf({ cells, history, motion }) {
 
 /** Analyses the frames in order. The function returned gives the sky at a UTC time such as "21:20". */
 export function skiesOf(frames) {
-  const analyses = [...analyseAll(frames)];
+  const [analyses, remaining] = [[], analyseAll(frames)];
   return (clock) => {
     const index = frames.findIndex(({ timeMs }) =>
       new Date(timeMs).toISOString().includes(`T${clock}`),
     );
+    while (analyses.length <= index) analyses.push(remaining.next().value);
     return skyOf(...skyPartsOf(analyses[index]));
   };
 }

@@ -20,9 +20,8 @@ export function AreaOutlook(): ReactElement {
   const { sky, reader } = knowledge;
   const area = useMemo(() => sky && areaWords(sky, reader), [sky, reader]);
   const words = area ?? radarlessWords(knowledge);
-  const { cellId } = words;
   return (
-    <Bulletin words={words} onPress={cellId ? () => showOnMap({ cellId }) : undefined}>
+    <Bulletin words={words} onPress={() => showOnMap({ cellId: words.cellId })}>
       <View style={[BAR_BUTTON, styles.name]}>
         <MoodMark words={words} size={20} />
         <AppText kind="label" tone="secondary" maxFontSizeMultiplier={MAP_TEXT_SCALE}>

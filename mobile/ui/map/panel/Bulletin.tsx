@@ -14,7 +14,7 @@ const HEADLINE = { largest: 19, smallest: 14, letter: 0.51 };
 
 interface Props extends PropsWithChildren {
   words: Words;
-  onPress: (() => void) | undefined;
+  onPress: () => void;
 }
 
 /** The head of the panel: a bar of buttons, which are the children, over the words. */
@@ -23,39 +23,28 @@ export function Bulletin({ words, onPress, children }: Props): ReactElement {
   const room = useWindowDimensions().width - 2 * gap.gutter;
   const fitting = Math.floor(room / (HEADLINE.letter * words.headline.length));
   const fontSize = Math.max(HEADLINE.smallest, Math.min(HEADLINE.largest, fitting));
-  // The smallest headline may take a second line, and leaves no room for a margin.
-  const style = [styles.words, fontSize > HEADLINE.smallest && styles.roomy];
-  const text = (
-    <>
-      <AppText
-        testID="outlook"
-        tone={tonesOf(words).strong}
-        maxFontSizeMultiplier={PANEL_TEXT_SCALE}
-        style={{ fontFamily: face.bold, fontSize, lineHeight: fontSize + 3, width: '100%' }}
-      >
-        {words.headline}
-      </AppText>
-      <OutlookLines
-        words={{ ...words, eta: undefined }}
-        style={styles.line}
-        maxFontSizeMultiplier={PANEL_TEXT_SCALE}
-      />
-    </>
-  );
   return (
     <MoodFill words={words} calm="card" style={styles.fill}>
       <View style={styles.bar}>{children}</View>
-      {onPress ? (
-        <TouchTarget
-          accessibilityHint={words.cellId && t('panel.showCell')}
-          onPress={onPress}
-          style={style}
+      <TouchTarget
+        accessibilityHint={words.cellId && t('panel.showCell')}
+        onPress={onPress}
+        style={styles.words}
+      >
+        <AppText
+          testID="outlook"
+          tone={tonesOf(words).strong}
+          maxFontSizeMultiplier={PANEL_TEXT_SCALE}
+          style={{ fontFamily: face.bold, fontSize, lineHeight: fontSize + 3, width: '100%' }}
         >
-          {text}
-        </TouchTarget>
-      ) : (
-        <View style={style}>{text}</View>
-      )}
+          {words.headline}
+        </AppText>
+        <OutlookLines
+          words={{ ...words, eta: undefined }}
+          style={styles.line}
+          maxFontSizeMultiplier={PANEL_TEXT_SCALE}
+        />
+      </TouchTarget>
     </MoodFill>
   );
 }
@@ -80,5 +69,4 @@ const styles = StyleSheet.create({
     paddingBottom: gap.xs + 1,
   },
   line: { lineHeight: 16 },
-  roomy: { paddingBottom: gap.sm + 1 },
 });

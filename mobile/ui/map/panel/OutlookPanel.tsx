@@ -21,10 +21,11 @@ function PlaceOutlook({ reports, chosen }: { reports: Report[]; chosen: Report }
   const { place, words } = chosen;
   const tapped = place.id === SPOT_ID;
   const elsewhere = !tapped && threatElsewhere(reports, chosen);
-  const showStorm = (): void => showOnMap({ watchedId: place.id, cellId: words.cellId });
+  const showStorm = (): void =>
+    showOnMap({ watchedId: tapped ? null : place.id, cellId: words.cellId });
   return (
     <>
-      <Bulletin words={words} onPress={tapped ? undefined : showStorm}>
+      <Bulletin words={words} onPress={showStorm}>
         <PlaceChooser reports={reports} chosen={chosen} />
         <View style={styles.spacer} />
         {elsewhere && <ThreatChip report={elsewhere} beside={words} />}

@@ -62,13 +62,7 @@ export function PlaceStrip({ lat, lon, radiusKm }: Target): ReactElement {
 
 const useStyles = themedStyles((colours) => ({
   strip: { height: CHART_HEIGHT, userSelect: 'none' },
-  axis: {
-    position: 'absolute',
-    height: CHART_HEIGHT,
-    bottom: 0,
-    left: AXIS_INSET,
-    right: AXIS_INSET,
-  },
+  axis: { position: 'absolute', top: 0, bottom: 0, left: AXIS_INSET, right: AXIS_INSET },
   cursor: {
     position: 'absolute',
     top: 0,
