@@ -65,7 +65,7 @@ function leanTowards(from: Ring[number], to: Ring[number]): { x: number; y: numb
   return { x: x / root, y: y / root };
 }
 
-/** A smooth curve through the points of a closed ring, which travels with too few to be seen up close. */
+/** A smooth curve through a closed ring's points. The server sends so few that corners would show. */
 export function curveThrough(ring: Ring): Ring {
   const count = ring.length - 1;
   const directions = ring.map((_, index) => {

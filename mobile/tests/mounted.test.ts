@@ -5,7 +5,7 @@ import { mapFrames } from '../core/radar/run.ts';
 import { mapScene } from '../core/scene/scene.ts';
 import { mountIdOf } from '../core/timeline/mounted.ts';
 import { emptyTimeline, minutesOf, reduce, shownFrame } from '../core/timeline/timeline.ts';
-import { after, at, drawOne, loadedRun, SCENE_INPUT, timelineOf } from './support/runs.ts';
+import { after, at, drawOne, loadedRun, SCENE_INPUT, send, timelineOf } from './support/runs.ts';
 
 const start = timelineOf(loadedRun());
 const seek = (minutes) => ({ type: 'seek', minutes });
@@ -24,17 +24,17 @@ it('holds the shown frame, mounted first, and its neighbours in the loop', () =>
 });
 
 it('is grey until the first picture is drawn', () => {
-  const loaded = reduce(emptyTimeline(at(0)), { type: 'loaded', run: start.run });
+  const loaded = send(emptyTimeline(at(0)), { type: 'loaded', run: start.run });
   expect([isGrey(loaded), isGrey(drawOne(loaded))]).toEqual([true, false]);
 });
 
 it('shows a neighbour at once, and any other frame when it is drawn', () => {
-  expect(minutes(reduce(start, seek(5)).mounted.visible)).toBe(5);
+  expect(minutes(send(start, seek(5)).mounted.visible)).toBe(5);
   for (const [event, next] of [
     [seek(30), 30],
     [{ type: 'loaded', run: loadedRun(5) }, 5],
   ]) {
-    const waiting = reduce(start, event);
+    const waiting = send(start, event);
     expect([waiting, drawOne(waiting)].map(({ mounted }) => minutes(mounted.visible))).toEqual([
       0,
       next,
@@ -42,16 +42,22 @@ it('shows a neighbour at once, and any other frame when it is drawn', () => {
   }
 });
 
+it('switches to a neighbour before it spends any time on the next one', () => {
+  const { visible, pending } = reduce(start, seek(5)).mounted;
+  expect([minutes(visible), pending]).toEqual([5, null]);
+  expect(minutes(send(start, seek(5)).mounted.pending)).toBe(10);
+});
+
 it('takes no late report of another frame for the one being drawn', () => {
   const late = { type: 'drawn', id: mountIdOf(start.run.latest) };
-  expect(minutes(reduce(reduce(start, seek(30)), late).mounted.visible)).toBe(0);
+  expect(minutes(send(send(start, seek(30)), late).mounted.visible)).toBe(0);
 });
 
 it('keeps drawing under a drag that is three times as fast as the map', () => {
   let timeline = after(start, seek(-60));
   const drawn = new Set();
   for (let stop = -55; stop <= 60; stop += 5) {
-    timeline = reduce(timeline, seek(stop));
+    timeline = send(timeline, seek(stop));
     if (stop % 15 === 0) timeline = drawOne(timeline);
     drawn.add(minutes(timeline.mounted.visible));
   }
@@ -60,9 +66,9 @@ it('keeps drawing under a drag that is three times as fast as the map', () => {
 
 it('plays no faster than the map draws', () => {
   const tick = { type: 'tick' };
-  const stalled = [{ type: 'play' }, tick, tick, tick, tick].reduce(reduce, start);
+  const stalled = [{ type: 'play' }, tick, tick, tick, tick].reduce(send, start);
   expect([shownFrame(stalled), stalled.mounted.visible].map(minutes)).toEqual([10, 5]);
-  expect(minutes(shownFrame(reduce(drawOne(stalled), tick)))).toBe(15);
+  expect(minutes(shownFrame(send(drawOne(stalled), tick)))).toBe(15);
 });
 
 it('after any order of events shows one drawn frame, mounts one at a time and reorders nothing', () => {
@@ -94,8 +100,8 @@ it('after any order of events shows one drawn frame, mounts one at a time and re
               ? { ...frame, picture: next.picture }
               : frame,
           );
-          timeline = reduce(timeline, { type: 'loaded', run });
-        } else timeline = reduce(timeline, next);
+          timeline = send(timeline, { type: 'loaded', run });
+        } else timeline = send(timeline, next);
 
         const scene = sceneOf(timeline);
         const ids = scene.map(({ id }) => id);

@@ -4,10 +4,11 @@ import { dirname, join } from 'node:path';
 
 import { featureFilter, validate as validateForMapbox } from '@mapbox/mapbox-gl-style-spec';
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
-import { haversineKm, offsetByKm, packRing } from '@storm-alert/domain';
+import { best, COVERAGE, haversineKm, offsetByKm, packRing } from '@storm-alert/domain';
 import { lab } from 'culori';
 import { describe, expect, it } from 'vitest';
 
+import { touchesCoverage } from '../core/radar/cells.ts';
 import { mapFrames } from '../core/radar/run.ts';
 import { BUNDLED_WEATHER_BELOW, bundledStyle } from '../core/scene/bundledStyle.ts';
 import { MAPBOX_GLYPHS } from '../core/scene/mapboxStyle.ts';
@@ -223,5 +224,17 @@ it('writes temperatures to a tenth, with no negative zero', () => {
     '7.0°',
     '−3.3°',
     '0.0°',
+  ]);
+});
+
+it('counts a cell as touching the coverage by its outline or its track, and not by being near', () => {
+  const [lon, lat] = best(COVERAGE.coordinates[0], ([east]) => east);
+  const touches = (km, directionDeg) =>
+    touchesCoverage(roundCell({ at: offsetByKm({ lat, lon }, km, 0), radiusKm: 6, directionDeg }));
+  expect([touches(3, 90), touches(20, 270), touches(8, 90), touchesCoverage(roundCell())]).toEqual([
+    true,
+    true,
+    false,
+    true,
   ]);
 });

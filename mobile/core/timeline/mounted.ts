@@ -23,7 +23,12 @@ export function mountIdOf({ key, picture, cells }: Frame): string {
 export const drawAlike = (a: Frame, b: Frame): boolean => mountIdOf(a) === mountIdOf(b);
 
 /** One move towards holding `shown` in sight, and its two neighbours in the loop out of sight. */
-export function mountTowards(mounted: Mounted, shown: Frame, stops: readonly Frame[]): Mounted {
+export function mountTowards(
+  mounted: Mounted,
+  shown: Frame,
+  stops: readonly Frame[],
+  mayAdd: boolean,
+): Mounted {
   const loop = stops.filter((frame) => frame === shown || isWhole(frame));
   const at = loop.indexOf(shown);
   const wanted = [shown, loop[(at + 1) % loop.length]!, loop.at(at - 1)!].map(
@@ -32,7 +37,8 @@ export function mountTowards(mounted: Mounted, shown: Frame, stops: readonly Fra
   const awaited = stops.some((stop) => mounted.pending && drawAlike(stop, mounted.pending))
     ? mounted.pending
     : null;
-  const added = awaited ? undefined : wanted.find((frame) => !mounted.frames.includes(frame));
+  const added =
+    awaited || !mayAdd ? undefined : wanted.find((frame) => !mounted.frames.includes(frame));
   const pending = added ?? awaited;
   const visible =
     mounted.frames.find((frame) => frame === wanted[0] && frame !== pending) ?? mounted.visible;

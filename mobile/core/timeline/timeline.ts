@@ -32,6 +32,8 @@ export type TimelineEvent =
   | { type: 'loaded'; run: LocalRun }
   /** The map has drawn the frame that was mounted under this id. */
   | { type: 'drawn'; id: string }
+  /** A turn of the event loop that is free for handing the map a frame. */
+  | { type: 'mount' }
   | { type: 'clock' | 'leave' | 'return'; nowMs: number }
   | { type: 'seek'; minutes: number }
   | { type: 'step'; by: 1 | -1 }
@@ -163,6 +165,8 @@ function apply(timeline: Timeline, event: TimelineEvent): Timeline {
       return { ...timeline, incoming: event.run };
     case 'drawn':
       return { ...timeline, mounted: withDrawn(timeline.mounted, event.id, shownFrame(timeline)!) };
+    case 'mount':
+      return timeline;
     case 'clock':
       return withLivePin({ ...timeline, nowMs: event.nowMs });
     case 'leave':
@@ -191,6 +195,9 @@ function apply(timeline: Timeline, event: TimelineEvent): Timeline {
 export function reduce(before: Timeline, event: TimelineEvent): Timeline {
   const timeline = adopt(apply(before, event));
   const shown = shownFrame(timeline);
-  const mounted = shown ? mountTowards(timeline.mounted, shown, stopsOf(timeline)) : NONE_MOUNTED;
+  if (!shown) return timeline;
+  // A frame is costly to hand over, so it shares no turn with a step or with new outlooks.
+  const mayAdd = event.type === 'mount' || event.type === 'drawn';
+  const mounted = mountTowards(timeline.mounted, shown, stopsOf(timeline), mayAdd);
   return mounted === timeline.mounted ? timeline : { ...timeline, mounted };
 }

@@ -12,6 +12,7 @@ export const useTimeline = create<Timeline>(() => emptyTimeline(Date.now()));
 
 export function dispatch(event: TimelineEvent): void {
   useTimeline.setState((timeline) => reduce(timeline, event), true);
+  if (event.type !== 'mount') setTimeout(() => dispatch({ type: 'mount' }));
 }
 
 export const onLoaded = (run: LocalRun): void => dispatch({ type: 'loaded', run });

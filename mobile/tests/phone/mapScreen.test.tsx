@@ -114,6 +114,7 @@ it('steps by opacity with a haptic tick, from the slider and from a screen reade
   fireEvent(slider, 'slidingStart', 13);
   fireEvent(slider, 'valueChange', 19);
   expect(screen.getByTestId('time-label')).toHaveTextContent('+30 min');
+  await wait(0);
   expect(shownRadarMs()).toEqual([at(0)]);
   idle();
   expect(shownRadarMs()).toEqual([at(30)]);
@@ -149,6 +150,7 @@ it('on iOS, takes a tap at either end and a drag from off the thumb, and is adju
 it('goes on drawing frames on a map that never comes to rest', async () => {
   await openMap();
   act(() => dispatch({ type: 'seek', minutes: 30 }));
+  await wait(0);
   await wait(800);
   expect(shownRadarMs()).toEqual([at(0)]);
   await wait(100);

@@ -103,6 +103,9 @@ export function loadedRun(
   };
 }
 
+/** The event and the free turn that follows it, as the app's store sends them. */
+export const send = (timeline, event) => reduce(reduce(timeline, event), { type: 'mount' });
+
 /** The map reports the frame that it has been drawing. */
 export const drawOne = (timeline) =>
   timeline.mounted.pending
@@ -112,7 +115,7 @@ const drawAll = (timeline) => (timeline.mounted.pending ? drawAll(drawOne(timeli
 
 /** The timeline after the events, on a map that draws at once. */
 export const after = (timeline, ...events) =>
-  events.reduce((before, event) => drawAll(reduce(before, event)), timeline);
+  events.reduce((before, event) => drawAll(send(before, event)), timeline);
 
 export const timelineOf = (run) => after(emptyTimeline(run.latest.timeMs), { type: 'loaded', run });
 

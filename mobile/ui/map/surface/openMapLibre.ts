@@ -11,6 +11,14 @@ const HOLD_MS = 550;
 // Metro cannot bundle the worker, so the web build copies it beside the page.
 maplibre.setWorkerUrl('/maplibre-gl-worker.mjs');
 
+/** All are fetched at launch, since a pin may first need its picture once the network has gone. */
+const IMAGES = new Map(
+  Object.entries(MAP_IMAGES).map(([name, asset]) => [
+    name,
+    fetch(Asset.fromModule(asset).uri).then(async (reply) => createImageBitmap(await reply.blob())),
+  ]),
+);
+
 export interface MapEvents {
   onReady(): void;
   /** The browser has taken the graphics context away, and the map's sources and layers with it. */
@@ -87,10 +95,8 @@ export function openMapLibre(
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   map.setMissingStyleImageResolver(async (name) => {
-    const { data } = await map.loadImage(
-      Asset.fromModule(MAP_IMAGES[name as keyof typeof MAP_IMAGES]).uri,
-    );
-    if (!map.hasImage(name)) map.addImage(name, data);
+    const image = await IMAGES.get(name)!;
+    if (!map.hasImage(name)) map.addImage(name, image);
   });
   void map.once('style.load', events.onReady);
   map.on('webglcontextlost', events.onLost);
