@@ -72,6 +72,8 @@ describe('the Map opens', () => {
       geolocation: { latitude: ASTI.lat, longitude: ASTI.lon },
     });
     await expectFramed(page, ASTI, stormAt(0));
+    await page.getByTestId('user-dot').waitFor();
+    await expectText(page, 'outlook-panel').toMatch(/Current position.*Strong/);
     await drag(page, { x: 60, y: 120 }, { x: 200, y: 250 });
     await setView(page, MILAN, 6);
     await setVisibility(page, 'hidden');

@@ -31,6 +31,11 @@ it.each([0, 60, 135, 180, 250, 320])(
   },
 );
 
+it('centres a place that has no storm, and zooms in on it but never out', () => {
+  const from = (zoom) => framingView({ lat: 43, lon: 6, zoom }, { place: TURIN }, WINDOW);
+  expect([from(5), from(11)]).toEqual([8, 11].map((zoom) => centredView(TURIN, zoom, WINDOW)));
+});
+
 it('brings a selected cell out from under the sheet, at the same zoom', () => {
   const hidden = { ...offsetByKm(TURIN, 0, 25), zoom: 8 };
   expect(inSight(hidden, TURIN)).toBe(false);

@@ -1,11 +1,11 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
-import { offsetByKm, type Target } from '@storm-alert/domain';
+import { offsetByKm, roundDegrees, type Target } from '@storm-alert/domain';
 import type { Feature } from 'geojson';
 import { weakMapMemoize } from 'reselect';
 
 import { byZoom, feature, sourceOf, type Group, type MapTheme } from './group.ts';
 
-const RING_VERTICES = 120;
+const RING_VERTICES = 90;
 
 /** With no place chosen, none steps back. */
 function isChosen({ lat, lon, radiusKm }: Target, chosen: Target | null): boolean {
@@ -24,7 +24,7 @@ function ringOf(target: Target, chosen: boolean): Feature {
       target.radiusKm * Math.cos(angle),
       target.radiusKm * Math.sin(angle),
     );
-    return [lon, lat];
+    return [lon, lat].map(roundDegrees);
   });
   return feature({ type: 'Polygon', coordinates: [ring] }, { chosen });
 }

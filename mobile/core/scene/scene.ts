@@ -13,7 +13,7 @@ import { ringsGroup } from './rings.ts';
 import { stationsGroup } from './stations.ts';
 import { labelsGroup, labelsOf, type TrackWords } from './trackLabels.ts';
 import { arrowsGroup, arrowsOf } from './tracks.ts';
-import { trailsGroup, trailsOf } from './trails.ts';
+import { trailGroup, trailOf } from './trails.ts';
 import { zoneLabelsGroup, zoneLabelsOf } from './zoneLabels.ts';
 import { zonesGroup } from './zones.ts';
 
@@ -53,7 +53,7 @@ export function mapScene(input: SceneInput): Scene {
   const cells = (recent && ready(recent.latest.cells)) ?? NO_CELLS;
   const zones = recent && ready(recent.zones);
   const featured = featuredOf(cells, selectedId, chosen, viewport);
-  const trails = trailsOf(featured, selectedId, ...observed.map(({ cells }) => ready(cells)));
+  const trail = trailOf(featured, selectedId, ...observed.map(({ cells }) => ready(cells)));
   const ahead = !shown || shown.timeMs >= run!.latest.timeMs;
 
   return [
@@ -61,7 +61,7 @@ export function mapScene(input: SceneInput): Scene {
     greyGroup(input),
     coverageGroup(theme),
     ringsGroup(input.targets, chosen, theme),
-    trailsGroup(trails, theme, ahead || selectedId !== null),
+    trailGroup(trail, theme, ahead || selectedId !== null),
     zoneLabelsGroup(zoneLabelsOf(zones, cells, featured, pins, viewport), theme, ahead),
     ...trackGroups(featured, input, ahead),
     stationsGroup(input.stations, theme),

@@ -54,26 +54,20 @@ function pathOf(id: string, frames: readonly (readonly StormCell[] | null)[]): S
   return path;
 }
 
-/** The past hour's path of each featured cell, and of a selected one that has since died. */
-export const trailsOf = weakMapMemoize(
+/** The past hour's path of the selected cell, even if it has died, or else of the first featured. */
+export const trailOf = weakMapMemoize(
   (
     featured: readonly Featured[],
     selectedId: string | null,
     ...frames: (readonly StormCell[] | null)[]
   ): SceneSource => {
-    const ids = selectedId ? [selectedId] : featured.map(({ cell }) => cell.id);
-    return sourceOf(
-      ids.flatMap((id) => {
-        const path = pathOf(id, frames);
-        return path.length > 1 ? [lineFeature(smooth(path), { id })] : [];
-      }),
-    );
+    const id = selectedId ?? featured[0]?.cell.id;
+    const path = id ? pathOf(id, frames) : [];
+    return sourceOf(path.length > 1 ? [lineFeature(smooth(path), { id })] : []);
   },
 );
 
-const DOTS = { 'line-width': byZoom(1.7, 2.8), 'line-dasharray': [0.1, 2] };
-
-export const trailsGroup = weakMapMemoize(
+export const trailGroup = weakMapMemoize(
   (source: SceneSource, theme: MapTheme, shown: boolean): Group => ({
     id: 'trails',
     source,
@@ -84,7 +78,8 @@ export const trailsGroup = weakMapMemoize(
         type: 'line',
         layout: ROUND,
         paint: {
-          ...DOTS,
+          'line-width': byZoom(1.7, 2.8),
+          'line-dasharray': [0.1, 2],
           'line-color': theme.ink,
           ...opacityOf(shown ? 0.7 : 0, 'line'),
         },

@@ -3,6 +3,7 @@ import {
   RAIN_RAMP,
   UNOBSERVED_SHADE,
   ZONE_PERCENTS,
+  type Intensity,
   type Shade,
 } from '@storm-alert/domain';
 import { router } from 'expo-router';
@@ -21,10 +22,9 @@ import { MapText } from './MapText.tsx';
 
 const RAIN = RAIN_RAMP.filter((_, step) => step % 3 === 2);
 
-function useScale(): {
-  word: 'rain' | `level${(typeof INTENSITIES)[number]}` | 'unobserved';
-  shades: Shade[];
-}[] {
+type ScaleWord = 'rain' | `level${Intensity}` | 'unobserved';
+
+function useScale(): { word: ScaleWord; shades: Shade[] }[] {
   const { levels } = MAP_COLOURS[useScheme()].marks;
   return [
     { word: 'rain', shades: RAIN },
