@@ -2,23 +2,24 @@ import type { FramesReply, RadarFrame } from '@storm-alert/domain';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
+import { callableThread } from '../entries.ts';
 import type { FrameRecord, Run } from '../runs/run.ts';
-import type { Subject } from '../tiles/paint.ts';
-import { PaintCache, MOST_TILES_WAITING, TooManyTiles } from '../tiles/paintCache.ts';
+import { MOST_TILES_WAITING, paintCache, TooManyTiles, type Painter } from '../tiles/paintCache.ts';
 import { TILE_ZOOMS } from '../tiles/renderTile.ts';
-import { PaintThread } from '../tiles/thread.ts';
 import type { Api, ApiDeps } from './api.ts';
 import { Refused } from './errors.ts';
 import { sendGzipped } from './gzipped.ts';
 
 const IMMUTABLE = 'public, max-age=7200, immutable';
+/** Without a limit V8 lets garbage pile up in proportion to the machine's memory. */
+const HEAP = { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 256 };
 
 const DRAWN_FILES = {
   'observed.png': { part: 'rain', kind: 'observed' },
   'forecast.png': { part: 'rain', kind: 'forecast' },
   'contours.json': { part: 'contours' },
   'zones.json': { part: 'zones' },
-} satisfies Record<string, Subject>;
+} as const;
 
 const wholeNumber = z.coerce.number().int().min(0);
 const tileSchema = z.object({ key: z.string(), z: wholeNumber, x: wholeNumber, y: wholeNumber });
@@ -56,11 +57,9 @@ function send(reply: FastifyReply, file: string, bytes: Uint8Array): unknown {
 
 /** A frame's pictures and its chance. Each is named by what it is made from, so it never changes. */
 export function pictureRoutes(api: Api, { published }: ApiDeps): void {
-  const thread = new PaintThread();
-  const cache = new PaintCache(async (key, subject) =>
-    thread.paint(await published.part(key), subject),
-  );
-  api.addHook('onClose', () => thread.stop());
+  const thread = callableThread<Painter>('tiles/paintMain.ts', { resourceLimits: HEAP });
+  const draw = paintCache(async (key, subject) => thread.paint(await published.part(key), subject));
+  api.addHook('onClose', () => thread.terminate());
 
   async function mustBeListed(isIn: (run: Run) => boolean): Promise<void> {
     if (!(await published.find((run) => isIn(run) || undefined)))
@@ -71,13 +70,13 @@ export function pictureRoutes(api: Api, { published }: ApiDeps): void {
 
   api.get('/radar/:key/:file', { schema: { params: smoothSchema } }, async ({ params }, reply) => {
     await mustBeField(params.key);
-    return send(reply, params.file, await cache.get(params.key, DRAWN_FILES[params.file]));
+    return send(reply, params.file, await draw(params.key, DRAWN_FILES[params.file]));
   });
 
   api.get('/chance/:key/:file', { schema: { params: chanceSchema } }, async ({ params }, reply) => {
     const { key, file } = params;
     await mustBeListed(({ chance }) => chance === key);
-    const bytes = file === 'planes.bin' ? published.part(key) : cache.get(key, DRAWN_FILES[file]);
+    const bytes = file === 'planes.bin' ? published.part(key) : draw(key, DRAWN_FILES[file]);
     return send(reply, file, await bytes);
   });
 
@@ -91,7 +90,7 @@ export function pictureRoutes(api: Api, { published }: ApiDeps): void {
       if (Math.max(x, y) >= 2 ** zoom) throw notFound('x, y: no such tile at this zoom');
       await mustBeField(key);
       try {
-        return send(reply, '.png', await cache.get(key, { part: 'tile', address }));
+        return send(reply, '.png', await draw(key, { part: 'tile', address }));
       } catch (error) {
         if (!(error instanceof TooManyTiles)) throw error;
         reply.header('retry-after', 1);

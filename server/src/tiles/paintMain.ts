@@ -1,9 +1,19 @@
-// The painting thread's entry. Each job comes with a port for its answer.
-import { parentPort } from 'node:worker_threads';
+// The painting thread.
+import { gzipSync, unzipSync } from 'node:zlib';
 
-import { paint } from './paint.ts';
-import type { PaintJob } from './thread.ts';
+import { answerCalls } from '../entries.ts';
+import type { Painter, Subject } from './paintCache.ts';
+import { renderRain } from './renderRain.ts';
+import { renderTile } from './renderTile.ts';
+import { traceContours } from './traceContours.ts';
+import { traceZones } from './traceZones.ts';
 
-parentPort!.on('message', async ({ stored, subject, answer }: PaintJob) =>
-  answer.postMessage(await paint(stored, subject)),
-);
+async function paint(stored: Uint8Array, subject: Subject): Promise<Uint8Array> {
+  const bytes = unzipSync(stored);
+  if (subject.part === 'tile') return renderTile(bytes, subject.address);
+  if (subject.part === 'rain') return renderRain(bytes, subject.kind);
+  const trace = subject.part === 'zones' ? traceZones : traceContours;
+  return gzipSync(JSON.stringify(trace(bytes)));
+}
+
+answerCalls({ paint } satisfies Painter);

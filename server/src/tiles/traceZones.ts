@@ -28,11 +28,13 @@ export function traceZones(planes: Uint8Array): Zones {
       roundDegrees(mercator.lat(top + ((bottom - top) * y) / height)),
     ]);
   };
-  const chances = Array.from({ length: width * height }, (_, i) => valueAt(HOUR_PLANE, i));
+  // Tracing square roots puts a line a little further in where the chance falls steeply, so that
+  // rounding its corners takes in no ground whose figure is lower than the zone's.
+  const roots = Array.from({ length: width * height }, (_, i) => Math.sqrt(valueAt(HOUR_PLANE, i)));
   const features = ZONE_PERCENTS.flatMap((percent) =>
     contours()
       .size([width, height])
-      .contour(chances, percent / 100)
+      .contour(roots, Math.sqrt(percent / 100))
       .coordinates.filter(([outer]) => outer!.length > SPECK_POINTS)
       .map((rings) => rings.map(inDegrees).filter((ring) => ring.length >= 4))
       .filter((rings) => rings.length > 0)
