@@ -6,7 +6,7 @@ import type { FeedChoice } from './feeds/feed.ts';
 import { createApi } from './http/createApi.ts';
 import type { Ingest } from './leader/ingest.ts';
 import { leadWhenPossible } from './leader/lead.ts';
-import { messageOf, type Log } from './log.ts';
+import { messageOf, withoutRepeats, type Log } from './log.ts';
 import type { PushAccounts } from './push/accounts.ts';
 import { Published } from './runs/published.ts';
 import type { Settings } from './settings.ts';
@@ -48,7 +48,8 @@ export async function startServer(deps: ServerDeps): Promise<Server> {
   }
   const time = new ServerTime(choice.mode, deps.wallNow);
   const published = new Published(store, choice.mode, log, (latestMs) => time.follow(latestMs));
-  const alerts = deps.startAlerts({ part: (key) => published.part(key), warn: log.warn });
+  const warn = withoutRepeats(log.warn);
+  const alerts = deps.startAlerts({ part: (key) => published.part(key), warn });
   let onStarted!: () => void;
   const started = new Promise<void>((resolve) => (onStarted = resolve));
 

@@ -12,21 +12,20 @@ import type { PushAccounts } from '../push/accounts.ts';
 import type { Platform, Senders } from '../push/sender.ts';
 import { latestOf, type Run } from '../runs/run.ts';
 import { skyOfRun } from '../runs/sky.ts';
-import { queueState, type WaitingAlert } from '../store/alertQueue.ts';
+import { queueState } from '../store/alertQueue.ts';
 import { forgetTokens } from '../store/devices.ts';
 import { loadNote, saveNote } from '../store/notes.ts';
 import type { StoreAddress } from '../store/openStore.ts';
-import { keepRetention } from '../store/retention.ts';
+import { purge } from '../store/purge.ts';
 import { promptly, type Store } from '../store/store.ts';
 import type { DeviceRow } from '../store/tables.ts';
 import { checkFrame } from './check.ts';
 import { Lane } from './lane.ts';
-import { pushFor, type Push } from './payload.ts';
 import { testPush } from './testAlert.ts';
 import { RECENT_MS, WatchedSender } from './watchedSender.ts';
 
 const FAULT_NOTE = 'push fault';
-const RETRY_EVERY_MS = 1000;
+const UPKEEP_EVERY_MS = 2000;
 const OVERDUE_AFTER_MS = 5 * MINUTE_MS;
 
 /** What the alerts need from the API's thread. */
@@ -76,12 +75,12 @@ export class AlertService {
 
   constructor(private readonly deps: Deps) {
     this.time = new ServerTime(deps.mode, deps.wallNow);
-    const pushNow = (rows: WaitingAlert[]): Push => pushFor(rows, this.sky!, this.time.nowMs);
-    const isOpen = (): boolean => this.sky !== undefined;
     for (const platform of Object.keys(deps.senders) as Platform[]) {
       const sender = new WatchedSender(deps.senders[platform]);
       this.senders.set(platform, sender);
-      this.lanes.push(new Lane({ ...deps, platform, sender, isOpen, pushFor: pushNow }));
+      this.lanes.push(
+        new Lane({ ...deps, platform, sender, time: this.time, sky: () => this.sky }),
+      );
     }
   }
 
@@ -94,14 +93,21 @@ export class AlertService {
   /** Until `standBy`: sends, repeats a failed check, purges, and tells the other servers of faults. */
   async serve(): Promise<void> {
     const { signal } = (this.leading = new AbortController());
-    const watching = repeat(wallClock, signal, async () => {
-      await this.checking;
-      if (this.checkError !== null) await this.check(this.run!);
-      await saveNote(this.deps.store.db, FAULT_NOTE, this.ownFault()).catch(() => undefined);
-      return RETRY_EVERY_MS;
-    });
-    const sending = this.lanes.map((lane) => lane.serve(signal));
-    await Promise.all([watching, keepRetention(this.deps, signal), ...sending]);
+    const { store, wallNow, warn } = this.deps;
+    const regularly = (what: string, work: () => Promise<unknown>): Promise<void> =>
+      repeat(wallClock, signal, async () => {
+        await work().catch((error) => warn(`${what} failed: ${messageOf(error)}`));
+        return UPKEEP_EVERY_MS;
+      });
+    await Promise.all([
+      ...this.lanes.map((lane) => lane.serve(signal)),
+      regularly('The purge', () => purge(store.db, wallNow()).finally(store.scrub)),
+      regularly('Noting the push fault', () => saveNote(store.db, FAULT_NOTE, this.ownFault())),
+      regularly('The repeated check', async () => {
+        await this.checking;
+        if (this.checkError !== null) await this.check(this.run!);
+      }),
+    ]);
     await this.checking;
     // What went wrong while it led is no longer this server's to report.
     [this.leading, this.sky, this.checkError] = [undefined, undefined, null];
@@ -157,10 +163,8 @@ export class AlertService {
       }
       this.checkError = null;
     } catch (error) {
-      const message = messageOf(error);
-      if (message !== this.checkError)
-        warn(`The alert check failed, and is tried again: ${message}`);
-      this.checkError = message;
+      this.checkError = messageOf(error);
+      warn(`The alert check failed, and is tried again: ${this.checkError}`);
     }
     return issued;
   }

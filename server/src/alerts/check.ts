@@ -1,14 +1,22 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { ALERT_INTENSITIES, MINUTE_MS, type Course } from '@storm-alert/domain';
+import {
+  ALERT_INTENSITIES,
+  contactMinutes,
+  KM_PER_DEGREE,
+  kmPerDegreeLon,
+  MINUTE_MS,
+  type Course,
+} from '@storm-alert/domain';
 
 import { addAlerts, loadSubscribers, saveAlertCells } from '../store/newAlerts.ts';
 import type { Store } from '../store/store.ts';
-import { activeTargetsAfter } from '../store/targets.ts';
+import { activeTargetsAfter, type TargetPoint } from '../store/targets.ts';
 import { alertsFor, type Moment } from './issue.ts';
-import { matchTargets, PAGE_SIZE } from './match.ts';
 import { isUrgent } from './rules.ts';
 
+/** Targets are read this many at a time, and pushes leave in between. */
+const PAGE_SIZE = 2500;
 /** This many devices' alerts are stored in one transaction, and other writers go in between. */
 const BATCH = 200;
 
@@ -17,6 +25,33 @@ interface Threatened {
   /** The cells that reach any of its targets. */
   courses: Set<Course>;
   contactMs: number;
+}
+
+/** The devices with a target that a cell of its minimum level will reach, in the targets' order. */
+export function matchTargets(
+  targets: readonly TargetPoint[],
+  courses: readonly Course[],
+  frameMs: number,
+): Threatened[] {
+  const found: Threatened[] = [];
+  for (const { deviceId, lat, lon, radiusKm, minIntensity } of targets) {
+    const [latReach, lonReach] = [radiusKm / KM_PER_DEGREE, radiusKm / kmPerDegreeLon(lat)];
+    for (const course of courses) {
+      const { bounds } = course;
+      if (lat + latReach < bounds[1] || lat - latReach > bounds[3]) continue;
+      if (lon + lonReach < bounds[0] || lon - lonReach > bounds[2]) continue;
+      if (course.cell.intensity < minIntensity) continue;
+      const contactMs =
+        frameMs + Math.floor(contactMinutes(course, lat, lon, radiusKm)) * MINUTE_MS;
+      if (contactMs === Infinity) continue;
+      if (found.at(-1)?.deviceId !== deviceId)
+        found.push({ deviceId, courses: new Set(), contactMs });
+      const device = found.at(-1)!;
+      device.courses.add(course);
+      device.contactMs = Math.min(device.contactMs, contactMs);
+    }
+  }
+  return found;
 }
 
 /** Batches of devices. Those with an urgent threat come as they are found, and the rest after them. */
@@ -28,18 +63,8 @@ async function* threatenedDevices(
   const [urgent, later]: [Threatened[], Threatened[]] = [[], []];
   let page = await activeTargetsAfter(db, '', PAGE_SIZE, wallMs);
   while (page.length > 0) {
-    const found = new Map<string, Threatened>();
-    matchTargets(page, courses, ({ deviceId }, course, contact) => {
-      const device = found.get(deviceId) ?? { deviceId, courses: new Set(), contactMs: Infinity };
-      device.courses.add(course);
-      device.contactMs = Math.min(device.contactMs, frameMs + Math.floor(contact) * MINUTE_MS);
-      found.set(deviceId, device);
-    });
-    // The store lies in order of device, so a batch in that order touches few of its pages.
-    for (const deviceId of [...found.keys()].sort()) {
-      const device = found.get(deviceId)!;
+    for (const device of matchTargets(page, courses, frameMs))
       (isUrgent({ contactMs: device.contactMs, issuedMs: nowMs }) ? urgent : later).push(device);
-    }
     while (urgent.length >= BATCH) yield urgent.splice(0, BATCH);
     await setImmediate();
     page = await activeTargetsAfter(db, page.at(-1)!.deviceId, PAGE_SIZE, wallMs);

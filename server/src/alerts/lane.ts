@@ -1,32 +1,26 @@
 import { setTimeout as wait } from 'node:timers/promises';
 
-import type { AlertOutcome } from '@storm-alert/domain';
+import type { AlertOutcome, Sky } from '@storm-alert/domain';
 
-import { wallClock } from '../clock.ts';
+import { wallClock, type ServerTime } from '../clock.ts';
 import { messageOf, type Log } from '../log.ts';
 import { PUSH_LIFETIME_MS, type Platform } from '../push/sender.ts';
-import {
-  saveOutcomes,
-  waitingPhones,
-  type Settled,
-  type WaitingAlert,
-} from '../store/alertQueue.ts';
+import { saveOutcomes, waitingPhones, type WaitingAlert } from '../store/alertQueue.ts';
 import type { Store } from '../store/store.ts';
-import type { Push } from './payload.ts';
+import { pushFor } from './payload.ts';
 import type { WatchedSender } from './watchedSender.ts';
 
 /** The one cap on a platform's pushes. A kill repeats at most these, while outcomes can be stored. */
 export const IN_FLIGHT = 500;
 const REST_MS = { busy: 10, idle: 500 };
-const LOG_EVERY_MS = 10_000;
 
 interface Deps extends Pick<Log, 'warn'> {
   store: Store;
   platform: Platform;
   sender: WatchedSender;
-  /** False until there is radar to word a push from. */
-  isOpen(): boolean;
-  pushFor(rows: WaitingAlert[]): Push;
+  time: ServerTime;
+  /** Undefined until there is radar to word a push from. */
+  sky(): Sky | undefined;
 }
 
 /**
@@ -35,11 +29,9 @@ interface Deps extends Pick<Log, 'warn'> {
  */
 export class Lane {
   private flying = 0;
-  private readonly unsaved: Settled[] = [];
+  private readonly unsaved: WaitingAlert[][] = [];
   /** Devices whose push is in flight, held back or unsaved, though the store has it as waiting. */
   private readonly taken = new Set<string>();
-  private readonly faults = new Map<string, number>();
-  private loggedMs = -Infinity;
   private idleRest: AbortController | undefined;
   /** Why the queue cannot be read or marked, if it cannot. */
   storeError: string | null = null;
@@ -52,12 +44,12 @@ export class Lane {
 
   /** Sends until the signal aborts, then waits for the pushes in flight. */
   async serve(signal: AbortSignal): Promise<void> {
-    const { store, platform, sender, isOpen } = this.deps;
+    const { store, platform, sender, sky, warn } = this.deps;
     signal.addEventListener('abort', () => this.wake());
     for (let last = false; !last;) {
       last = signal.aborted && this.flying === 0;
       this.idleRest = new AbortController();
-      const room = signal.aborted || !isOpen() ? 0 : sender.allowance(IN_FLIGHT) - this.flying;
+      const room = signal.aborted || !sky() ? 0 : sender.allowance(IN_FLIGHT) - this.flying;
       let storeError: string | null = null;
       const noteError = (error: unknown): undefined => void (storeError ??= messageOf(error));
       // Sending goes on when saving fails: a second push after a kill does less harm than none.
@@ -65,7 +57,8 @@ export class Lane {
       const phones =
         room > 0 ? await waitingPhones(store, platform, room, this.taken).catch(noteError) : [];
       for (const rows of phones ?? []) void this.send(rows);
-      this.report(storeError);
+      if (storeError) warn(`Alerts could not be read or marked: ${storeError}`);
+      this.storeError = storeError;
       const isBusy = signal.aborted || this.flying > 0 || (this.unsaved.length > 0 && !storeError);
       if (isBusy) await wait(REST_MS.busy);
       else await wallClock.sleep(REST_MS.idle, this.idleRest.signal);
@@ -76,54 +69,34 @@ export class Lane {
   private async save(): Promise<void> {
     for (let left = this.unsaved.length; left > 0; left -= IN_FLIGHT) {
       const batch = this.unsaved.slice(0, IN_FLIGHT);
-      await saveOutcomes(this.deps.store, batch);
+      await saveOutcomes(this.deps.store, batch.flat());
       this.unsaved.splice(0, batch.length);
-      for (const { deviceId } of batch) this.taken.delete(deviceId);
+      for (const { deviceId } of batch.flat()) this.taken.delete(deviceId);
     }
   }
 
   private async send(rows: WaitingAlert[]): Promise<void> {
+    const { platform, sender, sky, time, warn } = this.deps;
     const { deviceId, pushToken } = rows[0]!;
     this.taken.add(deviceId);
     this.flying++;
-    let push: Push | undefined;
     let outcome: AlertOutcome = 'failed';
     try {
-      push = this.deps.pushFor(rows);
-      const result = push.payload && (await this.deps.sender.send(pushToken!, push.payload));
+      const payload = pushFor(rows, sky()!, time.nowMs);
+      const result = payload && (await sender.send(pushToken!, payload));
       if (typeof result === 'string') outcome = result;
       else if (result?.kind === 'unread') {
-        this.tally(`not taken and will be offered again: ${result.message}`);
+        warn(`An ${platform} push was not taken and will be offered again: ${result.message}`);
         const heldMs = Math.min(result.retryAfterMs ?? 0, PUSH_LIFETIME_MS);
         return void setTimeout(() => this.taken.delete(deviceId), heldMs).unref();
-      } else if (result) this.tally(`failed and will not be retried: ${result.message}`);
+      } else if (result)
+        warn(`An ${platform} push failed and will not be retried: ${result.message}`);
     } catch (error) {
-      this.tally(`could not be worded: ${messageOf(error)}`);
+      warn(`A push could not be worded: ${messageOf(error)}`);
     } finally {
       this.flying--;
     }
-    const alerts = rows.map((row) => ({
-      serial: row.serial,
-      outcome: push?.unsent.get(row) ?? outcome,
-    }));
-    this.unsaved.push({ deviceId, pushToken, alerts });
-  }
-
-  private tally(fault: string): void {
-    this.faults.set(fault, (this.faults.get(fault) ?? 0) + 1);
-  }
-
-  /** One line for each kind of fault, when the lane comes to rest or has been busy for a while. */
-  private report(storeError: string | null): void {
-    const { platform, warn } = this.deps;
-    if (storeError !== null && storeError !== this.storeError)
-      warn(`Alerts could not be read or marked: ${storeError}`);
-    this.storeError = storeError;
-
-    if (this.flying > 0 && performance.now() - this.loggedMs < LOG_EVERY_MS) return;
-    this.loggedMs = performance.now();
-    for (const [fault, count] of this.faults)
-      warn(`${count} ${platform} push${count === 1 ? '' : 'es'} ${fault}`);
-    this.faults.clear();
+    for (const row of rows) if (row.outcome === 'waiting') row.outcome = outcome;
+    this.unsaved.push(rows);
   }
 }

@@ -12,13 +12,6 @@ import type { WaitingAlert } from '../store/alertQueue.ts';
 import { alertOf } from '../store/alerts.ts';
 import { isSameSpot } from './rules.ts';
 
-export interface Push {
-  /** Undefined when none of the alerts is left to send. */
-  payload: PushPayload | undefined;
-  /** The alerts that are left out, each with the reason. */
-  unsent: Map<WaitingAlert, AlertOutcome>;
-}
-
 /** A stored alert with an outlook that is true now, or the reason why it is not sent. */
 function alertNow(row: WaitingAlert, sky: Sky, nowMs: number): Alert | AlertOutcome {
   const { targetLat: lat, targetLon: lon, placeName: name, radiusKm } = row;
@@ -36,22 +29,21 @@ function alertNow(row: WaitingAlert, sky: Sky, nowMs: number): Alert | AlertOutc
   return stormHasGone ? 'too_late' : alert;
 }
 
-/** The one push for all the alerts that wait for a phone. It sounds if any of them is to. */
-export function pushFor(rows: WaitingAlert[], sky: Sky, nowMs: number): Push {
-  const unsent: Push['unsent'] = new Map();
+/** The one push for the alerts that wait for a phone. A row that is left out gets its outcome here. */
+export function pushFor(rows: WaitingAlert[], sky: Sky, nowMs: number): PushPayload | undefined {
   const alerts: Alert[] = [];
   for (const row of rows) {
     const alert = alertNow(row, sky, nowMs);
-    if (typeof alert === 'string') unsent.set(row, alert);
+    if (typeof alert === 'string') row.outcome = alert;
     else alerts.push(alert);
   }
   const [leading] = alerts.sort((a, b) => rankOf(b.said!) - rankOf(a.said!));
-  if (!leading) return { payload: undefined, unsent };
+  if (!leading) return undefined;
 
   const { quiet, delivery } = alerts.find((alert) => !alert.quiet) ?? leading;
   const { language, timeZone, issuedMs } = rows.at(-1)!;
   const { title, body } = pushText(alerts, { language, timeZone, nowMs });
-  const payload = {
+  return {
     title,
     body,
     alert: Object.assign(leading, { quiet, delivery }),
@@ -59,5 +51,4 @@ export function pushFor(rows: WaitingAlert[], sky: Sky, nowMs: number): Push {
     collapseId: quiet ? `quiet:${leading.placeId ?? 'position'}` : leading.id,
     lifetimeSeconds: Math.ceil((issuedMs + PUSH_LIFETIME_MS - nowMs) / 1000),
   };
-  return { payload, unsent };
 }

@@ -20,7 +20,7 @@ export const PRIVACY_TEXT: Readonly<Record<Language, PrivacyText>> = {
         'Your app: a random identifier, your alert settings, language and time zone, the kind of phone, and its address for notifications.',
         'Your places: the name, spot and radius of each, until you delete it.',
         'Your position, only while Current position is on: the latest one, and any that an alert was about. Each is erased 2 hours after the phone reported it, or as soon as the server hears that you switched it off.',
-        'Your alerts, for 7 days. Once a place is deleted or a position erased, its alerts lose the name, the spot and the storm. They keep the level, the time, the radius and how they were sent.',
+        'Your alerts, for 7 days. Once a place is deleted or a position erased, its alerts lose the name, the spot, the forecast and the storm. They keep the level, the time, the radius and how they were sent. When a position expires, an alert keeps its storm until it is an hour old, so that it is not sent twice.',
       ],
       [
         'Who else sees something',
@@ -45,7 +45,7 @@ export const PRIVACY_TEXT: Readonly<Record<Language, PrivacyText>> = {
         'La tua app: un identificativo casuale, le impostazioni degli avvisi, la lingua e il fuso orario, il tipo di telefono e il suo indirizzo per le notifiche.',
         'I tuoi luoghi: nome, punto e raggio di ciascuno, finché non lo elimini.',
         'La tua posizione, solo mentre Posizione attuale è attiva: l’ultima, e quelle a cui si riferiva un avviso. Ognuna è cancellata 2 ore dopo che il telefono l’ha comunicata, o appena il server sa che l’hai disattivata.',
-        'I tuoi avvisi, per 7 giorni. Quando un luogo è eliminato o una posizione cancellata, i suoi avvisi perdono il nome, il punto e il temporale. Restano il livello, l’ora, il raggio e il modo in cui sono stati inviati.',
+        'I tuoi avvisi, per 7 giorni. Quando un luogo è eliminato o una posizione cancellata, i suoi avvisi perdono il nome, il punto, la previsione e il temporale. Restano il livello, l’ora, il raggio e il modo in cui sono stati inviati. Quando una posizione scade, un avviso conserva il suo temporale fino a un’ora dall’invio, per non essere ripetuto.',
       ],
       [
         'Chi altro vede qualcosa',
@@ -70,7 +70,7 @@ export const PRIVACY_TEXT: Readonly<Record<Language, PrivacyText>> = {
         'Votre application : un identifiant aléatoire, vos réglages d’alerte, la langue et le fuseau horaire, le type de téléphone et son adresse pour les notifications.',
         'Vos lieux : le nom, l’emplacement et le rayon de chacun, jusqu’à ce que vous le supprimiez.',
         'Votre position, seulement quand Position actuelle est activée : la dernière, et celles sur lesquelles portait une alerte. Chacune est effacée 2 heures après son envoi par le téléphone, ou dès que le serveur apprend que vous l’avez désactivée.',
-        'Vos alertes, pendant 7 jours. Quand un lieu est supprimé ou une position effacée, ses alertes perdent le nom, l’emplacement et l’orage. Elles gardent le niveau, l’heure, le rayon et la façon dont elles ont été envoyées.',
+        'Vos alertes, pendant 7 jours. Quand un lieu est supprimé ou une position effacée, ses alertes perdent le nom, l’emplacement, la prévision et l’orage. Elles gardent le niveau, l’heure, le rayon et la façon dont elles ont été envoyées. Quand une position expire, une alerte garde son orage jusqu’à une heure après son envoi, pour ne pas être répétée.',
       ],
       [
         'Qui d’autre voit quelque chose',

@@ -12,13 +12,6 @@ export type WaitingAlert = AlertRow &
     targetLon: Point['lon'] | null;
   };
 
-/** What became of the alerts that waited for one phone. */
-export interface Settled {
-  deviceId: string;
-  pushToken: string | null;
-  alerts: Pick<AlertRow, 'serial' | 'outcome'>[];
-}
-
 /** A partial index serves only a query that spells its condition out. */
 const outcomeIs = (outcome: AlertOutcome): RawBuilder<boolean> =>
   sql`outcome = ${sql.lit(outcome)}`;
@@ -84,11 +77,8 @@ export async function waitingPhones(
 }
 
 /** The first outcome stands, even against a stalled leader's. A dead token is forgotten. */
-export function saveOutcomes({ db, isAmong }: Store, phones: readonly Settled[]): Promise<void> {
-  const alerts = phones.flatMap((phone) => phone.alerts);
-  const deadTokens = phones
-    .filter((phone) => phone.alerts.some(({ outcome }) => outcome === 'dead_token'))
-    .map(({ pushToken }) => pushToken!);
+export function saveOutcomes({ db, isAmong }: Store, alerts: WaitingAlert[]): Promise<void> {
+  const deadTokens = alerts.filter((a) => a.outcome === 'dead_token').map((a) => a.pushToken!);
   return db.transaction().execute(async (trx) => {
     if (deadTokens.length > 0) await forgetTokens(trx, deadTokens);
     for (const outcome of new Set(alerts.map((alert) => alert.outcome))) {
@@ -113,22 +103,16 @@ export interface QueueState {
 /** `failed` counts among the alerts stored since that time. */
 export async function queueState(db: Db, sinceMs: number): Promise<QueueState> {
   const count = db.fn.countAll<number>();
-  const { waiting, first } = await db
+  const queue = await db
     .selectFrom('alerts')
-    // The sum keeps the planner from walking the whole table in order of serial.
-    .select([count.as('waiting'), sql<number | null>`min(serial + 0)`.as('first')])
+    .select([count.as('waiting'), db.fn.min<number | null>('storedMs').as('oldestStoredMs')])
     .where(outcomeIs('waiting'))
     .executeTakeFirstOrThrow();
-  const oldest = await db
-    .selectFrom('alerts')
-    .select('storedMs')
-    .where('serial', '=', first)
-    .executeTakeFirst();
   const { failed } = await db
     .selectFrom('alerts')
     .select(count.as('failed'))
     .where(outcomeIs('failed'))
     .where('storedMs', '>=', sinceMs)
     .executeTakeFirstOrThrow();
-  return { waiting, oldestStoredMs: oldest?.storedMs ?? null, failed };
+  return { ...queue, failed };
 }

@@ -38,16 +38,11 @@ export function saveRun(
       .deleteFrom('parts')
       .where('key', 'not in', [...parts.keys(), ...(previous ? keysIn(previous.json) : [])])
       .execute();
-    const stored = new Set(
-      (await trx.selectFrom('parts').select('key').execute()).map(({ key }) => key),
-    );
-    for (const [key, bytes] of parts) {
-      if (!stored.has(key))
-        await trx
-          .insertInto('parts')
-          .values({ key, bytes: Buffer.from(bytes) })
-          .execute();
-    }
+    await trx
+      .insertInto('parts')
+      .values([...parts].map(([key, bytes]) => ({ key, bytes: Buffer.from(bytes) })))
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
     return (
       await trx.insertInto('runs').values({ json }).returning('serial').executeTakeFirstOrThrow()
     ).serial;

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { roundCell, TURIN } from '../../../domain/tests/cells.ts';
-import { matchTargets } from '../../src/alerts/match.ts';
+import { matchTargets } from '../../src/alerts/check.ts';
 import { isNight } from '../../src/alerts/rules.ts';
 
 const NIGHT = {
@@ -41,7 +41,7 @@ it('follows the device’s own zone, hours and switch', () => {
   expect(nights(at, { nightMode: 0 })).toEqual([false, false, false]);
 });
 
-it('matches through the index exactly as by trying every pair', () => {
+it('matches by the storms’ boxes exactly as by trying every pair', () => {
   const point = fc
     .tuple(fc.integer({ min: -900, max: 900 }), fc.integer({ min: -900, max: 900 }))
     .map(([east, north]) => offsetByKm(TURIN, east / 10, north / 10));
@@ -64,10 +64,14 @@ it('matches through the index exactly as by trying every pair', () => {
       fc.array(target, { maxLength: 300, size: 'max' }),
       (cells, rows) => {
         const courses = cells.map((options, id) => courseOf(roundCell({ ...options, id })));
-        const targets = rows.map((row, serial) => ({ ...row, ...row.point, serial }));
-        const indexed = [];
-        matchTargets(targets, courses, ({ serial }, { cell: { id } }) =>
-          indexed.push(`${serial} ${id}`),
+        const targets = rows.map((row, serial) => ({
+          ...row,
+          ...row.point,
+          serial,
+          deviceId: serial,
+        }));
+        const found = matchTargets(targets, courses, 0).flatMap((device) =>
+          [...device.courses].map(({ cell: { id } }) => `${device.deviceId} ${id}`),
         );
         const everyPair = targets.flatMap(({ serial, lat, lon, radiusKm, minIntensity }) =>
           courses
@@ -78,8 +82,8 @@ it('matches through the index exactly as by trying every pair', () => {
             )
             .map((course) => `${serial} ${course.cell.id}`),
         );
-        expect(indexed.sort()).toEqual(everyPair.sort());
-        matched += indexed.length;
+        expect(found.sort()).toEqual(everyPair.sort());
+        matched += found.length;
       },
     ),
   );

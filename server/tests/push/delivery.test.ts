@@ -106,7 +106,7 @@ describe.each(['ios', 'android'])('sending to %s', (platform) => {
       Promise.all(devices.map(async (one) => (await one.alerts()).map((a) => a.outcome).join()));
     for (const minutes of [0, 5]) await server.publish(minutes, [over(TURIN)]);
     expect(await outcomes()).toEqual(['failed,failed', 'delivered', 'dead_token', 'no_token']);
-    await expect.poll(server.output).toContain(`1 ${platform} push failed and will not be`);
+    await expect.poll(server.output).toContain(`An ${platform} push failed and will not be`);
 
     const tests = [];
     for (const device of devices)

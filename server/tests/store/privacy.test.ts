@@ -9,6 +9,7 @@ import { serveHere, START_MS } from '../support/inProcess.ts';
 import { writeStormFrame } from '../support/radarFiles.ts';
 import { onEachStore } from '../support/stores.ts';
 import { tracesOf } from '../support/traces.ts';
+import { serveWithPush } from '../support/withPush.ts';
 
 const spot = (km) => offsetByKm(TURIN, km, km / 7);
 const STORM = [{ ...offsetByKm(TURIN, -8, 0), radiusKm: 5, peakDbz: 50 }];
@@ -133,4 +134,15 @@ onEachStore((emptyStore) => {
     await published;
     await traces(secret).toEqual([]);
   });
+});
+
+it('takes a deleted place and what was said of it out of the command’s files', async () => {
+  const server = await serveWithPush();
+  const device = await deviceWith(server, [{ ...spot(1.1), name: 'Via Segreta' }]);
+  await server.publish(0, STORM);
+  const { said } = await server.db.selectFrom('alerts').select('said').executeTakeFirst();
+  expect(await tracesOf(server, said)).toContain('files');
+  await device.call('DELETE', `/places/${device.placeIds[0]}`);
+  for (const secret of [spot(1.1), 'Via Segreta', said])
+    await expect.poll(() => tracesOf(server, secret)).toEqual([]);
 });
