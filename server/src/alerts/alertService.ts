@@ -1,10 +1,4 @@
-import {
-  freshnessOf,
-  MINUTE_MS,
-  type FeedMode,
-  type Sky,
-  type TestAlertReply,
-} from '@storm-alert/domain';
+import { freshnessOf, type FeedMode, type Sky, type TestAlertReply } from '@storm-alert/domain';
 
 import { repeat, ServerTime, wallClock } from '../clock.ts';
 import { messageOf, type Log } from '../log.ts';
@@ -12,7 +6,7 @@ import type { PushAccounts } from '../push/accounts.ts';
 import type { Platform, Senders } from '../push/sender.ts';
 import { latestOf, type Run } from '../runs/run.ts';
 import { skyOfRun } from '../runs/sky.ts';
-import { queueState } from '../store/alertQueue.ts';
+import { queueState, type QueueState } from '../store/alertQueue.ts';
 import { forgetTokens } from '../store/devices.ts';
 import { loadNote, saveNote } from '../store/notes.ts';
 import type { StoreAddress } from '../store/openStore.ts';
@@ -26,7 +20,7 @@ import { RECENT_MS, WatchedSender } from './watchedSender.ts';
 
 const FAULT_NOTE = 'push fault';
 const UPKEEP_EVERY_MS = 2000;
-const OVERDUE_AFTER_MS = 5 * MINUTE_MS;
+const OVERDUE_AFTER_SECONDS = 300;
 
 /** What the alerts need from the API's thread. */
 export interface AlertHost extends Pick<Log, 'warn'> {
@@ -46,11 +40,7 @@ interface Deps extends AlertHost {
   wallNow: () => number;
 }
 
-interface AlertHealth {
-  waiting: number;
-  oldestWaitingSeconds: number | null;
-  /** Of the alerts of the last 15 minutes. */
-  recentFailures: number;
+interface AlertHealth extends QueueState {
   /** Why due alerts are not reaching phones, if they are not. */
   fault: string | null;
   /** Why alerts cannot be stored, read or marked, if they cannot. */
@@ -129,18 +119,12 @@ export class AlertService {
 
   async health(): Promise<AlertHealth> {
     const { db } = this.deps.store;
-    const { wallMs } = this.time;
-    const [{ waiting, oldestStoredMs, failed }, leadersFault] = await promptly(
-      Promise.all([queueState(db, wallMs - RECENT_MS), loadNote<string>(db, FAULT_NOTE)]),
-    );
-    const ageMs = oldestStoredMs === null ? null : Math.max(0, wallMs - oldestStoredMs);
-    const fault = this.leading ? this.ownFault() : leadersFault;
-    const overdue = (ageMs ?? 0) > OVERDUE_AFTER_MS ? 'An alert has waited over 5 minutes' : null;
+    const queue = await promptly(queueState(db, this.time.wallMs, RECENT_MS));
+    const fault = this.leading ? this.ownFault() : await promptly(loadNote<string>(db, FAULT_NOTE));
+    const isOverdue = (queue.oldestWaitingSeconds ?? 0) > OVERDUE_AFTER_SECONDS;
     return {
-      waiting,
-      oldestWaitingSeconds: ageMs && Math.round(ageMs / 1000),
-      recentFailures: failed,
-      fault: fault ?? overdue,
+      ...queue,
+      fault: fault ?? (isOverdue ? 'An alert has waited over 5 minutes' : null),
       storeError: this.checkError ?? this.lanes.find((lane) => lane.storeError)?.storeError ?? null,
     };
   }

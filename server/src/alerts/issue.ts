@@ -14,7 +14,7 @@ import {
 
 import type { Ancestry } from '../nowcast/ancestry.ts';
 import type { NewAlert, Subscriber } from '../store/newAlerts.ts';
-import { decide, isNight, type Verdict } from './rules.ts';
+import { decide, isNight } from './rules.ts';
 
 export interface Moment {
   sky: Sky;
@@ -22,13 +22,6 @@ export interface Moment {
   ancestry: Ancestry;
   nowMs: number;
   wallMs: number;
-}
-
-interface Threat {
-  course: Course;
-  contact: number;
-  contactMs: number;
-  verdict: Verdict;
 }
 
 /** The alerts that these cells call for on one device, in the order of its push: the leader first. */
@@ -41,7 +34,7 @@ export function alertsFor(
   const reachable = device.pushToken !== null;
   const alerted = [];
   for (const target of device.targets) {
-    const threats: Threat[] = [];
+    const threats = [];
     for (const course of courses) {
       const { id: cellId, intensity } = course.cell;
       if (intensity < target.minIntensity) continue;

@@ -77,7 +77,7 @@ function isNews(now: Case, sounded: readonly PastAlert[]): boolean {
   return isUrgent(now) && !isSheltering;
 }
 
-export type Verdict = 'repeat' | 'suppressed' | 'quiet' | 'news';
+type Verdict = 'repeat' | 'suppressed' | 'quiet' | 'news';
 
 /** What to do about a cell that reaches a target, given the device's alerts of the last hour. */
 export function decide(now: Case, past: readonly PastAlert[]): Verdict {

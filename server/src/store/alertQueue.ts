@@ -95,24 +95,23 @@ export function saveOutcomes({ db, isAmong }: Store, alerts: WaitingAlert[]): Pr
 
 export interface QueueState {
   waiting: number;
-  /** By the wall clock; null when none waits. */
-  oldestStoredMs: number | null;
-  failed: number;
+  oldestWaitingSeconds: number | null;
+  recentFailures: number;
 }
 
-/** `failed` counts among the alerts stored since that time. */
-export async function queueState(db: Db, sinceMs: number): Promise<QueueState> {
+export async function queueState(db: Db, wallMs: number, recentMs: number): Promise<QueueState> {
   const count = db.fn.countAll<number>();
-  const queue = await db
+  const { waiting, oldestMs } = await db
     .selectFrom('alerts')
-    .select([count.as('waiting'), db.fn.min<number | null>('storedMs').as('oldestStoredMs')])
+    .select([count.as('waiting'), db.fn.min<number | null>('storedMs').as('oldestMs')])
     .where(outcomeIs('waiting'))
     .executeTakeFirstOrThrow();
   const { failed } = await db
     .selectFrom('alerts')
     .select(count.as('failed'))
     .where(outcomeIs('failed'))
-    .where('storedMs', '>=', sinceMs)
+    .where('storedMs', '>=', wallMs - recentMs)
     .executeTakeFirstOrThrow();
-  return { ...queue, failed };
+  const oldestWaitingSeconds = oldestMs && Math.max(0, Math.round((wallMs - oldestMs) / 1000));
+  return { waiting, oldestWaitingSeconds, recentFailures: failed };
 }

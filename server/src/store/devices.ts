@@ -22,11 +22,7 @@ export function saveDevice(db: Db, device: DeviceRow): Promise<boolean> {
     if (!saved) return false;
     if (pushToken !== null) {
       // A reinstall brings the same token under a new id, and the old device loses it.
-      await trx
-        .updateTable('devices')
-        .set({ pushToken: null })
-        .where('pushToken', '=', pushToken)
-        .execute();
+      await forgetTokens(trx, [pushToken]);
       await trx.updateTable('devices').set({ pushToken }).where('id', '=', id).execute();
     }
     await trx

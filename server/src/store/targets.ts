@@ -15,25 +15,9 @@ import type { Db, DeviceRow, Tables } from './tables.ts';
 export const currentTargetId = (deviceId: string): string => `current:${deviceId}`;
 
 /** Reads the device as it is now and holds its row, so that its changes happen one at a time. */
-function withDevice<T>(
-  db: Db,
-  id: string,
-  wallMs: number,
-  change: (trx: Db, device: DeviceRow) => Promise<T>,
-): Promise<T> {
-  return db
-    .transaction()
-    .execute(async (trx) =>
-      change(
-        trx,
-        await trx
-          .updateTable('devices')
-          .set({ heardMs: wallMs })
-          .where('id', '=', id)
-          .returningAll()
-          .executeTakeFirstOrThrow(),
-      ),
-    );
+function holdDevice(trx: Db, id: string, wallMs: number): Promise<DeviceRow> {
+  const heard = trx.updateTable('devices').set({ heardMs: wallMs }).where('id', '=', id);
+  return heard.returningAll().executeTakeFirstOrThrow();
 }
 
 export function savePlace(
@@ -42,7 +26,8 @@ export function savePlace(
   wallMs: number,
 ): Promise<'saved' | 'taken' | 'full'> {
   const { id, deviceId } = place;
-  return withDevice(db, deviceId, wallMs, async (trx, { minIntensity }) => {
+  return db.transaction().execute(async (trx) => {
+    const { minIntensity } = await holdDevice(trx, deviceId, wallMs);
     const others = await trx
       .selectFrom('targets')
       .select('id')
@@ -76,7 +61,10 @@ export async function listPlaces(db: Db, deviceId: string): Promise<PlacesReply[
 }
 
 export function deletePlace(db: Db, deviceId: string, id: string, wallMs: number): Promise<void> {
-  return withDevice(db, deviceId, wallMs, (trx) => eraseTarget(trx, deviceId, id));
+  return db.transaction().execute(async (trx) => {
+    await holdDevice(trx, deviceId, wallMs);
+    await eraseTarget(trx, deviceId, id);
+  });
 }
 
 /** Keeps nothing while the device's toggle is off. */
@@ -86,27 +74,23 @@ export function savePosition(
   { lat, lon }: Point,
   wallMs: number,
 ): Promise<void> {
-  return withDevice(
-    db,
-    deviceId,
-    wallMs,
-    async (trx, { currentPosEnabled, currentPosRadiusKm, minIntensity }) => {
-      if (!currentPosEnabled) return;
-      const position = { lat, lon, reportedMs: wallMs };
-      await trx
-        .insertInto('targets')
-        .values({
-          ...position,
-          id: currentTargetId(deviceId),
-          deviceId,
-          radiusKm: currentPosRadiusKm,
-          alertsOn: 1,
-          minIntensity,
-        })
-        .onConflict((conflict) => conflict.column('id').doUpdateSet(position))
-        .execute();
-    },
-  );
+  return db.transaction().execute(async (trx) => {
+    const device = await holdDevice(trx, deviceId, wallMs);
+    if (!device.currentPosEnabled) return;
+    const position = { lat, lon, reportedMs: wallMs };
+    await trx
+      .insertInto('targets')
+      .values({
+        ...position,
+        id: currentTargetId(deviceId),
+        deviceId,
+        radiusKm: device.currentPosRadiusKm,
+        alertsOn: 1,
+        minIntensity: device.minIntensity,
+      })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(position))
+      .execute();
+  });
 }
 
 export interface TargetPoint extends Point {
