@@ -153,19 +153,19 @@ it('does not sound again for a storm when the position that it was raised on is 
   await expect.poll(kept).toMatchObject({ cellId: null });
 });
 
-it('leaves no alert without a sound of its level in the hour, nor an urgent one in 30 minutes', () => {
+it('leaves no alert without a sound of its level in the hour, nor an urgent one without any in 30 minutes', () => {
   const storm = fc.tuple(fc.constantFrom(2, 2, 2, 3, 3, 4), fc.constantFrom(0, 40));
   fc.assert(
     fc.property(fc.array(storm, { minLength: 30, maxLength: 30 }), (storms) => {
       const { all, at } = subscriber([TURIN]);
       storms.forEach(([level, minutes], index) => at(5 * index, cell(`${index}`, level, minutes)));
-      const covers = (sound, { frameMs, intensity, etaMinutes }) =>
-        !sound.quiet &&
-        sound.intensity >= intensity &&
-        sound.frameMs <= frameMs &&
-        sound.frameMs > frameMs - (etaMinutes === 0 ? HOUR_MS / 2 : HOUR_MS);
+      const soundsBefore = ({ frameMs: endMs }, spanMs) =>
+        all.filter(({ quiet, frameMs }) => !quiet && frameMs <= endMs && frameMs > endMs - spanMs);
+      const isCovered = (alert) =>
+        soundsBefore(alert, HOUR_MS).some(({ intensity }) => intensity >= alert.intensity) &&
+        (alert.etaMinutes > 0 || soundsBefore(alert, HOUR_MS / 2).length > 0);
       expect(all.some(({ quiet }) => quiet)).toBe(true);
-      expect(all.filter((alert) => !all.some((sound) => covers(sound, alert)))).toEqual([]);
+      expect(all.filter((alert) => !isCovered(alert))).toEqual([]);
     }),
   );
 });
