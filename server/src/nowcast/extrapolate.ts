@@ -1,6 +1,6 @@
 import { HORIZON_SLOTS, SLOT_MINUTES } from '@storm-alert/domain';
 
-import { UNOBSERVED, type Field } from '../radar/field.ts';
+import { higher, UNOBSERVED, type Field } from '../radar/field.ts';
 import { GRID } from '../radar/grid.ts';
 import { speedAt, type EchoMotion } from './motion/motionField.ts';
 import { lift } from './motion/standing.ts';
@@ -16,16 +16,6 @@ const CORNER_Y = Float32Array.from({ length: ACROSS * DOWN }, (_, i) =>
   Math.min(height, Math.floor(i / ACROSS) * BLOCK_PX),
 );
 
-/**
- * Adds to each byte, modulo 256. Adding 1 turns a field's codes into ranks: unobserved (255) becomes
- * 0, no echo 1 and any echo more, so `carry` can keep the highest. Adding 255 turns them back.
- */
-function rotated(codes: Uint8Array, by: number): Uint8Array {
-  const result = new Uint8Array(codes.length);
-  for (let i = 0; i < codes.length; i++) result[i] = codes[i]! + by;
-  return result;
-}
-
 function cornersAfter(start: Float32Array, speeds: Float32Array, minutes: number): Int32Array {
   const moved = new Int32Array(start.length);
   for (let i = 0; i < moved.length; i++)
@@ -39,18 +29,20 @@ function cornersAfter(start: Float32Array, speeds: Float32Array, minutes: number
  * Where blocks overlap the stronger echo wins, so cores survive; where none arrives,
  * the air came from unobserved ground and stays unobserved.
  */
-function carry(ranks: Uint8Array, xs: Int32Array, ys: Int32Array): Uint8Array {
-  const carried = new Uint8Array(GRID.size);
-  for (let top = 0, first = 0; top < height; top += BLOCK_PX, first += ACROSS) {
-    for (let left = 0, i = first; left < width; left += BLOCK_PX, i++) {
+function carry(field: Field, xs: Int32Array, ys: Int32Array): Field {
+  // Local copies, which the compiler keeps in registers in this hot loop.
+  const [width, height, block] = [GRID.width | 0, GRID.height | 0, BLOCK_PX];
+  const carried = new Uint8Array(GRID.size).fill(UNOBSERVED);
+  for (let top = 0, first = 0; top < height; top += block, first += ACROSS) {
+    for (let left = 0, i = first; left < width; left += block, i++) {
       const j = i + ACROSS;
       const x0 = Math.min(xs[i]!, xs[i + 1]!, xs[j]!, xs[j + 1]!);
       const x1 = Math.max(xs[i]!, xs[i + 1]!, xs[j]!, xs[j + 1]!);
       const y0 = Math.min(ys[i]!, ys[i + 1]!, ys[j]!, ys[j + 1]!);
       const y1 = Math.max(ys[i]!, ys[i + 1]!, ys[j]!, ys[j + 1]!);
       // Source pixels for each pixel drawn, in 16-bit fixed point.
-      const stepX = ((Math.min(BLOCK_PX, width - left) << 16) / (x1 - x0)) | 0;
-      const stepY = ((Math.min(BLOCK_PX, height - top) << 16) / (y1 - y0)) | 0;
+      const stepX = ((Math.min(block, width - left) << 16) / (x1 - x0)) | 0;
+      const stepY = ((Math.min(block, height - top) << 16) / (y1 - y0)) | 0;
       const fromX = Math.max(0, x0);
       const toX = Math.min(width, x1);
       const toY = Math.min(height, y1);
@@ -58,8 +50,9 @@ function carry(ranks: Uint8Array, xs: Int32Array, ys: Int32Array): Uint8Array {
         const source = (top + (((y - y0) * stepY + (stepY >> 1)) >> 16)) * width + left;
         let along = (fromX - x0) * stepX + (stepX >> 1);
         for (let to = y * width + fromX, end = y * width + toX; to < end; to++, along += stepX) {
-          const rank = ranks[source + (along >> 16)]!;
-          if (rank > carried[to]!) carried[to] = rank;
+          const code = field[source + (along >> 16)]!;
+          // Adding 1 wraps "unobserved" round to the lowest code.
+          if (((code + 1) & 255) > ((carried[to]! + 1) & 255)) carried[to] = code;
         }
       }
     }
@@ -76,7 +69,6 @@ export function extrapolate(
   leadsMinutes: readonly number[] = EVERY_SLOT,
 ): Field[] {
   const { rest, lifted } = lift(latest, motion.standing);
-  const ranks = rotated(rest, 256 - UNOBSERVED);
   const [east, south] = [motion.east, motion.south].map((component) =>
     CORNER_X.map((x, i) =>
       speedAt(component, Math.min(x, width - 1), Math.min(CORNER_Y[i]!, height - 1)),
@@ -84,11 +76,11 @@ export function extrapolate(
   );
   return leadsMinutes.map((minutes) => {
     const carried = carry(
-      ranks,
+      rest,
       cornersAfter(CORNER_X, east!, minutes),
       cornersAfter(CORNER_Y, south!, minutes),
     );
-    for (const i of lifted) carried[i] = Math.max(carried[i]!, latest[i]! + 1);
-    return rotated(carried, UNOBSERVED);
+    for (const i of lifted) carried[i] = higher(carried[i]!, latest[i]!);
+    return carried;
   });
 }

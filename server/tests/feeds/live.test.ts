@@ -48,8 +48,7 @@ it(
 
     const cellIds = new Set();
     async function stateAt(minutes) {
-      // The wait at start is still asleep for half a minute.
-      await clock.runTo(at(minutes), minutes === 8 ? LOOPS + 1 : LOOPS);
+      await clock.runTo(at(minutes), LOOPS);
       const [{ frames, unobserved }, { cells }, { stations }, { feeds }] = await Promise.all(
         ['frames', 'cells', 'stations', 'health'].map((route) => getJson(`${server.url}/${route}`)),
       );
@@ -143,7 +142,7 @@ it('never mixes invented storms with live ones in one database', async () => {
   const live = await serveHere({ address, choice: { mode: 'live' }, clock, env });
   expect((await getJson(`${live.url}/frames`)).frames).toEqual([]);
 
-  await clock.runTo(at(8), LOOPS + 1);
+  await clock.runTo(at(8), LOOPS);
   await live.stop();
   await expect(serveHere({ address, choice: { mode: 'stand-in' } })).rejects.toThrow(
     'a live server’s',

@@ -42,11 +42,10 @@ async function agenciesAt(
         env: agencies.env,
       });
       address = server.address;
-      await clock.runTo(clock.now(), LOOPS + 1);
+      await clock.runTo(clock.now(), LOOPS);
       const home = await deviceWith(server, [{ ...HOME, radiusKm: 10 }]);
-      const startMs = clock.now();
       async function stateAt(minutes) {
-        await clock.runTo(at(minutes), at(minutes) < startMs + 30_000 ? LOOPS + 1 : LOOPS);
+        await clock.runTo(at(minutes), LOOPS);
         await server.allSent();
         const { frames, unobserved = [] } = await getJson(`${server.url}/frames`);
         const health = await fetch(`${server.url}/health`);

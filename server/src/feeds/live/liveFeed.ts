@@ -1,3 +1,4 @@
+import { OUTDATED_AFTER_MS } from '@storm-alert/domain';
 import pLimit from 'p-limit';
 
 import { repeat } from '../../clock.ts';
@@ -6,8 +7,11 @@ import { POLL_MS } from './radarWatch.ts';
 import { freshObservations } from './slots.ts';
 import { watchSources } from './sources.ts';
 
-/** The wait at start for the past hour. It is fetched newest first, so a slow source loses its oldest frames. */
-const START_WAIT_MS = 30_000;
+/**
+ * The longest wait at start for the past hour. It is fetched newest first, so a slow source loses its
+ * oldest frames, which a server that holds recent radar does not need.
+ */
+const START_WAIT_MS = { holdingRadar: 15_000, cold: 90_000 };
 
 /** The agencies' feeds. Each source is followed on its own, so none can hold up another. */
 export function liveFeed(context: FeedContext): Feed {
@@ -36,8 +40,13 @@ export function liveFeed(context: FeedContext): Feed {
     const inTurn = pLimit(1);
 
     async function followRadars(): Promise<void> {
-      const polls = Promise.all(radars.map((watch) => watch.poll()));
-      await Promise.race([polls, clock.sleep(START_WAIT_MS, signal)]);
+      const isCold = clock.now() - publishedMs > OUTDATED_AFTER_MS;
+      const polled = new AbortController();
+      void Promise.all(radars.map((watch) => watch.poll())).then(() => polled.abort());
+      await clock.sleep(
+        isCold ? START_WAIT_MS.cold : START_WAIT_MS.holdingRadar,
+        AbortSignal.any([signal, polled.signal]),
+      );
       await Promise.all([
         ...radars.map(async (watch) => {
           await clock.sleep(watch.restMs, signal);

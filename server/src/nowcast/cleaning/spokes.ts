@@ -27,12 +27,14 @@ const MOST_SPOKES = 20;
 interface Axes {
   length: number;
   breadth: number;
-  pixelAt(along: number, across: number): number;
+  /** What a step each way adds to a pixel's index. */
+  alongStep: number;
+  acrossStep: number;
 }
 const { width, height } = GRID;
 const AXES: Axes[] = [
-  { length: width, breadth: height, pixelAt: (along, across) => across * width + along },
-  { length: height, breadth: width, pixelAt: (along, across) => along * width + across },
+  { length: width, breadth: height, alongStep: 1, acrossStep: width },
+  { length: height, breadth: width, alongStep: width, acrossStep: 1 },
 ];
 
 /** A cut across echo that has a sheer side at each end and a flat top. */
@@ -48,12 +50,12 @@ interface Strip {
   slices: Slice[];
 }
 
-function slicesOf(field: Field, { length, breadth, pixelAt }: Axes): Slice[] {
+function slicesOf(field: Field, { length, breadth, alongStep, acrossStep }: Axes): Slice[] {
   const slices: Slice[] = [];
   for (let along = 0; along < length; along++) {
     let [start, top, last] = [-Infinity, 0, UNOBSERVED];
     for (let across = 0; across < breadth; across++) {
-      const code = strengthAt(field, pixelAt(along, across));
+      const code = strengthAt(field, along * alongStep + across * acrossStep);
       if (code - last >= SHEER_STEP) [start, top] = [across, code];
       else if (last - code >= SHEER_STEP) {
         const widthPx = across - start;
@@ -111,7 +113,7 @@ function isBeam({ slope, slices }: Strip): boolean {
 }
 
 /** Bridges the spoke with what lies on its two sides. Beside unobserved ground, it is unobserved. */
-function wipe(field: Field, { slope, slices }: Strip, { length, breadth, pixelAt }: Axes): void {
+function wipe(field: Field, { slope, slices }: Strip, { length, breadth, alongStep, acrossStep }: Axes): void {
   const end = Math.min(length - 1, slices.at(-1)!.along + OVERRUN_PX);
   for (let along = Math.max(0, slices[0]!.along - OVERRUN_PX); along <= end; along++) {
     const near = slices
@@ -122,9 +124,10 @@ function wipe(field: Field, { slope, slices }: Strip, { length, breadth, pixelAt
     const strongest = median(near.map(({ code }) => code)) + SPOKE_NOISE;
     const from = Math.max(0, Math.round(middle - reach));
     const to = Math.min(breadth - 1, Math.round(middle + reach));
-    const [a, b] = [field[pixelAt(along, from)]!, field[pixelAt(along, to)]!];
+    const pixelAt = (across: number): number => along * alongStep + across * acrossStep;
+    const [a, b] = [field[pixelAt(from)]!, field[pixelAt(to)]!];
     for (let across = from + 1; across < to; across++) {
-      const i = pixelAt(along, across);
+      const i = pixelAt(across);
       if (!isEcho(field[i]!) || field[i]! > strongest) continue;
       const between = Math.round(a + ((b - a) * (across - from)) / (to - from));
       field[i] = Math.max(a, b) === UNOBSERVED ? UNOBSERVED : Math.min(field[i]!, between);

@@ -12,10 +12,13 @@ const CHANGED = { repeat: 0.1, newScan: 0.6 };
 const MOST_REPEATS = 2;
 const NEIGHBOURS = [-1, 0, 1].flatMap((down) => [-1, 0, 1].map((by) => down * NODES_ACROSS + by));
 
+/** Every seventh pixel is sample enough. */
+const SAMPLE_STEP = 7;
+
 /** The share of the rain around each node that has changed. NaN where there was none. */
 function changedShares(before: Field, after: Field): Float32Array {
   const [rain, changed] = [new Float32Array(NODE_COUNT), new Float32Array(NODE_COUNT)];
-  for (let i = 0; i < before.length; i++) {
+  for (let i = 0; i < before.length; i += SAMPLE_STEP) {
     if (before[i]! < RAIN || before[i] === UNOBSERVED) continue;
     const node = nodeAt(i % GRID.width, i / GRID.width);
     rain[node]!++;
