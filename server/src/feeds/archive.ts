@@ -1,4 +1,5 @@
-import { readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { existsSync, statSync } from 'node:fs';
+import { readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { COVERAGE_BOUNDS, HOUR_MS, INTENSITY_DBZ } from '@storm-alert/domain';
@@ -48,8 +49,6 @@ export class Archive {
   private waiting: Observation[] = [];
   private latestMs = -Infinity;
   private stormMs = -Infinity;
-  /** The bytes of each of its files, read from the disk when first needed. */
-  private sizes: Map<string, number> | undefined;
   failing = false;
   written = 0;
   private readonly comment: string;
@@ -79,36 +78,26 @@ export class Archive {
         this.failing = false;
       } catch (error) {
         if (!this.failing) this.log.warn(`The archive cannot be written: ${messageOf(error)}`);
-        [this.failing, this.sizes] = [true, undefined];
+        this.failing = true;
       }
     }
   }
 
   private async write(observation: Observation): Promise<void> {
     const { folder, mostBytes } = this.choice;
-    const sizes = (this.sizes ??= await this.measure());
-    const name = `storm-alert_${compactTime(observation.timeMs)}Z.h5`;
-    if (sizes.has(name)) return;
+    const path = join(folder, `storm-alert_${compactTime(observation.timeMs)}Z.h5`);
+    if (existsSync(path)) return;
     const bytes = await decoder.run('encodeOdim', observation, this.comment);
     await writeFile(join(folder, DRAFT_NAME), bytes);
-    await rename(join(folder, DRAFT_NAME), join(folder, name));
-    sizes.set(name, onDisk(bytes.length));
+    await rename(join(folder, DRAFT_NAME), path);
     this.written++;
 
-    let total = [...sizes.values()].reduce((sum, size) => sum + size);
-    for (const oldest of total > mostBytes ? [...sizes.keys()].sort() : []) {
-      if (total <= mostBytes) break;
-      await rm(join(folder, oldest), { force: true });
-      total -= sizes.get(oldest)!;
-      sizes.delete(oldest);
+    let total = 0;
+    const names = mostBytes < Infinity ? await readdir(folder) : [];
+    for (const name of names.sort().reverse()) {
+      if (!OWN_NAME.test(name)) continue;
+      total += onDisk(statSync(join(folder, name)).size);
+      if (total > mostBytes) await rm(join(folder, name));
     }
-  }
-
-  private async measure(): Promise<Map<string, number>> {
-    const sizes = new Map<string, number>();
-    for (const name of await readdir(this.choice.folder))
-      if (OWN_NAME.test(name))
-        sizes.set(name, onDisk((await stat(join(this.choice.folder, name))).size));
-    return sizes;
   }
 }

@@ -29,6 +29,10 @@ export function ingestHere(mode: FeedMode, feed: Feed, log: Log, archive?: Archi
     };
     if (stored) await cycle(() => pipeline.resume(stored, log));
     const radar: FeedSink['radar'] = (observations) => cycle(() => pipeline.add(observations));
-    return feed({ ...host, radar }, pipeline.publishedMs, signal);
+    return feed(
+      { radar, stations: host.stations, status: host.status },
+      pipeline.publishedMs,
+      signal,
+    );
   };
 }

@@ -3,19 +3,14 @@ import { HOUR_MS, type StormCell } from '@storm-alert/domain';
 import type { Observation } from '../radar/field.ts';
 import type { Ancestry } from './ancestry.ts';
 import { describe } from './cells/describe.ts';
+import { findRegions } from './cells/regions.ts';
 import { clean, type Cleaned } from './cleaning/clean.ts';
 import type { FixedEcho } from './cleaning/fixedEcho.ts';
 import { estimateMotion, pairsOf } from './motion/estimate.ts';
 import { meanVelocity, type EchoMotion } from './motion/motionField.ts';
-import { findRegions } from './cells/regions.ts';
 import { isStanding, wasInPlace } from './motion/standing.ts';
-import {
-  lastKnownMotion,
-  motionRecord,
-  type Tracked,
-  type TrackerState,
-} from './tracking/trackerState.ts';
 import { follow } from './tracking/follow.ts';
+import { lastKnownMotion, motionRecord, type TrackerState } from './tracking/trackerState.ts';
 
 /** Under about 5 km/h a cell reads as staying where it is, which only its own past can show. */
 const SLOW_PX_A_MINUTE = 0.1;
@@ -27,14 +22,6 @@ export interface Analysis {
   ancestry: Ancestry;
   tracker: TrackerState;
   motion: EchoMotion;
-}
-
-function ancestryOf(cells: readonly Tracked[]): Ancestry {
-  return Object.fromEntries(
-    cells
-      .filter(({ ancestors }) => ancestors.length > 0)
-      .map(({ id, ancestors }) => [id, ancestors]),
-  );
 }
 
 /** The cells of the last frame in `history`, which is oldest first and may have gaps. */
@@ -52,10 +39,11 @@ export function analyse(history: readonly Observation[], tracker: TrackerState |
     return { ...region, ...velocity, standing, motionUnknown };
   });
   const { seen, missing } = follow(tracker?.cells ?? [], regions, flow, timeMs);
+  const descended = seen.filter(({ ancestors }) => ancestors.length > 0);
   return {
     history,
     cells: seen.map((tracked, index) => describe(tracked, regions[index]!)),
-    ancestry: ancestryOf(seen),
+    ancestry: Object.fromEntries(descended.map(({ id, ancestors }) => [id, ancestors])),
     tracker: {
       version: 3,
       cells: [...seen, ...missing],
@@ -75,7 +63,7 @@ export interface Memory {
   tracker: TrackerState | null;
   fixedEcho: FixedEcho;
 }
-export const NO_MEMORY: Memory = { history: [], tracker: null, fixedEcho: new Map() };
+export const NO_MEMORY: Memory = { history: [], tracker: null, fixedEcho: [] };
 
 /** Cleans and analyses each frame in turn, oldest first. The server, `verify` and `fit` all go through this. */
 export function* analyseAll(

@@ -19,7 +19,7 @@ const ITALY = [
 ];
 
 /** 1 for each pixel whose centre is inside the rings. */
-function maskOf(rings: readonly (readonly (readonly number[])[])[]): Uint8Array {
+function pixelsInside(rings: readonly (readonly (readonly number[])[])[]): Uint8Array {
   const crossings = Array.from({ length: GRID.height }, (): number[] => []);
   for (const ring of rings) {
     const points = ring.map(([lon, lat]) => [colOf(lon!), rowOf(lat!) - 0.5] as const);
@@ -38,8 +38,8 @@ function maskOf(rings: readonly (readonly (readonly number[])[])[]): Uint8Array 
   return mask;
 }
 
-export const IN_ITALY = maskOf([ITALY]);
-const IN_COVERAGE = maskOf(COVERAGE.coordinates);
+export const IN_ITALY = pixelsInside([ITALY]);
+const IN_COVERAGE = pixelsInside(COVERAGE.coordinates);
 
 /** The share of the coverage that a field observes, from 0 to 1. */
 export function seenShare(field: Field): number {

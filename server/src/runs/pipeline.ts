@@ -12,7 +12,7 @@ import {
 import { chancePlanesOf } from '../chance/planes.ts';
 import type { Log } from '../log.ts';
 import type { Ancestry } from '../nowcast/ancestry.ts';
-import { fixedEchoRecord, storedFixedEchoSchema } from '../nowcast/cleaning/fixedEcho.ts';
+import { fixedEchoSchema } from '../nowcast/cleaning/fixedEcho.ts';
 import { extrapolate } from '../nowcast/extrapolate.ts';
 import { analyse, analyseAll, NO_MEMORY, type Analysis } from '../nowcast/nowcast.ts';
 import { storedTrackerSchema, type Tracked } from '../nowcast/tracking/trackerState.ts';
@@ -67,7 +67,7 @@ export class Pipeline {
       field: new Uint8Array(inflateSync(parts.get(field)!)),
     }));
     const tracker = (run && readJson(storedTrackerSchema, parts.get(run.tracker))) ?? null;
-    const fixedEcho = readJson(storedFixedEchoSchema, stored.fixedEcho) ?? new Map();
+    const fixedEcho = readJson(fixedEchoSchema, stored.fixedEcho) ?? [];
     [this.observed, this.parts] = [observed, new Map(parts)];
     this.memory = { history, tracker, fixedEcho };
     if (tracker && run?.chance) return undefined;
@@ -117,7 +117,7 @@ export class Pipeline {
       ancestry,
       unobserved: unobservedOf(latest.field),
       tracker: this.keepJson(this.memory.tracker),
-      fixedEcho: this.keepJson(fixedEchoRecord(this.memory.fixedEcho)),
+      fixedEcho: this.keepJson(this.memory.fixedEcho),
       removedEcho,
       forecast: await Promise.all(forecast),
       chance: this.keep(await chance),

@@ -3,16 +3,16 @@ import { join } from 'node:path';
 
 import { HOUR_MS, SLOT_MS, toIso } from '@storm-alert/domain';
 
-import { messageOf } from '../log.ts';
-import { analyseAll, NO_MEMORY } from '../nowcast/nowcast.ts';
-import type { Observation } from '../radar/field.ts';
-import { readRadarBytes } from '../radar/readRadarFile.ts';
 import { Archive } from '../feeds/archive.ts';
 import type { FeedContext } from '../feeds/feed.ts';
 import { createDownload } from '../feeds/live/download.ts';
 import { dpcSource } from '../feeds/live/dpc.ts';
 import type { RemoteFrame } from '../feeds/live/radarSource.ts';
 import { skipLine } from '../feeds/radarFolder.ts';
+import { messageOf } from '../log.ts';
+import { analyseAll, NO_MEMORY } from '../nowcast/nowcast.ts';
+import type { Observation } from '../radar/field.ts';
+import { readRadarBytes } from '../radar/readRadarFile.ts';
 
 /** One line for each hour that is finished. */
 const PROGRESS_NAME = '.storm-alert-fetched';
@@ -59,15 +59,11 @@ export async function fetchPastDays(
   const progress = await readFile(progressPath, { encoding: 'utf8', flag: 'a+' });
   const isFinished = (hourMs: number): boolean => progress.includes(toIso(hourMs));
   // A storm calls for the hour either side of it, so a finished hour beside a new one is read again.
-  const wanted = new Set(
-    hoursMs
-      .filter((hourMs) => !isFinished(hourMs))
-      .flatMap((hourMs) =>
-        [hourMs - HOUR_MS, hourMs, hourMs + HOUR_MS].filter(
-          (ms) => ms === hourMs || isFinished(ms),
-        ),
-      ),
-  );
+  const wanted = new Set<number>();
+  for (const hourMs of hoursMs.filter((ms) => !isFinished(ms))) {
+    for (const ms of [hourMs - HOUR_MS, hourMs, hourMs + HOUR_MS])
+      if (ms === hourMs || isFinished(ms)) wanted.add(ms);
+  }
 
   let [memory, fetched] = [NO_MEMORY, 0];
   for (const [index, hourMs] of [...wanted].entries()) {

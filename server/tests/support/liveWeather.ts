@@ -60,12 +60,19 @@ export const esohStation = (timeMs) => ({
   },
 });
 
+const files = new Map();
+function fileAt(timeMs, box) {
+  const key = `${timeMs} ${box}`;
+  if (!files.has(key)) files.set(key, geoTiffOf(paintStorms([stormAt(timeMs)]), box));
+  return files.get(key);
+}
+
 /** One storm, seen by every radar. The national composite does not reach Toulon. */
 export function weatherOn(clock) {
   const folder = scratchFolder();
   return {
-    dpc: (timeMs) => geoTiffOf(paintStorms([stormAt(timeMs)]), [6.6, 43.3, 10.8, 46.8]),
-    opera: (timeMs) => geoTiffOf(paintStorms([stormAt(timeMs)])),
+    dpc: (timeMs) => fileAt(timeMs, [6.6, 43.3, 10.8, 46.8]),
+    opera: (timeMs) => fileAt(timeMs),
     async volume(radar, timeMs, scan) {
       const [storm, site] = [stormAt(timeMs), SITES[radar]];
       const [x, y] = [

@@ -15,8 +15,8 @@ const LONGEST_BACKOFF_MS = 2 * MINUTE_MS;
 /** No service publishes a frame sooner than this after its time, so none is asked before. */
 const SOONEST_MS = 2 * MINUTE_MS;
 const STUCK_AFTER_MS = 20 * MINUTE_MS;
-/** How often a frame is asked for. A refused file may have been caught while it was being written. */
-const MOST_TRIES = { missing: 5, refused: 3 };
+/** A refused file is fetched again, as it may have been caught while it was being written. */
+const MOST_REFUSALS = 3;
 /** A service that fails this many downloads in a row is down, and is left until the next poll. */
 const MOST_FAILED_DOWNLOADS = 2;
 
@@ -25,8 +25,8 @@ const isSameRain = (a: Field, b: Field): boolean => Buffer.compare(a, b) === 0 &
 
 /** What has come of asking for one slot. */
 interface Tries {
-  taken: boolean;
-  missing: number;
+  /** It has come, or a newer frame has and it stays a gap. */
+  settled?: boolean;
   /** The hash of each refused file. The same bytes are never decoded again. */
   refused: string[];
   /** The time in a file that was dated ahead. It is asked for again when that time comes. */
@@ -85,9 +85,9 @@ export class RadarWatch {
     return this.polling;
   }
 
-  private isWanted({ taken, missing, refused, datedMs = 0 }: Tries): boolean {
-    const isSpent = missing >= MOST_TRIES.missing || refused.length >= MOST_TRIES.refused;
-    return !taken && !isSpent && !isFuture(datedMs, this.context.clock.now());
+  private isWanted({ settled, refused, datedMs = 0 }: Tries): boolean {
+    const isDue = !isFuture(datedMs, this.context.clock.now());
+    return isDue && !settled && refused.length < MOST_REFUSALS;
   }
 
   /** Resolves to whether the service answered for its newest frames. */
@@ -98,12 +98,8 @@ export class RadarWatch {
     for (const timeMs of this.pictures.keys())
       if (timeMs < keptFromMs) this.pictures.delete(timeMs);
     const frames = (await this.source.list(clock.now())).sort((a, b) => b.slotMs - a.slotMs);
-    this.tries = new Map(
-      frames.map(({ slotMs }) => [
-        slotMs,
-        this.tries.get(slotMs) ?? { taken: false, missing: 0, refused: [] },
-      ]),
-    );
+    const triesOf = (slotMs: number): Tries => this.tries.get(slotMs) ?? { refused: [] };
+    this.tries = new Map(frames.map(({ slotMs }) => [slotMs, triesOf(slotMs)]));
 
     const enough = this.pictures.size + most;
     let [failedInARow, answered, faulted] = [0, true, false];
@@ -114,8 +110,6 @@ export class RadarWatch {
       const isNews = frame.slotMs > this.newestMs && !isFuture(frame.slotMs, clock.now());
       let bytes: Buffer | null | undefined;
       try {
-        // The newest frames are asked for until they come.
-        if (!isNews) tries.missing++;
         bytes = await frame.fetch();
         if (bytes) await this.take(frame, bytes, tries);
       } catch (cause) {
@@ -125,6 +119,7 @@ export class RadarWatch {
         tries.reported = faulted = true;
         if (isNews && !bytes) answered = false;
       }
+      tries.settled ||= frame.slotMs < this.newestMs;
       failedInARow = bytes === undefined ? failedInARow + 1 : 0;
     }
     const aheadMs = Math.max(...[...this.tries.values()].map(({ datedMs = 0 }) => datedMs));
@@ -144,7 +139,7 @@ export class RadarWatch {
       if (!isFuture(scan.timeMs, this.context.clock.now())) {
         // One scan can have two names.
         if (!this.pictures.has(scan.timeMs)) this.hold(scan);
-        tries.taken = true;
+        tries.settled = true;
         return;
       }
       tries.datedMs = scan.timeMs;

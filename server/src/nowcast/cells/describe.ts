@@ -11,8 +11,9 @@ import {
 } from '@storm-alert/domain';
 
 import { latOf, lonOf, pixelKm } from '../../radar/grid.ts';
-import { outlineOf } from './outline.ts';
+import type { MovingRegion } from '../tracking/follow.ts';
 import type { Sighting, Tracked } from '../tracking/trackerState.ts';
+import { outlineOf } from './outline.ts';
 
 /** Slower than this is within the noise of the motion, and is reported as standing still. */
 const STILL_KMH = 2;
@@ -28,10 +29,8 @@ function trendOf(sightings: readonly Sighting[]): StormCell['trend'] {
   return Math.abs(changeDb) < TREND_DB ? 'steady' : changeDb > 0 ? 'growing' : 'weakening';
 }
 
-export function describe(
-  { id, sightings, pixels, col, row, east, south }: Tracked,
-  { coreDbz, motionUnknown }: { coreDbz: number; motionUnknown: boolean },
-): StormCell {
+export function describe({ id, sightings }: Tracked, region: MovingRegion): StormCell {
+  const { pixels, col, row, east, south, coreDbz, motionUnknown } = region;
   const [now, before] = [sightings.at(-1)!, sightings.at(-2)];
   // A level rises at once, but falls a frame late while the peak is still at its threshold.
   const held =

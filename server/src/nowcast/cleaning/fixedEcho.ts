@@ -2,14 +2,7 @@
 import { HOUR_MS, MINUTE_MS } from '@storm-alert/domain';
 import { z } from 'zod';
 
-import {
-  encodeDbz,
-  isEcho,
-  NO_ECHO,
-  UNOBSERVED,
-  type Field,
-  type Observation,
-} from '../../radar/field.ts';
+import { encodeDbz, isEcho, NO_ECHO, type Field, type Observation } from '../../radar/field.ts';
 import { GRID } from '../../radar/grid.ts';
 import { broadEchoAt, DISC, isSpike, strengthAt } from '../../radar/spikes.ts';
 import { meanVelocity, type Motion } from '../motion/motionField.ts';
@@ -25,16 +18,9 @@ const EDGE = { leastCode: encodeDbz(35), step: 28 };
 const SIDES = [-1, 1, -GRID.width, GRID.width];
 const LONGEST_CARRY_MS = 20 * MINUTE_MS;
 
-/** For each pixel that has been a spike's edge: when it is forgotten. */
-export type FixedEcho = ReadonlyMap<number, number>;
-
-export const storedFixedEchoSchema = z
-  .object({ version: z.literal(1), pixels: z.array(z.tuple([z.number(), z.number()])) })
-  .transform(({ pixels }): FixedEcho => new Map(pixels));
-
-export function fixedEchoRecord(known: FixedEcho): z.input<typeof storedFixedEchoSchema> {
-  return { version: 1, pixels: [...known] };
-}
+/** Each pixel that has been a spike's edge, and when it is forgotten. It is stored with each run. */
+export const fixedEchoSchema = z.array(z.tuple([z.number(), z.number()]));
+export type FixedEcho = z.infer<typeof fixedEchoSchema>;
 
 /** All that lies within about 3 km of these pixels. */
 function around(pixels: readonly number[]): Set<number> {
@@ -54,20 +40,19 @@ function isSpikeEdge(field: Field, pixel: number): boolean {
 
 /** Adds a frame's spikes to what is known, and forgets what is due. */
 export function learn(known: FixedEcho, { timeMs, field }: Observation): FixedEcho {
-  const next = new Map([...known].filter(([, untilMs]) => untilMs > timeMs));
+  const next = new Map(known.filter(([, untilMs]) => untilMs > timeMs));
   for (let pixel = 0; pixel < GRID.size; pixel++) {
     if (field[pixel]! < EDGE.leastCode || !isSpikeEdge(field, pixel)) continue;
     const hours = ((next.get(pixel) ?? timeMs) - timeMs) / HOUR_MS + KEPT_HOURS.perFrame;
     const keptHours = hours > KEPT_HOURS.certain ? KEPT_HOURS.whenCertain : hours;
     next.set(pixel, timeMs + Math.round(keptHours * HOUR_MS));
   }
-  return next;
+  return [...next];
 }
 
 export function learntPixels(known: FixedEcho, timeMs: number): number[] {
-  return [...known.keys()].filter(
-    (pixel) => known.get(pixel)! - timeMs > KEPT_HOURS.learnt * HOUR_MS,
-  );
+  const fromMs = timeMs + KEPT_HOURS.learnt * HOUR_MS;
+  return known.filter(([, untilMs]) => untilMs > fromMs).map(([pixel]) => pixel);
 }
 
 /** The echo of the air that is now over a site's pixel, when it was last seen clear of the sites. */

@@ -113,7 +113,11 @@ function isBeam({ slope, slices }: Strip): boolean {
 }
 
 /** Bridges the spoke with what lies on its two sides. Beside unobserved ground, it is unobserved. */
-function wipe(field: Field, { slope, slices }: Strip, { length, breadth, alongStep, acrossStep }: Axes): void {
+function wipe(
+  field: Field,
+  { slope, slices }: Strip,
+  { length, breadth, alongStep, acrossStep }: Axes,
+): void {
   const end = Math.min(length - 1, slices.at(-1)!.along + OVERRUN_PX);
   for (let along = Math.max(0, slices[0]!.along - OVERRUN_PX); along <= end; along++) {
     const near = slices

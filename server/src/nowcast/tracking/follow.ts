@@ -20,6 +20,7 @@ const SIGHTINGS_KEPT = 4;
 export interface MovingRegion extends Region, Velocity {
   /** It stays where it is, whatever the motion around it. */
   standing: boolean;
+  motionUnknown: boolean;
 }
 
 interface Link {
@@ -46,15 +47,8 @@ function linksOf(
   return known.flatMap((old) => {
     const last = old.sightings.at(-1)!;
     const minutes = (timeMs - last.timeMs) / MINUTE_MS;
-    // The present motion knows the step just made; a cell that it does not cover keeps its own.
-    const [east, south] = [
-      speedAt(motion.east, old.col, old.row),
-      speedAt(motion.south, old.col, old.row),
-    ];
-    const [shiftX, shiftY] =
-      east === 0 && south === 0
-        ? [old.east * minutes, old.south * minutes]
-        : [east * minutes, south * minutes];
+    const shiftX = minutes * speedAt(motion.east, old.col, old.row);
+    const shiftY = minutes * speedAt(motion.south, old.col, old.row);
     const shift = Math.round(shiftY) * GRID.width + Math.round(shiftX);
     const shared = new Map<number, number>();
     const share = (region: number): unknown => shared.set(region, (shared.get(region) ?? 0) + 1);
@@ -127,23 +121,12 @@ export function follow(
     if (free || score > 0) parents[region]!.push(old);
   }
 
-  const seen = regions.map(
-    ({ pixels, col, row, east, south, maxDbz, areaKm2, level }, index): Tracked => {
-      const old = continues.get(index);
-      const id = old?.id ?? `${(timeMs / SLOT_MS).toString(36)}-${index.toString(36)}`;
-      return {
-        id,
-        sightings: [...(old?.sightings ?? []), { timeMs, maxDbz, areaKm2, level }].slice(
-          -SIGHTINGS_KEPT,
-        ),
-        pixels,
-        col,
-        row,
-        east,
-        south,
-        ancestors: ancestorsOf(id, parents[index]!, timeMs),
-      };
-    },
-  );
+  const seen = regions.map(({ pixels, col, row, maxDbz, areaKm2, level }, index): Tracked => {
+    const old = continues.get(index);
+    const id = old?.id ?? `${(timeMs / SLOT_MS).toString(36)}-${index.toString(36)}`;
+    const sightings = [...(old?.sightings ?? []), { timeMs, maxDbz, areaKm2, level }];
+    const ancestors = ancestorsOf(id, parents[index]!, timeMs);
+    return { id, sightings: sightings.slice(-SIGHTINGS_KEPT), pixels, col, row, ancestors };
+  });
   return { seen, missing: known.filter((old) => !continued.has(old) && unseenMs(old) < MEMORY_MS) };
 }

@@ -19,12 +19,10 @@ const trackedSchema = z.object({
   id: z.string(),
   /** Its last few measurements, oldest first. */
   sightings: z.array(sightingSchema).min(1),
-  /** Where it was last seen, and its velocity then in pixels a minute. */
+  /** Where it was last seen. */
   pixels: z.array(z.number()),
   col: z.number(),
   row: z.number(),
-  east: z.number(),
-  south: z.number(),
   ancestors: z.array(ancestorSchema),
 });
 export type Tracked = z.infer<typeof trackedSchema>;
