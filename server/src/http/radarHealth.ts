@@ -1,21 +1,8 @@
-import { inflateSync } from 'node:zlib';
-
 import { freshnessOf, toIso } from '@storm-alert/domain';
 
 import { isFuture } from '../clock.ts';
-import { seenShare } from '../radar/areas.ts';
-import type { Published } from '../runs/published.ts';
-import { latestOf, type Run } from '../runs/run.ts';
+import { latestOf } from '../runs/run.ts';
 import type { ApiDeps } from './api.ts';
-
-const seenShares = new WeakMap<Run, number>();
-
-async function seenShareOf(run: Run, published: Published): Promise<number> {
-  const share =
-    seenShares.get(run) ?? seenShare(inflateSync(await published.part(latestOf(run).field)));
-  seenShares.set(run, share);
-  return share;
-}
 
 /** Whether the radar is good enough to warn by, and what `/health` says of it. */
 export async function radarHealth({
@@ -24,8 +11,7 @@ export async function radarHealth({
 }: ApiDeps): Promise<{ well: boolean; report: object }> {
   const run = await published.current();
   const latestMs = run && latestOf(run).timeMs;
-  // A frame that cannot be read back shows nobody anything.
-  const seen = run ? await seenShareOf(run, published).catch(() => 0) : 0;
+  const seen = run?.coverageSeen ?? 0;
   const feeds = (await published.noted('feeds')) ?? [];
   const isAhead = latestMs !== undefined && isFuture(latestMs, time.nowMs);
   const futureFrame = isAhead

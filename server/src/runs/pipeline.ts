@@ -16,6 +16,7 @@ import { fixedEchoSchema } from '../nowcast/cleaning/fixedEcho.ts';
 import { extrapolate } from '../nowcast/extrapolate.ts';
 import { analyse, analyseAll, NO_MEMORY, type Analysis } from '../nowcast/nowcast.ts';
 import { storedTrackerSchema, type Tracked } from '../nowcast/tracking/trackerState.ts';
+import { seenShare } from '../radar/areas.ts';
 import type { Observation } from '../radar/field.ts';
 import { unobservedOf } from '../radar/unobserved.ts';
 import {
@@ -116,6 +117,7 @@ export class Pipeline {
       observed: this.observed,
       ancestry,
       unobserved: unobservedOf(latest.field),
+      coverageSeen: seenShare(latest.field),
       tracker: this.keepJson(this.memory.tracker),
       fixedEcho: this.keepJson(this.memory.fixedEcho),
       removedEcho,

@@ -17,13 +17,16 @@ const frameRecordSchema = z.object({
 export type FrameRecord = z.infer<typeof frameRecordSchema>;
 
 /** One observation with its past hour and its forecast. A new shape needs a new version. */
-const currentSchema = z.object({
-  version: z.literal(2),
+export const runSchema = z.object({
+  /** Version 1 lacks what is optional here, and its frames' tiles are dropped. Release 0.1 stored no number. */
+  version: z.literal([1, 2]).default(1),
   mode: feedModeSchema,
   /** Oldest first. */
   observed: z.array(frameRecordSchema.required()).min(1),
   forecast: z.array(frameRecordSchema),
   unobserved: z.array(polygonSchema),
+  /** The share of the coverage that the latest frame observes. */
+  coverageSeen: z.number().optional(),
   ancestry: ancestrySchema,
   /** The JSON of the tracker's state. */
   tracker: z.string(),
@@ -33,18 +36,11 @@ const currentSchema = z.object({
   fixedEcho: z.string().optional(),
   removedEcho: removedEchoSchema.optional(),
 });
-export type Run = z.infer<typeof currentSchema>;
+export type Run = z.infer<typeof runSchema>;
 export type ObservedRecord = Run['observed'][number];
 
-/** Version 1 also stored a tile for each frame, and release 0.1 left out the number. */
-const fromVersion1 = currentSchema
-  .extend({ version: z.literal(1).optional() })
-  .transform((run): Run => ({ ...run, version: 2 }));
-
-export const runSchema = z.union([currentSchema, fromVersion1]);
-
 /** What can be saved from a run that is damaged, or of an unknown version. */
-export const remainsSchema = currentSchema.pick({
+export const remainsSchema = runSchema.pick({
   mode: true,
   observed: true,
   ancestry: true,
@@ -65,14 +61,9 @@ export function keyOf(part: Uint8Array): string {
   return hash('sha256', part).slice(0, 20);
 }
 
-/** The parts that the API serves. */
-export function servedPartsOf({ observed, forecast, chance }: Run): string[] {
+export function partsOf({ observed, forecast, tracker, chance, fixedEcho }: Run): string[] {
   const ofFrames = [...observed, ...forecast].flatMap(({ field, cells }) => [field, cells]);
-  return [...ofFrames, chance].filter((key) => key !== undefined);
-}
-
-export function partsOf(run: Run): string[] {
-  return [run.tracker, run.fixedEcho, ...servedPartsOf(run)].filter((key) => key !== undefined);
+  return [...ofFrames, tracker, chance, fixedEcho].filter((key) => key !== undefined);
 }
 
 export function jsonOf(part: Uint8Array): unknown {

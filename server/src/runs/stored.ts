@@ -3,7 +3,7 @@ import type { z } from 'zod';
 
 import { deletePart, loadParts, loadRunsAfter } from '../store/runs.ts';
 import type { Db } from '../store/tables.ts';
-import { keyOf, remainsSchema, runSchema, servedPartsOf, type Run } from './run.ts';
+import { keyOf, partsOf, remainsSchema, runSchema, type Run } from './run.ts';
 
 /** What a new leader finds in the store. */
 export interface Stored {
@@ -45,7 +45,7 @@ export async function loadStored(db: Db, mode: FeedMode): Promise<Stored | undef
   const ofMode = rows.flatMap(({ remains }) => (remains?.mode === mode ? [remains] : []));
   const { observed = [], ancestry = {} } = ofMode.at(-1) ?? {};
   return {
-    run: run && servedPartsOf(run).every((key) => parts.has(key)) ? run : undefined,
+    run: run && partsOf(run).every((key) => parts.has(key)) ? run : undefined,
     parts,
     observed: observed.filter(({ field, cells }) => parts.has(field) && parts.has(cells)),
     ancestry,
