@@ -51,7 +51,7 @@ it('gives one storm the same words in the panel and Places, and the same ETA on 
 
   await openTab(page, 'Places');
   const card = rowOf(page, 'Home').getByTestId('outlook-card');
-  const eta = await card.getByTestId('outlook-line').nth(3).textContent();
+  const eta = await card.getByTestId('outlook-line').nth(2).textContent();
   expect(await card.textContent()).toContain([...lines, eta].join(''));
   await card.click();
 

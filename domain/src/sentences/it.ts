@@ -35,9 +35,9 @@ export const it = {
   here: 'La tua posizione',
   gap: (km: number, side: CompassPoint) => `${km} km a ${SIDE[side]}`,
   motion: {
-    approaching: 'si avvicina',
+    approaching: 'si\u00A0avvicina',
     passing: 'in transito',
-    leaving: 'si allontana',
+    leaving: 'si\u00A0allontana',
     still: 'quasi fermo',
   },
   percent: (percent: number) => `${percent}%`,
@@ -68,9 +68,9 @@ export const it = {
     1: 'Breve scroscio',
     2: 'Pioggia forte',
     3: 'Acquazzone, raffiche',
-    4: 'Acquazzone, raffiche, possibile grandine',
+    4: 'Acquazzone, raffiche, rischio grandine',
   },
-  worse: { 3: 'Forte in zona: acquazzone, raffiche', 4: 'Molto forte in zona: possibile grandine' },
+  worse: { 3: 'Forte in zona: acquazzone, raffiche', 4: 'Molto forte in zona: rischio grandine' },
 
   limit: {
     motion: 'Movimento non ancora noto',
@@ -119,7 +119,7 @@ export const it = {
     overhead: 'Sul posto è in corso un temporale',
     chance: (percent: string) => `Probabilità di un temporale sul posto: ${percent}`,
     others: (places: string) => `Avviso anche per: ${places}`,
-    hail: 'possibile grandine',
+    hail: 'rischio grandine',
     earlier: (storm: string, place: string | null, clock: string) =>
       `${storm}: questo avviso per ${place ?? 'la tua posizione'} è delle ${clock}`,
     testTitle: 'Avviso di prova',
