@@ -1,4 +1,10 @@
-const [modules, ...others] = require('jest-expo/jest-preset').transformIgnorePatterns;
+const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const [modules, ...others] = transformIgnorePatterns;
+const SCRIPTS = '\\.[jt]sx?$';
+const [babelJest, babel] = transform[SCRIPTS];
+// Reanimated is mocked, and compiling its worklets is the slowest part of a cold run.
+const presets = [[babel.presets[0], { worklets: false, reanimated: false }]];
 
 // Published as ES modules only, so Babel has to see them.
 const UNTRANSPILED = [
@@ -15,8 +21,11 @@ module.exports = {
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   // The limit only catches hangs: a cold run transpiles the whole app inside its first test.
   testTimeout: 180_000,
+  // Each worker of a cold run transpiles the same files, so a third adds more work than it saves.
+  maxWorkers: 2,
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['@rnmapbox/maps/setup-jest', './tests/phone/setup.ts'],
+  transform: { [SCRIPTS]: [babelJest, { ...babel, presets }] },
   transformIgnorePatterns: [modules.replace('(?!(', `(?!(${UNTRANSPILED.join('|')}|`), ...others],
 };

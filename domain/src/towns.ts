@@ -38,6 +38,6 @@ export function townName(town: Town, language: Language): string {
   return town.names?.[language] ?? town.name;
 }
 
-export function namesOf({ name, names = {} }: Town): string[] {
-  return [name, ...Object.values(names)];
+export function namesOf({ name, names }: Town): string[] {
+  return names ? [name, ...Object.values(names)] : [name];
 }

@@ -39,24 +39,31 @@ interface Index {
 
 type Matcher = (entry: Entry) => boolean;
 
-/** Lower-case words without accents or punctuation, one space apart. */
+/** Lower-case words without accents or punctuation, one space apart. Line breaks are kept. */
 function fold(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f\u00ad]/g, '')
-    .replace(/[^a-z0-9]+/g, ' ');
+    .replace(/[^a-z0-9\n]+/g, ' ');
 }
 
 function buildIndex(): Index {
+  const towns: Town[] = [];
+  const names: string[] = [];
   const provinces = new Map<string, string>();
-  const entries = TOWNS.flatMap((town) => {
-    const { province, name } = town;
-    if (!provinces.has(province)) provinces.set(province, fold(PROVINCE_NAMES[province] ?? name));
-    return namesOf(town)
-      .map(fold)
-      .map((spaced) => ({ town, spaced, joined: spaced.replaceAll(' ', '') }));
-  });
+  for (const town of TOWNS) {
+    if (!provinces.has(town.province))
+      provinces.set(town.province, fold(PROVINCE_NAMES[town.province] ?? town.name));
+    namesOf(town).forEach((name) => {
+      towns.push(town);
+      names.push(name);
+    });
+  }
+  // Folding all the names as one text keeps the first keystroke fast.
+  const text = fold(names.join('\n'));
+  const [spaced, joined] = [text.split('\n'), text.replace(/ /g, '').split('\n')];
+  const entries = towns.map((town, at) => ({ town, spaced: spaced[at]!, joined: joined[at]! }));
   return { entries, provinces };
 }
 

@@ -63,7 +63,7 @@ export function createSyncer(context: SyncContext): Syncer {
     const lost = differingIds(places, onServer).filter(
       (id) => syncStateOf(outbox, id) === 'synced',
     );
-    // Its copy of the position is then no better than its places.
+    // A server that has lost places may have lost the position too, so that is sent again.
     if (lost.length > 0 && !erasing)
       store.setState({ outbox: lost.reduce(enqueue, outbox), lastReport: null });
   }

@@ -9,6 +9,7 @@ import { STATE_KEY, useStorageStatus, useStored } from '../../state/device/store
 import { syncFault } from '../../state/device/sync.ts';
 import { queryClient } from '../../state/platform/ServerData.tsx';
 import { useLocationAccess } from '../../state/position/locationAccess.ts';
+import { frameFiles } from '../../state/radar/frameFiles';
 import { useTimeline } from '../../state/radar/timelineStore.ts';
 import { bodyAt, listingAt, TURIN } from '../support/runs.ts';
 
@@ -83,6 +84,7 @@ export async function coldStorage(stored) {
   useTimeline.setState(useTimeline.getInitialState(), true);
   queryClient.clear();
   await AsyncStorage.clear();
+  await frameFiles.keepOnly([]);
   if (stored === null) return;
   await AsyncStorage.setItem(
     STATE_KEY,

@@ -50,15 +50,16 @@ test('an erasure whose reply is lost stands, and is repeated after a restart unt
   await launch({ ...installed(), places: [placeNamed('Home')] }, '/settings', 'Delete my data');
   const owner = await credential();
   await deleteMyData();
-  await screen.findByText(/has not yet confirmed/);
+  await screen.findByText(/until the server confirms/);
   await pass(40_000);
 
   screen.unmount();
-  await launch(await onDisk(), '/', /has not yet confirmed/);
+  await launch(await onDisk(), '/', /until the server confirms/);
+  expect(screen.queryByText('Your data has been deleted.')).toBeNull();
   server.recover();
   await pass(5000);
   expect(screen.getByText('Your data has been deleted.')).toBeTruthy();
-  expect(screen.queryByText(/has not yet confirmed/)).toBeNull();
+  expect(screen.queryByText(/until the server confirms/)).toBeNull();
   const erasure = { route: 'DELETE /devices', authorization: `Bearer ${owner}` };
   const since = writes.slice(writes.findIndex(({ route }) => route === erasure.route));
   expect(since).toEqual(since.map(() => erasure));

@@ -25,7 +25,7 @@ function RowContent({ icon, label, hint, children }: Props): ReactElement {
   );
 }
 
-/** Icon, label, hint, and then a value or a control. */
+/** Icon, label, hint, and then a control. */
 export function Row(props: Props): ReactElement {
   return (
     <View style={styles.row}>

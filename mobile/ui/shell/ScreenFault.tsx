@@ -19,12 +19,12 @@ function Fault({ retry, back }: ErrorBoundaryProps & { back?: () => void }): Rea
   );
 }
 
-/** Stands in for one screen that has thrown. The tabs, the sync and the alerts carry on. */
+/** Replaces one screen that has thrown. The tabs, the sync and the alerts carry on. */
 export function ScreenFault(props: ErrorBoundaryProps): ReactElement {
   return <Fault {...props} back={router.canDismiss() ? router.back : undefined} />;
 }
 
-/** Stands in for the whole app, when the fault is in what lies around the screens. */
+/** Replaces the whole app, when the fault is in what lies around the screens. */
 export function AppFault(props: ErrorBoundaryProps): ReactElement {
   return (
     <Themed>

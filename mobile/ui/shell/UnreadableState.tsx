@@ -8,7 +8,7 @@ import { Page } from '../kit/Page.tsx';
 import { PillButton } from '../kit/PillButton.tsx';
 import { showToast } from '../kit/Toast.tsx';
 
-/** Stands in for the whole app, so that nothing can be written over what could not be read. */
+/** Replaces the whole app, so that nothing can be written over what could not be read. */
 export function UnreadableState(): ReactElement {
   const { t } = useTranslation();
   const [confirming, setConfirming] = useState(false);
