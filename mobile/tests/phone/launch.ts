@@ -84,7 +84,7 @@ export async function coldStorage(stored) {
   useTimeline.setState(useTimeline.getInitialState(), true);
   queryClient.clear();
   await AsyncStorage.clear();
-  await frameFiles.keepOnly([]);
+  await frameFiles.remove(await frameFiles.names());
   if (stored === null) return;
   await AsyncStorage.setItem(
     STATE_KEY,

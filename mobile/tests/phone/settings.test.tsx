@@ -67,7 +67,7 @@ test('an erasure whose reply is lost stands, and is repeated after a restart unt
 });
 
 test('the privacy page opens in the app’s language', async () => {
-  await launch(installed({ language: 'it' }), '/about', 'Informativa sulla privacy');
+  await launch(installed({ language: 'it' }), '/settings', 'Informativa sulla privacy');
   Linking.openURL.mockResolvedValueOnce(true);
   fireEvent.press(screen.getByText('Informativa sulla privacy'));
   expect(Linking.openURL).toHaveBeenCalledWith('/privacy?lang=it');

@@ -1,8 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { groupsOf } from '../../core/outlook/history.ts';
 import { placeOf, reportOf } from '../../core/outlook/report.ts';
 import { hasExpired } from '../../core/push/voiceLine.ts';
 import { useServerNow } from '../../state/clock.ts';
@@ -11,20 +9,17 @@ import { useHeardAlerts } from '../../state/push/heardAlerts.ts';
 import { showOnMap } from '../../state/radar/showOnMap.ts';
 import { useKnowledge } from '../../state/radar/useOutlook.ts';
 import { useWatched } from '../../state/radar/useWatched.ts';
-import { Card } from '../kit/Card.tsx';
 import { MapFrame } from '../kit/MapFrame.tsx';
 import { Notice } from '../kit/Notice.tsx';
 import { StackPage } from '../kit/Page.tsx';
 import { PillButton } from '../kit/PillButton.tsx';
-import { ButtonRow } from '../kit/Row.tsx';
 import { PlaceMap } from '../map/PlaceMap.tsx';
 import { Whereabouts } from '../places/Whereabouts.tsx';
 import { AlertFacts } from './AlertFacts.tsx';
-import { GroupRows, placeNameOf } from './GroupRows.tsx';
+import { AlertList } from './AlertHistory.tsx';
+import { placeNameOf } from './GroupRows.tsx';
 import { PlaceNow } from './PlaceNow.tsx';
 import { Unanswered } from './Unanswered.tsx';
-
-const LISTED_GROUPS = 3;
 
 function IssuedMap({ alert, detail }: ReturnType<typeof useAlert>): ReactElement | null {
   const { t } = useTranslation();
@@ -47,22 +42,6 @@ function IssuedMap({ alert, detail }: ReturnType<typeof useAlert>): ReactElement
   return <Unanswered query={detail} message={t(alert ? 'alert.noMap' : 'warnings.serverDown')} />;
 }
 
-function OtherAlerts({ id }: { id: string }): ReactElement | null {
-  const { t } = useTranslation();
-  const groups = groupsOf(useHeardAlerts().filter((other) => other.id !== id));
-  if (groups.length === 0) return null;
-  return (
-    <Card label={t('alert.history')}>
-      {groups.slice(0, LISTED_GROUPS).map((group) => (
-        <GroupRows key={group.at(-1)!.id} group={group} />
-      ))}
-      {groups.length > LISTED_GROUPS && (
-        <ButtonRow label={t('alert.all')} onPress={() => router.push('/history')} />
-      )}
-    </Card>
-  );
-}
-
 /** The place's outlook now, and below it the alert as it was issued. */
 export function AlertDetail({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
@@ -70,6 +49,7 @@ export function AlertDetail({ id }: { id: string }): ReactElement {
   const knowledge = useKnowledge();
   const watched = useWatched();
   const { alert, detail } = useAlert(id);
+  const others = useHeardAlerts().filter((other) => other.id !== id);
   const place = alert && placeOf(alert, watched, detail.data?.place, nowMs);
   const report = place && reportOf(knowledge, place);
   const map = <IssuedMap alert={alert} detail={detail} />;
@@ -87,7 +67,7 @@ export function AlertDetail({ id }: { id: string }): ReactElement {
       )}
       {report && <PlaceNow {...report} />}
       {alert ? <AlertFacts alert={alert}>{map}</AlertFacts> : map}
-      <OtherAlerts id={id} />
+      {others.length > 0 && <AlertList label={t('alert.history')} alerts={others} />}
     </StackPage>
   );
 }

@@ -1,3 +1,4 @@
+import type { Alert } from '@storm-alert/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,21 +10,24 @@ import { StackPage } from '../kit/Page.tsx';
 import { GroupRows } from './GroupRows.tsx';
 import { Unanswered } from './Unanswered.tsx';
 
+export function AlertList(props: { alerts: readonly Alert[]; label?: string }): ReactElement {
+  return (
+    <Card label={props.label}>
+      {groupsOf(props.alerts).map((group) => (
+        <GroupRows key={group.at(-1)!.id} group={group} />
+      ))}
+    </Card>
+  );
+}
+
 export function AlertHistory(): ReactElement {
   const { t } = useTranslation();
   const history = useAlertHistory();
-  const groups = groupsOf(history.data ?? []);
   return (
     <StackPage title={t('alert.history')}>
       <Unanswered query={history} message={t('alert.oldHistory')} />
       {history.data?.length === 0 && <Intro icon="notifications-outline" body={t('alert.none')} />}
-      {groups.length > 0 && (
-        <Card>
-          {groups.map((group) => (
-            <GroupRows key={group.at(-1)!.id} group={group} />
-          ))}
-        </Card>
-      )}
+      {!!history.data?.length && <AlertList alerts={history.data} />}
     </StackPage>
   );
 }

@@ -7,7 +7,6 @@ import { Card } from '../kit/Card.tsx';
 import { Notice } from '../kit/Notice.tsx';
 import { StackPage } from '../kit/Page.tsx';
 import { LinkRow, Row } from '../kit/Row.tsx';
-import { openPrivacyPage } from './privacyPage.ts';
 
 const LIMITS = [
   ['lightning', 'flash-outline'],
@@ -49,7 +48,6 @@ export function AboutData(): ReactElement {
           label={tApp('data.kept.name')}
           hint={tApp('data.kept.hint')}
         />
-        <LinkRow icon="document-text-outline" label={tApp('data.page')} onPress={openPrivacyPage} />
       </Card>
     </StackPage>
   );

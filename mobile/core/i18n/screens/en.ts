@@ -235,7 +235,6 @@ export const en = {
   alert: {
     title: 'Storm alert',
     history: 'Alert history',
-    all: 'All alerts',
     none: 'No alerts yet. They will be listed here, with those that night mode holds back.',
     expired: 'This alert has expired',
     asIssued: 'When the alert was issued',

@@ -245,7 +245,6 @@ export const fr: typeof en = {
   alert: {
     title: 'Alerte d’orage',
     history: 'Historique des alertes',
-    all: 'Toutes les alertes',
     none: 'Aucune alerte pour l’instant. Elles apparaîtront ici, avec celles que le mode nuit retient.',
     expired: 'Cette alerte a expiré',
     asIssued: 'Au moment de l’alerte',

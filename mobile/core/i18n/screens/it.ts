@@ -243,7 +243,6 @@ export const it: typeof en = {
   alert: {
     title: 'Avviso di temporale',
     history: 'Cronologia avvisi',
-    all: 'Tutti gli avvisi',
     none: 'Ancora nessun avviso. Compariranno qui, insieme a quelli trattenuti dalla modalità notte.',
     expired: 'Questo avviso è scaduto',
     asIssued: 'Al momento dell’avviso',
