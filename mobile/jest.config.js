@@ -21,7 +21,7 @@ module.exports = {
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   // The limit only catches hangs: a cold run transpiles the whole app inside its first test.
   testTimeout: 180_000,
-  // Each worker of a cold run transpiles the same files, so a third adds more work than it saves.
+  // Few, since each worker of a cold run transpiles the same two thousand files.
   maxWorkers: 2,
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
