@@ -124,6 +124,9 @@ it('in a crowded sky with three places in one town, draws every heading, few lab
         (await drawn('track-labels-steep', 'rank')).size,
     )
     .toSatisfy((count) => count >= 3 && count <= 8);
+  const [label, ...others] = await drawn('pin-threats', 'label');
+  expect(await textOf(page, 'outlook-panel')).toMatch(new RegExp(`^\\W*${label.split('\n')[0]}`));
+  expect(others).toEqual([]);
   const { radarMs } = await onScreen(page);
   const layers = await (await drawnMap(page)).evaluate((map) => map.getLayersOrder());
   const shown = (prefix) => layers.find((id) => id.startsWith(prefix + radarMs[0]));

@@ -98,13 +98,10 @@ export const pinGroups = weakMapMemoize((pins: readonly Pin[], theme: MapTheme):
       paint: { 'text-color': theme.halo },
     },
   ];
+  const onTop = { filter: THREATENED, layout: { ...layout, 'icon-ignore-placement': true } };
   return [
     { id: 'pins', source, layers: [{ id: 'pins', type: 'symbol', layout }] },
     { id: 'pin-labels', source, layers: labels },
-    {
-      id: 'pins-on-top',
-      source,
-      layers: [{ id: 'pins-on-top', type: 'symbol', filter: THREATENED, layout }],
-    },
+    { id: 'pins-on-top', source, layers: [{ id: 'pins-on-top', type: 'symbol', ...onTop }] },
   ];
 });
