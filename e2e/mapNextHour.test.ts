@@ -21,7 +21,7 @@ import {
   SMALL,
   stormAt,
 } from './support/mapSession.ts';
-import { button, MILAN } from './support/phoneUser.ts';
+import { button, MILAN, openTab, rowOf } from './support/phoneUser.ts';
 
 import { haversineKm, HOUR_MS, offsetByKm } from '@storm-alert/domain';
 
@@ -40,6 +40,12 @@ async function expectFramed(page, ...points) {
       .poll(() => screenPointOf(page, point))
       .toSatisfy(({ x, y }) => x > 58 && x < panel.width - 58 && y > 58 && y < panel.y);
   }
+}
+
+async function stayAwayAnHour(page) {
+  await setVisibility(page, 'hidden');
+  await page.evaluate(`{ const now = Date.now; Date.now = () => now() + ${HOUR_MS}; }`);
+  await setVisibility(page, 'visible');
 }
 
 describe('the Map opens', () => {
@@ -68,6 +74,7 @@ describe('the Map opens', () => {
   it('on a threatened position, and afresh after an hour away', async () => {
     const page = await openMap(await sharedStorm(), {
       ...SMALL,
+      places: [WORK],
       permissions: ['geolocation'],
       geolocation: { latitude: ASTI.lat, longitude: ASTI.lon },
     });
@@ -76,10 +83,17 @@ describe('the Map opens', () => {
     await expectText(page, 'outlook-panel').toMatch(/Current position.*Strong/);
     await drag(page, { x: 60, y: 120 }, { x: 200, y: 250 });
     await setView(page, MILAN, 6);
-    await setVisibility(page, 'hidden');
-    await page.evaluate(`{ const now = Date.now; Date.now = () => now() + ${HOUR_MS}; }`);
-    await setVisibility(page, 'visible');
+    await stayAwayAnHour(page);
     await expectFramed(page, ASTI, stormAt(0));
+
+    // What another screen asks for on the way back must stand. No reply may set the clock back.
+    await page.route('**/frames', (route) => route.abort());
+    await openTab(page, 'Places');
+    await stayAwayAnHour(page);
+    await rowOf(page, 'Work').getByText('No recent radar').click();
+    await page.getByTestId('play').waitFor();
+    await viewOf(page);
+    await expectText(page, 'outlook-panel').toMatch(/^\W*Work/);
   });
 });
 

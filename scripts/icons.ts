@@ -1,9 +1,8 @@
 // Draws the pictures in mobile/assets. Run with `npx tsx scripts/icons.ts`.
 import { join } from 'node:path';
 
-import { INTENSITY_COLOUR, INTENSITY_COLOUR_ON_DARK } from '@storm-alert/domain';
-
 import { launchChromium } from './chromium.ts';
+import { INTENSITY_COLOUR, INTENSITY_COLOUR_ON_DARK } from '@storm-alert/domain';
 
 const NAVY = '#0C2547';
 const BLUE = '#1C93C4';

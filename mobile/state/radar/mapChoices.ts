@@ -5,7 +5,7 @@ import type { MapView } from '../../core/scene/view.ts';
 
 /** What the camera keeps in sight. The reader's own move ends it. */
 export type Aim =
-  /** The panel's place and its storm, while any place is threatened. The Map opens with it. */
+  /** The most threatened place, if any, and its storm. The Map opens with it. */
   | { kind: 'threat' }
   /** The selected cell, wherever the slider takes it. */
   | { kind: 'selection' }

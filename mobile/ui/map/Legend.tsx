@@ -11,7 +11,7 @@ import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { choose, useMapChoices } from '../../state/radar/mapChoices.ts';
+import { choose } from '../../state/radar/mapChoices.ts';
 import { useRadar } from '../../state/radar/useRadar.ts';
 import { corner, depth, face, gap, themedStyles, useScheme } from '../../theme/index.ts';
 import { MAP_COLOURS } from '../../theme/mapColours.ts';

@@ -1,4 +1,4 @@
-import { COVERAGE_BOUNDS, HOUR_MS, type StormCell } from '@storm-alert/domain';
+import { best, COVERAGE_BOUNDS, HOUR_MS, type StormCell } from '@storm-alert/domain';
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 
 import { ready } from '../../core/radar/run.ts';
@@ -19,9 +19,9 @@ function followOnStep(timeline: Timeline, before: Timeline): void {
     choose({ aim: { kind: 'selection' } });
 }
 
-/** A phone keeps an app alive for days, so coming back after an hour counts as opening it. */
-function reopenAfterAnHour({ leftMs, nowMs }: Timeline, before: Timeline): void {
-  if (leftMs === null && before.leftMs !== null && nowMs - before.leftMs >= HOUR_MS)
+/** A phone keeps an app alive for days, so after an hour out of sight the Map opens afresh. */
+function resetAfterAnHour({ nowMs }: Timeline, { leftMs, nowMs: beforeMs }: Timeline): void {
+  if (leftMs !== null && beforeMs - leftMs < HOUR_MS && nowMs - leftMs >= HOUR_MS)
     choose({ watchedId: null, cellId: null, legendOpen: false, aim: { kind: 'threat' } });
 }
 
@@ -40,14 +40,14 @@ export function useCamera(
   const view = useMapChoices((choices) => choices.view) ?? wholeCoverage;
   const aim = useMapChoices((choices) => choices.aim);
   useEffect(() => useTimeline.subscribe(followOnStep), []);
-  useEffect(() => useTimeline.subscribe(reopenAfterAnHour), []);
+  useEffect(() => useTimeline.subscribe(resetAfterAnHour), []);
   useEffect(() => useStored.subscribe(showAddedPlace), []);
 
-  const { reports, chosen } = useReports();
+  const { reports } = useReports();
   const subject = aim?.kind === 'subject' ? aim : null;
   const report =
-    aim?.kind === 'threat' && reports.some(isThreatened)
-      ? chosen
+    aim?.kind === 'threat'
+      ? best(reports.filter(isThreatened), ({ rank }) => rank)
       : reports.find(({ place }) => place.id === subject?.watchedId);
   const place = aim?.kind === 'point' ? aim.point : report?.place;
   const wantedId = subject?.cellId ?? report?.words.cellId;
