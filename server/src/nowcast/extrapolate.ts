@@ -30,19 +30,17 @@ function cornersAfter(start: Float32Array, speeds: Float32Array, minutes: number
  * the air came from unobserved ground and stays unobserved.
  */
 function carry(field: Field, xs: Int32Array, ys: Int32Array): Field {
-  // Local copies, which the compiler keeps in registers in this hot loop.
-  const [width, height, block] = [GRID.width | 0, GRID.height | 0, BLOCK_PX];
   const carried = new Uint8Array(GRID.size).fill(UNOBSERVED);
-  for (let top = 0, first = 0; top < height; top += block, first += ACROSS) {
-    for (let left = 0, i = first; left < width; left += block, i++) {
+  for (let top = 0, first = 0; top < height; top += BLOCK_PX, first += ACROSS) {
+    for (let left = 0, i = first; left < width; left += BLOCK_PX, i++) {
       const j = i + ACROSS;
       const x0 = Math.min(xs[i]!, xs[i + 1]!, xs[j]!, xs[j + 1]!);
       const x1 = Math.max(xs[i]!, xs[i + 1]!, xs[j]!, xs[j + 1]!);
       const y0 = Math.min(ys[i]!, ys[i + 1]!, ys[j]!, ys[j + 1]!);
       const y1 = Math.max(ys[i]!, ys[i + 1]!, ys[j]!, ys[j + 1]!);
       // Source pixels for each pixel drawn, in 16-bit fixed point.
-      const stepX = ((Math.min(block, width - left) << 16) / (x1 - x0)) | 0;
-      const stepY = ((Math.min(block, height - top) << 16) / (y1 - y0)) | 0;
+      const stepX = ((Math.min(BLOCK_PX, width - left) << 16) / (x1 - x0)) | 0;
+      const stepY = ((Math.min(BLOCK_PX, height - top) << 16) / (y1 - y0)) | 0;
       const fromX = Math.max(0, x0);
       const toX = Math.min(width, x1);
       const toY = Math.min(height, y1);
@@ -66,7 +64,7 @@ const EVERY_SLOT = Array.from({ length: HORIZON_SLOTS }, (_, slot) => (slot + 1)
 export function extrapolate(
   latest: Field,
   motion: EchoMotion,
-  leadsMinutes: readonly number[] = EVERY_SLOT,
+  minutesAhead: readonly number[] = EVERY_SLOT,
 ): Field[] {
   const { rest, lifted } = lift(latest, motion.standing);
   const [east, south] = [motion.east, motion.south].map((component) =>
@@ -74,7 +72,7 @@ export function extrapolate(
       speedAt(component, Math.min(x, width - 1), Math.min(CORNER_Y[i]!, height - 1)),
     ),
   );
-  return leadsMinutes.map((minutes) => {
+  return minutesAhead.map((minutes) => {
     const carried = carry(
       rest,
       cornersAfter(CORNER_X, east!, minutes),

@@ -8,7 +8,7 @@ import { clean, type Cleaned } from './cleaning/clean.ts';
 import type { FixedEcho } from './cleaning/fixedEcho.ts';
 import { estimateMotion, pairsOf } from './motion/estimate.ts';
 import { meanVelocity, type EchoMotion } from './motion/motionField.ts';
-import { isStanding, wasInPlace } from './motion/standing.ts';
+import { pastOf } from './motion/standing.ts';
 import { follow } from './tracking/follow.ts';
 import { lastKnownMotion, motionRecord, type TrackerState } from './tracking/trackerState.ts';
 
@@ -32,9 +32,8 @@ export function analyse(history: readonly Observation[], tracker: TrackerState |
   const { measured, ...flow } = estimateMotion(pairs, lastKnown);
   const regions = findRegions(field).map((region) => {
     const around = meanVelocity(flow, region.pixels);
-    const standing = isStanding(region.pixels, pairs, around);
-    const motionUnknown =
-      Math.hypot(around.east, around.south) < SLOW_PX_A_MINUTE && !wasInPlace(region.pixels, pairs);
+    const { wasInPlace, standing } = pastOf(region.pixels, pairs, around);
+    const motionUnknown = Math.hypot(around.east, around.south) < SLOW_PX_A_MINUTE && !wasInPlace;
     const velocity = standing || motionUnknown ? { east: 0, south: 0 } : around;
     return { ...region, ...velocity, standing, motionUnknown };
   });

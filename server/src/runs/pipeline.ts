@@ -100,12 +100,8 @@ export class Pipeline {
     return newest && this.publication(newest);
   }
 
-  private async publication({
-    history,
-    motion,
-    ancestry,
-    removedEcho,
-  }: Analysis & Pick<Run, 'removedEcho'>): Promise<Publication> {
+  private async publication(newest: Analysis & Pick<Run, 'removedEcho'>): Promise<Publication> {
+    const { history, motion, ancestry, removedEcho } = newest;
     const latest = history.at(-1)!;
     const forecast = extrapolate(latest.field, motion).map((field, slot) =>
       this.record({ timeMs: latest.timeMs + (slot + 1) * SLOT_MS, field }),

@@ -132,6 +132,25 @@ describe('interference', () => {
     expect(first.removedEcho.interferenceKm2).toBeGreaterThan(1000);
   });
 
+  it('is not a row of sheer-sided storms', () => {
+    const field = paintStorms([]);
+    for (const [eastKm, radiusKm] of [
+      [0, 4],
+      [15, 6],
+      [35, 8],
+    ])
+      paintAround(field, storm(eastKm), radiusKm, (east, north) =>
+        Math.hypot(east, north) < radiusKm ? 50 : 0,
+      );
+    expect(Buffer.compare(withoutSpokes(field), field)).toBe(0);
+  });
+
+  it('goes with the weaker rays on either side of it', () => {
+    const field = withSpoke(paintStorms([]), { bearingDeg: 160, widthDeg: 3, farDbz: 44 });
+    withSpoke(field, { bearingDeg: 160, widthDeg: 1, farDbz: 60 });
+    expect(findRegions(withoutSpokes(field))).toEqual([]);
+  });
+
   it.each([
     ['thin', (offKm) => 52 - 12 * offKm],
     ['sheer-sided', (offKm) => (offKm < 4 ? 50 : 0)],

@@ -8,8 +8,9 @@ import { SHEER_STEP, strengthAt } from '../../radar/spikes.ts';
 const WIDEST_PX = 32;
 /** A beam is long, and either under 5 km wide or widening. Any other strip could be a line of storms. */
 const BEAM = { leastLengthPx: 25, leastElongation: 5, thinPx: 6, leastWidening: 1.15 };
-/** A slice scores its lower side, in sheer steps. Each pixel of a gap costs a little. */
+/** A line gains 1 for each 12 dB in the height of a slice's sides, and loses for each pixel of a gap. */
 const SCORE = { mostPerSlice: 2.5, gapCost: 0.25, ofSpoke: 45 };
+/** How far from a straight line a slice's middle may lie. */
 const OFF_LINE_PX = 1;
 /** Lines are tried up to a little past 45°, close enough together to hold for 250 km. */
 const SLOPES = Array.from({ length: 221 }, (_, step) => (step - 110) / 100);

@@ -11,7 +11,6 @@ const CHANGED = { repeat: 0.1, newScan: 0.6 };
 /** Echo that is unchanged for more frames than this stands still. */
 const MOST_REPEATS = 2;
 const NEIGHBOURS = [-1, 0, 1].flatMap((down) => [-1, 0, 1].map((by) => down * NODES_ACROSS + by));
-
 /** Every seventh pixel is sample enough. */
 const SAMPLE_STEP = 7;
 

@@ -40,22 +40,17 @@ function fitOf(pixels: readonly number[], pairs: readonly Pair[], velocity: Velo
   return shared > LEAST_OVERLAP * all ? along / shared : 0;
 }
 
-/** Whether the earlier frames show this echo where it is now. */
-export function wasInPlace(pixels: readonly number[], pairs: readonly Pair[]): boolean {
-  return fitOf(pixels, pairs, { east: 0, south: 0 }) >= LEAST_FIT_IN_PLACE;
-}
-
-/** Whether echo stays where it is while the weather around it moves, as clutter and storms on a ridge do. */
-export function isStanding(
+/** Whether the earlier frames show this echo where it is, and whether it stands while the weather around it moves. */
+export function pastOf(
   pixels: readonly number[],
   pairs: readonly Pair[],
   around: Velocity,
-): boolean {
+): { wasInPlace: boolean; standing: boolean } {
   const inPlace = fitOf(pixels, pairs, { east: 0, south: 0 });
-  return (
+  const standing =
     inPlace >= STANDING.leastFit &&
-    1 - inPlace < STANDING.shareOfMisfit * (1 - fitOf(pixels, pairs, around))
-  );
+    1 - inPlace < STANDING.shareOfMisfit * (1 - fitOf(pixels, pairs, around));
+  return { wasInPlace: inPlace >= LEAST_FIT_IN_PLACE, standing };
 }
 
 /**

@@ -15,7 +15,7 @@ const BIN_KM = { least: 0.01, most: 10 };
 /** Sweeps closer than this look through the same air, and see the same clutter. */
 const SAME_ELEVATION_RAD = 0.15 * RADIANS_PER_DEGREE;
 /** How far one sweep may stand above the next in a storm: 10 dB, in a field's codes. */
-const SWEEP_LEAD = 20;
+const MOST_ABOVE_SECOND = 20;
 /** Heavy rain reaches at least this far above the radar, so any lower beam should see it too. */
 const HEAVY_RAIN = { leastCode: encodeDbz(30), leastDepthKm: 4 };
 
@@ -94,10 +94,10 @@ export function columnAt({ site, sweeps }: Volume, point: Point): Column {
     const code = codes[ray * bins + bin]!;
     const heightKm = EFFECTIVE_EARTH_KM * arc * (elevationRad + arc / 2);
     isChecked ||= elevationRad > lowestRad && heightKm < HEAVY_RAIN.leastDepthKm;
-    const leads = higher(first, code) !== first;
+    const isStrongest = higher(first, code) !== first;
     if (Math.abs(elevationRad - firstRad) > SAME_ELEVATION_RAD)
-      second = higher(second, leads ? first : code);
-    if (leads) {
+      second = higher(second, isStrongest ? first : code);
+    if (isStrongest) {
       first = code;
       firstRad = elevationRad;
     }
@@ -124,8 +124,9 @@ export function volumePicture(volume: Volume): Required<Picture> {
       const column = columnAt(volume, { lat, lon: lonOf(col + 0.5) });
       const { first, second } = column;
       field[i] = first;
-      if (isEcho(second)) confirmed[i] = Math.min(first, second + SWEEP_LEAD);
-      if (first >= HEAVY_RAIN.leastCode && first > second + SWEEP_LEAD) unconfirmed.set(i, column);
+      if (isEcho(second)) confirmed[i] = Math.min(first, second + MOST_ABOVE_SECOND);
+      if (first >= HEAVY_RAIN.leastCode && first > second + MOST_ABOVE_SECOND)
+        unconfirmed.set(i, column);
     }
   }
   if (field.every((code) => code === UNOBSERVED))
