@@ -4,8 +4,8 @@ import { Command } from 'commander';
 import { z } from 'zod';
 
 import { wallClock } from '../clock.ts';
-import { fetchPastDays } from '../verify/pastDays.ts';
 import { readSettings } from '../settings.ts';
+import { fetchPastDays } from '../verify/pastDays.ts';
 import { archiveFolder, parsed } from './options.ts';
 import { pathAsTyped, print, showProgress } from './terminal.ts';
 

@@ -48,6 +48,14 @@ it('keeps a frame exactly as it was', async () => {
   expect([timeMs, Buffer.compare(field, past.field)]).toEqual([past.timeMs, 0]);
 });
 
+it('reads a file of release 0.2’s archive whole', async () => {
+  const { timeMs, field } = await readRadarFile(
+    join(import.meta.dirname, '../fixtures/archive-0.2.h5'),
+  );
+  const written = paintStorms(STORM).fill(UNOBSERVED, 0, 50_000);
+  expect([timeMs, Buffer.compare(field, written)]).toEqual([at(0), 0]);
+});
+
 it('stays within its size by deleting its own oldest files, also after a restart', async () => {
   const folder = scratchFolder();
   writeFileSync(join(folder, '20100101T0000Z.h5'), Buffer.alloc(200_000));

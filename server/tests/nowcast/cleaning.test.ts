@@ -192,6 +192,14 @@ describe.skipIf(!hasRealRadar)('recorded false echo (needs ../shared/radar)', ()
     }
   });
 
+  it('costs few real storms on the slowest day, where nearly all that are lost lie', async () => {
+    const frames = await readEvent(`${REAL_RADAR}/days/germany-20080602`, console);
+    const strongIn = (list) =>
+      list.flatMap(({ field }) => findRegions(field)).filter(({ level }) => level >= 3).length;
+    const cleaned = [...analyseAll(frames)].map(({ frame }) => frame);
+    expect(strongIn(cleaned) / strongIn(frames)).toBeGreaterThan(0.98);
+  });
+
   it.each(['wide', 'dashed', 'in-rain'])('in spoke-%s is never a cell', async (kind) => {
     const frames = await replay(`false-echoes/spoke-${kind}`);
     expect(frames.flatMap(({ cells }) => cells)).toEqual([]);

@@ -208,6 +208,14 @@ describe('a volume', () => {
       },
       {},
     ],
+    [
+      'a comma after the last ray',
+      {
+        bearings: FROM_EAST,
+        how: { azangles: FROM_EAST.map((at) => `${at - 0.5}:${at + 0.5},`).join('') },
+      },
+      {},
+    ],
     ['a full turn that says where it began', { where: { startaz: 137, stopaz: 136.9 } }, {}],
     ['a broken sweep', {}, { dataset2: sweepOf(BROKEN) }],
     ['a sweep that says it is not broken', { how: { malfunc: 'False' } }, {}],
@@ -226,6 +234,12 @@ describe('a volume', () => {
       {},
     ],
   ])('is read with %s', async (_, sweep, groups) => expectOneStorm(await read(sweep, groups)));
+
+  it('does not take a value that is both nodata and undetect for a clear sky', async () => {
+    const dryCode = async (what) =>
+      codeAt((await read(coded(what))).field, offsetByKm(SITE, -50, 0));
+    expect([await dryCode({}), await dryCode({ nodata: 0 })]).toEqual([NO_ECHO, UNOBSERVED]);
+  });
 
   it.each([
     ['listed rays', listed(SECTOR)],

@@ -82,6 +82,17 @@ describe.skipIf(!hasRealRadar)('recorded radar (needs ../shared/radar)', () => {
     expectOneStorm(await read(`faults/${name}.h5`), 0.5),
   );
 
+  it('reads all the way round a volume whose list of rays ends in a comma', async () => {
+    const { field } = await read('faults/volume_trailing_comma.h5');
+    const ring = Array.from({ length: 360 }, (_, i) =>
+      codeAt(
+        field,
+        offsetByKm({ lat: 45.0342, lon: 7.7327 }, 100 * Math.sin(i), 100 * Math.cos(i)),
+      ),
+    );
+    expect([ring.includes(UNOBSERVED), ring.some(isEcho)]).toEqual([false, true]);
+  });
+
   it('reads a big-endian frame as its little-endian twin', async () => {
     const { field } = await read('events/dpc-20250315-geotiff/vmi_20250315T1300Z.tif');
     expect(Buffer.compare((await read('faults/big_endian_20250315T1300Z.tif')).field, field)).toBe(

@@ -3,8 +3,8 @@ import KDBush from 'kdbush';
 
 import { GRID } from '../../radar/grid.ts';
 import type { Ancestor } from '../ancestry.ts';
-import { speedAt, type Motion, type Velocity } from '../motion/motionField.ts';
 import type { Region } from '../cells/regions.ts';
+import { speedAt, type Motion, type Velocity } from '../motion/motionField.ts';
 import { LONGEST_OUTAGE_MS, type Tracked } from './trackerState.ts';
 
 /** A cell that the radar no longer shows is looked for this long: one missed frame, even at 10-minute steps. */
