@@ -79,9 +79,9 @@ it('follows the finger, shows a gap, and steps over it from the keyboard', async
   const page = await openMap(await serveStorm({ frames: 5, gaps: [-15] }), SMALL);
   await waitForPictures(page);
   expect([
-    await page.getByTestId('observed-span').count(),
+    await page.getByTestId('stop-observed').count(),
     await page.getByTestId('stop-forecast').count(),
-  ]).toEqual([2, 12]);
+  ]).toEqual([4, 12]);
 
   await holdSlider(page, -20);
   await label(page).toBe('−20 min');

@@ -51,7 +51,7 @@ export async function dragSlider(page: Page, minutes: number) {
 
 /** Waits until every stop of the slider has loaded, and the map has drawn the shown one. */
 export async function waitForPictures(page: Page) {
-  await page.getByTestId('observed-span').first().waitFor({ state: 'attached' });
+  await page.getByTestId('stop-observed').first().waitFor({ state: 'attached' });
   await page.getByTestId('stop-waiting').first().waitFor({ state: 'detached' });
   await drawnMap(page);
 }

@@ -21,6 +21,7 @@ export interface FrameSource {
 }
 
 const absent = (): null => null;
+/** A change to any file's name would lose the loops that phones have kept. */
 const cellsFileOf = ({ key, listed }: Frame): string =>
   `${key}-${fileNameOf(listed.cellsUrl!).slice(-16)}.json`;
 
@@ -34,17 +35,24 @@ export function filesOf({ frames, listing: { chanceUrl, zonesUrl } }: LocalRun):
   return [...frames.flatMap(filesOfFrame), ...ofChance];
 }
 
-async function fetchPng(address: string, { files, download }: FrameSource): Promise<string | null> {
-  const name = fileNameOf(address);
-  const kept = await files.uriOf(name).catch(absent);
-  if (kept) return kept;
+/** A map draws nothing for a broken picture, which would pass for a clear sky. */
+const isWholePng = (bytes: Uint8Array): boolean =>
+  PNG_ENDING.every((byte, i) => bytes[bytes.length - PNG_ENDING.length + i] === byte);
+
+async function downloadBytes(
+  address: string,
+  isWhole: (bytes: Uint8Array) => unknown,
+  { files, download }: FrameSource,
+): Promise<Uint8Array> {
   const bytes = new Uint8Array(await (await download(address)).arrayBuffer());
-  // A map draws nothing for a broken picture, which would pass for a clear sky.
-  if (!PNG_ENDING.every((byte, i) => bytes[bytes.length - PNG_ENDING.length + i] === byte)) {
-    throw new Error(`${address} is not a whole PNG file`);
-  }
-  await files.write(name, bytes).catch(absent);
-  return files.uriOf(name).catch(absent);
+  if (!isWhole(bytes)) throw new Error(`${address} is not a whole file`);
+  await files.write(fileNameOf(address), bytes).catch(absent);
+  return bytes;
+}
+
+async function fetchPng(address: string, source: FrameSource): Promise<string | null> {
+  const uri = (): Promise<string | null> => source.files.uriOf(fileNameOf(address)).catch(absent);
+  return (await uri()) ?? downloadBytes(address, isWholePng, source).then(uri);
 }
 
 async function fetchJson<T>(
@@ -80,17 +88,9 @@ export async function fetchCells(frame: Frame, source: FrameSource): Promise<Sto
   return (await fetchJson(address, cellsFileOf(frame), cellsReplySchema, source)).cells;
 }
 
-export async function fetchChance(
-  address: string,
-  { files, download }: FrameSource,
-): Promise<Uint8Array> {
-  const name = fileNameOf(address);
-  const kept = await files.readBytes(name).catch(absent);
-  if (kept && readChance(kept)) return kept;
-  const bytes = new Uint8Array(await (await download(address)).arrayBuffer());
-  if (!readChance(bytes)) throw new Error(`${address} does not hold whole planes of chance`);
-  await files.write(name, bytes).catch(absent);
-  return bytes;
+export async function fetchChance(address: string, source: FrameSource): Promise<Uint8Array> {
+  const kept = await source.files.readBytes(fileNameOf(address)).catch(absent);
+  return kept && readChance(kept) ? kept : downloadBytes(address, readChance, source);
 }
 
 export function fetchZones(address: string, source: FrameSource): Promise<Zones> {

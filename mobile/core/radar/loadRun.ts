@@ -8,14 +8,7 @@ import {
   fetchZones,
   type FrameSource,
 } from './fetchFrame.ts';
-import {
-  mapFrames,
-  ready,
-  type Frame,
-  type FramePicture,
-  type Loadable,
-  type LocalRun,
-} from './run.ts';
+import { mapFrames, ready, type Frame, type Loadable, type LocalRun } from './run.ts';
 
 const PARALLEL_FRAMES = 4;
 
@@ -37,14 +30,6 @@ export async function loadRun(
   { onProgress, signal, ...source }: Loading,
 ): Promise<LocalRun> {
   let run = start;
-  // Frames of a dry sky share one address.
-  const pictures = new Map<string, Promise<FramePicture>>();
-
-  function pictureOf(frame: Frame): Promise<FramePicture> {
-    const url = frame.listed.smooth.rainUrl;
-    if (!pictures.has(url)) pictures.set(url, fetchPicture(frame, source));
-    return pictures.get(url)!;
-  }
 
   /** A forecast's cells are the latest observation's, moved along their tracks. */
   async function cellsOf(frame: Frame): Promise<Frame['cells']> {
@@ -57,7 +42,7 @@ export async function loadRun(
   async function load(frame: Frame): Promise<void> {
     if (signal?.aborted) return;
     const [picture, cells] = await Promise.all([
-      attempt(frame.picture, () => pictureOf(frame)),
+      attempt(frame.picture, () => fetchPicture(frame, source)),
       cellsOf(frame),
     ]);
     if (signal?.aborted || (picture === frame.picture && cells === frame.cells)) return;

@@ -1,7 +1,9 @@
-import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type {
+  ExpressionSpecification,
+  LineLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
 import {
   HORIZON_MINUTES,
-  INTENSITIES,
   curveThrough,
   UNOBSERVED_SHADE,
   unpackArea,
@@ -18,8 +20,8 @@ import {
   byLevel,
   byZoom,
   feature,
-  INSTANT,
   only,
+  opacityOf,
   pointFeature,
   sourceOf,
   type Group,
@@ -33,7 +35,7 @@ const FORECAST_DASHES = [2.4, 1.6];
 /** How far a forecast's colours have faded at its first frame and at its last. */
 const HAZE = { first: 0.1, last: 0.27 };
 /** How much is left of the other cells' marks while one is selected. */
-export const STEPPED_BACK = 0.45;
+const STEPPED_BACK = 0.45;
 
 /** What a frame's storms are drawn from. */
 export interface Storms {
@@ -46,6 +48,7 @@ export interface Storms {
   forecastMinutes?: number;
 }
 
+/** Level 0 is unobserved ground. */
 function areaOf(area: PackedArea, level: number): Feature {
   const coordinates = unpackArea(area).map((rings) => rings.map(curveThrough));
   return feature({ type: 'MultiPolygon', coordinates }, { part: 'area', level });
@@ -60,12 +63,7 @@ const stormSource = weakMapMemoize(
         { part: 'outline', id: cell.id, level: cell.intensity, motionKnown: !cell.motionUnknown },
       ),
     );
-    const areas = contours
-      ? [
-          areaOf(contours.unobserved, 0),
-          ...INTENSITIES.map((level) => areaOf(contours.levels[level - 1] ?? [], level)),
-        ]
-      : [];
+    const areas = contours ? [contours.unobserved, ...contours.levels].map(areaOf) : [];
     const headings = weakestFirst
       .filter(({ speedKmh }) => speedKmh > 0)
       .map((cell) =>
@@ -80,7 +78,7 @@ const stormSource = weakMapMemoize(
   },
 );
 
-const areaColour = weakMapMemoize((theme: MapTheme, minutes: number): ExpressionSpecification => {
+function areaColour(theme: MapTheme, minutes: number): ExpressionSpecification {
   const haze = minutes && HAZE.first + ((HAZE.last - HAZE.first) * minutes) / HORIZON_MINUTES;
   return [
     'case',
@@ -88,13 +86,13 @@ const areaColour = weakMapMemoize((theme: MapTheme, minutes: number): Expression
     translucent(UNOBSERVED_SHADE.colour, UNOBSERVED_OPACITY),
     byLevel((level) => blend(theme.levels[level], theme.haze, haze)),
   ];
-});
+}
 
 /**
  * The selected cell is picked out in each frame's own layer, so its outline cannot lag behind a step.
  * Stronger cells have heavier lines, so that colour is not the only cue.
  */
-const outlinePaint = weakMapMemoize((theme: MapTheme, selectedId: string | null) => {
+function outlinePaint(theme: MapTheme, selectedId: string | null): LineLayerSpecification['paint'] {
   const selected: ExpressionSpecification = ['==', ['get', 'id'], selectedId ?? ''];
   const width = (ofSelected: number, ofWeak: number, perLevel: number): ExpressionSpecification => [
     'case',
@@ -112,69 +110,36 @@ const outlinePaint = weakMapMemoize((theme: MapTheme, selectedId: string | null)
   ];
   return {
     // Up close the contours tell the shape, and an outline beside them would be a second edge.
-    'line-color': [
-      'interpolate',
-      ['linear'],
-      ['zoom'],
-      9,
-      colour(1),
-      11.5,
-      colour(0.3),
-    ] satisfies ExpressionSpecification,
+    'line-color': ['interpolate', ['linear'], ['zoom'], 9, colour(1), 11.5, colour(0.3)],
     'line-width': byZoom(width(1.6, 0.35, 0.2), width(2.8, 1, 0.3)),
   };
-});
+}
 
 const HEADING_SIZE = byZoom(
   byLevel((level) => 0.13 + 0.03 * level),
   byLevel((level) => 0.3 + 0.04 * level),
 );
 
-function fillLayer(
-  id: string,
-  part: string,
-  colour: ExpressionSpecification,
+/** One frame's contours and cells. They share a source, so the map draws them together. */
+export function stormsGroup(
+  { key, cells, contours, contoursOn = false, forecastMinutes = 0 }: Storms,
+  theme: MapTheme,
+  selectedId: string | null,
   shown: boolean,
-): SceneLayer {
-  return {
+): Group {
+  const fill = (id: string, part: string, on: boolean): SceneLayer => ({
     id,
     type: 'fill',
     filter: only(part),
-    paint: {
-      'fill-color': colour,
-      'fill-opacity': shown ? 1 : 0,
-      'fill-opacity-transition': INSTANT,
-    },
-  };
-}
-
-// The cache frees an entry with its first argument. A string is never freed, so the source is first.
-const groupOf = weakMapMemoize(
-  (
-    source: SceneSource,
-    key: string,
-    contoursOn: boolean,
-    forecastMinutes: number,
-    theme: MapTheme,
-    selectedId: string | null,
-    shown: boolean,
-  ): Group => ({
+    paint: { 'fill-color': areaColour(theme, forecastMinutes), ...opacityOf('fill', on ? 1 : 0) },
+  });
+  return {
     id: `cells-${key}`,
-    source,
+    source: stormSource(cells, contours),
     below: ABOVE_CELLS,
     layers: [
-      fillLayer(
-        `cells-fill-${key}`,
-        'area',
-        areaColour(theme, forecastMinutes),
-        shown && contoursOn,
-      ),
-      fillLayer(
-        `cells-plain-${key}`,
-        'outline',
-        areaColour(theme, forecastMinutes),
-        shown && !contoursOn,
-      ),
+      fill(`cells-fill-${key}`, 'area', shown && contoursOn),
+      fill(`cells-plain-${key}`, 'outline', shown && !contoursOn),
       {
         id: `cells-line-${key}`,
         type: 'line',
@@ -184,8 +149,7 @@ const groupOf = weakMapMemoize(
         paint: {
           ...outlinePaint(theme, selectedId),
           ...(forecastMinutes > 0 && { 'line-dasharray': FORECAST_DASHES }),
-          'line-opacity': shown ? 1 : 0,
-          'line-opacity-transition': INSTANT,
+          ...opacityOf('line', shown ? 1 : 0),
         },
       },
       {
@@ -200,22 +164,8 @@ const groupOf = weakMapMemoize(
           'icon-allow-overlap': true,
           'icon-ignore-placement': true,
         },
-        paint: {
-          'icon-opacity': shown ? (selectedId ? STEPPED_BACK : 0.9) : 0,
-          'icon-opacity-transition': INSTANT,
-        },
+        paint: opacityOf('icon', shown ? (selectedId ? STEPPED_BACK : 0.9) : 0),
       },
     ],
-  }),
-);
-
-/** One frame's contours and cells. They share a source, so the map draws them together. */
-export function stormsGroup(
-  { key, cells, contours, contoursOn = false, forecastMinutes = 0 }: Storms,
-  theme: MapTheme,
-  selectedId: string | null,
-  shown: boolean,
-): Group {
-  const source = stormSource(cells, contours);
-  return groupOf(source, key, contoursOn, forecastMinutes, theme, selectedId, shown);
+  };
 }

@@ -1,6 +1,7 @@
 import { MINUTE_MS, type StormCell } from '@storm-alert/domain';
+import { weakMapMemoize } from 'reselect';
 
-import { ready } from '../radar/run.ts';
+import { ready, type Frame } from '../radar/run.ts';
 import { mountIdOf } from '../timeline/mounted.ts';
 import type { Timeline } from '../timeline/timeline.ts';
 import { stormsGroup } from './cells.ts';
@@ -21,29 +22,26 @@ export function greyGroup({ timeline: { mounted }, theme, radarOn }: FramesInput
   return unobservedGroup(theme, radarOn && !(mounted.visible && ready(mounted.visible.picture)));
 }
 
-/** The rain and the storms of each mounted frame. Only opacity shows them, so both switch at once. */
-export function frameGroups({
-  timeline: { mounted },
-  theme,
-  selectedId,
-  radarOn,
-}: FramesInput): Scene {
-  return mounted.frames.flatMap((frame) => {
-    const [id, picture, visible] = [
-      mountIdOf(frame),
-      ready(frame.picture),
-      frame === mounted.visible,
-    ];
+// The cache frees an entry with its first argument, so that is the frame.
+const groupsOf = weakMapMemoize(
+  (frame: Frame, theme: MapTheme, selectedId: string | null, radarOn: boolean, shown: boolean) => {
+    const [key, picture] = [mountIdOf(frame), ready(frame.picture)];
     const storms = {
-      key: id,
+      key,
       cells: ready(frame.cells) ?? NO_CELLS,
       contours: picture?.contours,
       contoursOn: radarOn && !!picture,
       forecastMinutes: (frame.timeMs - frame.basisMs) / MINUTE_MS,
     };
     return [
-      ...(picture ? [rainGroup(picture, frame.listed.bounds, id, theme, visible && radarOn)] : []),
-      stormsGroup(storms, theme, selectedId, visible),
+      ...(picture ? [rainGroup(picture, frame.listed.bounds, key, theme, shown && radarOn)] : []),
+      stormsGroup(storms, theme, selectedId, shown),
     ];
-  });
+  },
+);
+
+/** The rain and the storms of each mounted frame. Only opacity shows them, so both switch at once. */
+export function frameGroups({ timeline, theme, selectedId, radarOn }: FramesInput): Scene {
+  const { frames, visible } = timeline.mounted;
+  return frames.flatMap((frame) => groupsOf(frame, theme, selectedId, radarOn, frame === visible));
 }

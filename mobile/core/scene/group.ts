@@ -80,6 +80,11 @@ export function only(part: string): ExpressionSpecification {
   return ['==', ['get', 'part'], part];
 }
 
+/** Paint whose change shows in the very next draw, with no fade. */
+export function opacityOf(kind: 'fill' | 'icon' | 'line' | 'raster', opacity: number): object {
+  return { [`${kind}-opacity`]: opacity, [`${kind}-opacity-transition`]: INSTANT };
+}
+
 export function byLevel<T extends string | number>(
   value: (level: Intensity) => T,
 ): ExpressionSpecification {

@@ -8,11 +8,12 @@ import {
 import { weakMapMemoize } from 'reselect';
 
 import type { FramePicture } from '../radar/run.ts';
+import { translucent } from './colour.ts';
 import {
   byZoom,
   cornersOf,
   feature,
-  INSTANT,
+  opacityOf,
   ROUND,
   sourceOf,
   type Group,
@@ -44,8 +45,7 @@ export const unobservedGroup = weakMapMemoize((theme: MapTheme, grey: boolean): 
       paint: {
         'fill-color': UNOBSERVED_SHADE.colour,
         'fill-antialias': false,
-        'fill-opacity': grey ? UNOBSERVED_OPACITY : 0,
-        'fill-opacity-transition': INSTANT,
+        ...opacityOf('fill', grey ? UNOBSERVED_OPACITY : 0),
       },
     },
   ],
@@ -76,32 +76,17 @@ const rainSource = weakMapMemoize(({ uri, contours }: FramePicture, bounds: Boun
 
 const COARSE_RAIN = RAIN_BANDS[1]!;
 
-function rainLayer(id: string, { type }: SceneSource, opacity: number): SceneLayer {
-  return type === 'image'
-    ? {
-        id,
-        type: 'raster',
-        paint: {
-          'raster-opacity': opacity,
-          'raster-opacity-transition': INSTANT,
-          'raster-fade-duration': 0,
-        },
-      }
-    : {
-        id,
-        type: 'fill',
-        paint: {
-          'fill-color': COARSE_RAIN.colour,
-          'fill-opacity': opacity * COARSE_RAIN.opacity,
-          'fill-opacity-transition': INSTANT,
-        },
-      };
+export function rainGroup(
+  picture: FramePicture,
+  bounds: Bounds,
+  key: string,
+  theme: MapTheme,
+  shown: boolean,
+): Group {
+  const [id, opacity] = [`radar-${key}`, shown ? theme.rainOpacity : READY_OPACITY];
+  const coarse = { 'fill-color': translucent(COARSE_RAIN.colour, COARSE_RAIN.opacity) };
+  const layer: SceneLayer = picture.uri
+    ? { id, type: 'raster', paint: { 'raster-fade-duration': 0, ...opacityOf('raster', opacity) } }
+    : { id, type: 'fill', paint: { ...coarse, ...opacityOf('fill', opacity) } };
+  return { id, source: rainSource(picture, bounds), below: ABOVE_RADAR, layers: [layer] };
 }
-
-export const rainGroup = weakMapMemoize(
-  (picture: FramePicture, bounds: Bounds, key: string, theme: MapTheme, shown: boolean): Group => {
-    const [id, source] = [`radar-${key}`, rainSource(picture, bounds)];
-    const opacity = shown ? theme.rainOpacity : READY_OPACITY;
-    return { id, source, below: ABOVE_RADAR, layers: [rainLayer(id, source, opacity)] };
-  },
-);

@@ -14,6 +14,8 @@ import { keepRun, restoreRun } from './keptRun.ts';
 import { heldRuns, onLoaded } from './timelineStore.ts';
 import { useListingStatus, usePolledListing } from './useListing.ts';
 
+const SOURCE = { files: frameFiles, download: request };
+
 /** Whether the server answers, and yet the last try at its radar has left some of it unloaded. */
 export const useLoadFailing = create<boolean>(() => false);
 
@@ -48,12 +50,7 @@ function useLoading(): void {
     const load = async (): Promise<void> => {
       const start = runToLoad();
       if (!start) return;
-      const loaded = await loadRun(start, {
-        files: frameFiles,
-        download: request,
-        onProgress: onLoaded,
-        signal,
-      });
+      const loaded = await loadRun(start, { ...SOURCE, onProgress: onLoaded, signal });
       keepRun().catch(console.warn);
       if (signal.aborted || !answering) return;
       useLoadFailing.setState(hasFailures(loaded));

@@ -16,9 +16,8 @@ const NO_CREDITS: Credit[] = [];
 
 function radarIn(timeline: Timeline): Radar {
   const { run } = timeline;
-  const freshness = freshnessIn(timeline);
   return {
-    freshness,
+    freshness: freshnessIn(timeline),
     latestMs: run?.latest.timeMs ?? null,
     credits: run?.listing.credits ?? NO_CREDITS,
     mode: run?.listing.mode ?? null,

@@ -31,25 +31,6 @@ const THEMES = {
   dark: { ...MAP_COLOURS.dark.marks, ...ON_BUNDLED },
 } satisfies Record<string, MapTheme>;
 
-interface DrawingProps extends Pick<SurfaceProps, 'awaited' | 'onDrawn'> {
-  map: MapLibre;
-  scene: Scene;
-}
-
-function Drawing({ map, scene, awaited, onDrawn }: DrawingProps): null {
-  const drawn = useRef<Scene>([]);
-  useLayoutEffect(() => {
-    applyScene(map, scene, drawn.current);
-    drawn.current = scene;
-  }, [map, scene]);
-
-  const onRender = useEffectEvent(() => {
-    if (awaited && scene.every(({ id }) => map.isSourceLoaded(id))) onDrawn?.(awaited);
-  });
-  useLayoutEffect(() => map.on('render', () => onRender()).unsubscribe, [map]);
-  return null;
-}
-
 function DotMarker({ map, lat, lon }: Point & { map: MapLibre }): ReactElement {
   const [element] = useState(() => document.createElement('div'));
   useEffect(() => {
@@ -80,6 +61,18 @@ function StyledMap({
   const [map, setMap] = useState<MapLibre | null>(null);
   const theme = THEMES[scheme];
 
+  const scene = props.draw(theme);
+  const applied = useRef<Scene>([]);
+  useLayoutEffect(() => {
+    if (!map) return;
+    applyScene(map, scene, applied.current);
+    applied.current = scene;
+  }, [map, scene]);
+
+  const onRender = useEffectEvent(() => {
+    if (props.awaited && map && scene.every(({ id }) => map.isSourceLoaded(id)))
+      props.onDrawn?.(props.awaited);
+  });
   const onTap = useEffectEvent((point: Point) => props.onTap?.(point));
   const onHold = useEffectEvent((point: Point) => props.onHold?.(point));
   const onUserMove = useEffectEvent(() => props.onUserMove?.());
@@ -96,6 +89,7 @@ function StyledMap({
         onReady: () => setMap(opening),
         onLost: () => setMap(null),
         onRestored,
+        onRender,
         onView,
         onUserMove,
         onTap,
@@ -118,7 +112,6 @@ function StyledMap({
   return (
     <>
       <div ref={container} data-testid={props.testID} style={FILL} />
-      {map && <Drawing {...props} map={map} scene={props.draw(theme)} />}
       {map && props.userDot && <DotMarker map={map} {...props.userDot} />}
     </>
   );

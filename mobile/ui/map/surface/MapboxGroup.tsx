@@ -9,7 +9,7 @@ import {
 } from '@rnmapbox/maps';
 import { memo, type ElementType, type ReactElement } from 'react';
 
-import type { Group, SceneLayer, SceneSource } from '../../../core/scene/group.ts';
+import type { Group, SceneLayer } from '../../../core/scene/group.ts';
 
 const LAYERS: Record<SceneLayer['type'], ElementType> = {
   circle: CircleLayer,
@@ -29,13 +29,8 @@ function styleOf({ layout, paint }: SceneLayer): object {
   );
 }
 
-const Source = memo(function Source({
-  id,
-  source,
-}: {
-  id: string;
-  source: SceneSource;
-}): ReactElement {
+/** Each render turns the shape into text again, hence `memo`. */
+const Source = memo(function Source({ id, source }: Pick<Group, 'id' | 'source'>): ReactElement {
   return source.type === 'image' ? (
     <ImageSource id={id} url={source.url} coordinates={source.coordinates} />
   ) : (
@@ -43,31 +38,26 @@ const Source = memo(function Source({
   );
 });
 
-const Layer = memo(function Layer(props: {
-  layer: SceneLayer;
-  sourceID: string;
-  below?: string;
-}): ReactElement {
-  const { layer, sourceID, below } = props;
+function Layer({ layer, group }: { layer: SceneLayer; group: Group }): ReactElement {
   const Kind = LAYERS[layer.type];
   return (
     <Kind
       id={layer.id}
-      sourceID={sourceID}
-      belowLayerID={below}
+      sourceID={group.id}
+      belowLayerID={group.below}
       filter={layer.filter}
       minZoomLevel={layer.minzoom}
       style={styleOf(layer)}
     />
   );
-});
+}
 
 export const MapboxGroup = memo(function MapboxGroup({ group }: { group: Group }): ReactElement {
   return (
     <>
       <Source id={group.id} source={group.source} />
       {group.layers.map((layer) => (
-        <Layer key={layer.id} layer={layer} sourceID={group.id} below={group.below} />
+        <Layer key={layer.id} layer={layer} group={group} />
       ))}
     </>
   );

@@ -1,21 +1,15 @@
 import type { AddLayerObject, GeoJSONSource, Map as MapLibre } from 'maplibre-gl';
 
-import type { Group, Scene, SceneLayer } from '../../../core/scene/group.ts';
-
-function repaint(map: MapLibre, layer: SceneLayer, before: SceneLayer): void {
-  const painted: Record<string, unknown> = before.paint ?? {};
-  for (const [name, value] of Object.entries(layer.paint ?? {})) {
-    if (value !== painted[name]) map.setPaintProperty(layer.id, name as never, value as never);
-  }
-}
+import type { Group, Scene } from '../../../core/scene/group.ts';
 
 function update(map: MapLibre, group: Group, before: Group): void {
   if (group.source !== before.source && group.source.type === 'geojson') {
     void map.getSource<GeoJSONSource>(group.id)!.setData(group.source.data);
   }
-  group.layers.forEach((layer, index) => {
-    if (layer !== before.layers[index]) repaint(map, layer, before.layers[index]!);
-  });
+  // MapLibre skips a value that has not changed.
+  for (const { id, paint = {} } of group.layers)
+    for (const [name, value] of Object.entries(paint))
+      map.setPaintProperty(id, name as never, value as never);
 }
 
 /** Takes a MapLibre map from one scene to the next, touching only the groups that differ. */

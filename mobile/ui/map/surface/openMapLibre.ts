@@ -24,6 +24,7 @@ export interface MapEvents {
   /** The browser has taken the graphics context away, and the map's sources and layers with it. */
   onLost(): void;
   onRestored(): void;
+  onRender(): void;
   onView(view: MapView): void;
   onUserMove(): void;
   onTap(point: Point): void;
@@ -74,10 +75,9 @@ export function viewOf(map: maplibre.Map): MapView {
 
 export function openMapLibre(
   container: HTMLElement,
-  options: { style: maplibre.StyleSpecification; view: MapView },
+  { style, view }: { style: maplibre.StyleSpecification; view: MapView },
   events: MapEvents,
 ): maplibre.Map {
-  const { style, view } = options;
   const map = new maplibre.Map({
     container,
     style,
@@ -101,6 +101,7 @@ export function openMapLibre(
   void map.once('style.load', events.onReady);
   map.on('webglcontextlost', events.onLost);
   map.on('webglcontextrestored', events.onRestored);
+  map.on('render', events.onRender);
   // A pan that takes over from our own move has no start of its own.
   map.on('move', ({ originalEvent }) => {
     if (originalEvent) events.onUserMove();

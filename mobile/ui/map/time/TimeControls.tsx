@@ -74,9 +74,8 @@ function PlayButton(): ReactElement {
   );
 }
 
-function Readout(): ReactElement {
+function Readout({ clock, offset, state }: ReturnType<typeof useInstant>): ReactElement {
   const styles = useStyles();
-  const { clock, offset, state } = useInstant();
   const line = { numberOfLines: 1, maxFontSizeMultiplier: ROW_TEXT_SCALE };
   return (
     <View style={styles.readout}>
@@ -117,24 +116,20 @@ function NowButton(): ReactElement | null {
   );
 }
 
-function SpokenSlider(): ReactElement {
-  const { clock, offset, state } = useInstant();
-  return <TimeSlider spoken={[offset, clock, state].filter(Boolean).join(', ')} />;
-}
-
 /** Play, the shown instant and the slider. They never fold away, even under the cell sheet. */
 export const TimeControls = memo(function TimeControls(): ReactElement {
   const styles = useStyles();
   const clearOfTabs = { paddingBottom: useTabBarRoom() + OVERLAP };
+  const { clock, offset, state } = useInstant();
   const underSheet = useMapChoices(({ cellId }) => cellId !== null);
   return (
     <View style={[styles.controls, underSheet && styles.divided, clearOfTabs]}>
       <View style={styles.row}>
         <PlayButton />
-        <Readout />
+        <Readout {...{ clock, offset, state }} />
         <NowButton />
       </View>
-      <SpokenSlider />
+      <TimeSlider spoken={[offset, clock, state].filter(Boolean).join(', ')} />
     </View>
   );
 });

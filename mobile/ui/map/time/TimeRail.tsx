@@ -1,7 +1,7 @@
-import { clockTime, MINUTE_MS } from '@storm-alert/domain';
+import { clockTime, MINUTE_MS, SLOT_MINUTES } from '@storm-alert/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { isWhole, type Frame } from '../../../core/radar/run.ts';
 import { clockMarks, shareOf, STOP_MINUTES } from '../../../core/timeline/axis.ts';
@@ -21,17 +21,6 @@ function atMinutes(minutes: number): ViewStyle {
 
 const isDrawnSolid = (frame: Frame | undefined): boolean =>
   frame?.kind === 'observed' && isWhole(frame);
-
-/** The unbroken stretches of loaded observations, as first and last minutes. */
-function observedSpans(frames: readonly (Frame | undefined)[]): [number, number][] {
-  const spans: [number, number][] = [];
-  STOP_MINUTES.forEach((minutes, index) => {
-    if (!isDrawnSolid(frames[index])) return;
-    if (isDrawnSolid(frames[index - 1])) spans.at(-1)![1] = minutes;
-    else spans.push([minutes, minutes]);
-  });
-  return spans;
-}
 
 function Mark(props: { minutes: number; text: string; present?: boolean }): ReactElement {
   const styles = useStyles();
@@ -83,21 +72,18 @@ export const TimeRail = memo(function TimeRail(): ReactElement {
   return (
     <>
       <View style={styles.hairline} />
-      {observedSpans(frames).map(([from, to]) => (
-        <View
-          key={from}
-          testID="observed-span"
-          style={[styles.solid, atMinutes(from), { right: `${(1 - shareOf(to)) * 100}%` }]}
-        />
-      ))}
       {STOP_MINUTES.map((minutes, index) => {
         const frame = frames[index];
-        if (!frame || isDrawnSolid(frame)) return null;
+        if (!frame) return null;
+        const from = isDrawnSolid(frames[index - 1]) ? minutes - SLOT_MINUTES : minutes;
+        const style: StyleProp<ViewStyle> = isDrawnSolid(frame)
+          ? [styles.solid, atMinutes(from), { right: `${(1 - shareOf(minutes)) * 100}%` }]
+          : [styles.dot, atMinutes(minutes), !isWhole(frame) && styles.waiting];
         return (
           <View
             key={minutes}
             testID={`stop-${isWhole(frame) ? frame.kind : 'waiting'}`}
-            style={[styles.dot, atMinutes(minutes), !isWhole(frame) && styles.waiting]}
+            style={style}
           />
         );
       })}
