@@ -65,7 +65,7 @@ it('gives one storm the same words in the panel and Places, and the same ETA on 
   await dragSlider(page, -60);
   await expect
     .poll(() => textOf(page, 'sighting-past'))
-    .toMatch(/At 15:00 · \d+ dBZ · had just formed/);
+    .toMatch(/At 15:00 · \d+ dBZ · just formed/);
   expect(await textOf(page, 'cell-sheet')).toMatch(/On the latest radar, 16:00.*Heading east/);
 });
 

@@ -70,6 +70,7 @@ const useStyles = themedStyles((colours) => ({
     width: 16,
     marginLeft: -8,
     borderRadius: corner.field / 2,
-    backgroundColor: colours.accentWash,
+    borderWidth: 1,
+    borderColor: colours.accentFill,
   },
 }));
