@@ -43,6 +43,12 @@ describe('the zones of chance', () => {
     expect(seen.map(({ type }) => type)).toEqual(types);
   });
 
+  it('are left out while no storm’s movement is known', () => {
+    const cellsAt = () => [{ ...roundCell({ speedKmh: 0 }), motionUnknown: true }];
+    const groups = groupsOf(timelineOf(loadedRun(0, { zones: start.run.zones, cellsAt })));
+    expect(groups.map(({ source }) => source.data.features)).toEqual([[], []]);
+  });
+
   it('have one figure each, on its own line, away from the storm', () => {
     const storm = offsetByKm(TURIN, -10, 0);
     const zones = { type: 'FeatureCollection', features };

@@ -12,7 +12,6 @@ export function onPlate(marginPx: number): SymbolLayerSpecification['layout'] {
     'icon-text-fit': 'both',
     'icon-text-fit-padding': [marginPx, marginPx + 4, marginPx, marginPx + 4],
     'icon-padding': 1,
-    'text-max-width': 14,
   };
 }
 

@@ -73,6 +73,7 @@ export const pinGroups = weakMapMemoize((pins: readonly Pin[], theme: MapTheme):
     'text-font': theme.font,
     'text-size': 12.5,
     'text-anchor': 'bottom',
+    'text-max-width': 14,
     'text-line-height': 1.15,
     'symbol-sort-key': ['get', 'rank'],
   };

@@ -51,7 +51,9 @@ export function mapScene(input: SceneInput): Scene {
   const observed = stopsOf(timeline).filter(({ kind }) => kind === 'observed');
   const recent = freshnessIn(timeline) === 'outdated' ? null : run;
   const cells = (recent && ready(recent.latest.cells)) ?? NO_CELLS;
-  const zones = recent && ready(recent.zones);
+  // With no motion known, the zones would circle each storm as if it stood still.
+  const motionKnown = cells.length === 0 || cells.some((cell) => !cell.motionUnknown);
+  const zones = recent && motionKnown ? ready(recent.zones) : null;
   const featured = featuredOf(cells, selectedId, chosen, viewport);
   const trail = trailOf(featured, selectedId, ...observed.map(({ cells }) => ready(cells)));
   const ahead = !shown || shown.timeMs >= run!.latest.timeMs;

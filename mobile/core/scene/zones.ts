@@ -29,7 +29,7 @@ export const zonesGroup = weakMapMemoize(
         paint: {
           'line-color': theme.chance,
           'line-width': byZoom(0.6, 1.5),
-          ...opacityOf(shown ? 0.6 : 0, 'line'),
+          ...opacityOf(shown ? 0.75 : 0, 'line'),
         },
       },
     ],

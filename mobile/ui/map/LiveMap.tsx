@@ -61,11 +61,8 @@ export function LiveMap(props: Omit<Window, 'side'>): ReactElement {
   const shown = shownFrame(timeline);
   const cells = (shown && ready(shown.cells)) ?? [];
 
-  const view = useCamera(
-    surface,
-    window,
-    cells.find(({ id }) => id === cellId),
-  );
+  const selected = cells.find(({ id }) => id === cellId);
+  const view = useCamera(surface, window, selected);
   const viewport = useMemo(
     () => ({ bounds: uncoveredBounds(view, window), zoom: view.zoom }),
     [view, window],
