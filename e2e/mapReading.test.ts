@@ -76,8 +76,8 @@ it('opens a tapped cell, names the place it misses and the one it reaches, and f
     /Strong/,
     /5[12] dBZ · steady/,
     /Heading east at 4[6-9] km\/h/,
-    /keeps more than 5 km from Barn/,
-    /On track to reach Home about 16:[34]\d/,
+    /Barn.*stays more than 5\skm away/,
+    /Home.*Within 10\skm/,
     /Asti16:3\d/,
   ]) {
     await expect.poll(() => sheet.textContent()).toMatch(fact);
