@@ -39,7 +39,7 @@ function scoreChance(
   });
 }
 
-function scoreAlerts({ tallies }: Scores, { lattice }: Replay, forecast: Forecast): void {
+export function scoreAlerts({ tallies }: Scores, { lattice }: Replay, forecast: Forecast): void {
   const { level, radiusKm } = ALERT_RULE;
   const courses = forecast.cells.flatMap((cell) => (cell.intensity >= level ? courseOf(cell) : []));
   lattice.points.forEach(({ lat, lon }, place) => {
@@ -52,7 +52,7 @@ function scoreAlerts({ tallies }: Scores, { lattice }: Replay, forecast: Forecas
 }
 
 /** The forecast pictures and the cells' tracks. */
-function scoreMotion(scores: Scores, { area }: Replay, forecast: Forecast): void {
+export function scoreMotion(scores: Scores, { area }: Replay, forecast: Forecast): void {
   const { timeMs, field, motion, cells, later } = forecast;
   for (const minutes of TRACK_MINUTES) {
     const then = later.find((frame) => frame.timeMs === timeMs + minutes * MINUTE_MS);

@@ -59,14 +59,14 @@ it('gives a Brier skill of 1 to certainty, 0 to the base rate, and less to a wro
 it('fits the weights that score an episode on the other episodes alone', () => {
   /** An episode in which storms come exactly as often as these weights say. */
   const sampleBy = (weights) => {
-    const outcomes = new Tally();
+    // So little error to beat that the cases outweigh the first guess.
+    const outcomes = { baseError: 0.1 };
     const casesOf = (count) =>
       Array.from({ length: 200 }, (_, i) => {
         const stops = Array.from({ length: count }, (_, stop) =>
           weights.map((_, term) => (term === 0 ? 1 : -2 * chance(i, 10 * stop + term))),
         );
         const share = chanceOfRate(Math.hypot(...stops.map((terms) => rateOf(terms, weights))));
-        outcomes.add(0, share);
         return [
           { stops, came: true, standsFor: share },
           { stops, came: false, standsFor: 1 - share },
