@@ -131,6 +131,7 @@ export class AlertService {
 
   private async checkNow(run: Run): Promise<number> {
     const { store, part, warn } = this.deps;
+    if (!this.leading || this.leading.signal.aborted) return 0;
     const frameMs = latestOf(run).timeMs;
     this.time.follow(frameMs);
     const { nowMs, wallMs } = this.time;
