@@ -106,7 +106,10 @@ describe('the loop', () => {
 
     await dragSlider(page, 50);
     await page.getByTestId('play').click();
-    await page.getByTestId('time-kind').getByText('Observed').waitFor();
+    await page.waitForFunction(
+      () => document.querySelector('[data-testid="time-kind"]').textContent === 'Observed',
+    );
+    await page.getByTestId('play').dispatchEvent('click');
     await drawnMap(page);
     // A storm's red has a green of under 110, and bare land about 190.
     expect((await colours()).filter(({ green }) => green > 110)).toEqual([]);
@@ -157,14 +160,7 @@ it('redraws where it was after the browser takes its graphics context away and g
     .toBe(true);
 });
 
-it('says that a lone frame’s forecast does not know the movement', async () => {
-  const page = await openMap(await serveStorm({ frames: 1 }), SMALL);
-  await waitForPictures(page);
-  await dragSlider(page, 30);
-  await expectText(page, 'time-kind').toMatch(/^movement not yet known$/i);
-});
-
-it('with no replies, turns amber and forgets a pin left for 10 minutes, and drops the forecast after 30', async () => {
+it('with no new radar, turns amber after 10 minutes, drops the forecast after 30, and dates it the next day', async () => {
   const page = await openMap(await sharedStorm(), {
     ...SMALL,
     places: [{ name: 'Home', ...stormAt(45) }],
@@ -194,4 +190,11 @@ it('with no replies, turns amber and forgets a pin left for 10 minutes, and drop
   await dragSlider(page, 30);
   await label(page).toBe('0 min');
   await expect.poll(() => drawnIn(page, 'track-line')).toEqual([]);
+
+  const listing = await (await fetch(`${(await sharedStorm()).url}/frames`)).json();
+  const json = { ...listing, frames: [], serverTime: new Date(at(24 * 60)).toISOString() };
+  await page.route('**/frames', (route) => route.fulfill({ json }));
+  await resume(page);
+  await expectText(page, 'updated').toBe('Updated 16:00 on 11 Jul');
+  expect((await onScreen(page)).radarMs).toEqual([at(0)]);
 });

@@ -22,7 +22,7 @@ import { forgetMapChoices } from '../../state/radar/keptChoices.ts';
 import { useMapChoices } from '../../state/radar/mapChoices.ts';
 import { dispatch, useTimeline } from '../../state/radar/timelineStore.ts';
 import { MapSurface } from '../../ui/map/surface/MapSurface';
-import { at, bodyAt, listingAt, TURIN } from '../support/runs.ts';
+import { at, bodyAt, listingAt, loadedRun, roundCell, TURIN } from '../support/runs.ts';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -145,6 +145,15 @@ it('on iOS, takes a tap at either end and a drag from off the thumb, and is adju
   touch('Cancel', -21);
   expect(useTimeline.getState().heldMs).toBeNull();
   expect(screen.getByRole('adjustable').props.role).toBeUndefined();
+});
+
+it('does not call it a forecast when no cell’s motion is known', async () => {
+  await openMap();
+  const cellsAt = () => [{ ...roundCell({ speedKmh: 0 }), motionUnknown: true }];
+  act(() => dispatch({ type: 'seek', minutes: 30 }));
+  expect(screen.getByTestId('time-kind')).toHaveTextContent('Forecast');
+  act(() => dispatch({ type: 'loaded', run: loadedRun(5, { cellsAt }) }));
+  expect(screen.getByTestId('time-kind')).toHaveTextContent('Movement not yet known');
 });
 
 it('goes on drawing frames on a map that never comes to rest', async () => {
