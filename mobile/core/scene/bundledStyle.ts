@@ -111,7 +111,8 @@ export function bundledStyle(
           'icon-size': ['step', ['get', 'population'], 0.22, 25_000, 0.3],
           'icon-padding': 0,
           'icon-allow-overlap': true,
-          'symbol-sort-key': ['-', 0, ['get', 'population']],
+          // Each distinct key costs a draw call. Within a key, the list's order holds: largest first.
+          'symbol-sort-key': ['step', ['get', 'population'], 2, 9_000, 1, 55_000, 0],
         },
         paint: {
           'text-color': colours.name,
