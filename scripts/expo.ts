@@ -1,7 +1,8 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+
+import { outputOf } from './outputOf.ts';
 
 export const ROOT = join(import.meta.dirname, '..');
 export const MOBILE = join(ROOT, 'mobile');
@@ -14,9 +15,5 @@ export async function runExpo(args: string[], env: NodeJS.ProcessEnv = {}): Prom
     cwd: MOBILE,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', ...env },
   });
-  let output = '';
-  for (const stream of [child.stdout, child.stderr])
-    stream.on('data', (chunk) => (output += chunk));
-  const [code] = await once(child, 'close');
-  if (code !== 0) throw new Error(`expo ${args.join(' ')} failed:\n${output}`);
+  await outputOf(`expo ${args.join(' ')}`, child);
 }

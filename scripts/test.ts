@@ -1,53 +1,65 @@
-// `npm test`: every check in turn, the quickest first. It stops at the first that fails.
-import { spawnSync } from 'node:child_process';
+// `npm test`: two series of checks, side by side. No check starts after one has failed.
+import { spawn } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { checkPrebuild, exportPhoneBundles } from './checkPhoneBuilds.ts';
 import { provideChromium } from './chromium.ts';
 import { MOBILE, ROOT } from './expo.ts';
+import { outputOf } from './outputOf.ts';
 import { skippedIn } from './skipped.ts';
 
 /** npm puts the tools on PATH, and the shell finds them there on every system. */
-function run(command: string, cwd = ROOT): void {
-  if (spawnSync(command, { cwd, shell: true, stdio: 'inherit' }).status !== 0)
-    throw new Error(`${command} failed`);
-}
+const run = (command: string, cwd = ROOT): Promise<string> =>
+  outputOf(command, spawn(command, { cwd, shell: true }));
 
 const skipped: string[] = [];
 
-function vitest(project: string, flags = ''): void {
+async function vitest(project: string, flags = ''): Promise<string> {
   const report = `.cache/${project}-tests.json`;
-  run(
+  const output = await run(
     `vitest run --project ${project} --reporter default --reporter json --outputFile ${report} ${flags}`,
   );
   skipped.push(...skippedIn(JSON.parse(readFileSync(join(ROOT, report), 'utf8'))));
+  return output;
 }
 
-const CHECKS: Record<string, () => unknown> = {
-  'Looking for Chromium': provideChromium,
-  'Checking the format': () => run('prettier --check --log-level warn .'),
-  Linting: () => run('eslint --max-warnings 0 .'),
-  'Checking types': () => run('tsc && tsc -p mobile'),
-  'Testing the domain, the server and the app’s logic': () => vitest('unit'),
-  'Testing the phone’s modules': () => run('jest', MOBILE),
-  'Generating the native projects': checkPrebuild,
-  'Bundling for iOS and Android': exportPhoneBundles,
-  // One file at a time: software WebGL takes every core.
-  'Testing in Chromium': () => vitest('browser', '--no-file-parallelism'),
-};
+type Series = Record<string, () => unknown>;
 
-try {
-  for (const [title, check] of Object.entries(CHECKS)) {
-    console.log(`\n${title}…`);
-    await check();
+const SERIES: Series[] = [
+  {
+    'Looking for Chromium': provideChromium,
+    'Checking types': () => run('tsc && tsc -p mobile'),
+    // Software WebGL takes about two cores for each page.
+    'Testing in Chromium': () => vitest('browser', '--maxWorkers 50%'),
+  },
+  {
+    'Checking the format': () => run('prettier --check --log-level warn .'),
+    Linting: () => run('eslint --max-warnings 0 .'),
+    'Testing the domain, the server and the app’s logic': () => vitest('unit'),
+    'Testing the phone’s modules': () => run('jest', MOBILE),
+    'Generating the native projects': checkPrebuild,
+    'Bundling for iOS and Android': exportPhoneBundles,
+  },
+];
+
+async function runInTurn(series: Series): Promise<void> {
+  for (const [title, check] of Object.entries(series)) {
+    if (process.exitCode) return;
+    console.log(`${title}…`);
+    const startMs = performance.now();
+    try {
+      const output = await check();
+      const seconds = Math.round((performance.now() - startMs) / 1000);
+      console.log(`${output ?? ''}${title}: done in ${seconds} s.`);
+    } catch (error) {
+      console.error((error as Error).message);
+      process.exitCode = 1;
+    }
   }
-  console.log(
-    skipped.length === 0
-      ? '\nEvery check passed, and none was skipped.'
-      : ['\nThe checks that ran passed. These did not run:', ...skipped].join('\n  '),
-  );
-} catch (error) {
-  console.error(`\n${(error as Error).message}`);
-  process.exitCode = 1;
 }
+
+await Promise.all(SERIES.map(runInTurn));
+if (process.exitCode) console.error('\nA check failed; see above.');
+else if (skipped.length === 0) console.log('\nEvery check passed, and none was skipped.');
+else console.log(['\nThe checks that ran passed. These did not run:', ...skipped].join('\n  '));
