@@ -6,7 +6,7 @@ import { stripOf } from '../../../core/outlook/strip.ts';
 import { minutesAt, shareOf } from '../../../core/timeline/axis.ts';
 import { useTimeline } from '../../../state/radar/timelineStore.ts';
 import { recentSky } from '../../../state/radar/useOutlook.ts';
-import { corner, themedStyles } from '../../../theme/index.ts';
+import { themedStyles } from '../../../theme/index.ts';
 import { AXIS_INSET } from '../metrics.ts';
 import { grab, release, scrub } from '../time/scrub.ts';
 import { useAxisFrames, useShownMinutes } from '../time/useStops.ts';
@@ -67,10 +67,8 @@ const useStyles = themedStyles((colours) => ({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    width: 16,
-    marginLeft: -8,
-    borderRadius: corner.field / 2,
-    borderWidth: 1,
-    borderColor: colours.accentFill,
+    width: 1.5,
+    marginLeft: -0.75,
+    backgroundColor: colours.accentText,
   },
 }));
