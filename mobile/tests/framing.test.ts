@@ -2,7 +2,7 @@ import { offsetByKm } from '@storm-alert/domain';
 import { expect, it } from 'vitest';
 
 import { followingView, framingView } from '../core/scene/framing.ts';
-import { centredView, uncoveredBounds } from '../core/scene/view.ts';
+import { centredView, uncoveredBounds, worldPixel } from '../core/scene/view.ts';
 import { clockMarks } from '../core/timeline/axis.ts';
 import { at, roundCell, TURIN } from './support/runs.ts';
 
@@ -28,6 +28,16 @@ it.each([0, 60, 135, 180, 250, 320])(
       const ring = [offsetByKm(place, 0, 20), offsetByKm(place, 0, -20)];
       expect([...outline, ...ring].filter((point) => !inSight(view, point))).toEqual([]);
     }
+  },
+);
+
+it.each([15, 40, 70])(
+  'keeps the label of a place %i km north of its storm clear of the header',
+  (km) => {
+    const place = { ...offsetByKm(TURIN, 0, km), radiusKm: 5 };
+    const view = framingView({ ...TURIN, zoom: 6 }, { place, cell }, { ...WINDOW, bottom: 120 });
+    const [pin, middle] = [place, view].map((point) => worldPixel(point, view.zoom).y);
+    expect(pin - middle + WINDOW.height / 2 - WINDOW.top).toBeGreaterThan(80);
   },
 );
 

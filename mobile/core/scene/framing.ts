@@ -21,6 +21,8 @@ const PLACE_ZOOM = 8;
 const MARGIN_PX = 24;
 /** Keeps what is framed clear of the buttons at the map's side. */
 const BUTTONS_PX = 64;
+/** Room for the pin and label of a place that lies at the top of the view. */
+const PIN_LABEL_PX = 64;
 
 const positionOf = ({ lat, lon }: Point): [number, number] => [lon, lat];
 
@@ -50,5 +52,6 @@ export function framingView(
   if (!cell) return place ? centredView(place, Math.max(view.zoom, PLACE_ZOOM), window) : null;
   const beside = (place ? extentOf(place) : waypointsOf(cell)).map(positionOf);
   const bounds = boundsOf([...cell.polygon.coordinates[0]!, ...beside]);
-  return fittedView(bounds, withMargin(window), PLACE_ZOOM);
+  const top = window.top + (place && place.lat > cell.centroidLat ? PIN_LABEL_PX : 0);
+  return fittedView(bounds, withMargin({ ...window, top }), PLACE_ZOOM);
 }
