@@ -6,7 +6,9 @@ import { speedAt, type EchoMotion } from './motion/motionField.ts';
 import { lift } from './motion/standing.ts';
 
 const { width, height } = GRID;
+/** A block's row is one 32-bit word. */
 const BLOCK_PX = 4;
+const ALL_UNOBSERVED = -1;
 const ACROSS = Math.ceil(width / BLOCK_PX) + 1;
 const DOWN = Math.ceil(height / BLOCK_PX) + 1;
 const CORNER_X = Float32Array.from({ length: ACROSS * DOWN }, (_, i) =>
@@ -29,10 +31,12 @@ function cornersAfter(start: Float32Array, speeds: Float32Array, minutes: number
  * Where blocks overlap the stronger echo wins, so cores survive; where none arrives,
  * the air came from unobserved ground and stays unobserved.
  */
-function carry(field: Field, xs: Int32Array, ys: Int32Array): Field {
+function carry(field: Field, seenBlocks: Uint8Array, xs: Int32Array, ys: Int32Array): Field {
   const carried = new Uint8Array(GRID.size).fill(UNOBSERVED);
+  const [source32, carried32] = [new DataView(field.buffer), new DataView(carried.buffer)];
   for (let top = 0, first = 0; top < height; top += BLOCK_PX, first += ACROSS) {
     for (let left = 0, i = first; left < width; left += BLOCK_PX, i++) {
+      if (!seenBlocks[i]) continue;
       const j = i + ACROSS;
       const x0 = Math.min(xs[i]!, xs[i + 1]!, xs[j]!, xs[j + 1]!);
       const x1 = Math.max(xs[i]!, xs[i + 1]!, xs[j]!, xs[j + 1]!);
@@ -44,8 +48,14 @@ function carry(field: Field, xs: Int32Array, ys: Int32Array): Field {
       const fromX = Math.max(0, x0);
       const toX = Math.min(width, x1);
       const toY = Math.min(height, y1);
+      const isWhole = stepX === 1 << 16 && toX - fromX === BLOCK_PX;
       for (let y = Math.max(0, y0); y < toY; y++) {
         const source = (top + (((y - y0) * stepY + (stepY >> 1)) >> 16)) * width + left;
+        // Most rows of a block are neither stretched nor overlapped, and are copied whole.
+        if (isWhole && carried32.getInt32(y * width + x0, true) === ALL_UNOBSERVED) {
+          carried32.setInt32(y * width + x0, source32.getInt32(source, true), true);
+          continue;
+        }
         let along = (fromX - x0) * stepX + (stepX >> 1);
         for (let to = y * width + fromX, end = y * width + toX; to < end; to++, along += stepX) {
           const code = field[source + (along >> 16)]!;
@@ -67,6 +77,11 @@ export function extrapolate(
   minutesAhead: readonly number[] = EVERY_SLOT,
 ): Field[] {
   const { rest, lifted } = lift(latest, motion.standing);
+  const seenBlocks = new Uint8Array(ACROSS * DOWN);
+  for (let y = 0, i = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, i++)
+      if (rest[i] !== UNOBSERVED) seenBlocks[(y >> 2) * ACROSS + (x >> 2)] = 1;
+  }
   const [east, south] = [motion.east, motion.south].map((component) =>
     CORNER_X.map((x, i) =>
       speedAt(component, Math.min(x, width - 1), Math.min(CORNER_Y[i]!, height - 1)),
@@ -75,6 +90,7 @@ export function extrapolate(
   return minutesAhead.map((minutes) => {
     const carried = carry(
       rest,
+      seenBlocks,
       cornersAfter(CORNER_X, east!, minutes),
       cornersAfter(CORNER_Y, south!, minutes),
     );

@@ -24,11 +24,14 @@ export interface RadarFile {
 
 /** Throws an error that names the cause, in words that follow the file's name. */
 async function open(name: string, load: () => Promise<Buffer>): Promise<RadarFile> {
+  const opened = (exactMs: number, job: 'readOdim' | 'readGeoTiff'): RadarFile => {
+    const timeMs = slotOf(exactMs);
+    return { timeMs, read: async () => ({ timeMs, ...(await decoder.run(job, await load())) }) };
+  };
   const bytes = await load();
   if (bytes.length === 0) throw new Error('it is empty');
   const signature = bytes.toString('latin1', 0, 4);
-  if (signature === '\x89HDF')
-    return opened(await decoder.run('readOdimTime', bytes), 'readOdim', load);
+  if (signature === '\x89HDF') return opened(await decoder.run('readOdimTime', bytes), 'readOdim');
   if (!['II*\0', 'MM\0*', 'II+\0', 'MM\0+'].includes(signature))
     throw new Error('it is neither ODIM HDF5 nor GeoTIFF');
 
@@ -36,16 +39,7 @@ async function open(name: string, load: () => Promise<Buffer>): Promise<RadarFil
   if (product) throw new Error(`its name says that it holds ${product}, not reflectivity`);
   const namedMs = timeInName(name);
   if (namedMs === undefined) throw new Error('its name has no UTC time, such as 20250315T1300Z');
-  return opened(namedMs, 'readGeoTiff', load);
-}
-
-function opened(
-  exactMs: number,
-  job: 'readOdim' | 'readGeoTiff',
-  load: () => Promise<Buffer>,
-): RadarFile {
-  const timeMs = slotOf(exactMs);
-  return { timeMs, read: async () => ({ timeMs, ...(await decoder.run(job, await load())) }) };
+  return opened(namedMs, 'readGeoTiff');
 }
 
 export function openRadarFile(path: string): Promise<RadarFile> {

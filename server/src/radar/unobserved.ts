@@ -13,11 +13,10 @@ const DOWN = Math.ceil(GRID.height / BLOCK_PX);
 /** Coarse outlines of the ground whose codes run from `least` to `most`. */
 export function coarseOutlines(field: Field, least: number, most: number): Polygon[] {
   const counts = new Array<number>(ACROSS * DOWN).fill(0);
-  for (let i = 0; i < GRID.size; i++) {
-    if (field[i]! >= least && field[i]! <= most)
-      counts[
-        Math.floor(i / GRID.width / BLOCK_PX) * ACROSS + Math.floor((i % GRID.width) / BLOCK_PX)
-      ]!++;
+  for (let row = 0, i = 0; row < GRID.height; row++) {
+    const first = Math.floor(row / BLOCK_PX) * ACROSS;
+    for (let col = 0; col < GRID.width; col++, i++)
+      if (field[i]! >= least && field[i]! <= most) counts[first + ((col / BLOCK_PX) | 0)]!++;
   }
   const outline = (ring: number[][]): Polygon['coordinates'][number] =>
     simplify(

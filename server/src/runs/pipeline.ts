@@ -29,6 +29,9 @@ import {
 } from './run.ts';
 import { readJson, type Stored } from './stored.ts';
 
+/** One large chunk lets zlib's threads finish a field without waiting for this one. */
+const PACKING = { strategy: constants.Z_RLE, chunkSize: 2 ** 17 };
+
 /** A frame always gives the same outlines, so a cell's centroid tells the id that it was published under. */
 function asPublished(
   { cells, tracker }: Analysis,
@@ -125,7 +128,7 @@ export class Pipeline {
   }
 
   private async record({ timeMs, field }: Observation): Promise<FrameRecord> {
-    const packed = await promisify(deflate)(field, { strategy: constants.Z_RLE });
+    const packed = await promisify(deflate)(field, PACKING);
     return { timeMs, field: this.keep(packed) };
   }
 

@@ -31,12 +31,7 @@ export interface Region {
 }
 
 const SIDES = [-1, 1, -width, width];
-const CORNERS = [
-  [-1, -width],
-  [1, -width],
-  [-1, width],
-  [1, width],
-] as const;
+const CORNERS = [-1 - width, 1 - width, width - 1, width + 1];
 
 function isOwnPeak(echo: Field, claimed: Uint8Array, seed: number): boolean {
   for (let down = -PEAK_CLEARANCE_PX; down <= PEAK_CLEARANCE_PX; down++) {
@@ -72,7 +67,7 @@ function grow(
   for (const i of queue) {
     const hereKm = fromCoreKm.get(i)!;
     for (const side of SIDES) reach(i + side, hereKm + km);
-    for (const [along, down] of CORNERS) reach(i + along + down, hereKm + km * Math.SQRT2);
+    for (const corner of CORNERS) reach(i + corner, hereKm + km * Math.SQRT2);
   }
   return [...fromCoreKm.keys()];
 }
@@ -82,13 +77,8 @@ function cellAround(echo: Field, claimed: Uint8Array, seed: number, coreCode: nu
     (i) => echo[i]! >= coreCode,
   );
   const radiusKm = Math.sqrt(core.length / Math.PI) * pixelKm(seed / width);
-  return grow(
-    echo,
-    claimed,
-    seed,
-    coreCode,
-    Math.max(SKIRT_KM.least, Math.min(SKIRT_KM.most, radiusKm)),
-  );
+  const skirtKm = Math.max(SKIRT_KM.least, Math.min(SKIRT_KM.most, radiusKm));
+  return grow(echo, claimed, seed, coreCode, skirtKm);
 }
 
 function extentOf(pixels: readonly number[]): Pick<Region, 'col' | 'row' | 'areaKm2'> {

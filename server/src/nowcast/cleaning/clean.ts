@@ -22,6 +22,7 @@ export interface Cleaned {
 const km2Of = (pixels: number): number => Math.round(pixels * pixelKm(GRID.height / 2) ** 2);
 
 function changedKm2(before: Field, after: Field): number {
+  if (Buffer.compare(before, after) === 0) return 0;
   let pixels = 0;
   for (let i = 0; i < GRID.size; i++) if (before[i] !== after[i]) pixels++;
   return km2Of(pixels);

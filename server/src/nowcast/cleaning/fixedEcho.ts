@@ -41,8 +41,8 @@ function isSpikeEdge(field: Field, pixel: number): boolean {
 /** Adds a frame's spikes to what is known, and forgets what is due. */
 export function learn(known: FixedEcho, { timeMs, field }: Observation): FixedEcho {
   const next = new Map(known.filter(([, untilMs]) => untilMs > timeMs));
-  for (let pixel = 0; pixel < GRID.size; pixel++) {
-    if (field[pixel]! < EDGE.leastCode || !isSpikeEdge(field, pixel)) continue;
+  for (let pixel = 0; pixel < field.length; pixel++) {
+    if (strengthAt(field, pixel) < EDGE.leastCode || !isSpikeEdge(field, pixel)) continue;
     const hours = ((next.get(pixel) ?? timeMs) - timeMs) / HOUR_MS + KEPT_HOURS.perFrame;
     const keptHours = hours > KEPT_HOURS.certain ? KEPT_HOURS.whenCertain : hours;
     next.set(pixel, timeMs + Math.round(keptHours * HOUR_MS));

@@ -54,8 +54,9 @@ function slicesOf(field: Field, { length, breadth, alongStep, acrossStep }: Axes
   const slices: Slice[] = [];
   for (let along = 0; along < length; along++) {
     let [start, rise, top, last] = [-Infinity, 0, 0, UNOBSERVED];
-    for (let across = 0; across < breadth; across++) {
-      const code = strengthAt(field, along * alongStep + across * acrossStep);
+    for (let across = 0, i = along * alongStep; across < breadth; across++, i += acrossStep) {
+      if (across > 0 && field[i] === field[i - acrossStep]) continue;
+      const code = strengthAt(field, i);
       if (code - last >= SHEER_STEP) [start, rise, top] = [across, code - last, code];
       else if (last - code >= SHEER_STEP) {
         const widthPx = across - start;

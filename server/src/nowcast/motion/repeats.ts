@@ -35,14 +35,15 @@ function changedShares(before: Field, after: Field): Float32Array {
 export function scanAges(history: readonly Observation[], count: number): Float32Array[] {
   const frames = history.slice(-count - MOST_REPEATS - 1);
   const changes = frames.map(({ field }, at) =>
-    at > 0 ? changedShares(frames[at - 1]!.field, field) : undefined,
+    at > 0 ? changedShares(frames[at - 1]!.field, field) : new Float32Array(NODE_COUNT).fill(NaN),
   );
   const ages = frames.map(({ timeMs }, at) =>
     new Float32Array(NODE_COUNT).map((_, node) => {
-      const changeAt = (frame: number): number => changes[frame]?.[node] ?? NaN;
       let first = at;
-      while (first > at - MOST_REPEATS && changeAt(first) <= CHANGED.repeat) first--;
-      return changeAt(first) >= CHANGED.newScan ? (timeMs - frames[first]!.timeMs) / MINUTE_MS : 0;
+      while (first > at - MOST_REPEATS && changes[first]![node]! <= CHANGED.repeat) first--;
+      return changes[first]![node]! >= CHANGED.newScan
+        ? (timeMs - frames[first]!.timeMs) / MINUTE_MS
+        : 0;
     }),
   );
   return ages.slice(-count);
