@@ -9,7 +9,6 @@ import { fetchPastDays } from '../verify/pastDays.ts';
 import { archiveFolder, parsed } from './options.ts';
 import { pathAsTyped, print, showProgress } from './terminal.ts';
 
-const DAY_MS = 24 * HOUR_MS;
 const MOST_DAYS = 200;
 /** A frame that is newer than this may still come. */
 const SETTLED_MS = 30 * MINUTE_MS;
@@ -31,7 +30,7 @@ async function fetchDays(): Promise<string> {
   const [firstMs, lastMs, given] = command.processedArgs as [number, number, string];
   if (lastMs < firstMs) throw new Error('The last day is before the first.');
   const hours = Math.floor(
-    (Math.min(lastMs + DAY_MS, Date.now() - SETTLED_MS) - firstMs) / HOUR_MS,
+    (Math.min(lastMs + 24 * HOUR_MS, Date.now() - SETTLED_MS) - firstMs) / HOUR_MS,
   );
   if (hours < 1) throw new Error('No hour of those days is over yet.');
   if (hours > MOST_DAYS * 24)

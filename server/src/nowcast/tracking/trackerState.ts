@@ -30,7 +30,8 @@ export type Tracked = z.infer<typeof trackedSchema>;
 const speedsSchema = z.array(z.number()).length(NODE_COUNT);
 
 const trackerStateSchema = z.object({
-  version: z.literal(3),
+  /** Version 2 had a velocity for each cell in place of `motion`. */
+  version: z.literal([2, 3]),
   cells: z.array(trackedSchema),
   /** The last motion that was measured. */
   motion: z.object({ timeMs: z.number(), east: speedsSchema, south: speedsSchema }).optional(),
@@ -42,15 +43,12 @@ const version1Cell = trackedSchema
   .extend({ looks: trackedSchema.shape.sightings })
   .transform(({ looks, ...cell }): Tracked => ({ ...cell, sightings: looks }));
 
-const earlierVersions = z
-  .union([
-    z.object({ version: z.literal(1), cells: z.array(version1Cell) }),
-    z.object({ version: z.literal(2), cells: z.array(trackedSchema) }),
-  ])
+const fromVersion1 = z
+  .object({ version: z.literal(1), cells: z.array(version1Cell) })
   .transform(({ cells }): TrackerState => ({ version: 3, cells }));
 
 /** Stored with each run, so that ids survive a restart. Each released version migrates to today's. */
-export const storedTrackerSchema = z.union([trackerStateSchema, earlierVersions]);
+export const storedTrackerSchema = z.union([trackerStateSchema, fromVersion1]);
 
 export function motionRecord({ east, south }: Motion, timeMs: number): TrackerState['motion'] {
   const rounded = (speed: number): number => Math.round(speed * 1000) / 1000;
