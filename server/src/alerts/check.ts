@@ -18,7 +18,7 @@ import { isUrgent } from './rules.ts';
 /** Targets are read this many at a time, and pushes leave in between. */
 const PAGE_SIZE = 2500;
 /** This many devices' alerts are stored in one transaction, and other writers go in between. */
-const BATCH = 200;
+const BATCH = 400;
 
 interface Threatened {
   deviceId: string;

@@ -16,44 +16,31 @@ export type WaitingAlert = AlertRow &
 const outcomeIs = (outcome: AlertOutcome): RawBuilder<boolean> =>
   sql`outcome = ${sql.lit(outcome)}`;
 
-/** The soonest ETA first, then those that sound, then the stronger cell, whatever their frame. */
-async function headOfQueue(
-  db: Db,
-  platform: DeviceRow['platform'],
-  count: number,
-  taken: ReadonlySet<string>,
-): Promise<Pick<AlertRow, 'deviceId' | 'frameMs'>[]> {
-  for (let limit = 2 * (count + taken.size); ; limit *= 4) {
-    const head = await db
-      .selectFrom('alerts')
-      .select(['deviceId', 'frameMs'])
-      .where('platform', '=', platform)
-      .where(outcomeIs('waiting'))
-      .orderBy('etaMinutes')
-      .orderBy('quiet')
-      .orderBy('intensity', 'desc')
-      .orderBy('serial')
-      .limit(limit)
-      .execute();
-    const free = head.filter(({ deviceId }) => !taken.has(deviceId));
-    if (free.length > 0 || head.length < limit) return free;
-  }
-}
-
-/** The most urgent phones that are not taken, each as all the alerts that wait for it, oldest first. */
+/**
+ * The next phones that are not taken, each as all the alerts that wait for it, oldest first. The
+ * soonest ETA goes first, then a push that sounds, then the stronger cell, whatever their frame.
+ */
 export async function waitingPhones(
   { db, isAmong }: Store,
   platform: DeviceRow['platform'],
   count: number,
   taken: ReadonlySet<string>,
 ): Promise<WaitingAlert[][]> {
-  const phones = new Map<string, WaitingAlert[]>();
-  let oldestMs = Infinity;
-  for (const { deviceId, frameMs } of await headOfQueue(db, platform, count, taken)) {
-    oldestMs = Math.min(oldestMs, frameMs);
-    if (phones.set(deviceId, []).size === count) break;
-  }
-  if (phones.size === 0) return [];
+  const head = await db
+    .selectFrom('alerts')
+    .select(['deviceId', 'frameMs'])
+    .where('platform', '=', platform)
+    .where(outcomeIs('waiting'))
+    .where(({ not, parens }) => not(parens(isAmong('deviceId', [...taken]))))
+    .orderBy('etaMinutes')
+    .orderBy('quiet')
+    .orderBy('intensity', 'desc')
+    .orderBy('serial')
+    .limit(count)
+    .execute();
+  if (head.length === 0) return [];
+  const phones = new Map(head.map(({ deviceId }) => [deviceId, [] as WaitingAlert[]]));
+  const oldestMs = Math.min(...head.map(({ frameMs }) => frameMs));
 
   const rows = await db
     .selectFrom('alerts')

@@ -6,11 +6,16 @@ import {
   type Outlook,
   type StormCell,
 } from '@storm-alert/domain';
+import { LRUCache } from 'lru-cache';
 
 import type { AlertRow, Db } from './tables.ts';
 import { currentTargetId } from './targets.ts';
 
 const HISTORY_LENGTH = 100;
+
+/** A frame's alerts share a few dozen instants, and formatting one takes over a microsecond. */
+const instants = new LRUCache<number, string>({ max: 500, memoMethod: toIso });
+const isoOf = (timeMs: number): string => instants.get(timeMs) ?? instants.memo(timeMs);
 
 /**
  * Expiry follows from the time, and never hides that an alert was suppressed. What is erased gets
@@ -30,10 +35,10 @@ export function alertOf(row: AlertRow, nowMs: number): Alert {
     cellId: erased ? '' : row.cellId!,
     intensity,
     etaMinutes: row.etaMinutes ?? 0,
-    contactAt: toIso(row.contactMs ?? row.issuedMs),
+    contactAt: isoOf(row.contactMs ?? row.issuedMs),
     distanceKm: row.distanceKm ?? 0,
-    frameTime: toIso(row.frameMs),
-    issuedAt: toIso(row.issuedMs),
+    frameTime: isoOf(row.frameMs),
+    issuedAt: isoOf(row.issuedMs),
     state:
       row.outcome === 'suppressed'
         ? 'suppressed_night'

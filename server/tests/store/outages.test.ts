@@ -18,7 +18,7 @@ const STORM = [{ ...TURIN, radiusKm: 5, peakDbz: 50 }];
 onEachStore((emptyStore) => {
   it('repeats a check that failed half way, without waiting for the next frame', async () => {
     const server = await serveWithPush({ address: await emptyStore() });
-    const tokens = await storeCrowd(server.db, 800, TURIN);
+    const tokens = await storeCrowd(server.db, 1600, TURIN);
     const [refuse, allow] = server.address.folder
       ? [
           `create trigger refuse before insert on alerts when new."deviceId" > '8'
