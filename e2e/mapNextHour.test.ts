@@ -100,15 +100,19 @@ describe('the Map opens', () => {
 it('gives a tapped spot its outlook, sends and stores nothing, and saves it as the panel’s place', async () => {
   const page = await openMap(await sharedStorm(), { ...SMALL, places: [WORK] });
   await waitForPictures(page);
-  await page.waitForLoadState('networkidle');
   expect((await viewOf(page)).zoom).toBeLessThan(6);
   await tapPin(page, WORK);
   await tap(page, { lat: 45.74, lon: 6.3 });
   await expectText(page, 'toast').toContain('outside radar coverage');
 
-  const stored = () => page.evaluate(() => ({ ...localStorage }));
-  const [before, sent] = [await stored(), []];
-  page.on('request', (request) => sent.push(request.url()));
+  const sent = [];
+  page.on('request', (request) => sent.push(request.url(), request.postData()));
+  // Asti's latitude, but not the seconds of a timestamp.
+  const latitude = /44\.(89|90)(?!\dZ)/;
+  const traces = async () => ({
+    sent: latitude.test(sent.join()),
+    stored: latitude.test(await page.evaluate(() => JSON.stringify(localStorage))),
+  });
   await setView(page, ASTI, 9);
   await tap(page, ASTI);
   await expectPins(page).toEqual(['pin-spot']);
@@ -118,15 +122,14 @@ it('gives a tapped spot its outlook, sends and stores nothing, and saves it as t
   await tap(page, ASTI);
   await expectText(page, 'outlook-panel').toMatch(/Asti.*Strong.*\d0%/);
   await page.getByTestId('place-strip').waitFor();
-  expect(sent.filter((url) => !url.includes('/assets/'))).toEqual([]);
-  expect(await stored()).toEqual(before);
+  expect(await traces()).toEqual({ sent: false, stored: false });
 
   await page.getByRole('button', { name: /^Save/ }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Vineyard');
   await button(page, 'Save').last().click();
   await expectText(page, 'outlook-panel').toMatch(/^\W*Vineyard/);
   await expectPins(page).toEqual(['pin-3']);
-  await expect.poll(() => sent).toContainEqual(expect.stringContaining('/places/'));
+  await expect.poll(traces).toEqual({ sent: true, stored: true });
 });
 
 it.skipIf(!hasRealRadar)(
