@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { isInCoverage } from '../src/coverage.ts';
-import { haversineKm } from '../src/geo.ts';
-import { townName, TOWNS } from '../src/towns.ts';
+import { isInCoverage } from '../src/geo/coverage.ts';
+import { haversineKm } from '../src/geo/geo.ts';
+import { townName, TOWNS } from '../src/geo/towns.ts';
 
 const town = (name) => TOWNS.find((candidate) => candidate.name === name);
 

@@ -1,8 +1,8 @@
 import { offsetByKm } from '@storm-alert/domain';
 import { expect, it } from 'vitest';
 
-import { followingView, framingView } from '../core/scene/framing.ts';
-import { centredView, uncoveredBounds, worldPixel } from '../core/scene/view.ts';
+import { followingView, framingView } from '../core/scene/camera/framing.ts';
+import { centredView, uncoveredBounds, worldPixel } from '../core/scene/camera/view.ts';
 import { clockMarks } from '../core/timeline/axis.ts';
 import { at, roundCell, TURIN } from './support/runs.ts';
 

@@ -1,8 +1,8 @@
 import { COVERAGE_BOUNDS, offsetByKm } from '@storm-alert/domain';
 import { describe, expect, it } from 'vitest';
 
-import { tapped } from '../core/scene/hit.ts';
-import { fittedView, kmPerPixel, worldPixel } from '../core/scene/view.ts';
+import { tapped } from '../core/scene/camera/hit.ts';
+import { fittedView, kmPerPixel, worldPixel } from '../core/scene/camera/view.ts';
 import { roundCell, TURIN } from './support/runs.ts';
 
 const from = (eastKm, northKm = 0) => offsetByKm(TURIN, eastKm, northKm);

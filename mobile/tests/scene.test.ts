@@ -10,10 +10,10 @@ import { describe, expect, it } from 'vitest';
 
 import { touchesCoverage } from '../core/radar/cells.ts';
 import { mapFrames } from '../core/radar/run.ts';
-import { BUNDLED_WEATHER_BELOW, bundledStyle } from '../core/scene/bundledStyle.ts';
-import { MAPBOX_GLYPHS } from '../core/scene/mapboxStyle.ts';
+import { BUNDLED_WEATHER_BELOW, bundledStyle } from '../core/scene/base/bundledStyle.ts';
+import { MAPBOX_GLYPHS } from '../core/scene/base/mapboxStyle.ts';
 import { mapScene, placeScene } from '../core/scene/scene.ts';
-import { temperatureLabel } from '../core/scene/stations.ts';
+import { temperatureLabel } from '../core/scene/weather/stations.ts';
 import { shownFrame } from '../core/timeline/timeline.ts';
 import { MAP_COLOURS } from '../theme/mapColours.ts';
 import {

@@ -2,8 +2,8 @@ import { centroidAt, clockTime, haversineKm, moveCell, offsetByKm } from '@storm
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { uncoveredBounds, worldPixel } from '../core/scene/camera/view.ts';
 import { mapScene } from '../core/scene/scene.ts';
-import { uncoveredBounds, worldPixel } from '../core/scene/view.ts';
 import { after, at, loadedRun, NOON, roundCell, SCENE_INPUT, timelineOf } from './support/runs.ts';
 
 /** In the Langhe, with no large town near. */

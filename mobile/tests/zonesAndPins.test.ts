@@ -2,7 +2,7 @@ import { haversineKm, offsetByKm, skyOf } from '@storm-alert/domain';
 import { describe, expect, it } from 'vitest';
 
 import { chosenOf, HERE_ID, reportOf, SPOT_ID } from '../core/outlook/report.ts';
-import { pinsOf } from '../core/scene/pins.ts';
+import { pinsOf } from '../core/scene/places/pins.ts';
 import { mapScene } from '../core/scene/scene.ts';
 import { MAP_IMAGES } from '../ui/map/surface/mapImages.ts';
 import {

@@ -1,4 +1,4 @@
-import type { Language } from '../../domain/src/subscription.ts';
+import type { Language } from '../../domain/src/api/subscription.ts';
 
 export type Exonyms = Partial<Record<Language, string>>;
 

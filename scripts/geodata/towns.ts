@@ -1,7 +1,7 @@
 import * as turf from '@turf/turf';
 import type { Polygon } from 'geojson';
 
-import type { TownRow } from '../../domain/src/towns.ts';
+import type { TownRow } from '../../domain/src/geo/towns.ts';
 import { TOWN_EXONYMS } from './exonyms.ts';
 import type { Settlement } from './gazetteer.ts';
 import { npmFile } from './sources.ts';

@@ -1,7 +1,7 @@
-import { contactMinutes, nearestEdge, type Course } from '../reach.ts';
-import { MINUTE_MS } from '../time.ts';
-import { centroidAt } from '../track.ts';
-import type { Point } from '../weather.ts';
+import type { Point } from '../api/weather.ts';
+import { contactMinutes, nearestEdge, type Course } from '../cells/reach.ts';
+import { centroidAt } from '../cells/track.ts';
+import { MINUTE_MS } from '../time/time.ts';
 import { compassPoint, type Gap, type Target } from './gap.ts';
 import { mayBeWithin } from './ground.ts';
 import type { Approach } from './schema.ts';

@@ -1,4 +1,4 @@
-import type { Point } from '../weather.ts';
+import type { Point } from '../api/weather.ts';
 
 /** A saved place or a current position, with its radius. */
 export interface Target extends Point {

@@ -1,7 +1,7 @@
-import { STEPS_PER_DEGREE, type PackedArea } from '../contours.ts';
-import { boundsOfRing, KM_PER_DEGREE, kmPerDegreeLon } from '../geo.ts';
-import { nearestEdge } from '../reach.ts';
-import type { Bounds, Point, Polygon } from '../weather.ts';
+import type { Bounds, Point, Polygon } from '../api/weather.ts';
+import { nearestEdge } from '../cells/reach.ts';
+import { boundsOfRing, KM_PER_DEGREE, kmPerDegreeLon } from '../geo/geo.ts';
+import { STEPS_PER_DEGREE, type PackedArea } from '../radar/contours.ts';
 import { compassPoint, type Gap } from './gap.ts';
 
 const ORIGIN = { lat: 0, lon: 0 };

@@ -1,9 +1,9 @@
-import { chanceAt, type ChanceCurve } from '../chancePlanes.ts';
-import { isInCoverage } from '../coverage.ts';
-import { OUTDATED_AFTER_MS } from '../freshness.ts';
-import { STORM_LEVEL, type Intensity } from '../intensity.ts';
-import type { Course } from '../reach.ts';
-import { SLOT_MS } from '../time.ts';
+import { STORM_LEVEL, type Intensity } from '../cells/intensity.ts';
+import type { Course } from '../cells/reach.ts';
+import { isInCoverage } from '../geo/coverage.ts';
+import { chanceAt, type ChanceCurve } from '../radar/chancePlanes.ts';
+import { OUTDATED_AFTER_MS } from '../time/freshness.ts';
+import { SLOT_MS } from '../time/time.ts';
 import { approachOf, contactMsOf, gapToCell } from './approach.ts';
 import type { Target } from './gap.ts';
 import type { Outlook } from './schema.ts';

@@ -1,5 +1,5 @@
-import { HAIL_LEVEL } from '../intensity.ts';
-import { MINUTE_MS } from '../time.ts';
+import { HAIL_LEVEL } from '../cells/intensity.ts';
+import { MINUTE_MS } from '../time/time.ts';
 import { NOTABLE_CHANCE } from './outlook.ts';
 import type { Outlook } from './schema.ts';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { INTENSITIES } from '../intensity.ts';
+import { INTENSITIES } from '../cells/intensity.ts';
 import { COMPASS } from './gap.ts';
 
 /** How one cell stands to one place. */

@@ -1,8 +1,8 @@
-import type { Contours } from '../contours.ts';
-import { STORM_LEVEL } from '../intensity.ts';
-import { courseOf, type Course } from '../reach.ts';
-import type { AlertIntensity } from '../subscription.ts';
-import type { Point, Polygon, StormCell } from '../weather.ts';
+import type { AlertIntensity } from '../api/subscription.ts';
+import type { Point, Polygon, StormCell } from '../api/weather.ts';
+import { STORM_LEVEL } from '../cells/intensity.ts';
+import { courseOf, type Course } from '../cells/reach.ts';
+import type { Contours } from '../radar/contours.ts';
 import { gapToGround, groundOf, groundOfContour, patchKm2, type Ground } from './ground.ts';
 
 /** A storm is this much ground with 40 dBZ or more. */

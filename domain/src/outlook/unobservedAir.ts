@@ -1,6 +1,6 @@
-import { KM_PER_DEGREE, kmPerDegreeLon, offsetByKm, RADIANS_PER_DEGREE } from '../geo.ts';
-import { HORIZON_MINUTES, MINUTE_MS, SLOT_MINUTES } from '../time.ts';
-import type { Point } from '../weather.ts';
+import type { Point } from '../api/weather.ts';
+import { KM_PER_DEGREE, kmPerDegreeLon, offsetByKm, RADIANS_PER_DEGREE } from '../geo/geo.ts';
+import { HORIZON_MINUTES, MINUTE_MS, SLOT_MINUTES } from '../time/time.ts';
 import { compassPoint, type Target } from './gap.ts';
 import { gapToGround } from './ground.ts';
 import type { UnobservedAir } from './schema.ts';

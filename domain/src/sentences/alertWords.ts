@@ -1,6 +1,6 @@
-import type { Alert } from '../alert.ts';
-import { HAIL_LEVEL } from '../intensity.ts';
-import { MINUTE_MS, slotOf } from '../time.ts';
+import type { Alert } from '../api/alert.ts';
+import { HAIL_LEVEL } from '../cells/intensity.ts';
+import { MINUTE_MS, slotOf } from '../time/time.ts';
 import { clockTime } from './clock.ts';
 import { outlookWords, type Words } from './outlookWords.ts';
 import { minutesLeft, percentOf, PHRASES, plainName, type Reader } from './reader.ts';

@@ -1,7 +1,7 @@
+import type { Language } from '../api/subscription.ts';
+import type { StormCell } from '../api/weather.ts';
 import { compassPoint } from '../outlook/gap.ts';
 import type { Approach } from '../outlook/schema.ts';
-import type { Language } from '../subscription.ts';
-import type { StormCell } from '../weather.ts';
 import { etaOf, PHRASES, plainName, whereOf, type Reader } from './reader.ts';
 
 export function headingWords(cell: StormCell, language: Language): string {

@@ -1,7 +1,7 @@
 import { tzOffset } from '@date-fns/tz';
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { MINUTE_MS, toIso } from '../time.ts';
+import { MINUTE_MS, toIso } from '../time/time.ts';
 
 /** Every alert of a frame names the same few minutes, and asking for a zone's offset is slow. */
 const clocksByZone = new Map<string, Map<number, string>>();

@@ -1,9 +1,9 @@
-import { freshnessOf } from '../freshness.ts';
-import type { Intensity } from '../intensity.ts';
+import type { AlertIntensity } from '../api/subscription.ts';
+import type { Intensity } from '../cells/intensity.ts';
 import { shownPercent } from '../outlook/outlook.ts';
 import type { Outlook } from '../outlook/schema.ts';
-import type { AlertIntensity } from '../subscription.ts';
-import { HOUR_MS, MINUTE_MS } from '../time.ts';
+import { freshnessOf } from '../time/freshness.ts';
+import { HOUR_MS, MINUTE_MS } from '../time/time.ts';
 import { clockTime } from './clock.ts';
 import { clockAhead, etaOf, percentOf, PHRASES, whereOf, type Reader } from './reader.ts';
 

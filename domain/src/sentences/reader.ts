@@ -1,7 +1,7 @@
+import type { Language } from '../api/subscription.ts';
 import type { Gap } from '../outlook/gap.ts';
 import { shownPercent } from '../outlook/outlook.ts';
-import type { Language } from '../subscription.ts';
-import { MINUTE_MS, slotOf } from '../time.ts';
+import { MINUTE_MS, slotOf } from '../time/time.ts';
 import { clockTime } from './clock.ts';
 import { en } from './en.ts';
 import { fr } from './fr.ts';

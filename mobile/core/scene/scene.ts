@@ -3,19 +3,19 @@ import { weakMapMemoize } from 'reselect';
 
 import { ready } from '../radar/run.ts';
 import { freshnessIn, shownFrame, stopsOf } from '../timeline/timeline.ts';
-import { stormsGroup } from './cells.ts';
-import { featuredOf, type Featured } from './featured.ts';
-import { frameGroups, greyGroup, NO_CELLS, type FramesInput } from './frames.ts';
 import type { MapTheme, Scene, Viewport } from './group.ts';
-import { pinGroups, type Pin } from './pins.ts';
-import { coverageGroup } from './radar.ts';
-import { ringsGroup } from './rings.ts';
-import { stationsGroup } from './stations.ts';
-import { labelsGroup, labelsOf, type TrackWords } from './trackLabels.ts';
-import { arrowsGroup, arrowsOf } from './tracks.ts';
-import { trailGroup, trailOf } from './trails.ts';
-import { zoneLabelsGroup, zoneLabelsOf } from './zoneLabels.ts';
-import { zonesGroup } from './zones.ts';
+import { pinGroups, type Pin } from './places/pins.ts';
+import { ringsGroup } from './places/rings.ts';
+import { featuredOf, type Featured } from './tracks/featured.ts';
+import { labelsGroup, labelsOf, type TrackWords } from './tracks/trackLabels.ts';
+import { arrowsGroup, arrowsOf } from './tracks/tracks.ts';
+import { trailGroup, trailOf } from './tracks/trails.ts';
+import { stormsGroup } from './weather/cells.ts';
+import { frameGroups, greyGroup, NO_CELLS, type FramesInput } from './weather/frames.ts';
+import { coverageGroup } from './weather/radar.ts';
+import { stationsGroup } from './weather/stations.ts';
+import { zoneLabelsGroup, zoneLabelsOf } from './weather/zoneLabels.ts';
+import { zonesGroup } from './weather/zones.ts';
 
 interface Setting {
   trackWords: TrackWords;

@@ -1,7 +1,7 @@
 import type { Point } from '@storm-alert/domain';
 import { create } from 'zustand';
 
-import type { MapView } from '../../core/scene/view.ts';
+import type { MapView } from '../../core/scene/camera/view.ts';
 
 /** What the camera keeps in sight. The reader's own move ends it. */
 export type Aim =

@@ -10,7 +10,7 @@ import { useMemo } from 'react';
 
 import { request } from '../../core/api/request.ts';
 import { RETRY_MS } from '../../core/radar/polling.ts';
-import { STATIONS_ZOOM } from '../../core/scene/stations.ts';
+import { STATIONS_ZOOM } from '../../core/scene/weather/stations.ts';
 import { useMapChoices } from './mapChoices.ts';
 import { useTimeline } from './timelineStore.ts';
 

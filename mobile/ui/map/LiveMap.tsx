@@ -4,10 +4,10 @@ import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ready } from '../../core/radar/run.ts';
-import { tapped } from '../../core/scene/hit.ts';
-import { pinsOf } from '../../core/scene/pins.ts';
+import { tapped } from '../../core/scene/camera/hit.ts';
+import { uncoveredBounds, type MapView, type Window } from '../../core/scene/camera/view.ts';
+import { pinsOf } from '../../core/scene/places/pins.ts';
 import { mapScene } from '../../core/scene/scene.ts';
-import { uncoveredBounds, type MapView, type Window } from '../../core/scene/view.ts';
 import { mountIdOf } from '../../core/timeline/mounted.ts';
 import { shownFrame } from '../../core/timeline/timeline.ts';
 import { useUserPosition } from '../../state/position/location.ts';

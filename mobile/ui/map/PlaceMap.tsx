@@ -11,8 +11,8 @@ import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'r
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { fittedView, PAN_BOUNDS } from '../../core/scene/camera/view.ts';
 import { placeScene } from '../../core/scene/scene.ts';
-import { fittedView, PAN_BOUNDS } from '../../core/scene/view.ts';
 import { gap } from '../../theme/index.ts';
 import { MapSurface } from './surface/MapSurface';
 import type { SurfaceHandle } from './surface/surfaceTypes.ts';

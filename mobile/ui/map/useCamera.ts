@@ -2,9 +2,9 @@ import { best, COVERAGE_BOUNDS, HOUR_MS, type StormCell } from '@storm-alert/dom
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 
 import { ready } from '../../core/radar/run.ts';
-import { followingView, framingView } from '../../core/scene/framing.ts';
-import { isThreatened } from '../../core/scene/pins.ts';
-import { fittedView, type MapView, type Window } from '../../core/scene/view.ts';
+import { followingView, framingView } from '../../core/scene/camera/framing.ts';
+import { fittedView, type MapView, type Window } from '../../core/scene/camera/view.ts';
+import { isThreatened } from '../../core/scene/places/pins.ts';
 import type { StoredState } from '../../core/stored/schema.ts';
 import type { Timeline } from '../../core/timeline/timeline.ts';
 import { useStored } from '../../state/device/stored.ts';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TrackWords } from '../../core/scene/trackLabels.ts';
+import type { TrackWords } from '../../core/scene/tracks/trackLabels.ts';
 
 export function useTrackWords(): TrackWords {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { MAX_ZOOM, MIN_ZOOM, PAN_BOUNDS } from '../../../core/scene/view.ts';
+import { MAX_ZOOM, MIN_ZOOM, PAN_BOUNDS } from '../../../core/scene/camera/view.ts';
 import { gap } from '../../../theme/index.ts';
 import { AppText } from '../../kit/AppText.tsx';
 import { MapboxGroup } from './MapboxGroup.tsx';

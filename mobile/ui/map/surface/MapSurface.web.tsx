@@ -13,9 +13,9 @@ import {
 } from 'react';
 import { createPortal } from 'react-dom';
 
-import { BUNDLED_WEATHER_BELOW, bundledStyle } from '../../../core/scene/bundledStyle.ts';
+import { BUNDLED_WEATHER_BELOW, bundledStyle } from '../../../core/scene/base/bundledStyle.ts';
+import type { MapView } from '../../../core/scene/camera/view.ts';
 import type { MapTheme, Scene } from '../../../core/scene/group.ts';
-import type { MapView } from '../../../core/scene/view.ts';
 import { useLanguage } from '../../../state/device/language.ts';
 import { face, useScheme, type Scheme } from '../../../theme/index.ts';
 import { MAP_COLOURS } from '../../../theme/mapColours.ts';

@@ -3,7 +3,7 @@ import type { Point } from '@storm-alert/domain';
 import { Asset } from 'expo-asset';
 import * as maplibre from 'maplibre-gl';
 
-import { MAX_ZOOM, MIN_ZOOM, PAN_BOUNDS, type MapView } from '../../../core/scene/view.ts';
+import { MAX_ZOOM, MIN_ZOOM, PAN_BOUNDS, type MapView } from '../../../core/scene/camera/view.ts';
 import { MAP_IMAGES } from './mapImages.ts';
 
 const HOLD_MS = 550;

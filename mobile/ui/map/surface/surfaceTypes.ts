@@ -1,8 +1,8 @@
 import type { Point } from '@storm-alert/domain';
 import type { Ref } from 'react';
 
+import type { MapView } from '../../../core/scene/camera/view.ts';
 import type { MapTheme, Scene } from '../../../core/scene/group.ts';
-import type { MapView } from '../../../core/scene/view.ts';
 
 export const MOVE_MS = 400;
 

@@ -2,14 +2,14 @@ import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 
-import { BUNDLED_WEATHER_BELOW, bundledStyle } from '../../../core/scene/bundledStyle.ts';
-import type { MapTheme } from '../../../core/scene/group.ts';
+import { BUNDLED_WEATHER_BELOW, bundledStyle } from '../../../core/scene/base/bundledStyle.ts';
 import {
   fetchWeatherBelow,
   MAPBOX_FONT,
   MAPBOX_GLYPHS,
   MAPBOX_STYLE,
-} from '../../../core/scene/mapboxStyle.ts';
+} from '../../../core/scene/base/mapboxStyle.ts';
+import type { MapTheme } from '../../../core/scene/group.ts';
 import { useLanguage } from '../../../state/device/language.ts';
 import { useOnline } from '../../../state/platform/connection.ts';
 import { useInSight } from '../../../state/platform/inSight.ts';

@@ -14,8 +14,7 @@ import {
 import type { Feature } from 'geojson';
 import { weakMapMemoize } from 'reselect';
 
-import { blend, translucent } from './colour.ts';
-import { frontOf } from './front.ts';
+import { blend, translucent } from '../colour.ts';
 import {
   byLevel,
   byZoom,
@@ -28,7 +27,8 @@ import {
   type MapTheme,
   type SceneLayer,
   type SceneSource,
-} from './group.ts';
+} from '../group.ts';
+import { frontOf } from './front.ts';
 import { ABOVE_CELLS, UNOBSERVED_OPACITY } from './radar.ts';
 
 const FORECAST_DASHES = [2.4, 1.6];

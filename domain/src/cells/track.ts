@@ -1,5 +1,5 @@
-import { MINUTE_MS, toIso } from './time.ts';
-import type { Point, StormCell } from './weather.ts';
+import type { Point, StormCell } from '../api/weather.ts';
+import { MINUTE_MS, toIso } from '../time/time.ts';
 
 export interface Waypoint extends Point {
   minutes: number;

@@ -7,8 +7,8 @@ import {
 } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
-import type { FramePicture } from '../radar/run.ts';
-import { translucent } from './colour.ts';
+import type { FramePicture } from '../../radar/run.ts';
+import { translucent } from '../colour.ts';
 import {
   byZoom,
   cornersOf,
@@ -20,7 +20,7 @@ import {
   type MapTheme,
   type SceneLayer,
   type SceneSource,
-} from './group.ts';
+} from '../group.ts';
 
 /** How much of the base map's colour the radar's grey hides. */
 export const UNOBSERVED_OPACITY = 0.85 * UNOBSERVED_SHADE.opacity;

@@ -1,5 +1,5 @@
-import rows from './data/towns.json';
-import type { Language } from './subscription.ts';
+import type { Language } from '../api/subscription.ts';
+import rows from '../data/towns.json';
 
 export interface Town {
   /** The local name. */

@@ -1,3 +1,4 @@
+import type { Bounds, Point, StormCell } from '../api/weather.ts';
 import {
   boundsOf,
   boundsOfRing,
@@ -5,10 +6,9 @@ import {
   KM_PER_DEGREE,
   kmPerDegreeLon,
   RADIANS_PER_DEGREE,
-} from './geo.ts';
-import { MINUTE_MS, TRACK_MINUTES } from './time.ts';
+} from '../geo/geo.ts';
+import { MINUTE_MS, TRACK_MINUTES } from '../time/time.ts';
 import { waypointsOf, type Waypoint } from './track.ts';
-import type { Bounds, Point, StormCell } from './weather.ts';
 
 /** A degree of longitude is up to this much longer at one end of a track than at the other. */
 const SCALE_SLACK = 1.05;

@@ -1,8 +1,8 @@
 import type { Zones } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
-import { byZoom, ROUND, sourceOf, type Group, type MapTheme } from './group.ts';
-import { opacityOf } from './paint.ts';
+import { byZoom, ROUND, sourceOf, type Group, type MapTheme } from '../group.ts';
+import { opacityOf } from '../paint.ts';
 
 const zoneSource = weakMapMemoize((zones: Zones | null) => sourceOf(zones?.features ?? []));
 

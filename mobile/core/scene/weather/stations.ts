@@ -1,8 +1,8 @@
 import type { StationTemp } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
-import { pointFeature, sourceOf, type Group, type MapTheme } from './group.ts';
-import { textPaint } from './paint.ts';
+import { pointFeature, sourceOf, type Group, type MapTheme } from '../group.ts';
+import { textPaint } from '../paint.ts';
 
 export const STATIONS_ZOOM = 11;
 

@@ -3,7 +3,7 @@ import { offsetByKm, roundDegrees, type Target } from '@storm-alert/domain';
 import type { Feature } from 'geojson';
 import { weakMapMemoize } from 'reselect';
 
-import { byZoom, feature, sourceOf, type Group, type MapTheme } from './group.ts';
+import { byZoom, feature, sourceOf, type Group, type MapTheme } from '../group.ts';
 
 const RING_VERTICES = 90;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { INTENSITIES } from './intensity.ts';
-import { TRACK_MINUTES } from './time.ts';
+import { INTENSITIES } from '../cells/intensity.ts';
+import { TRACK_MINUTES } from '../time/time.ts';
 
 export const instantSchema = z.iso.datetime({ offset: true });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { RADIANS_PER_DEGREE } from './geo.ts';
-import type { Polygon } from './weather.ts';
+import type { Polygon } from '../api/weather.ts';
+import { RADIANS_PER_DEGREE } from '../geo/geo.ts';
 
 /** A step is about 40 m, or a twentieth of a radar pixel. */
 export const STEPS_PER_DEGREE = 2500;

@@ -1,4 +1,4 @@
-import type { Bounds, Point } from './weather.ts';
+import type { Bounds, Point } from '../api/weather.ts';
 
 const EARTH_RADIUS_KM = 6371.0088;
 export const RADIANS_PER_DEGREE = Math.PI / 180;

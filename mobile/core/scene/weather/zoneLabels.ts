@@ -1,8 +1,8 @@
 import { best, ZONE_PERCENTS, type StormCell, type Zones } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
-import { coursesOf } from '../radar/cells.ts';
-import type { Featured } from './featured.ts';
+import { coursesOf } from '../../radar/cells.ts';
+import { isWithin, kmPerPixel, worldPixel, type Pixel } from '../camera/view.ts';
 import {
   pointFeature,
   sourceOf,
@@ -10,10 +10,10 @@ import {
   type MapTheme,
   type SceneSource,
   type Viewport,
-} from './group.ts';
-import { opacityOf, textPaint } from './paint.ts';
-import type { Pin } from './pins.ts';
-import { isWithin, kmPerPixel, worldPixel, type Pixel } from './view.ts';
+} from '../group.ts';
+import { opacityOf, textPaint } from '../paint.ts';
+import type { Pin } from '../places/pins.ts';
+import type { Featured } from '../tracks/featured.ts';
 
 /** From further out, the three lines lie too close together for a figure to name one. */
 const FIGURES_ZOOM = 6.5;

@@ -1,8 +1,8 @@
 import pointInPolygon from 'point-in-polygon-hao';
 
-import outline from './data/coverage.json';
+import type { Bounds, Point, Polygon } from '../api/weather.ts';
+import outline from '../data/coverage.json';
 import { boundsOf } from './geo.ts';
-import type { Bounds, Point, Polygon } from './weather.ts';
 
 export const COVERAGE = outline as Polygon;
 export const COVERAGE_BOUNDS: Bounds = boundsOf(COVERAGE.coordinates.flat());

@@ -6,7 +6,7 @@ import {
   type StormCell,
 } from '@storm-alert/domain';
 
-import { coursesOf } from '../radar/cells.ts';
+import { coursesOf } from '../../radar/cells.ts';
 import { kmPerPixel } from './view.ts';
 
 /** Half the least width of anything that can be tapped. */

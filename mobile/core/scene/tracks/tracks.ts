@@ -3,8 +3,7 @@ import { RADIANS_PER_DEGREE, waypointsOf } from '@storm-alert/domain';
 import type { Feature } from 'geojson';
 import { weakMapMemoize } from 'reselect';
 
-import { translucent } from './colour.ts';
-import type { Featured } from './featured.ts';
+import { translucent } from '../colour.ts';
 import {
   byZoom,
   lineFeature,
@@ -15,8 +14,9 @@ import {
   type MapTheme,
   type SceneLayer,
   type SceneSource,
-} from './group.ts';
-import { opacityOf } from './paint.ts';
+} from '../group.ts';
+import { opacityOf } from '../paint.ts';
+import type { Featured } from './featured.ts';
 
 const OTHERS_INK = 0.55;
 /** Marks that would be closer than this are left out, or a slow cell's arrow would be a blot. */

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { mercator } from './tile.ts';
-import { HORIZON_SLOTS } from './time.ts';
-import { polygonSchema, type Bounds, type Point } from './weather.ts';
+import { polygonSchema, type Bounds, type Point } from '../api/weather.ts';
+import { mercator } from '../geo/tile.ts';
+import { HORIZON_SLOTS } from '../time/time.ts';
 
 /** Chances from 0 to 1, on Web Mercator pixels that fill `bounds`, north row first. */
 export interface ChancePlanes {

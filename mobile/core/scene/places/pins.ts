@@ -5,9 +5,9 @@ import type {
 import type { Point } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
-import { HERE_ID, SPOT_ID, type Report } from '../outlook/report.ts';
-import { pointFeature, sourceOf, type Group, type MapTheme } from './group.ts';
-import { onPlate, textPaint } from './paint.ts';
+import { HERE_ID, SPOT_ID, type Report } from '../../outlook/report.ts';
+import { pointFeature, sourceOf, type Group, type MapTheme } from '../group.ts';
+import { onPlate, textPaint } from '../paint.ts';
 
 /** From further out, only a threatened place is named. */
 const NAMES_ZOOM = 7;

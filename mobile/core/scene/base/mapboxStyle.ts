@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { request } from '../api/request.ts';
+import { request } from '../../api/request.ts';
 
 export const MAPBOX_STYLE = { light: 'mapbox/light-v11', dark: 'mapbox/dark-v11' } as const;
 export const MAPBOX_GLYPHS = 'mapbox://fonts/mapbox/{fontstack}/{range}.pbf';

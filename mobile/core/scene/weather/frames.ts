@@ -1,11 +1,11 @@
 import { MINUTE_MS, type StormCell } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
-import { ready, type Frame } from '../radar/run.ts';
-import { mountIdOf } from '../timeline/mounted.ts';
-import type { Timeline } from '../timeline/timeline.ts';
+import { ready, type Frame } from '../../radar/run.ts';
+import { mountIdOf } from '../../timeline/mounted.ts';
+import type { Timeline } from '../../timeline/timeline.ts';
+import type { Group, MapTheme, Scene } from '../group.ts';
 import { stormsGroup } from './cells.ts';
-import type { Group, MapTheme, Scene } from './group.ts';
 import { rainGroup, unobservedGroup } from './radar.ts';
 
 export interface FramesInput {

@@ -1,4 +1,4 @@
-import type { Intensity } from './intensity.ts';
+import type { Intensity } from '../cells/intensity.ts';
 
 export interface Shade {
   colour: string;

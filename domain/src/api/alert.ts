@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { outlookSchema } from './outlook/schema.ts';
+import { outlookSchema } from '../outlook/schema.ts';
 import { ALERT_INTENSITIES, RADII_KM, type DeliveryMode } from './subscription.ts';
 import { instantSchema, pointSchema, stormCellSchema } from './weather.ts';
 

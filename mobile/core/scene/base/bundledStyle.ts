@@ -3,8 +3,8 @@ import type { Language } from '@storm-alert/domain';
 import { townName, TOWNS } from '@storm-alert/domain/towns';
 import type { Feature, FeatureCollection } from 'geojson';
 
-import basemap from '../../assets/basemap.json';
-import { byZoom, feature, pointFeature, ROUND, sourceOf } from './group.ts';
+import basemap from '../../../assets/basemap.json';
+import { byZoom, feature, pointFeature, ROUND, sourceOf } from '../group.ts';
 
 /** Roads, shores, borders and names are thin and lie over the weather, so that rain cannot hide them. */
 export const BUNDLED_WEATHER_BELOW = 'roads';

@@ -9,9 +9,9 @@ import {
 } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
-import { coursesOf, strongestFirst, touchesCoverage } from '../radar/cells.ts';
-import type { Viewport } from './group.ts';
-import { isWithin, worldPixel, type Pixel } from './view.ts';
+import { coursesOf, strongestFirst, touchesCoverage } from '../../radar/cells.ts';
+import { isWithin, worldPixel, type Pixel } from '../camera/view.ts';
+import type { Viewport } from '../group.ts';
 
 /** Optional arrows are added while there are fewer than this in view. */
 const FEW = 3;

@@ -1,7 +1,7 @@
 import { clockTime, MINUTE_MS, type Point } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
-import type { Featured } from './featured.ts';
+import { isWithin } from '../camera/view.ts';
 import {
   only,
   pointFeature,
@@ -10,9 +10,9 @@ import {
   type MapTheme,
   type SceneSource,
   type Viewport,
-} from './group.ts';
-import { onPlate, opacityOf } from './paint.ts';
-import { isWithin } from './view.ts';
+} from '../group.ts';
+import { onPlate, opacityOf } from '../paint.ts';
+import type { Featured } from './featured.ts';
 
 const MOST_LABELS = 8;
 /** On a shorter arrow a label could be any mark's, so only the end has one; a stub has none. */

@@ -7,7 +7,6 @@ import {
 } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
-import type { Featured } from './featured.ts';
 import {
   byZoom,
   lineFeature,
@@ -16,8 +15,9 @@ import {
   type Group,
   type MapTheme,
   type SceneSource,
-} from './group.ts';
-import { opacityOf } from './paint.ts';
+} from '../group.ts';
+import { opacityOf } from '../paint.ts';
+import type { Featured } from './featured.ts';
 
 /** A centroid this far from where its motion says it came from was shifted by a merge or a split. */
 const JUMP_KM = 4;
