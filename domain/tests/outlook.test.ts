@@ -169,9 +169,10 @@ it('ranks by the chance, with overhead as certain, doubled for hail', () => {
     under(hail, { chance: curveOf(0.25) }),
     under([], { chance: curveOf(0.09) }),
     under([stormAt(9)]),
+    under([{ ...stormAt(90, 0, level(4)), motionUnknown: true }], { chance: curveOf(0.01) }),
     under([], { chance: curveOf(0.01) }),
   ];
-  expect(outlooks.map(rankOf)).toEqual([2, 1.28, 1, 0.99, 0.64, 0.5, 0.09, 0.03, 0]);
+  expect(outlooks.map(rankOf)).toEqual([2, 1.28, 1, 0.99, 0.64, 0.5, 0.09, 0.03, 0.02, 0]);
 });
 
 it('comes back whole from JSON, as an alert keeps it', () => {

@@ -13,9 +13,11 @@ import {
   PHRASES,
   pushText,
   shownDbz,
+  toIso,
 } from '../src/index.ts';
 import {
   ALERT,
+  at,
   contoursOf,
   curveOf,
   HOME,
@@ -85,6 +87,9 @@ it.each(LANGUAGES)('words everything as the table for %s has it', async (languag
     'sheet, missing': sheet(stormAt(-20, 30), undefined),
     'sheet, covering': sheet(stormAt(0, 0, { speedKmh: 0 }), 'Nice'),
     'sheet, new': sheet(untracked(30), 'Nice'),
+    'near a town': ['Le Cannet', 'Les Arcs', 'Hyères', 'Lecco'].map((town) =>
+      PHRASES[language].area.beside(PHRASES[language].name[3], town),
+    ),
     voice: [
       alertSentence(COMING, reader),
       alertSentence({ ...COMING, placeName: null }, readerAt(15, language)),
@@ -112,6 +117,12 @@ describe('the advice', () => {
     ['one that is likely later', under([stormAt(-50)], due(0.6, 45)), beReady],
     ['one 67 km away at under 10%', OUTLOOKS.distant, beReady],
     ['a close one that the headline leaves out', OUTLOOKS['one behind another'], shelter[3]],
+    ['one that is likely soon, though no track leads here', under([], due(0.6, 15)), shelter[2]],
+    [
+      'a close one of unknown motion, outside a small radius',
+      outlookOf(skyWith([untracked(11)]), { ...HOME, radiusKm: 5 }),
+      shelter[3],
+    ],
     ['a shower', OUTLOOKS.shower, undefined],
     ['an all-clear', OUTLOOKS.clear, undefined],
   ])('fits %s', (_, outlook, advice) => {
@@ -134,6 +145,41 @@ it('tells an alert as it was issued, however late it is opened', () => {
   expect(linesOf(alertWords(COMING, readerAt(50)))).toEqual(
     linesOf(outlookWords(COMING.said, readerAt(8))),
   );
+});
+
+it('tells of hail in a storm whose motion is not yet known', () => {
+  const { lines } = outlookWords(under([{ ...untracked(16), ...HAIL }]), readerAt(8));
+  expect(lines[1]).toEqual({ text: PHRASES.en.hazards[4], level: 4 });
+});
+
+it.each([
+  ['a low figure', [], due(0.04, 30), 42],
+  ['a low figure beside a storm', [stormAt(9)], due(0.04, 5), 60],
+  ['an end', [stormAt(0)], due(0.9, 25), 25],
+])(
+  'says where the radar is blind in place of %s that rests on unseen air',
+  (_, cells, parts, km) => {
+    const outlook = under(cells, { ...parts, unobserved: unobservedWestOf(km) });
+    expect(outlookWords(outlook, readerAt(8)).lines[0].text).toBe(PHRASES.en.limit.blindSide('w'));
+  },
+);
+
+it('keeps an end that comes before the unseen air, and a storm that lasts', () => {
+  const told = ([minutes, km]) =>
+    under([stormAt(0)], { ...due(0.9, minutes), unobserved: unobservedWestOf(km) }).blind;
+  expect([told([10, 60]), told([60, 25])]).toEqual([undefined, undefined]);
+});
+
+it('speaks the radar’s time as the push gives it, and no forecast from outdated radar', () => {
+  const { alert: say, fullName, limit } = PHRASES.en;
+  const spoken = (minutes) =>
+    alertSentence({ ...COMING, contactAt: toIso(at(55)) }, readerAt(minutes));
+  expect([10, 11, 30].map((minutes) => spoken(minutes).endsWith(limit.asOf('14:00')))).toEqual([
+    false,
+    true,
+    true,
+  ]);
+  expect(spoken(31)).toBe(say.earlier(fullName[3], 'Home', '14:08'));
 });
 
 describe('a push', () => {

@@ -151,6 +151,22 @@ describe('with no place', () => {
     expect([shown(135), shown(315)]).toEqual(['cell', undefined]);
   });
 
+  it('gives no all-clear while a storm just outside has no known motion', () => {
+    const cell = roundCell({ at: { lat: 45.737, lon: 7.32 }, speedKmh: 0 });
+    const wordsOf = (motionUnknown) =>
+      areaWords(skyOf([{ ...cell, motionUnknown }], NOON), readerAt());
+    expect([undefined, true].map(wordsOf)).toMatchObject([
+      { mood: 'clear' },
+      { mood: 'watch', lines: [{ text: en.limit.motion }] },
+    ]);
+  });
+
+  it('does not count the storms of an area that is partly unobserved', () => {
+    expect(toldOf([stormAt(30), stormAt(60)], unobservedWestOf(0)).at(-1)).toBe(
+      en.area.partlyUnobserved,
+    );
+  });
+
   it('gives no all-clear for an area that is partly unobserved', () => {
     expect([toldOf([])[1], toldOf([], unobservedWestOf(0))[1]]).toEqual([
       en.area.quiet,
@@ -202,6 +218,16 @@ describe('the strip', () => {
 
   it.each([
     ['unobserved air arrives', { unobserved: unobservedWestOf(32) }, 17],
+    [
+      'the forecast picture is grey there',
+      {
+        contoursAt: (timeMs) => ({
+          ...contoursOf([]),
+          unobserved: areaUnder(timeMs > at(40) ? [stormAt(0)] : []),
+        }),
+      },
+      21,
+    ],
     ['the planes are missing', { chance: 'failed' }, 13],
     [
       'a storm’s motion is not known',
@@ -216,6 +242,17 @@ describe('the strip', () => {
 it('knows when a storm was last in the radius, once none is', () => {
   const lastMs = (minutes) => lastStormMs(loadedRun(0, { cellsAt: passing(minutes) }), HOME);
   expect([-30, -10, 30].map(lastMs)).toEqual([at(-20), null, null]);
+});
+
+it('gives no time since the last storm while a later frame is missing', () => {
+  const run = loadedRun(0, { cellsAt: passing(-30) });
+  const lastMsWithout = (minutes) => {
+    const frames = run.frames.map((frame) =>
+      frame.timeMs === at(minutes) ? { ...frame, cells: 'failed' } : frame,
+    );
+    return lastStormMs({ ...run, frames }, HOME);
+  };
+  expect([-20, -50].map(lastMsWithout)).toEqual([null, at(-20)]);
 });
 
 it('speaks neither a quiet nor an erased alert, received or opened', () => {

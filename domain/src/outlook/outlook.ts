@@ -3,7 +3,7 @@ import type { Course } from '../cells/reach.ts';
 import { isInCoverage } from '../geo/coverage.ts';
 import { chanceAt, type ChanceCurve } from '../radar/chancePlanes.ts';
 import { OUTDATED_AFTER_MS } from '../time/freshness.ts';
-import { SLOT_MS } from '../time/time.ts';
+import { HOUR_MS, SLOT_MS } from '../time/time.ts';
 import { approachOf, contactMsOf, gapToCell } from './approach.ts';
 import type { Target } from './gap.ts';
 import type { Outlook } from './schema.ts';
@@ -34,7 +34,7 @@ function easeMsOf(sky: Sky, { at }: ChanceCurve): number {
   return stopMs(sky, at.findLastIndex((chance) => 100 * chance >= TIMED_PERCENT) + 1);
 }
 
-const isStorm = ({ cell }: Course): boolean => cell.intensity >= STORM_LEVEL;
+export const isStorm = ({ cell }: Course): boolean => cell.intensity >= STORM_LEVEL;
 
 type Seen = Pick<Outlook, 'state' | 'storm' | 'level' | 'worst' | 'nearestKm'>;
 
@@ -70,7 +70,7 @@ function seenAt(sky: Sky, target: Target): Seen | undefined {
   const unknown = sky.courses.filter((course) => course.cell.motionUnknown && isStorm(course));
   const untracked = stormToName(sky, unknown, target);
   if (untracked.storm && untracked.storm.km <= target.radiusKm + HOURS_REACH_KM)
-    return { ...untracked, state: 'untracked' };
+    return { ...untracked, state: 'untracked', worst: untracked.level };
   const wet = due.some((shower) => gapToCell(shower, target).km === 0);
   return wet ? { state: 'shower', level: 1 } : undefined;
 }
@@ -87,18 +87,17 @@ export function outlookOf(sky: Sky, target: Target): Outlook {
     chance,
     ...seen,
   };
-  if (outlook.state === 'overhead') {
-    if (curve) outlook.easeMs = easeMsOf(sky, curve);
-    return outlook;
-  }
-  if (curve) outlook.fromMs = fromMsOf(sky, curve);
-  if (outlook.fromMs !== undefined) return outlook;
+  if (curve && outlook.state === 'overhead') outlook.easeMs = easeMsOf(sky, curve);
+  else if (curve) outlook.fromMs = fromMsOf(sky, curve);
+  const { fromMs, easeMs = observedMs + HOUR_MS } = outlook;
+  if (fromMs || easeMs > observedMs + HOUR_MS) return outlook;
 
-  // The chance counts unobserved ground as dry, so a low one holds only where the radar sees.
-  const blind = unobservedAirAt(sky, target) ?? undefined;
-  const blindSoon = blind !== undefined && blind.fromMs <= observedMs + OUTDATED_AFTER_MS;
+  // The chance counts unobserved ground as dry, so a low figure or an end holds only for air that was seen.
+  const blind = unobservedAirAt(sky, target);
+  if (blind && blind.fromMs < easeMs) outlook.blind = blind;
+  // An all-clear is read until its radar is outdated, and must last that long.
+  const blindSoon = blind && blind.fromMs <= observedMs + OUTDATED_AFTER_MS;
   if (!seen && (chance ?? 0) < NOTABLE_CHANCE)
     outlook.state = curve && !blindSoon && isInCoverage(target) ? 'clear' : 'limited';
-  if (blindSoon || outlook.state === 'clear') outlook.blind = blind;
   return outlook;
 }

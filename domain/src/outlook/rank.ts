@@ -12,7 +12,8 @@ const USUAL_CHANCE = 0.3;
 export function rankOf({ state, chance, worst, fromMs, observedMs }: Outlook): number {
   const weight = worst === HAIL_LEVEL ? 2 : 1;
   if (state === 'overhead') return weight;
-  if (!worst) return state === 'clear' ? 0 : (chance ?? 0);
+  if (state === 'clear') return 0;
+  if (state !== 'near' && state !== 'edge') return weight * (chance ?? 0);
   const rank = weight * Math.max(NOTABLE_CHANCE, chance ?? USUAL_CHANCE);
   // Hail that leaves time to act does not come before a storm that is over someone.
   return (fromMs ?? Infinity) <= observedMs + SOON_MS ? rank : Math.min(rank, ALMOST_CERTAIN);

@@ -43,7 +43,10 @@ export const outlookSchema = z.object({
   radiusKm: z.number(),
   chance: z.number().nullable().describe('That a storm passes over the place in the hour, 0 to 1'),
   level: z.literal(INTENSITIES).optional().describe('Of what the first line names'),
-  worst: z.literal(INTENSITIES).optional().describe('Of any storm in the radius or due in it'),
+  worst: z
+    .literal(INTENSITIES)
+    .optional()
+    .describe('Of that storm and any in the radius or due in it'),
   storm: approachSchema.optional().describe('The one that the first line names'),
   nearestKm: z.number().optional().describe('To the nearest storm, which may not be that one'),
   fromMs: z.number().optional().describe('A storm seldom arrives before this'),

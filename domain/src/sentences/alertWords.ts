@@ -1,8 +1,10 @@
 import type { Alert } from '../api/alert.ts';
+import { freshnessOf } from '../time/freshness.ts';
 import { HAIL_LEVEL } from '../cells/intensity.ts';
+import type { Outlook } from '../outlook/schema.ts';
 import { MINUTE_MS, slotOf } from '../time/time.ts';
 import { clockTime } from './clock.ts';
-import { outlookWords, type Words } from './outlookWords.ts';
+import { asOfLine, outlookWords, type Words } from './outlookWords.ts';
 import { minutesLeft, percentOf, PHRASES, plainName, type Reader } from './reader.ts';
 
 /** For this long after its storm was due, or found inside the radius, an alert may say "now". */
@@ -48,6 +50,15 @@ export function alertWords(alert: AlertFacts, { language, timeZone }: Reader): W
   return { ...words, eta: undefined };
 }
 
+/** The push's second line, with its figure worded for the ear. */
+function spokenForecast(said: Outlook, reader: Reader): string {
+  const { alert: say } = PHRASES[reader.language];
+  if (said.state === 'overhead') return say.overhead;
+  return said.chance === null || said.blind || said.storm?.motion === 'unknown'
+    ? outlookWords(said, reader).lines[0]!.text
+    : say.chance(percentOf(said.chance, reader));
+}
+
 /** What voice mode speaks: the spec's sentence with the minutes really left, the radius, the chance. */
 export function alertSentence(alert: AlertFacts, reader: Reader): string {
   const { fullName, alert: say } = PHRASES[reader.language];
@@ -55,7 +66,8 @@ export function alertSentence(alert: AlertFacts, reader: Reader): string {
   const { said, radiusKm } = alert;
   const [storm, place] = [fullName[alert.intensity], plainName(alert.placeName)];
   const [contactMs, issuedMs] = [Date.parse(alert.contactAt), Date.parse(alert.issuedAt)];
-  if (reader.nowMs > Math.max(contactMs, issuedMs) + PRESENT_MS)
+  const outdated = freshnessOf(said?.observedMs ?? issuedMs, reader.nowMs) === 'outdated';
+  if (outdated || reader.nowMs > Math.max(contactMs, issuedMs) + PRESENT_MS)
     return say.earlier(storm, place, clockTime(issuedMs, reader.timeZone));
 
   const arrival =
@@ -63,10 +75,8 @@ export function alertSentence(alert: AlertFacts, reader: Reader): string {
       ? say.arrived(storm, place, radiusKm)
       : say.expected(storm, place, minutesLeft(contactMs, reader.nowMs), radiusKm);
   if (!said) return arrival;
-  if (said.state === 'overhead') return `${arrival}. ${say.overhead}`;
-  if (said.chance === null || said.blind || said.storm?.motion === 'unknown')
-    return `${arrival}. ${outlookWords(said, reader).lines[0]!.text}`;
-  return `${arrival}. ${say.chance(percentOf(said.chance, reader))}`;
+  const sentences = [arrival, spokenForecast(said, reader), asOfLine(said.observedMs, reader)];
+  return sentences.filter(Boolean).join('. ');
 }
 
 /** The other places of a push: the first few by name, and a count. Hail is never left out. */

@@ -17,7 +17,10 @@ const the = (side: CompassPoint): string => `${elides(side) ? 'l’' : 'le '}${S
 const at = (side: CompassPoint): string => `${elides(side) ? 'à l’' : 'au '}${SIDE[side]}`;
 const named = (place: string | null): string => place ?? 'votre position';
 const of = (place: string | null): string =>
-  /^[aeiouàâéèêîô]/i.test(named(place)) ? `d’${place}` : `de ${named(place)}`;
+  `de ${named(place)}`
+    .replace(/^de le /i, 'du ')
+    .replace(/^de les /i, 'des ')
+    .replace(/^de (?=[aeiouàâéèêîô]|hy)/i, 'd’');
 
 const NAME = { 1: 'Averse', 2: 'Orage modéré', 3: 'Orage fort', 4: 'Orage très fort' };
 
@@ -41,8 +44,8 @@ export const fr: Phrases = {
     edge: (storm) => `En bordure d’un ${storm}`,
     veryClose: (storm) => `${storm} tout proche`,
     possible: 'Orages possibles',
-    limited: 'Aucun orage vu, mais radar partiel',
-    none: 'Aucun orage vu',
+    limited: 'Aucun orage détecté, radar partiel',
+    none: 'Aucun orage détecté',
     clear: 'Aucun orage en approche',
     loading: 'Vérification du radar…',
     noRadar: 'Aucune donnée radar récente',

@@ -89,7 +89,7 @@ export const it = {
     about: (km: number, clock: string) => `Entro ${km} km verso le ${clock}`,
   },
   shelter: {
-    2: 'Resta vicino a un riparo ed entra se senti tuonare.',
+    2: 'Resta vicino a un riparo e vai al chiuso se senti tuonare.',
     3: 'Riparati al chiuso o in auto, lontano da alberi e corsi d’acqua.',
     4: 'Riparati al chiuso, lontano dalle finestre. Evita torrenti e sottopassi.',
   },

@@ -1,7 +1,7 @@
 import type { AlertIntensity } from '../api/subscription.ts';
-import type { Intensity } from '../cells/intensity.ts';
+import { STORM_LEVEL, type Intensity } from '../cells/intensity.ts';
 import { shownPercent } from '../outlook/outlook.ts';
-import type { Outlook } from '../outlook/schema.ts';
+import type { Outlook, UnobservedAir } from '../outlook/schema.ts';
 import { freshnessOf } from '../time/freshness.ts';
 import { HOUR_MS, MINUTE_MS } from '../time/time.ts';
 import { clockTime } from './clock.ts';
@@ -62,18 +62,19 @@ function headlineOf({ state, level, storm, blind }: Outlook, reader: Reader): st
   return state === 'clear' ? seen.clear : seen.possible;
 }
 
-function blindLine({ blind }: Outlook, { language }: Reader): string | undefined {
+function blindLine({ side }: UnobservedAir, { language }: Reader): string {
   const { blindSide, blindHere } = PHRASES[language].limit;
-  return blind && (blind.side ? blindSide(blind.side) : blindHere);
+  return side ? blindSide(side) : blindHere;
 }
 
-/** A time that has come is "any minute" only for a storm that is close and not leaving. */
+/** Once the start has come, a close storm is due "any minute", and one that is leaving has no start. */
 function startOf({ fromMs, storm }: Outlook, reader: Reader): string | undefined {
   const { from, fromNow, anyMinute } = PHRASES[reader.language].forecast;
   if (!fromMs) return undefined;
   const clock = clockAhead(fromMs, reader);
   if (clock) return from(clock);
-  return storm && storm.km <= CLOSE_KM && storm.motion !== 'leaving' ? anyMinute : fromNow;
+  if (storm?.motion === 'leaving') return undefined;
+  return storm && storm.km <= CLOSE_KM ? anyMinute : fromNow;
 }
 
 function forecastLine(outlook: Outlook, reader: Reader): string {
@@ -85,24 +86,22 @@ function forecastLine(outlook: Outlook, reader: Reader): string {
       ? forecast.here(percentOf(chance!, reader), limit.motion.toLowerCase())
       : limit.motion;
   if (chance === null) return limit.noForecast;
-  if (easeMs) {
-    if (easeMs > horizonMs) return forecast.lasts(clockTime(horizonMs, reader.timeZone));
-    return forecast.eases(clockAhead(easeMs, reader));
-  }
   if (state === 'clear')
     return forecast.noneUntil(clockTime(blind?.fromMs ?? horizonMs, reader.timeZone));
-  return (
-    blindLine(outlook, reader) ?? forecast.here(percentOf(chance, reader), startOf(outlook, reader))
-  );
+  if (blind) return blindLine(blind, reader);
+  if (!easeMs) return forecast.here(percentOf(chance, reader), startOf(outlook, reader));
+  return easeMs > horizonMs
+    ? forecast.lasts(clockTime(horizonMs, reader.timeZone))
+    : forecast.eases(clockAhead(easeMs, reader));
 }
 
 /** How bad the storms about are or, with none, what the radar leaves open. */
 function lastLine(outlook: Outlook, reader: Reader): string | undefined {
-  const { state, level, worst } = outlook;
+  const { state, level, worst, blind } = outlook;
   const { hazards, worse, limit } = PHRASES[reader.language];
   if (worst) return worst > level! ? worse[worst as 3 | 4] : hazards[worst];
   if (state === 'limited') return limit.notRuledOut;
-  return state === 'clear' ? blindLine(outlook, reader) : undefined;
+  return state === 'clear' && blind ? blindLine(blind, reader) : undefined;
 }
 
 function etaLine(
@@ -134,7 +133,7 @@ function adviceOf(outlook: Outlook, reader: Reader): string | undefined {
   const close = state === 'overhead' || nearestKm <= CLOSE_KM;
   const due =
     shownPercent(chance ?? 0) >= SHELTER.percent && fromMs <= reader.nowMs + SHELTER.withinMs;
-  if (worst && (close || due)) return shelter[worst as AlertIntensity];
+  if (close || due) return shelter[(worst ?? STORM_LEVEL) as AlertIntensity];
   return storm || outlook.fromMs ? beReady : undefined;
 }
 

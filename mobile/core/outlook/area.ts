@@ -5,8 +5,9 @@ import {
   gapToGround,
   haversineKm,
   headingWords,
+  HOURS_REACH_KM,
+  isStorm,
   PHRASES,
-  STORM_LEVEL,
   whereOf,
   type Course,
   type Reader,
@@ -35,28 +36,34 @@ function headlineOf(course: Course, reader: Reader): string {
   return gap.km < NEAR_KM ? say.beside(storm, place) : say.near(storm, place, whereOf(gap, reader));
 }
 
-/** For someone with no place: the strongest cell in the coverage or heading into it. */
+/** A storm whose motion is not yet known, and which could reach the area within the hour. */
+const mayEnter = (course: Course): boolean =>
+  !!course.cell.motionUnknown &&
+  isStorm(course) &&
+  LANDMARKS.some((town) => gapToCell(course, town).km <= HOURS_REACH_KM);
+
+/** For someone with no place: the strongest cell that is in the coverage or may come into it. */
 export function areaWords(sky: Sky, reader: Reader): Words {
   const { area: say, seen } = PHRASES[reader.language];
   const asOf = asOfLine(sky.observedMs, reader);
   const blind = LANDMARKS.some((town) => gapToGround(sky.unobserved, town, 0));
   const limit = blind ? [{ text: say.partlyUnobserved }] : [];
-  const courses = sky.courses
-    .filter(({ cell }) => touchesCoverage(cell))
-    .sort((a, b) => strongestFirst(a.cell, b.cell));
+  const courses = sky.courses.filter(({ cell }) => touchesCoverage(cell));
+  const storms = courses.filter(isStorm).length;
+  if (storms === 0) courses.push(...sky.courses.filter(mayEnter));
+  courses.sort((a, b) => strongestFirst(a.cell, b.cell));
   if (!courses[0]) {
     return blind
       ? { mood: 'unknown', headline: seen.none, lines: limit, asOf }
       : { mood: 'clear', headline: say.quiet, lines: [], asOf };
   }
   const { cell } = courses[0];
-  const storms = courses.filter((course) => course.cell.intensity >= STORM_LEVEL).length;
   return {
-    mood: storms > 0 ? 'watch' : 'shower',
+    mood: isStorm(courses[0]) ? 'watch' : 'shower',
     headline: headlineOf(courses[0], reader),
     lines: [
       { text: headingWords(cell, reader.language) },
-      ...(storms > 1 ? [{ text: say.strongestOf(storms) }] : limit),
+      ...(storms > 1 && !blind ? [{ text: say.strongestOf(storms) }] : limit),
     ],
     level: cell.intensity,
     cellId: cell.id,

@@ -32,15 +32,10 @@ const keptStormGround = weakMapMemoize(stormGroundOf);
 const covers = (area: PackedArea | undefined, point: Point): boolean =>
   area !== undefined && gapToGround(keptGround(area), point, 0) !== null;
 
-/** The outline of the rain is coarse, and may miss a small shower. */
-const isWet = ({ rain, levels }: Contours, point: Point): boolean =>
-  covers(rain, point) || covers(levels[0], point);
-
-function observedAt(contours: Contours, point: Point): Bar['weather'] {
-  const level = levelOver(keptStormGround(contours), point);
-  if (level) return level;
-  if (covers(contours.unobserved, point)) return 'unknown';
-  return isWet(contours, point) ? 'rain' : 'dry';
+function rainAt(contours: Contours | undefined, point: Point): Bar['weather'] {
+  if (!contours || covers(contours.unobserved, point)) return 'unknown';
+  // The outline of the rain is coarse, and may miss a small shower.
+  return covers(contours.rain, point) || covers(contours.levels[0], point) ? 'rain' : 'dry';
 }
 
 /** A place's two hours: what fell there, then its curve. Null at a stop that has no frame. */
@@ -50,16 +45,17 @@ export function stripOf(
   sky: Sky | null,
 ): (Bar | null)[] {
   const curve = chanceAt(sky?.chance, target);
-  const moving = sky && outlookOf(sky, target).storm?.motion !== 'unknown';
-  const knownUntilMs = moving ? (unobservedAirAt(sky, target)?.fromMs ?? Infinity) : 0;
+  const motionKnown = sky && outlookOf(sky, target).storm?.motion !== 'unknown';
+  const knownUntilMs = motionKnown ? (unobservedAirAt(sky, target)?.fromMs ?? Infinity) : 0;
   return frames.map((frame) => {
     if (!frame) return null;
     const contours = ready(frame.picture)?.contours;
+    const weather = rainAt(contours, target);
     if (frame.kind === 'observed')
-      return { weather: contours ? observedAt(contours, target) : 'unknown' };
-    if (!moving || !curve) return { weather: 'unknown' };
+      return { weather: (contours && levelOver(keptStormGround(contours), target)) ?? weather };
+    if (!motionKnown || !curve) return { weather: 'unknown' };
     const chance = curve.at[(frame.timeMs - sky.observedMs) / SLOT_MS - 1];
-    if (contours && covers(contours.rain, target)) return { weather: 'rain', chance };
-    return { weather: contours && frame.timeMs <= knownUntilMs ? 'dry' : 'unknown', chance };
+    const unseen = weather === 'dry' && frame.timeMs > knownUntilMs;
+    return { weather: unseen ? 'unknown' : weather, chance };
   });
 }

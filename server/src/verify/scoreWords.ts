@@ -41,7 +41,7 @@ export function scoreWords(
       return null;
     }
     if (state === 'overhead') scores.note('overhead true', over.towns[town]!);
-    if (easeMs && easeMs < later.at(-1)!.timeMs)
+    if (easeMs && !outlook.blind && easeMs < later.at(-1)!.timeMs)
       scores.note('hit after ease', Math.max(...hitsMs) > easeMs);
     if (fromMs && hitsMs[0]) scores.note('wait', (hitsMs[0] - fromMs) / MINUTE_MS);
 

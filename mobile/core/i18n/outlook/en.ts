@@ -5,7 +5,7 @@ export const en = {
     showCell: 'Show this storm',
     whatToDo: 'What to do',
     saveSpot: 'Save this spot as a place',
-    lastStorm: 'A storm was last within {{km}} km at {{time}}, {{minutes}} min ago.',
+    lastStorm: 'A storm was last seen within {{km}} km at {{time}}, {{minutes}} min ago.',
     wait: 'The usual advice is to wait 30 minutes after the last thunder.',
     stripKey: 'The bars show what fell here, then the chance of a storm. Grey is unknown.',
   },

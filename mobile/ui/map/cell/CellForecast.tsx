@@ -1,4 +1,4 @@
-import { approachWords, type Course, type Sky } from '@storm-alert/domain';
+import { approachWords, asOfLine, type Course, type Sky } from '@storm-alert/domain';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +19,7 @@ export const CellForecast = memo(function CellForecast(props: {
   const reader = useReader();
   const places = useWatched();
   const listed = useMemo(() => placesOnSheet(sky, course, places), [sky, course, places]);
+  const asOf = asOfLine(sky.observedMs, reader);
   return (
     <>
       {listed.map(({ place, approach }) => (
@@ -36,6 +37,7 @@ export const CellForecast = memo(function CellForecast(props: {
         />
       ))}
       {places.length === 0 && <AppText kind="caption">{t('cell.noPlaces')}</AppText>}
+      {asOf && <AppText kind="caption">{asOf}</AppText>}
     </>
   );
 });
