@@ -12,7 +12,7 @@ export const pointSchema = z.object({
 export type Point = z.infer<typeof pointSchema>;
 
 /** West, south, east, north, in degrees. */
-export const boundsSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
+const boundsSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
 export type Bounds = z.infer<typeof boundsSchema>;
 
 /** A GeoJSON polygon: closed rings of [lon, lat]. */
@@ -22,7 +22,7 @@ export const polygonSchema = z.object({
 });
 export type Polygon = z.infer<typeof polygonSchema>;
 
-export const radarFrameSchema = z.object({
+const radarFrameSchema = z.object({
   time: instantSchema,
   kind: z.enum(['observed', 'forecast']),
   tileUrlTemplate: z.string(),
@@ -56,7 +56,7 @@ export const stormCellSchema = z.object({
 });
 export type StormCell = z.infer<typeof stormCellSchema>;
 
-export const stationTempSchema = z.object({
+const stationTempSchema = z.object({
   stationId: z.string(),
   name: z.string(),
   ...pointSchema.shape,
@@ -65,7 +65,7 @@ export const stationTempSchema = z.object({
 });
 export type StationTemp = z.infer<typeof stationTempSchema>;
 
-export const creditSchema = z.object({ name: z.string(), licence: z.string(), url: z.string() });
+const creditSchema = z.object({ name: z.string(), licence: z.string(), url: z.string() });
 export type Credit = z.infer<typeof creditSchema>;
 
 export const feedModeSchema = z.enum(['live', 'replay', 'stand-in']);

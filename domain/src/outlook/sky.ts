@@ -7,7 +7,7 @@ import { gapToGround, groundOf, groundOfContour, patchKm2, type Ground } from '.
 
 /** A storm is this much ground with 40 dBZ or more. */
 const STORM_KM2 = 4;
-/** It is over a place within 2 km of a pixel's centre. Its contour lies a little outside those. */
+/** "Over" is within 2 km of a storm pixel's centre, and the contour lies about 0.2 km outside those. */
 const OVER_KM = 1.8;
 
 /** The ground under storms, then its parts that are strong, and very strong. */

@@ -28,7 +28,7 @@ const HEADER = { widthAt: 16, heightAt: 18, bytes: 20 };
 /** A byte is the chance's square root times this, so small chances have the finest steps. */
 const CERTAIN = 100;
 const CHANCE_OF_BYTE = Array.from({ length: CERTAIN }, (_, byte) => (byte / CERTAIN) ** 2);
-/** It follows the stops' planes. */
+/** The index of the whole hour's plane, which comes after those of the 12 stops. */
 export const HOUR_PLANE = HORIZON_SLOTS;
 
 /** The header, then a byte a pixel for each plane of `at`, and for `hour`. */
@@ -64,8 +64,8 @@ export function readChance(bytes: Uint8Array): ChanceReader | null {
 }
 
 /**
- * Shares the hour's chance out among the stops. One storm is over a place for several stops, so
- * their rates add up as squares, which leaves most to the highest.
+ * How the hour's chance builds up, stop by stop. A rate is the number of storms to expect. Rates are
+ * added as squares, since a plain sum would count one storm again at each stop that it stays.
  */
 function byOf(at: readonly number[], hour: number): number[] {
   const rateOf = (chance: number): number => -Math.log(1 - Math.min(0.999, chance));

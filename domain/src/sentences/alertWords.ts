@@ -1,7 +1,7 @@
 import type { Alert } from '../api/alert.ts';
-import { freshnessOf } from '../time/freshness.ts';
 import { HAIL_LEVEL } from '../cells/intensity.ts';
 import type { Outlook } from '../outlook/schema.ts';
+import { freshnessOf } from '../time/freshness.ts';
 import { MINUTE_MS, slotOf } from '../time/time.ts';
 import { clockTime } from './clock.ts';
 import { asOfLine, outlookWords, type Words } from './outlookWords.ts';

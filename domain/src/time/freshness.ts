@@ -1,9 +1,9 @@
 import { HOUR_MS, MINUTE_MS, SLOT_MS } from './time.ts';
 
-export const STALE_AFTER_MS = 10 * MINUTE_MS;
+const STALE_AFTER_MS = 10 * MINUTE_MS;
 export const OUTDATED_AFTER_MS = 30 * MINUTE_MS;
 export const POSITION_LIFETIME_MS = 2 * HOUR_MS;
-export const ALERT_LIFETIME_MS = HOUR_MS;
+const ALERT_LIFETIME_MS = HOUR_MS;
 
 /** Stale radar is flagged. Outdated radar gives no forecast, no alert and no all-clear. */
 export type Freshness = 'fresh' | 'stale' | 'outdated';

@@ -18,7 +18,7 @@ import { townName, TOWNS } from '@storm-alert/domain/towns';
 
 import { strongestFirst, touchesCoverage } from '../radar/cells.ts';
 
-/** Towns that people from elsewhere in the region have heard of. They also stand for the area. */
+/** Towns that people from elsewhere in the region have heard of. They are also the area's sample points. */
 const LANDMARKS = TOWNS.slice(0, 300);
 /** A town ten times as large may be this much further off and still be the one to name. */
 const FAME_KM = 12;

@@ -51,12 +51,15 @@ export interface Report {
   rank: number;
 }
 
-export function watchedIdOf({ placeId }: Alert): string {
+function watchedIdOf({ placeId }: Alert): string {
   return placeId ?? HERE_ID;
 }
 
 /** A recent alert for the place, from a frame that the app does not have yet. */
-function alertAhead({ sky, alerts, reader }: Knowledge, place: Watched): Alert | undefined {
+function alertNewerThanRadar(
+  { sky, alerts, reader }: Knowledge,
+  place: Watched,
+): Alert | undefined {
   const alert = alerts.find((each) => watchedIdOf(each) === place.id && !each.test);
   if (!alert || alert.erased) return undefined;
   const frameMs = Date.parse(alert.frameTime ?? alert.issuedAt);
@@ -76,7 +79,7 @@ const keptOutlook = weakMapMemoize(outlookOf);
 
 export function reportOf(knowledge: Knowledge, place: Watched): Report {
   const { sky, reader } = knowledge;
-  const alert = alertAhead(knowledge, place);
+  const alert = alertNewerThanRadar(knowledge, place);
   const outlook = alert ? alert.said : sky && keptOutlook(sky, place);
   if (outlook)
     return { place, outlook, words: outlookWords(outlook, reader), rank: rankOf(outlook) };

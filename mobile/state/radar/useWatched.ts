@@ -18,8 +18,6 @@ import { useUserPosition } from '../position/location.ts';
 import { useMapChoices } from './mapChoices.ts';
 import { useKnowledge } from './useOutlook.ts';
 
-export { HERE_ID, type Watched };
-
 /** About 100 m: finer fixes would only redraw the Map for nothing. */
 const coarse = (degrees: number): number => Math.round(degrees * 1000) / 1000;
 

@@ -8,10 +8,10 @@ import { isOnPlane, type Wind } from './wind.ts';
 
 const { width, size } = PLANE;
 const GROWTH_MINUTES = 10;
-/** Growth that is measured over this long is half believed. */
+/** Growth counts for less the shorter the history is. With this much, it counts half. */
 const HALF_BELIEVED_MS = 30 * MINUTE_MS;
 /** A cover well under this says nothing of growth. */
-const TRACE = 0.03;
+const SCANT_COVER = 0.03;
 
 interface PastHour {
   /** The mean storm cover around each block, for as long as it was observed. */
@@ -55,7 +55,8 @@ export function pastHourOf(history: readonly Observation[], wind: Wind): PastHou
     }
     const expected = blur(brought, sigmaKm);
     return blur(found, sigmaKm).map(
-      (cover, i) => (belief / GROWTH_MINUTES) * Math.log((cover + TRACE) / (expected[i]! + TRACE)),
+      (cover, i) =>
+        (belief / GROWTH_MINUTES) * Math.log((cover + SCANT_COVER) / (expected[i]! + SCANT_COVER)),
     );
   }
 

@@ -44,7 +44,7 @@ export function visitTerms(
   const logSpeed = wind.east.map((east, i) =>
     Math.log(0.5 + (60 * BLOCK_KM * Math.sqrt(east ** 2 + wind.south[i]! ** 2)) / 40),
   );
-  // The look upwind goes a stop further each time, with the wind where it last ended.
+  // Each stop looks upwind for a block's air, using the wind at the spot that the stop before found.
   const [east, south, growthOnPath] = [wind.east.slice(), wind.south.slice(), emptyPlane()];
   const terms = new Float64Array(TERMS.length).fill(1);
 

@@ -20,8 +20,8 @@ export const COVERAGE_BOX: Scope = { bounds: [6.3, 43.2, 10.6, 46.6], warmUpMinu
 export const ALERT_RULE = { level: 3, radiusKm: 10 } as const;
 const OVERHEAD = { level: 2, km: 2 } as const;
 
-/** A frame's analysis, and 1 for each place at which a thing was true in it. */
-export interface Frame extends Analysis, Observation {
+/** An analysed frame, with what really happened in it: each array has 1 or 0 for every place. */
+interface ReplayedFrame extends Analysis, Observation {
   /** A storm is over the place. */
   over: Record<'lattice' | 'towns', Uint8Array>;
   /** A storm of the alert rule's level is within its radius, and within twice that. */
@@ -30,8 +30,8 @@ export interface Frame extends Analysis, Observation {
 }
 
 /** A frame that is scored, with the frames of the hour after it. */
-export interface Forecast extends Frame {
-  later: Frame[];
+export interface Forecast extends ReplayedFrame {
+  later: ReplayedFrame[];
 }
 
 export interface Replay {
@@ -39,7 +39,7 @@ export interface Replay {
   area: Uint8Array;
   lattice: Places;
   towns: Places;
-  frames: Frame[];
+  frames: ReplayedFrame[];
   forecasts: Forecast[];
 }
 
@@ -50,7 +50,7 @@ export function replay(radar: readonly Observation[], { bounds, warmUpMinutes }:
     (inside, i) => +(inside && radar.every(({ field }) => field[i] !== UNOBSERVED)),
   );
   const [lattice, towns] = [new Places(latticeOver(bounds), seen), new Places(TOWNS, seen)];
-  const frames = Array.from(analyseAll(radar), (analysis): Frame => {
+  const frames = Array.from(analyseAll(radar), (analysis): ReplayedFrame => {
     const cleaned = analysis.history.at(-1)!;
     const storms = stormPixels(cleaned.field, OVERHEAD.level, area);
     const strong = stormPixels(cleaned.field, ALERT_RULE.level, area);

@@ -26,6 +26,7 @@ function addCases(sample: Sample, { lattice, forecasts }: Replay): void {
     });
     const total = places.reduce((sum, { block }) => sum + interest[block]!, 1e-9);
     const keepers = new Map<number, (stop: number, terms: number[]) => void>();
+    // The places' shares add up, and one is kept each time that the sum reaches 1.
     let due = 0.5;
     for (const { place, block } of places) {
       const came = later.some((frame) => frame.over.lattice[place]);

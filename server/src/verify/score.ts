@@ -7,6 +7,7 @@ import {
   INTENSITY_DBZ,
   MINUTE_MS,
   SLOT_MINUTES,
+  STORM_LEVEL,
   TRACK_MINUTES,
 } from '@storm-alert/domain';
 
@@ -62,7 +63,7 @@ export function scoreMotion(scores: Scores, { area }: Replay, forecast: Forecast
     for (let i = 0; i < area.length; i++)
       if (area[i] && then.field[i] !== UNOBSERVED)
         pixels.add(isHeavy(picture[i]!), isHeavy(then.field[i]!));
-    for (const cell of cells.filter(({ intensity }) => intensity > 1)) {
+    for (const cell of cells.filter(({ intensity }) => intensity >= STORM_LEVEL)) {
       const found = then.cells.find(({ id }) => id === cell.id);
       if (found)
         scores.note(

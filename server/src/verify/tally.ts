@@ -31,7 +31,7 @@ export class Tally {
     return this.came * (1 - this.came / this.cases);
   }
 
-  /** 0 is as good as that, and 1 is perfect. NaN if no storm came. */
+  /** 0 is no better than `baseError`, and 1 is perfect. NaN if no storm came. */
   get brierSkill(): number {
     return this.came === 0 ? NaN : 1 - this.squaredError / this.baseError;
   }

@@ -77,7 +77,7 @@ describe.skipIf(!hasRealRadar)('the evening of 11 July 2016', () => {
   });
 
   it('has no bar in the strip that is surer than the figure', () => {
-    const { sky, place, chance } = told('21:40', 45.563, 8.058);
+    const { sky, place, chance } = told('21:40', 45.563, 8.058, { radiusKm: 5 });
     const tallest = Math.max(...chanceAt(sky.chance, place).at);
     expect(tallest).toBeGreaterThan(0.1);
     expect(tallest).toBeLessThanOrEqual(chance);
@@ -110,6 +110,7 @@ describe.skipIf(!hasRealRadar)('the evening of 16 April 2025', () => {
   it('ranks a storm overhead above a stronger one far off', () => {
     const [far, under] = [told('18:35', 44.821, 7.2167), told('18:35', 45.331, 7.6883)];
     expect([far.state, under.state]).toEqual(['near', 'overhead']);
+    expect(far.worst).toBeGreaterThan(under.worst);
     expect(rankOf(under.outlook)).toBeGreaterThan(rankOf(far.outlook));
   });
 
@@ -119,8 +120,9 @@ describe.skipIf(!hasRealRadar)('the evening of 16 April 2025', () => {
   });
 
   it('keeps the figure apart from the very strong storm, in half the Italian', () => {
-    const { level, lines } = told('20:45', 45.1332, 10.0213, { language: 'it' });
+    const { level, lines, chance } = told('20:45', 45.1332, 10.0213, { language: 'it' });
     expect([level, lines[2]]).toEqual([2, PHRASES.it.worse[4]]);
+    expect(lines[1]).toContain(PHRASES.it.forecast.here(PHRASES.it.percent(shownPercent(chance))));
     expect(lines.join('').length).toBeLessThan(140);
   });
 
