@@ -10,6 +10,7 @@ import { i18n } from '../state/device/language.ts';
 import { openStoredState, useStorageStatus, useStored } from '../state/device/stored.ts';
 import { sync } from '../state/device/sync.ts';
 import { ServerData } from '../state/platform/ServerData.tsx';
+import { pushChannel } from '../state/push/channel';
 import { useKeptChoices } from '../state/radar/keptChoices.ts';
 import { RadarSync } from '../state/radar/RadarSync.tsx';
 import { FONT_FILES } from '../theme/index.ts';
@@ -21,9 +22,11 @@ import { UnreadableState } from '../ui/shell/UnreadableState.tsx';
 
 void SplashScreen.preventAutoHideAsync();
 
-// The server may confirm an erasure much later, over any screen.
+// The server may confirm an erasure much later, over any screen. Until then its pushes name places.
 useStored.subscribe((state, before) => {
-  if (before.erasing && !state.erasing) showToast(i18n.t('data.erase.done'));
+  if (state.erasing || !before.erasing) return;
+  pushChannel.dismissAll().catch(console.warn);
+  showToast(i18n.t('data.erase.done'));
 });
 
 export const ErrorBoundary = AppFault;

@@ -4,12 +4,17 @@ import { withAllErased } from '../../core/stored/edits.ts';
 import { followInBackground } from '../position/positionTask';
 import { pushChannel } from '../push/channel';
 import { forgetMapChoices } from '../radar/keptChoices.ts';
+import { RADAR_KEY } from '../radar/keptRun.ts';
+import { CREDENTIAL_KEY } from './identity.ts';
 import { STATE_KEY } from './stored.ts';
 import { commit } from './sync.ts';
 import { setWaitingDraft } from './waitingDraft.ts';
 
-/** The state has been written over by now. The radar's listing says nothing of the user. */
-const KEPT_KEYS = [STATE_KEY, 'storm-alert.radar'];
+/**
+ * The state is written over, and the radar's listing says nothing of the user. A browser keeps the
+ * credential here too: without it the server could not tell which device to erase.
+ */
+const KEPT_KEYS = [STATE_KEY, RADAR_KEY, CREDENTIAL_KEY];
 
 async function removeCopies(): Promise<void> {
   forgetMapChoices();

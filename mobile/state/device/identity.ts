@@ -1,16 +1,16 @@
 import { randomUUID } from '../platform/uuid';
 import { vault } from '../platform/vault';
 
-const KEY = 'storm-alert.credential';
+export const CREDENTIAL_KEY = 'storm-alert.credential';
 
 let loading: Promise<string> | undefined;
 
 async function loadOrCreate(): Promise<string> {
-  const kept = await vault.getItem(KEY);
+  const kept = await vault.getItem(CREDENTIAL_KEY);
   if (kept !== null) return kept;
   const secret = (randomUUID() + randomUUID()).replaceAll('-', '');
   const created = `${randomUUID()}.${secret}`;
-  await vault.setItem(KEY, created);
+  await vault.setItem(CREDENTIAL_KEY, created);
   return created;
 }
 
@@ -22,5 +22,5 @@ export function credential(): Promise<string> {
 
 /** The iOS keychain outlives an uninstall, and the old id would bring alerts for unlisted places. */
 export function discardCredential(): Promise<void> {
-  return vault.removeItem(KEY);
+  return vault.removeItem(CREDENTIAL_KEY);
 }

@@ -6,12 +6,12 @@ import { setClockOffset, useClockOffset } from '../clock.ts';
 import { frameFiles } from './frameFiles';
 import { heldRuns, onLoaded } from './timelineStore.ts';
 
-const KEY = 'storm-alert.radar';
+export const RADAR_KEY = 'storm-alert.radar';
 const recordSchema = keptSchema.extend({ clockOffsetMs: z.number() });
 
 /** It is only a copy of the server's, so one that cannot be read is simply fetched again. */
 function readRecord(): Promise<z.infer<typeof recordSchema> | undefined> {
-  return AsyncStorage.getItem(KEY)
+  return AsyncStorage.getItem(RADAR_KEY)
     .then((text) => recordSchema.parse(JSON.parse(text ?? '')))
     .catch(() => undefined);
 }
@@ -21,8 +21,15 @@ export async function keepRun(): Promise<void> {
   const [record, stored] = await Promise.all([readRecord(), frameFiles.names()]);
   const kept = keptWith(record, heldRuns()[0]!, stored);
   const clockOffsetMs = useClockOffset.getState();
-  await AsyncStorage.setItem(KEY, JSON.stringify({ ...kept, clockOffsetMs }));
-  await frameFiles.remove(unusedFiles(kept, heldRuns(), stored));
+  // If the write fails the old record stands, and the other files must still go or they would pile up.
+  const noted = await AsyncStorage.setItem(
+    RADAR_KEY,
+    JSON.stringify({ ...kept, clockOffsetMs }),
+  ).then(
+    () => kept,
+    () => record,
+  );
+  await frameFiles.remove(unusedFiles(noted, heldRuns(), stored));
 }
 
 export async function restoreRun(): Promise<void> {

@@ -1,11 +1,17 @@
-// What only the browser build does, on stand-ins for the browser's own objects.
+// What only the browser build does, on fakes for the browser's own objects.
 import { z } from 'zod';
 
+import { eraseAllData } from '../../state/device/eraseData.ts';
+import { credential } from '../../state/device/identity.ts';
 import { STATE_KEY, useStored } from '../../state/device/stored.ts';
 import { randomUUID } from '../../state/platform/uuid.web.ts';
 import { pushChannel } from '../../state/push/channel.web.ts';
 import { alertWith, placeNamed } from '../support/device.ts';
 import { installed, serve } from './launch.ts';
+
+jest.mock('../../state/platform/vault', () =>
+  jest.requireActual('../../state/platform/vault.web.ts'),
+);
 
 let server, shown, stop;
 beforeEach(() => {
@@ -36,6 +42,18 @@ test('a page that finds its device forgotten registers again', async () => {
   server.answer(/^GET \/alerts/, 401);
   await jest.advanceTimersByTimeAsync(3000);
   expect(server.writes).toMatchObject([{ route: 'POST /devices' }]);
+});
+
+test('an erasure that does not get through is repeated for the same device', async () => {
+  const owner = await credential();
+  server.answer(/^DELETE/, 'lost');
+  eraseAllData();
+  await jest.advanceTimersByTimeAsync(1000);
+  server.recover();
+  await jest.advanceTimersByTimeAsync(5000);
+  const erasure = { route: 'DELETE /devices', authorization: `Bearer ${owner}` };
+  expect(server.writes).toEqual([erasure, erasure]);
+  expect(await credential()).not.toBe(owner);
 });
 
 test('a page on plain HTTP, which lacks crypto.randomUUID, makes valid ids', () => {

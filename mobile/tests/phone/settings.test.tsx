@@ -57,7 +57,9 @@ test('an erasure whose reply is lost stands, and is repeated after a restart unt
   await launch(await onDisk(), '/', /until the server confirms/);
   expect(screen.queryByText('Your data has been deleted.')).toBeNull();
   server.recover();
+  Notifications.dismissAllNotificationsAsync.mockClear();
   await pass(5000);
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
   expect(screen.getByText('Your data has been deleted.')).toBeTruthy();
   expect(screen.queryByText(/until the server confirms/)).toBeNull();
   const erasure = { route: 'DELETE /devices', authorization: `Bearer ${owner}` };
