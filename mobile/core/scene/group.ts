@@ -66,7 +66,6 @@ export interface MapTheme {
   weatherBelow: string;
 }
 
-export const INSTANT = { duration: 0, delay: 0 };
 export const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
 /** The part of the map that no bar or panel covers, as it was when the camera last came to rest. */
@@ -78,11 +77,6 @@ export interface Viewport {
 /** A source holds several kinds of feature, and each layer draws one. */
 export function only(part: string): ExpressionSpecification {
   return ['==', ['get', 'part'], part];
-}
-
-/** Paint whose change shows in the very next draw, with no fade. */
-export function opacityOf(kind: 'fill' | 'icon' | 'line' | 'raster', opacity: number): object {
-  return { [`${kind}-opacity`]: opacity, [`${kind}-opacity-transition`]: INSTANT };
 }
 
 export function byLevel<T extends string | number>(

@@ -1,6 +1,6 @@
 import type { SymbolLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 
-import { INSTANT, type MapTheme } from './group.ts';
+import type { MapTheme } from './group.ts';
 
 export function textPaint(theme: MapTheme): SymbolLayerSpecification['paint'] {
   return { 'text-color': theme.ink, 'text-halo-color': theme.halo, 'text-halo-width': 2 };
@@ -15,14 +15,14 @@ export function onPlate(marginPx: number): SymbolLayerSpecification['layout'] {
   };
 }
 
-type Part = 'fill' | 'line' | 'circle' | 'circle-stroke' | 'icon' | 'text';
+type Part = 'fill' | 'line' | 'circle' | 'circle-stroke' | 'icon' | 'text' | 'raster';
 
 /** An opacity that changes at once, so that a mark keeps step with the slider. */
 export function opacityOf(opacity: number, ...parts: Part[]): object {
   return Object.fromEntries(
     parts.flatMap((part) => [
       [`${part}-opacity`, opacity],
-      [`${part}-opacity-transition`, INSTANT],
+      [`${part}-opacity-transition`, { duration: 0, delay: 0 }],
     ]),
   );
 }

@@ -20,7 +20,6 @@ import {
   byZoom,
   feature,
   only,
-  opacityOf,
   pointFeature,
   sourceOf,
   type Group,
@@ -28,6 +27,7 @@ import {
   type SceneLayer,
   type SceneSource,
 } from '../group.ts';
+import { opacityOf } from '../paint.ts';
 import { frontOf } from './front.ts';
 import { ABOVE_CELLS, UNOBSERVED_OPACITY } from './radar.ts';
 
@@ -131,7 +131,7 @@ export function stormsGroup(
     id,
     type: 'fill',
     filter: only(part),
-    paint: { 'fill-color': areaColour(theme, forecastMinutes), ...opacityOf('fill', on ? 1 : 0) },
+    paint: { 'fill-color': areaColour(theme, forecastMinutes), ...opacityOf(on ? 1 : 0, 'fill') },
   });
   return {
     id: `cells-${key}`,
@@ -149,7 +149,7 @@ export function stormsGroup(
         paint: {
           ...outlinePaint(theme, selectedId),
           ...(forecastMinutes > 0 && { 'line-dasharray': FORECAST_DASHES }),
-          ...opacityOf('line', shown ? 1 : 0),
+          ...opacityOf(shown ? 1 : 0, 'line'),
         },
       },
       {
@@ -164,7 +164,7 @@ export function stormsGroup(
           'icon-allow-overlap': true,
           'icon-ignore-placement': true,
         },
-        paint: opacityOf('icon', shown ? (selectedId ? STEPPED_BACK : 0.9) : 0),
+        paint: opacityOf(shown ? (selectedId ? STEPPED_BACK : 0.9) : 0, 'icon'),
       },
     ],
   };

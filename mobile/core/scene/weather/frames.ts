@@ -22,7 +22,7 @@ export function greyGroup({ timeline: { mounted }, theme, radarOn }: FramesInput
   return unobservedGroup(theme, radarOn && !(mounted.visible && ready(mounted.visible.picture)));
 }
 
-// The cache frees an entry with its first argument, so that is the frame.
+// The frame comes first because a cache entry is freed when its first argument is collected.
 const groupsOf = weakMapMemoize(
   (frame: Frame, theme: MapTheme, selectedId: string | null, radarOn: boolean, shown: boolean) => {
     const [key, picture] = [mountIdOf(frame), ready(frame.picture)];

@@ -13,7 +13,6 @@ import {
   byZoom,
   cornersOf,
   feature,
-  opacityOf,
   ROUND,
   sourceOf,
   type Group,
@@ -21,6 +20,7 @@ import {
   type SceneLayer,
   type SceneSource,
 } from '../group.ts';
+import { opacityOf } from '../paint.ts';
 
 /** How much of the base map's colour the radar's grey hides. */
 export const UNOBSERVED_OPACITY = 0.85 * UNOBSERVED_SHADE.opacity;
@@ -28,7 +28,7 @@ export const UNOBSERVED_OPACITY = 0.85 * UNOBSERVED_SHADE.opacity;
 const READY_OPACITY = 0.0001;
 
 /** Pictures go under this layer and cells under the next, whenever they are mounted. */
-export const ABOVE_RADAR = 'unobserved';
+const ABOVE_RADAR = 'unobserved';
 export const ABOVE_CELLS = 'coverage';
 
 const WORLD = cornersOf([-180, -85, 180, 85]);
@@ -45,7 +45,7 @@ export const unobservedGroup = weakMapMemoize((theme: MapTheme, grey: boolean): 
       paint: {
         'fill-color': UNOBSERVED_SHADE.colour,
         'fill-antialias': false,
-        ...opacityOf('fill', grey ? UNOBSERVED_OPACITY : 0),
+        ...opacityOf(grey ? UNOBSERVED_OPACITY : 0, 'fill'),
       },
     },
   ],
@@ -86,7 +86,7 @@ export function rainGroup(
   const [id, opacity] = [`radar-${key}`, shown ? theme.rainOpacity : READY_OPACITY];
   const coarse = { 'fill-color': translucent(COARSE_RAIN.colour, COARSE_RAIN.opacity) };
   const layer: SceneLayer = picture.uri
-    ? { id, type: 'raster', paint: { 'raster-fade-duration': 0, ...opacityOf('raster', opacity) } }
-    : { id, type: 'fill', paint: { ...coarse, ...opacityOf('fill', opacity) } };
+    ? { id, type: 'raster', paint: { 'raster-fade-duration': 0, ...opacityOf(opacity, 'raster') } }
+    : { id, type: 'fill', paint: { ...coarse, ...opacityOf(opacity, 'fill') } };
   return { id, source: rainSource(picture, bounds), below: ABOVE_RADAR, layers: [layer] };
 }
