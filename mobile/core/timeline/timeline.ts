@@ -4,11 +4,11 @@ import { canSucceed, filledFrom } from '../radar/handover.ts';
 import { hasExpired, isSettled, isWhole, type Frame, type LocalRun } from '../radar/run.ts';
 import { drawAlike, mountTowards, NONE_MOUNTED, withDrawn, type Mounted } from './mounted.ts';
 
-export const FRAME_MS = 500;
-export const LAST_FRAME_MS = 1500;
+const FRAME_MS = 500;
+const LAST_FRAME_MS = 1500;
 /** After this long away from the Map, it opens on the present. */
 const AWAY_MS = 10 * MINUTE_MS;
-/** A drag that stops moving holds a refresh back for no longer, in case its end is never told. */
+/** A drag holds new radar back. Its end may never be reported, so the hold lapses after this long. */
 const HOLD_MS = 15_000;
 
 /** The one owner of time: everything on the Map derives from this. */
@@ -32,6 +32,8 @@ export type TimelineEvent =
   | { type: 'loaded'; run: LocalRun }
   /** The map has drawn the frame that was mounted under this id. */
   | { type: 'drawn'; id: string }
+  /** A new, empty map has taken the place of the last, as after a change of theme. */
+  | { type: 'newMap' }
   /** A turn of the event loop that is free for handing the map a frame. */
   | { type: 'mount' }
   | { type: 'clock' | 'leave' | 'return'; nowMs: number }
@@ -165,6 +167,8 @@ function apply(timeline: Timeline, event: TimelineEvent): Timeline {
       return { ...timeline, incoming: event.run };
     case 'drawn':
       return { ...timeline, mounted: withDrawn(timeline.mounted, event.id, shownFrame(timeline)!) };
+    case 'newMap':
+      return { ...timeline, mounted: NONE_MOUNTED };
     case 'mount':
       return timeline;
     case 'clock':
@@ -196,7 +200,7 @@ export function reduce(before: Timeline, event: TimelineEvent): Timeline {
   const timeline = adopt(apply(before, event));
   const shown = shownFrame(timeline);
   if (!shown) return timeline;
-  // A frame is costly to hand over, so it shares no turn with a step or with new outlooks.
+  // Handing the map a frame is slow, so it is done only on the events that redraw nothing else.
   const mayAdd = event.type === 'mount' || event.type === 'drawn';
   const mounted = mountTowards(timeline.mounted, shown, stopsOf(timeline), mayAdd);
   return mounted === timeline.mounted ? timeline : { ...timeline, mounted };

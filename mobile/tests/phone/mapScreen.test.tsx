@@ -16,6 +16,7 @@ import { isWhole } from '../../core/radar/run.ts';
 import { mapScene } from '../../core/scene/scene.ts';
 import { freshState } from '../../core/stored/schema.ts';
 import { emptyTimeline } from '../../core/timeline/timeline.ts';
+import { changeSettings } from '../../state/device/settings.ts';
 import { STATE_KEY } from '../../state/device/stored.ts';
 import { queryClient } from '../../state/platform/ServerData.tsx';
 import { forgetMapChoices } from '../../state/radar/keptChoices.ts';
@@ -164,6 +165,22 @@ it('goes on drawing frames on a map that never comes to rest', async () => {
   expect(shownRadarMs()).toEqual([at(0)]);
   await wait(100);
   expect(shownRadarMs()).toEqual([at(30)]);
+});
+
+it('is grey on a new map until that has loaded its style and drawn the frame', async () => {
+  await openMap();
+  const grey = { id: 'unobserved', sourceID: 'unobserved' };
+  const isGrey = () => screen.UNSAFE_getByProps(grey).props.style.fillOpacity > 0;
+  expect(isGrey()).toBe(false);
+  await act(async () => changeSettings({ language: 'it' }));
+  await wait(0);
+  await wait(3000);
+  layOut();
+  expect(isGrey()).toBe(true);
+  act(() => mapView().props.onDidFinishLoadingStyle());
+  idle();
+  expect([isGrey(), shownRadarMs()]).toEqual([false, [at(0)]]);
+  await act(async () => changeSettings({ language: 'en' }));
 });
 
 it('opens the sheet on a tap, and Add Place on a long press', async () => {

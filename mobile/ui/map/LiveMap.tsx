@@ -23,6 +23,7 @@ import { useCamera } from './useCamera.ts';
 import { useTrackWords } from './useTrackWords.ts';
 
 const onDrawn = (id: string): void => dispatch({ type: 'drawn', id });
+const onNewMap = (): void => dispatch({ type: 'newMap' });
 const onView = (view: MapView): void => choose({ view });
 
 function onUserMove(): void {
@@ -104,6 +105,7 @@ export function LiveMap(props: Omit<Window, 'side'>): ReactElement {
       }
       awaited={timeline.mounted.pending && mountIdOf(timeline.mounted.pending)}
       onDrawn={onDrawn}
+      onNewMap={onNewMap}
       onView={onView}
       onUserMove={onUserMove}
       onTap={onTap}

@@ -5,6 +5,7 @@ import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
+  useLayoutEffect,
   useRef,
   useState,
   type ReactElement,
@@ -43,7 +44,7 @@ function MapboxSurface({
   ...props
 }: SurfaceProps & { token: string }): ReactElement | null {
   const started = useMapboxStarted(token);
-  const { base, onStyleLoaded, onStyleFailed } = useMapboxBase(token, started);
+  const { base, styleLoading, onStyleLoaded, onStyleFailed } = useMapboxBase(token, started);
   const camera = useRef<Camera>(null);
   // A new base style mounts a new map, which opens where the last one was or was going.
   const [view, setView] = useState(props.firstView);
@@ -74,13 +75,16 @@ function MapboxSurface({
   };
   useEffect(() => () => clearTimeout(resting.current), []);
 
+  const onNewMap = useEffectEvent(() => props.onNewMap?.());
+  useLayoutEffect(() => onNewMap(), [base.key]);
+
   const onIdle = (): void => void (awaited && props.onDrawn?.(awaited));
   const onIdleOverdue = useEffectEvent(onIdle);
   useEffect(() => {
-    if (!started || !awaited) return;
+    if (!started || styleLoading || !awaited) return;
     const timer = setTimeout(() => onIdleOverdue(), IDLE_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [started, awaited]);
+  }, [started, styleLoading, awaited]);
 
   if (!started) return null;
   const bottom = coveredBottom + gap.xs;

@@ -81,6 +81,7 @@ function StyledMap({
     props.onView?.(view);
   });
   const open = useEffectEvent((): MapLibre => {
+    props.onNewMap?.();
     const style = bundledStyle(MAP_COLOURS[scheme].ground, theme.font, language);
     const opening = openMapLibre(
       container.current!,

@@ -21,6 +21,8 @@ export interface SurfaceProps {
   /** Names the scene's newest part. `onDrawn` is given the name once the map can show all of the scene. */
   awaited?: string | null;
   onDrawn?: (awaited: string) => void;
+  /** A map has been created, and has drawn nothing yet. Each change of style creates one. */
+  onNewMap?: () => void;
   firstView: MapView;
   userDot?: Point | null;
   /** How far up from the foot the base map's own logo and attribution must sit to be seen. */

@@ -42,12 +42,14 @@ export function useMapboxStarted(token: string): boolean {
 
 interface BaseChoice {
   base: Base;
+  /** Mapbox's style is on its way, and until it comes the map draws nothing. */
+  styleLoading: boolean;
   onStyleLoaded: () => void;
   onStyleFailed: () => void;
 }
 
 /** Mapbox's style once it is known to load, and otherwise the bundled map. */
-export function useMapboxBase(token: string, mounted: boolean): BaseChoice {
+export function useMapboxBase(token: string, started: boolean): BaseChoice {
   const scheme = useScheme();
   const language = useLanguage();
   const online = useOnline();
@@ -82,19 +84,20 @@ export function useMapboxBase(token: string, mounted: boolean): BaseChoice {
   }, [scheme, language, below]);
 
   const [loaded, setLoaded] = useState<Base | null>(null);
-  const awaited = mounted && !!below && loaded !== base;
+  const styleLoading = started && !!below && loaded !== base;
   // A map that is out of sight may put off loading, which is no fault.
   const inSight = useInSight();
   useEffect(() => {
-    if (!awaited || !inSight) return;
+    if (!styleLoading || !inSight) return;
     const timer = setTimeout(() => setFailedWhile({ online }), STYLE_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [awaited, base, inSight, online]);
+  }, [styleLoading, base, inSight, online]);
 
   return {
     base,
+    styleLoading,
     onStyleLoaded: () => setLoaded(base),
     // Once the style has loaded, an error is a single tile's.
-    onStyleFailed: () => awaited && setFailedWhile({ online }),
+    onStyleFailed: () => styleLoading && setFailedWhile({ online }),
   };
 }
