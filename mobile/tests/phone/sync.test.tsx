@@ -1,9 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { clockTime, MINUTE_MS, toIso } from '@storm-alert/domain';
 import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 
+import { frameFiles } from '../../state/radar/frameFiles';
+import { useTimeline } from '../../state/radar/timelineStore.ts';
+import { refreshRadar } from '../../state/radar/useListing.ts';
 import { placeNamed } from '../support/device.ts';
 import { at, listingAt } from '../support/runs.ts';
-import { installed, launch, pass, serve } from './launch.ts';
+import { installed, launch, pass, pressOnce, serve } from './launch.ts';
 
 const withHome = { ...installed({ currentPosEnabled: true }), places: [placeNamed('Home')] };
 const WRITES = /^(PUT|POST|DELETE)/;
@@ -11,6 +15,44 @@ const row = () => within(screen.getByTestId('place-row'));
 
 let server;
 beforeEach(() => void (server = serve()));
+
+test('a first launch takes a double tap for one step, and asks for no alerts until it has registered', async () => {
+  const requests = jest.spyOn(global, 'fetch');
+  const asked = () => requests.mock.calls.map(([url]) => url).filter((url) => url !== '/frames');
+  server.answer(/^POST/, 503);
+  await launch(null, '/', 'Step 1 of 3');
+  fireEvent.press(screen.getByText('Continue'));
+  await pass(150);
+  await pressOnce('Continue');
+  expect(screen.getByText('Step 2 of 3')).toBeTruthy();
+
+  await pressOnce('Not now');
+  await pressOnce('Continue');
+  expect(new Set(asked())).toEqual(new Set(['/devices']));
+  server.recover();
+  await pass(5000);
+  await waitFor(() => expect(asked()).toContain('/alerts'));
+});
+
+test('radar files do not pile up while their list cannot be written', async () => {
+  server.answer(/frames/, 200, listingAt());
+  await launch(withHome, '/places', 'Synced');
+  await pass(1000);
+
+  const write = AsyncStorage.setItem.getMockImplementation();
+  AsyncStorage.setItem.mockImplementation((key, text) =>
+    key === 'storm-alert.radar' ? Promise.reject(new Error('Full')) : write(key, text),
+  );
+  for (const latest of [5, 10, 15]) {
+    server.answer(/frames/, 200, listingAt(latest));
+    refreshRadar();
+    await waitFor(() => expect(useTimeline.getState().run.latest.timeMs).toBe(at(latest)));
+    await pass(1000);
+  }
+  AsyncStorage.setItem.mockImplementation(write);
+  const planes = (await frameFiles.names()).filter((name) => name.endsWith('.bin'));
+  expect(planes.sort()).toEqual(['-chance-0-planes.bin', '-chance-15-planes.bin']);
+});
 
 test('a launch during a 503 with nothing to sync blames the server, and no change', async () => {
   server.answer(/./, 503);
