@@ -26,7 +26,7 @@ describe('a new observation', () => {
     expect(shownFrame(after(start, partly(5, [5]))).timeMs).toBe(at(5));
   });
 
-  it('has the earlier forecast’s frames stand in, until its own come', () => {
+  it('shows the earlier forecast’s frames until its own come', () => {
     const half = after(start, partly(5, [5, 10]));
     expect(frameAt(half, 10).basisMs).toBe(at(5));
     expect(frameAt(half, 30)).toBe(frameAt(start, 30));

@@ -1,6 +1,6 @@
 import { SLOT_MS, type FramesReply } from '@storm-alert/domain';
 
-import { hasExpired, isWhole, mapFrames, ready, type Frame, type LocalRun } from './run.ts';
+import { isOutdatedForecast, isWhole, mapFrames, ready, type Frame, type LocalRun } from './run.ts';
 
 /** For this long, an older whole frame tells more than newer cells without their picture. */
 const WORTH_KEEPING_MS = 2 * SLOT_MS;
@@ -19,7 +19,10 @@ export function listingToLoad(
 }
 
 /** Whether enough of a newer observation is in for it to take the place of the one on show. */
-export function canSucceed({ latest: shown }: LocalRun, { latest, chance }: LocalRun): boolean {
+export function isReadyToReplace(
+  { latest: shown }: LocalRun,
+  { latest, chance }: LocalRun,
+): boolean {
   if (!ready(shown.picture) && !ready(shown.cells)) return true;
   if (chance === 'loading') return false;
   if (latest.picture !== 'failed') return isWhole(latest);
@@ -29,7 +32,9 @@ export function canSucceed({ latest: shown }: LocalRun, { latest, chance }: Loca
 
 /** `next`, with the frame that `shown` has for the same instant wherever its own is missing. */
 export function filledFrom(shown: LocalRun, next: LocalRun, nowMs: number): LocalRun {
-  const usable = shown.frames.filter((frame) => isWhole(frame) && !hasExpired(frame, nowMs));
+  const usable = shown.frames.filter(
+    (frame) => isWhole(frame) && !isOutdatedForecast(frame, nowMs),
+  );
   return mapFrames(next, (frame): Frame => {
     if (isWhole(frame)) return frame;
     return (

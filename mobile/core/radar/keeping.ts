@@ -31,8 +31,8 @@ export function keptWith(
     filesOfFrame(frame).every((name) => stored.includes(name));
   const count = ({ frames }: LocalRun): number => frames.filter(isStored).length;
   if (!isStored(run.latest)) return kept;
-  const rivals = run.frames.every(isStored) ? [] : runsIn(kept);
-  return { listing: run.listing, fuller: rivals.find((old) => count(old) > count(run))?.listing };
+  const older = run.frames.every(isStored) ? [] : runsIn(kept);
+  return { listing: run.listing, fuller: older.find((old) => count(old) > count(run))?.listing };
 }
 
 export function unusedFiles(

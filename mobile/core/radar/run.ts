@@ -61,8 +61,8 @@ export function runOf(listing: FramesReply, held: readonly LocalRun[] = []): Loc
     const same = known.find((frame) => frame.key === key);
     return same ?? { key, timeMs, basisMs, kind, listed, picture: 'loading', cells: 'loading' };
   });
-  const lacking = listing.chanceUrl ? 'loading' : 'failed';
-  const { chance = lacking, zones = lacking } =
+  const unloaded = listing.chanceUrl ? 'loading' : 'failed';
+  const { chance = unloaded, zones = unloaded } =
     held.find((run) => run.listing.chanceUrl === listing.chanceUrl) ?? {};
   return { listing, frames, latest: frames[listing.frames.indexOf(observed)]!, chance, zones };
 }
@@ -85,7 +85,7 @@ export function isWhole(frame: Frame): boolean {
 }
 
 /** A forecast goes once the radar that it was made from is outdated. */
-export function hasExpired({ kind, basisMs }: Frame, nowMs: number): boolean {
+export function isOutdatedForecast({ kind, basisMs }: Frame, nowMs: number): boolean {
   return kind === 'forecast' && freshnessOf(basisMs, nowMs) === 'outdated';
 }
 

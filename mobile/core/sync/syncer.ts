@@ -11,7 +11,7 @@ import { differingIds } from './differences.ts';
 export const RETRY_DELAYS_MS = [5_000, 30_000, 2 * MINUTE_MS] as const;
 
 /** Unknown device, timeout and rate limit: the same request may succeed later. */
-const PASSING_STATUSES = [401, 408, 429];
+const TEMPORARY_STATUSES = [401, 408, 429];
 
 export interface SyncContext {
   store: StoreApi<StoredState>;
@@ -27,7 +27,9 @@ export interface SyncContext {
 const isIdTaken = (error: unknown): boolean => error instanceof Refusal && error.status === 409;
 
 function isFinal(error: unknown): boolean {
-  return error instanceof Refusal && error.status < 500 && !PASSING_STATUSES.includes(error.status);
+  return (
+    error instanceof Refusal && error.status < 500 && !TEMPORARY_STATUSES.includes(error.status)
+  );
 }
 
 /** None of its promises rejects. */
@@ -138,7 +140,7 @@ export function createSyncer(context: SyncContext): Syncer {
   }
 
   function onAnswer(): void {
-    // A radar run brings dozens of answers, and so may an attempt itself.
+    // Spaced out, since loading the radar brings dozens of answers, and an attempt brings its own.
     if (Math.abs(now() - attemptedMs) >= RETRY_DELAYS_MS[0]) void flush();
   }
 

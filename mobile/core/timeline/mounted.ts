@@ -31,9 +31,11 @@ export function mountTowards(
 ): Mounted {
   const loop = stops.filter((frame) => frame === shown || isWhole(frame));
   const at = loop.indexOf(shown);
+  // Where an equal frame is mounted already, that one is used, so that it is not drawn again.
   const wanted = [shown, loop[(at + 1) % loop.length]!, loop.at(at - 1)!].map(
     (frame) => mounted.frames.find((held) => drawAlike(held, frame)) ?? frame,
   );
+  // A frame that is still being drawn is waited for, unless a refresh has taken it off the slider.
   const awaited = stops.some((stop) => mounted.pending && drawAlike(stop, mounted.pending))
     ? mounted.pending
     : null;

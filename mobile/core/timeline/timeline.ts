@@ -1,7 +1,7 @@
 import { freshnessOf, MINUTE_MS, type Freshness } from '@storm-alert/domain';
 
-import { canSucceed, filledFrom } from '../radar/handover.ts';
-import { hasExpired, isSettled, isWhole, type Frame, type LocalRun } from '../radar/run.ts';
+import { filledFrom, isReadyToReplace } from '../radar/handover.ts';
+import { isOutdatedForecast, isSettled, isWhole, type Frame, type LocalRun } from '../radar/run.ts';
 import { drawAlike, mountTowards, NONE_MOUNTED, withDrawn, type Mounted } from './mounted.ts';
 
 const FRAME_MS = 500;
@@ -60,7 +60,7 @@ export function freshnessIn({ run, nowMs }: Timeline): Freshness | null {
 
 /** The frames that can be shown. */
 export function stopsOf({ run, nowMs }: Timeline): Frame[] {
-  return run?.frames.filter((frame) => !hasExpired(frame, nowMs)) ?? [];
+  return run?.frames.filter((frame) => !isOutdatedForecast(frame, nowMs)) ?? [];
 }
 
 /** The frame that the slider is at. The map follows as soon as it has drawn it. */
@@ -104,8 +104,8 @@ function show(timeline: Timeline, frame: Frame | null | undefined): Timeline {
   return pinnedMs === timeline.pinnedMs ? timeline : { ...timeline, pinnedMs };
 }
 
-/** Returns to the present when the pinned instant has left the range, or its reader the Map. */
-function withLivePin(timeline: Timeline): Timeline {
+/** Returns to the present when the pinned instant has left the range, or the reader has been long away. */
+function withInstantInRange(timeline: Timeline): Timeline {
   const { pinnedMs, leftMs, nowMs, playing } = timeline;
   if (pinnedMs === null) return timeline;
   const stops = stopsOf(timeline);
@@ -127,12 +127,16 @@ function adopt(timeline: Timeline): Timeline {
   if (!incoming) return timeline;
   const run = timeline.run ?? incoming;
   const isNew = incoming.latest.key !== run.latest.key;
-  if (isNew && (isHeld(timeline) || !canSucceed(run, incoming))) return timeline;
+  if (isNew && (isHeld(timeline) || !isReadyToReplace(run, incoming))) return timeline;
 
   const merged = filledFrom(run, incoming, nowMs);
   const complete = haveSameParts(merged, incoming);
   if (!complete && haveSameParts(merged, run)) return timeline;
-  const adopted = withLivePin({ ...timeline, run: merged, incoming: complete ? null : incoming });
+  const adopted = withInstantInRange({
+    ...timeline,
+    run: merged,
+    incoming: complete ? null : incoming,
+  });
   const shown = shownFrame(timeline);
   const goesBlank = shown && isWhole(shown) && !isSettled(shownFrame(adopted)!);
   return goesBlank ? timeline : adopted;
@@ -172,11 +176,11 @@ function apply(timeline: Timeline, event: TimelineEvent): Timeline {
     case 'mount':
       return timeline;
     case 'clock':
-      return withLivePin({ ...timeline, nowMs: event.nowMs });
+      return withInstantInRange({ ...timeline, nowMs: event.nowMs });
     case 'leave':
       return { ...timeline, playing: false, heldMs: null, leftMs: timeline.leftMs ?? event.nowMs };
     case 'return':
-      return { ...withLivePin({ ...timeline, nowMs: event.nowMs }), leftMs: null };
+      return { ...withInstantInRange({ ...timeline, nowMs: event.nowMs }), leftMs: null };
     case 'seek':
       return byHand(timeline, (stops, shown) =>
         nearest(stops, timeline.run!.latest.timeMs + event.minutes * MINUTE_MS, shown),

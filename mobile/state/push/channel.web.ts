@@ -15,16 +15,16 @@ const ANNOUNCED_KEY = 'storm-alert.announced';
 
 const local = createLocalChannel(`browser-${randomUUID()}`);
 
-/** One notification for a frame's alerts, as a push would be. The first of them leads. */
+/** One notification for a frame's alerts, as a push would be. The first of them gives its title. */
 function notify(alerts: Alert[]): void {
-  const leading = alerts[0]!;
-  local.receive(leading);
+  const first = alerts[0]!;
+  local.receive(first);
   if (globalThis.Notification?.permission !== 'granted') return;
   const { title, body } = pushText(alerts, readerNow());
-  const silent = leading.quiet || leading.delivery === 'silent' || leading.delivery === 'vibrate';
+  const silent = first.quiet || first.delivery === 'silent' || first.delivery === 'vibrate';
   // Quiet notifications replace each other, and never one that sounded.
-  const tag = leading.quiet ? 'quiet' : leading.id;
-  new Notification(title, { body, silent, tag }).onclick = () => local.open(leading);
+  const tag = first.quiet ? 'quiet' : first.id;
+  new Notification(title, { body, silent, tag }).onclick = () => local.open(first);
 }
 
 async function announceNewAlerts(): Promise<void> {

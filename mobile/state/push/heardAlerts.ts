@@ -32,7 +32,7 @@ export function useHeardAlerts(): readonly Alert[] {
 
 export function hearAlert(alert: Alert): void {
   queryClient.setQueryData(queryKey, (history = NONE) => withoutDeleted(withAlert(history, alert)));
-  // A push carries only the leading alert of its frame.
+  // A push carries only the most urgent alert of its frame.
   void queryClient.invalidateQueries({ queryKey });
 }
 

@@ -54,14 +54,14 @@ test('an open history gains an alert that night mode holds back', async () => {
   expect(await screen.findByText(/Suppressed by night mode/)).toBeTruthy();
 });
 
-test('a tap opens the leading alert, and the others of its push are listed under it', async () => {
+test('a tap opens the first alert, and the others of its push are listed under it', async () => {
   const cottage = placeNamed('Cottage');
   await launch({ ...withHome, places: [home, cottage] }, '/settings', 'Night mode');
-  const leading = homeAlert();
-  server.alerts.push(leading, alertWith({ placeId: cottage.id, placeName: 'Cottage' }));
-  await tap(leading);
+  const first = homeAlert();
+  server.alerts.push(first, alertWith({ placeId: cottage.id, placeName: 'Cottage' }));
+  await tap(first);
   await screen.findByText('Cottage');
-  expect(screen).toHavePathname(`/alert/${leading.id}`);
+  expect(screen).toHavePathname(`/alert/${first.id}`);
 });
 
 test('a place’s alerts within an hour of each other are one row, which unfolds', async () => {

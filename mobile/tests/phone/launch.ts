@@ -33,7 +33,7 @@ function bodyFor(url, alerts) {
   return alert && { ...alert, place: { ...TURIN, name: null, radiusKm: 10 }, cell: null };
 }
 
-/** Stands in for the server. It takes every write, and lists them in `writes` as they come. */
+/** A fake server. It takes every write, and lists them in `writes` as they come. */
 export function serve() {
   const [writes, alerts, rules] = [[], [], []];
   global.fetch = async (url, { method = 'GET', body, headers } = {}) => {

@@ -1,4 +1,4 @@
-// Stand-ins for the native side of each library. A test file changes what they answer.
+// Fakes of the native side of each library. A test file changes what they answer.
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -63,13 +63,13 @@ jest.mock('expo-notifications', () => {
   };
 });
 
-// The router's test library installs Reanimated's own stand-in, which leaves this hook out.
+// The router's test library installs Reanimated's own mock, which leaves this hook out.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
 
-// Mapbox's own stand-in lacks these two events, and would warn of them at every render.
+// Mapbox's own mock lacks these two events, and would warn of them at every render.
 Object.assign(jest.requireActual('react-native').NativeModules.RNMBXModule.EventTypes, {
   MapLoadingError: 'MapLoadingError',
   CameraChanged: 'CameraChanged',

@@ -85,9 +85,9 @@ export function loadedRun(
   const run = runOf(listingAt(latest, options), [{ frames: known, listing: {} }]);
   const frames = run.frames.map((frame) => {
     if (frame.cells !== 'loading') return frame;
-    const lead = (frame.timeMs - at(latest)) / MINUTE_MS;
+    const ahead = (frame.timeMs - at(latest)) / MINUTE_MS;
     const cells =
-      lead > 0 ? cellsAt(at(latest)).map((cell) => moveCell(cell, lead)) : cellsAt(frame.timeMs);
+      ahead > 0 ? cellsAt(at(latest)).map((cell) => moveCell(cell, ahead)) : cellsAt(frame.timeMs);
     return {
       ...frame,
       cells,

@@ -24,7 +24,7 @@ export function AlertFacts({ alert, children }: PropsWithChildren<{ alert: Alert
         <LevelBadge level={alert.intensity} size={28} />
       </Row>
       <CardBody testID="as-issued">
-        {/* Navy is for a threat of this moment. */}
+        {/* Shown in neutral colours, since those of a threat mean that it is one now. */}
         {!alert.erased && <OutlookCard words={{ ...alertWords(alert, reader), mood: 'unknown' }} />}
         {children}
       </CardBody>

@@ -16,7 +16,7 @@ import { useShownMinutes } from './useStops.ts';
 
 /** How far inside its own box each platform's slider puts its ends. */
 const SLIDER_INSET = Platform.select({ ios: 14, android: 16, default: 10 });
-/** The native view takes no height from us, and is 18 points tall on Android. */
+/** The native slider ignores our height, and is 18 points tall on Android, so it is scaled up. */
 const STRETCH = 3;
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const STEP_OF: Record<string, 1 | -1> = {
