@@ -101,3 +101,8 @@ export function outlookOf(sky: Sky, target: Target): Outlook {
     outlook.state = curve && !blindSoon && isInCoverage(target) ? 'clear' : 'limited';
   return outlook;
 }
+
+/** Whether a storm is in the radius, or on a track into it. */
+export function isStormDue({ state }: Outlook): boolean {
+  return state === 'overhead' || state === 'edge' || state === 'near';
+}

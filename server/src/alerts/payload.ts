@@ -1,4 +1,5 @@
 import {
+  isStormDue,
   outlookOf,
   pushText,
   rankOf,
@@ -25,8 +26,7 @@ function alertNow(row: WaitingAlert, sky: Sky, nowMs: number): Alert | AlertOutc
   alert.outcome = 'delivered';
   if (alert.said && row.frameMs >= sky.observedMs) return alert;
   alert.said = outlookOf(sky, { lat, lon, radiusKm });
-  const stormHasGone = alert.said.worst === undefined;
-  return stormHasGone ? 'too_late' : alert;
+  return isStormDue(alert.said) ? alert : 'too_late';
 }
 
 /** The one push for the alerts that wait for a phone. A row that is left out gets its outcome here. */
