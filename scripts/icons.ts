@@ -60,7 +60,7 @@ function square(halfSide: number): string {
   return `${-halfSide} ${-halfSide} ${2 * halfSide} ${2 * halfSide}`;
 }
 
-interface Picture {
+interface Drawing {
   file: string;
   width: number;
   height?: number;
@@ -69,14 +69,14 @@ interface Picture {
 }
 
 /** The head of a track, pointing north from the origin. */
-function arrow(file: string, fill: string, rim: string): Picture {
+function arrow(file: string, fill: string, rim: string): Drawing {
   const drawing = `<path d="M0 -17 L14 14 L0 7 L-14 14 Z" fill="${fill}" stroke="${rim}" stroke-width="6"
     stroke-linejoin="round" paint-order="stroke"/>`;
   return { file, width: 44, viewBox: square(22), drawing };
 }
 
 /** What a track's label is written on. The map stretches it to the text. */
-function plate(file: string, fill: string): Picture {
+function plate(file: string, fill: string): Drawing {
   const drawing = `<rect x="1" y="1" width="78" height="38" rx="10" fill="${fill}"/>`;
   return { file, width: 80, height: 40, viewBox: '0 0 80 40', drawing };
 }
@@ -90,13 +90,13 @@ function stroke(path: string, colour: string): string {
 }
 
 /** A pin with a sign in its head, so that colour is never the only cue. */
-function pin(file: string, fill: string, sign: string, rim = WHITE): Picture {
+function pin(file: string, fill: string, sign: string, rim = WHITE): Drawing {
   const drawing = `<path d="M0 43 C-6 32 -24.5 18.5 -24.5 0 a24.5 24.5 0 0 1 49 0 C24.5 18.5 6 32 0 43 Z"
     fill="${fill}" stroke="${rim}" stroke-width="4.5" stroke-linejoin="round"/>${sign}`;
   return { file, width: 81, height: 109, viewBox: '-27 -27 54 72.6', drawing };
 }
 
-const PICTURES: Picture[] = [
+const PICTURES: Drawing[] = [
   plate('plate-light.png', WHITE),
   plate('plate-dark.png', NAVY),
   {

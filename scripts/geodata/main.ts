@@ -1,12 +1,12 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { ROOT } from '../expo.ts';
 import { buildCities } from './cities.ts';
 import { buildCoverage } from './coverage.ts';
 import { readGazetteer } from './gazetteer.ts';
 import { buildBorders, buildRivers, buildRoads } from './lines.ts';
 import { buildLakes, buildLand } from './shores.ts';
-import { ROOT } from './sources.ts';
 import { buildTowns } from './towns.ts';
 
 function write(path: string, json: string): void {

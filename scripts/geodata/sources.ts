@@ -4,8 +4,8 @@ import { join } from 'node:path';
 
 import type { Feature, Geometry } from 'geojson';
 import { read } from 'shapefile';
+import { ROOT } from '../expo.ts';
 
-export const ROOT = join(import.meta.dirname, '../..');
 const CACHE = join(ROOT, '.cache/geodata');
 const SHAPEFILES_PACKAGE = 'cartopy_offlinedata=0.25.0';
 

@@ -8,9 +8,3 @@ export const mercator = {
   lon: (x: number): number => (x - 0.5) * 360,
   lat: (y: number): number => (Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) * 180) / Math.PI,
 };
-
-export function frameTileUrl(tileUrlTemplate: string): string {
-  return tileUrlTemplate.replace(/\{([zxy])\}/g, (_, axis: 'z' | 'x' | 'y') =>
-    String(FRAME_TILE[axis]),
-  );
-}

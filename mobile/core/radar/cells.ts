@@ -1,18 +1,12 @@
 import {
   boundsOf,
-  courseOf,
   COVERAGE,
   isInCoverage,
   waypointsOf,
   type Bounds,
-  type Course,
   type StormCell,
 } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
-
-export const coursesOf: (cells: readonly StormCell[]) => Course[] = weakMapMemoize(
-  (cells: readonly StormCell[]) => cells.map((cell) => courseOf(cell)),
-);
 
 const BORDER: Bounds[] = COVERAGE.coordinates.flatMap((ring) =>
   ring.slice(1).map((end, index) => boundsOf([ring[index]!, end])),

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ready } from '../../core/radar/run.ts';
 import { tapped } from '../../core/scene/camera/hit.ts';
-import { uncoveredBounds, type MapView, type Window } from '../../core/scene/camera/view.ts';
+import { uncoveredBounds, type MapView, type MapWindow } from '../../core/scene/camera/view.ts';
 import { pinsOf } from '../../core/scene/places/pins.ts';
 import { mapScene } from '../../core/scene/scene.ts';
 import { mountIdOf } from '../../core/timeline/mounted.ts';
@@ -38,7 +38,7 @@ function onHold({ lat, lon }: Point): void {
  * The map surface, tied to the timeline, the places and the selection. Not in `memo`, where
  * React 19.2 leaves an effect event with its first render's values.
  */
-export function LiveMap(props: Omit<Window, 'side'>): ReactElement {
+export function LiveMap(props: Omit<MapWindow, 'side'>): ReactElement {
   const { t } = useTranslation();
   const { width, height, top, bottom } = props;
   const window = useMemo(

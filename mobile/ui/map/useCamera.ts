@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 
 import { ready } from '../../core/radar/run.ts';
 import { followingView, framingView } from '../../core/scene/camera/framing.ts';
-import { fittedView, type MapView, type Window } from '../../core/scene/camera/view.ts';
+import { fittedView, type MapView, type MapWindow } from '../../core/scene/camera/view.ts';
 import { isThreatened } from '../../core/scene/places/pins.ts';
 import type { StoredState } from '../../core/stored/schema.ts';
 import type { Timeline } from '../../core/timeline/timeline.ts';
@@ -33,7 +33,7 @@ function showAddedPlace({ places }: StoredState, before: StoredState): void {
 /** Moves the camera to what it is aimed at. Returns where it last came to rest. */
 export function useCamera(
   surface: RefObject<SurfaceHandle | null>,
-  window: Window,
+  window: MapWindow,
   selected: StormCell | undefined,
 ): MapView {
   const [wholeCoverage] = useState(() => fittedView(COVERAGE_BOUNDS, window));

@@ -10,7 +10,7 @@ import { isOnPlane, nearestBlock, windOf } from './wind.ts';
 /** What speaks for a storm at one block and stop. docs/forecast.md gives each one's reason. */
 export const TERMS = [
   'base',
-  'leadTime',
+  'timeAhead',
   'storm',
   'groundGrowth',
   'regionGrowth',

@@ -5,7 +5,7 @@ import { SHIPPED_WEIGHTS } from '../chance/planes.ts';
 import { findEpisodes } from '../verify/episodes.ts';
 import { weightsWithoutEach } from '../verify/fit.ts';
 import { COVERAGE_BOX, replayEach, WHOLE_GRID } from '../verify/replay.ts';
-import { reportOf } from '../verify/report.ts';
+import { scoreTables } from '../verify/report.ts';
 import { samplesOf } from '../verify/sample.ts';
 import { addScores } from '../verify/score.ts';
 import { ByName, Scores } from '../verify/tally.ts';
@@ -28,7 +28,7 @@ async function verify(): Promise<string> {
   const scores = new ByName(() => new Scores());
   for await (const [episode, replayed] of replays('Scoring'))
     addScores(scores.of(episode), replayed, leftOut?.get(episode) ?? SHIPPED_WEIGHTS);
-  return reportOf(scores, leftOut !== undefined);
+  return scoreTables(scores, leftOut !== undefined);
 }
 
 await print(verify());

@@ -4,14 +4,14 @@ import pLimit from 'p-limit';
 
 import { touchesGrid, type TileAddress } from './renderTile.ts';
 
-export type Subject =
+export type PaintJob =
   | { part: 'tile'; address: TileAddress }
   | { part: 'rain'; kind: RadarFrame['kind'] }
   | { part: 'contours' | 'zones' };
 
 export interface Painter {
   /** A PNG or gzipped JSON, from a stored part: the chance's planes for zones, or else a field. */
-  paint(stored: Uint8Array, subject: Subject): Promise<Uint8Array>;
+  paint(stored: Uint8Array, subject: PaintJob): Promise<Uint8Array>;
 }
 
 /** Enough for a screen of tiles in each of a few frames, and drawn within about a second. */
@@ -20,7 +20,7 @@ const CACHE_BYTES = { tiles: 16 * 2 ** 20, smooth: 6 * 2 ** 20 };
 
 export class TooManyTiles extends Error {}
 
-type Draw = (partKey: string, subject: Subject) => Promise<Uint8Array>;
+type Draw = (partKey: string, subject: PaintJob) => Promise<Uint8Array>;
 
 function queuedAndCached(draw: Draw, maxSize: number, mostWaiting: number): Draw {
   const inTurn = pLimit(1);

@@ -1,13 +1,13 @@
 import simplify from 'simplify-js';
 
-interface Pixel {
+interface Vertex {
   x: number;
   y: number;
 }
 
 /** Chaikin's rounding: each side of a ring gives up its first and last quarter. */
-function cutCorners(ring: readonly Pixel[]): Pixel[] {
-  const cut: Pixel[] = [];
+function cutCorners(ring: readonly Vertex[]): Vertex[] {
+  const cut: Vertex[] = [];
   ring.forEach((a, index) => {
     const b = ring[(index + 1) % ring.length]!;
     cut.push(
@@ -19,7 +19,7 @@ function cutCorners(ring: readonly Pixel[]): Pixel[] {
 }
 
 /** A traced ring with round corners and as few points as the tolerance allows. It is not closed. */
-export function roundRing(ring: number[][], tolerance: number): Pixel[] {
+export function roundRing(ring: number[][], tolerance: number): Vertex[] {
   const round = cutCorners(cutCorners(ring.slice(1).map(([x, y]) => ({ x: x!, y: y! }))));
   return simplify([...round, round[0]!], tolerance, true).slice(1);
 }

@@ -43,14 +43,14 @@ interface Surface {
   tolerancePx: number;
 }
 
-interface Window {
+interface PixelBox {
   left: number;
   top: number;
   width: number;
   height: number;
 }
 
-function packed(ring: number[][], { left, top }: Window, tolerancePx: number): number[] {
+function packed(ring: number[][], { left, top }: PixelBox, tolerancePx: number): number[] {
   return packRing(
     roundRing(ring, tolerancePx).map(({ x, y }) => [lonOf(left + x), latOf(top + y)]),
   );
@@ -63,7 +63,7 @@ function packed(ring: number[][], { left, top }: Window, tolerancePx: number): n
 function trace(
   { values, soft, beyond, tolerancePx }: Surface,
   edge: number,
-  window: Window,
+  window: PixelBox,
 ): PackedArea {
   const { left, top, width, height } = window;
   const above = new Float32Array(width * height).fill(beyond - edge);
@@ -91,7 +91,7 @@ function trace(
     .filter((rings) => rings.length > 0);
 }
 
-function windowAround(values: Uint8Array, edge: number): Window | null {
+function windowAround(values: Uint8Array, edge: number): PixelBox | null {
   let [left, top, right, bottom] = [Infinity, Infinity, -1, -1];
   for (let row = 0, i = 0; row < GRID.height; row++) {
     for (let col = 0; col < GRID.width; col++, i++) {
@@ -105,7 +105,7 @@ function windowAround(values: Uint8Array, edge: number): Window | null {
   return bottom < 0 ? null : windowOver(left, top, right + 1, bottom + 1);
 }
 
-function windowOver(left: number, top: number, right: number, bottom: number): Window {
+function windowOver(left: number, top: number, right: number, bottom: number): PixelBox {
   return {
     left: left - MARGIN_PX,
     top: top - MARGIN_PX,

@@ -76,7 +76,7 @@ function leadTimeTable(all: readonly Scores[]): string[] {
   ];
 }
 
-export function reportOf(byEpisode: Map<string, Scores>, leftOut: boolean): string {
+export function scoreTables(byEpisode: Map<string, Scores>, leftOut: boolean): string {
   const all = [...byEpisode.values()];
   const note = leftOut
     ? 'Each episode is scored by weights fitted without it.'

@@ -10,11 +10,11 @@ import { wallClock } from '../../src/clock.ts';
 import { timeInName } from '../../src/radar/stamp.ts';
 import { readSettings } from '../../src/settings.ts';
 import { fetchPastDays } from '../../src/verify/pastDays.ts';
-import { readEvent } from '../../src/verify/readEvent.ts';
 import { serveAgencies } from '../support/agencies.ts';
 import { at, stormAt } from '../support/liveWeather.ts';
 import { paintStorms, withWindFarm } from '../support/paintStorms.ts';
 import { geoTiffOf } from '../support/radarFiles.ts';
+import { readEvent } from '../support/readEvent.ts';
 import { recordingLog, scratchFolder } from '../support/scratch.ts';
 
 const minutesOf = (timeMs) => (timeMs - at(0)) / MINUTE_MS;

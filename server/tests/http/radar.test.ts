@@ -6,7 +6,6 @@ import {
   chanceAt,
   contoursSchema,
   FRAME_TILE,
-  frameTileUrl,
   framesReplySchema,
   haversineKm,
   INTENSITY_COLOUR,
@@ -25,7 +24,7 @@ import { wallClock } from '../../src/clock.ts';
 import { UNOBSERVED } from '../../src/radar/field.ts';
 import { colOf, GRID } from '../../src/radar/grid.ts';
 import { DATABASE_FILE } from '../../src/store/sqlite.ts';
-import { getJson } from '../support/client.ts';
+import { frameTileUrl, getJson } from '../support/client.ts';
 import { serveHere, START_MS } from '../support/inProcess.ts';
 import { paintStorms } from '../support/paintStorms.ts';
 import { writeFieldFrame } from '../support/radarFiles.ts';

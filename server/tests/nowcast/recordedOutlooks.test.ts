@@ -14,7 +14,7 @@ import {
 } from '@storm-alert/domain';
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { readEvent } from '../../src/verify/readEvent.ts';
+import { readEvent } from '../support/readEvent.ts';
 import { hasRealRadar, REAL_RADAR } from '../support/realRadar.ts';
 import { skiesOf } from '../support/recordedSkies.ts';
 

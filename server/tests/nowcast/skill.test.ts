@@ -5,11 +5,11 @@ import { chancePlanesOf } from '../../src/chance/planes.ts';
 import { analyseAll } from '../../src/nowcast/nowcast.ts';
 import { traceZones } from '../../src/tiles/traceZones.ts';
 import { weightsWithoutEach } from '../../src/verify/fit.ts';
-import { readEvent } from '../../src/verify/readEvent.ts';
 import { COVERAGE_BOX, replay } from '../../src/verify/replay.ts';
 import { samplesOf } from '../../src/verify/sample.ts';
 import { addScores, scoreAlerts, scoreMotion } from '../../src/verify/score.ts';
 import { mean, Scores } from '../../src/verify/tally.ts';
+import { readEvent } from '../support/readEvent.ts';
 import { hasRealRadar, REAL_RADAR } from '../support/realRadar.ts';
 
 const read = (event) => readEvent(`${REAL_RADAR}/events/${event}`, console);

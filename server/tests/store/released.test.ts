@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
-import { alertDetailSchema, frameTileUrl, HOUR_MS, offsetByKm } from '@storm-alert/domain';
+import { alertDetailSchema, HOUR_MS, offsetByKm } from '@storm-alert/domain';
 import Database from 'better-sqlite3';
 import { Migrator, sql } from 'kysely';
 import { expect, it } from 'vitest';
@@ -14,7 +14,7 @@ import { openStore } from '../../src/store/openStore.ts';
 import { openPostgres } from '../../src/store/postgres.ts';
 import { purge } from '../../src/store/purge.ts';
 import { DATABASE_FILE } from '../../src/store/sqlite.ts';
-import { clientOf, getJson } from '../support/client.ts';
+import { clientOf, frameTileUrl, getJson } from '../support/client.ts';
 import { serveHere } from '../support/inProcess.ts';
 import { scratchFolder } from '../support/scratch.ts';
 import { onEachStore } from '../support/stores.ts';

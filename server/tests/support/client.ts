@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { DEFAULT_SETTINGS, toIso } from '@storm-alert/domain';
+import { DEFAULT_SETTINGS, FRAME_TILE, toIso } from '@storm-alert/domain';
 
 export const getJson = async (url) => (await fetch(url)).json();
+
+/** The address of the tile that holds a whole frame. */
+export const frameTileUrl = (template) =>
+  template.replace(/\{([zxy])\}/g, (_, axis) => FRAME_TILE[axis]);
 
 /** One install, as the app would call the server. `server.url` may change across restarts. */
 export function clientOf(server, { id = randomUUID(), secret = randomUUID().repeat(2) } = {}) {

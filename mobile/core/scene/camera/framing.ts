@@ -13,7 +13,7 @@ import {
   isWithin,
   uncoveredBounds,
   type MapView,
-  type Window,
+  type MapWindow,
 } from './view.ts';
 
 /** Near enough to read a place's ring, and wide enough to see what is coming. */
@@ -26,13 +26,13 @@ const PIN_LABEL_PX = 64;
 
 const positionOf = ({ lat, lon }: Point): [number, number] => [lon, lat];
 
-function withMargin(window: Window): Window {
+function withMargin(window: MapWindow): MapWindow {
   const { top, bottom } = window;
   return { ...window, top: top + MARGIN_PX / 2, bottom: bottom + MARGIN_PX, side: BUTTONS_PX };
 }
 
 /** Centres the cell once it strays from sight, so that the ground stands still for most steps. */
-export function followingView(view: MapView, cell: StormCell, window: Window): MapView | null {
+export function followingView(view: MapView, cell: StormCell, window: MapWindow): MapView | null {
   const centroid = { lat: cell.centroidLat, lon: cell.centroidLon };
   const inSight = isWithin(uncoveredBounds(view, withMargin(window)), centroid);
   return inSight ? null : centredView(centroid, view.zoom, window);
@@ -47,7 +47,7 @@ function extentOf(place: Point | Target): Point[] {
 export function framingView(
   view: MapView,
   { place, cell }: { place?: Point | Target; cell?: StormCell },
-  window: Window,
+  window: MapWindow,
 ): MapView | null {
   if (!cell) return place ? centredView(place, Math.max(view.zoom, PLACE_ZOOM), window) : null;
   const beside = (place ? extentOf(place) : waypointsOf(cell)).map(positionOf);

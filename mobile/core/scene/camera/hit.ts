@@ -1,4 +1,5 @@
 import {
+  courseOf,
   distanceKm,
   haversineKm,
   offsetByKm,
@@ -6,7 +7,6 @@ import {
   type StormCell,
 } from '@storm-alert/domain';
 
-import { coursesOf } from '../../radar/cells.ts';
 import { kmPerPixel } from './view.ts';
 
 /** Half the least width of anything that can be tapped. */
@@ -30,7 +30,8 @@ export function tapped<P extends Point>(
     .map((pin) => ({ pin, px: pxTo(offsetByKm(pin, 0, PIN_HEAD_PX.height * pixelKm)) }))
     .filter(({ px }) => px <= FINGER_PX)
     .sort((a, b) => a.px - b.px);
-  const [nearCell] = coursesOf(cells)
+  const [nearCell] = cells
+    .map(courseOf)
     .map((course) => ({ ...course, px: distanceKm(course, tap.lat, tap.lon) / pixelKm }))
     .filter(({ px, coreKm }) => px <= Math.max(SLIP_PX, FINGER_PX - coreKm / pixelKm))
     .sort((a, b) => a.px - b.px - PULL_PX_PER_LEVEL * (a.cell.intensity - b.cell.intensity));

@@ -14,7 +14,7 @@ export interface MapView extends Point {
 }
 
 /** The map's size, and how much of each side is covered by controls. */
-export interface Window {
+export interface MapWindow {
   width: number;
   height: number;
   top: number;
@@ -46,13 +46,13 @@ export function isWithin([west, south, east, north]: Bounds, { lat, lon }: Point
 }
 
 /** The view that has the point in the middle of the uncovered part. */
-export function centredView(point: Point, zoom: number, window: Window): MapView {
+export function centredView(point: Point, zoom: number, window: MapWindow): MapView {
   const { x, y } = worldPixel(point, zoom);
   return viewAt({ x, y: y + (window.bottom - window.top) / 2 }, zoom);
 }
 
 /** The ground that no control covers. */
-export function uncoveredBounds(view: MapView, window: Window): Bounds {
+export function uncoveredBounds(view: MapView, window: MapWindow): Bounds {
   const { x, y } = worldPixel(view, view.zoom);
   const [halfWidth, halfHeight] = [window.width / 2 - window.side, window.height / 2];
   const northWest = viewAt({ x: x - halfWidth, y: y - halfHeight + window.top }, view.zoom);
@@ -60,7 +60,7 @@ export function uncoveredBounds(view: MapView, window: Window): Bounds {
   return [northWest.lon, southEast.lat, southEast.lon, northWest.lat];
 }
 
-export function fittedView(bounds: Bounds, window: Window, maxZoom = MAX_ZOOM): MapView {
+export function fittedView(bounds: Bounds, window: MapWindow, maxZoom = MAX_ZOOM): MapView {
   const from = worldPixel({ lon: bounds[0], lat: bounds[3] }, 0);
   const to = worldPixel({ lon: bounds[2], lat: bounds[1] }, 0);
   const scale = Math.min(

@@ -1,5 +1,6 @@
 import {
   contactMinutes,
+  courseOf,
   distanceKm,
   STORM_LEVEL,
   waypointsOf,
@@ -9,7 +10,7 @@ import {
 } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
-import { coursesOf, strongestFirst, touchesCoverage } from '../../radar/cells.ts';
+import { strongestFirst, touchesCoverage } from '../../radar/cells.ts';
 import { isWithin, worldPixel, type Pixel } from '../camera/view.ts';
 import type { Viewport } from '../group.ts';
 
@@ -30,7 +31,8 @@ export interface Featured {
 /** Storms before showers, and the nearest first, as in the panel's words. */
 const boundFor = weakMapMemoize((cells: readonly StormCell[], place: Target): StormCell[] => {
   const isShower = ({ intensity }: StormCell): number => Number(intensity < STORM_LEVEL);
-  return coursesOf(cells)
+  return cells
+    .map(courseOf)
     .filter((course) => contactMinutes(course, place.lat, place.lon, place.radiusKm) < Infinity)
     .map((course) => ({ cell: course.cell, km: distanceKm(course, place.lat, place.lon) }))
     .sort((a, b) => isShower(a.cell) - isShower(b.cell) || a.km - b.km)

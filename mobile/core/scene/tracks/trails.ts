@@ -22,7 +22,7 @@ import type { Featured } from './featured.ts';
 /** A centroid this far from where its motion says it came from was shifted by a merge or a split. */
 const JUMP_KM = 4;
 
-type Sighting = Point & { timeMs: number };
+type TrailPoint = Point & { timeMs: number };
 
 /** Centroids wobble as an outline changes shape, so each is averaged with its neighbours. */
 function smooth(path: readonly Point[]): Point[] {
@@ -35,8 +35,8 @@ function smooth(path: readonly Point[]): Point[] {
   });
 }
 
-function pathOf(id: string, frames: readonly (readonly StormCell[] | null)[]): Sighting[] {
-  let path: Sighting[] = [];
+function pathOf(id: string, frames: readonly (readonly StormCell[] | null)[]): TrailPoint[] {
+  let path: TrailPoint[] = [];
   for (const cells of frames) {
     const cell = cells?.find((other) => other.id === id);
     if (!cell) continue;

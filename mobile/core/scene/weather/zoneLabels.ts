@@ -1,7 +1,6 @@
-import { best, ZONE_PERCENTS, type StormCell, type Zones } from '@storm-alert/domain';
+import { best, courseOf, ZONE_PERCENTS, type StormCell, type Zones } from '@storm-alert/domain';
 import { weakMapMemoize } from 'reselect';
 
-import { coursesOf } from '../../radar/cells.ts';
 import { isWithin, kmPerPixel, worldPixel, type Pixel } from '../camera/view.ts';
 import {
   pointFeature,
@@ -42,7 +41,7 @@ export const zoneLabelsOf = weakMapMemoize(
     const [west, south, east, north] = bounds;
     const middle = worldPixel({ lon: (west + east) / 2, lat: (south + north) / 2 }, zoom);
     const taken = [
-      ...coursesOf(cells).map(({ cell: { centroidLat: lat, centroidLon: lon }, extentKm }) => ({
+      ...cells.map(courseOf).map(({ cell: { centroidLat: lat, centroidLon: lon }, extentKm }) => ({
         ...worldPixel({ lat, lon }, zoom),
         radius: extentKm / kmPerPixel(lat, zoom),
       })),

@@ -1,6 +1,6 @@
-import type { Log } from '../log.ts';
-import type { Observation } from '../radar/field.ts';
-import { findEpisodes, readSequence } from './episodes.ts';
+import type { Log } from '../../src/log.ts';
+import type { Observation } from '../../src/radar/field.ts';
+import { findEpisodes, readSequence } from '../../src/verify/episodes.ts';
 
 /** Every frame in a folder, oldest first. */
 export async function readEvent(folder: string, log: Log): Promise<Observation[]> {
