@@ -3,20 +3,18 @@ import { freshnessOf, type FeedMode, type Sky, type TestAlertReply } from '@stor
 import { repeat, ServerTime, wallClock } from '../clock.ts';
 import { messageOf, type Log } from '../log.ts';
 import type { PushAccounts } from '../push/accounts.ts';
-import type { Platform, Senders } from '../push/sender.ts';
+import type { Platform } from '../push/sender.ts';
 import { latestOf, type Run } from '../runs/run.ts';
 import { skyOfRun } from '../runs/sky.ts';
 import { queueState, type QueueState } from '../store/alertQueue.ts';
-import { forgetTokens } from '../store/devices.ts';
 import { loadNote, saveNote } from '../store/notes.ts';
 import type { StoreAddress } from '../store/openStore.ts';
 import { purge } from '../store/purge.ts';
 import { promptly, type Store } from '../store/store.ts';
 import type { DeviceRow } from '../store/tables.ts';
 import { checkFrame } from './check.ts';
-import { Lane } from './lane.ts';
-import { testPush } from './testAlert.ts';
-import { RECENT_MS, WatchedSender } from './watchedSender.ts';
+import type { Lane } from './lane.ts';
+import { RECENT_MS } from './watchedSender.ts';
 
 const FAULT_NOTE = 'push fault';
 const UPKEEP_EVERY_MS = 2000;
@@ -35,7 +33,8 @@ export interface AlertThreadData {
 
 interface Deps extends AlertHost {
   store: Store;
-  senders: Senders;
+  /** One for each platform, so that a slow service delays no other. */
+  lanes: Record<Platform, Lane>;
   mode: FeedMode;
   wallNow: () => number;
 }
@@ -53,11 +52,8 @@ interface AlertHealth extends QueueState {
  */
 export class AlertService {
   private readonly time: ServerTime;
-  private readonly senders = new Map<Platform, WatchedSender>();
-  /** One for each platform, so that a slow service delays no other. */
-  private readonly lanes: Lane[] = [];
+  private readonly lanes: Lane[];
   private run: Run | undefined;
-  /** The newest frame, which a push is worded from as it leaves. */
   private sky: Sky | undefined;
   private leading: AbortController | undefined;
   private checking = Promise.resolve(0);
@@ -65,13 +61,7 @@ export class AlertService {
 
   constructor(private readonly deps: Deps) {
     this.time = new ServerTime(deps.mode, deps.wallNow);
-    for (const platform of Object.keys(deps.senders) as Platform[]) {
-      const sender = new WatchedSender(deps.senders[platform]);
-      this.senders.set(platform, sender);
-      this.lanes.push(
-        new Lane({ ...deps, platform, sender, time: this.time, sky: () => this.sky }),
-      );
-    }
+    this.lanes = Object.values(deps.lanes);
   }
 
   /** Resolves to the number of alerts stored, without waiting for any to be sent. */
@@ -90,9 +80,16 @@ export class AlertService {
         return UPKEEP_EVERY_MS;
       });
     await Promise.all([
-      ...this.lanes.map((lane) => lane.serve(signal)),
+      // A lane whose thread has died starts again, and needs the frame again.
+      ...this.lanes.map((lane) =>
+        regularly('Sending', () =>
+          Promise.all([lane.serve(), this.sky && lane.follow(this.sky, this.time.nowMs)]),
+        ),
+      ),
       regularly('The purge', () => purge(store.db, wallNow()).finally(store.scrub)),
-      regularly('Noting the push fault', () => saveNote(store.db, FAULT_NOTE, this.ownFault())),
+      regularly('Noting the push fault', async () =>
+        saveNote(store.db, FAULT_NOTE, await this.firstOfLanes('fault')),
+      ),
       regularly('The repeated check', async () => {
         await this.checking;
         if (this.checkError !== null) await this.check(this.run!);
@@ -105,27 +102,24 @@ export class AlertService {
 
   async standBy(): Promise<void> {
     this.leading?.abort();
+    await this.toLanes((lane) => lane.standBy());
   }
 
   async sendTest(device: DeviceRow, nowMs: number): Promise<TestAlertReply['outcome']> {
-    const { pushToken, platform } = device;
-    if (pushToken === null) return 'no_token';
-    const result = await this.senders.get(platform)!.send(pushToken, testPush(device, nowMs));
-    if (result === 'dead_token') await forgetTokens(this.deps.store.db, [pushToken]);
-    if (typeof result === 'string') return result;
-    this.deps.warn(`A test alert failed: ${result.message}`);
-    return 'failed';
+    return this.deps.lanes[device.platform].sendTest(device, nowMs);
   }
 
   async health(): Promise<AlertHealth> {
     const { db } = this.deps.store;
     const queue = await promptly(queueState(db, this.time.wallMs, RECENT_MS));
-    const fault = this.leading ? this.ownFault() : await promptly(loadNote<string>(db, FAULT_NOTE));
+    const fault = await (this.leading
+      ? this.firstOfLanes('fault')
+      : promptly(loadNote<string>(db, FAULT_NOTE)));
     const isOverdue = (queue.oldestWaitingSeconds ?? 0) > OVERDUE_AFTER_SECONDS;
     return {
       ...queue,
       fault: fault ?? (isOverdue ? 'An alert has waited over 5 minutes' : null),
-      storeError: this.checkError ?? this.lanes.find((lane) => lane.storeError)?.storeError ?? null,
+      storeError: this.checkError ?? (await this.firstOfLanes('storeError')),
     };
   }
 
@@ -138,11 +132,12 @@ export class AlertService {
     let issued = 0;
     try {
       const sky = (this.sky = await skyOfRun(run, part));
+      await this.toLanes((lane) => lane.follow(sky, this.time.nowMs));
       const moment = { sky, frameMs, ancestry: run.ancestry, nowMs, wallMs };
       const isOutdated = freshnessOf(frameMs, nowMs) === 'outdated';
       for await (const stored of isOutdated ? [] : checkFrame(store, moment)) {
         issued += stored;
-        if (stored > 0) for (const lane of this.lanes) lane.wake();
+        if (stored > 0) void Promise.allSettled(this.lanes.map((lane) => lane.wake()));
         // The next leader repeats the check.
         if (this.leading?.signal.aborted) break;
       }
@@ -154,8 +149,12 @@ export class AlertService {
     return issued;
   }
 
-  private ownFault(): string | null {
-    for (const [platform, { fault }] of this.senders) if (fault) return `${platform}: ${fault}`;
-    return null;
+  private toLanes<T>(call: (lane: Lane) => Promise<T>): Promise<T[]> {
+    return Promise.all(this.lanes.map(call));
+  }
+
+  private async firstOfLanes(kind: 'fault' | 'storeError'): Promise<string | null> {
+    const healths = await this.toLanes((lane) => lane.health());
+    return healths.find((health) => health[kind])?.[kind] ?? null;
   }
 }

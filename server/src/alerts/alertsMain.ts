@@ -4,28 +4,30 @@ import { workerData } from 'node:worker_threads';
 import { wallClock } from '../clock.ts';
 import { answerCalls, callableThread } from '../entries.ts';
 import { recordingSender } from '../push/recording.ts';
-import type { Sender } from '../push/sender.ts';
+import type { Platform } from '../push/sender.ts';
 import { openStore } from '../store/openStore.ts';
 import { AlertService, type AlertHost, type AlertThreadData } from './alertService.ts';
+import { Lane } from './lane.ts';
+import type { LaneThreadData } from './laneMain.ts';
 
 const { address, accounts, mode } = workerData as AlertThreadData;
+const warn = (line: string): void => host.warn(line);
+const deps = { store: await openStore(address), mode, wallNow: wallClock.now, warn };
 
-const senderFor = (account?: object): Sender =>
-  account
-    ? callableThread<Sender>('push/senderMain.ts', { workerData: account })
-    : recordingSender();
+function laneFor(platform: Platform, account?: LaneThreadData['account']): Lane {
+  if (!account) return new Lane({ ...deps, platform, sender: recordingSender() });
+  const data: LaneThreadData = { address, mode, platform, account };
+  return callableThread<Lane>('alerts/laneMain.ts', { workerData: data }, { warn });
+}
 
 const host: AlertHost = answerCalls(
   new AlertService({
-    store: await openStore(address),
-    senders: {
-      ios: senderFor(accounts.ios),
-      android: senderFor(accounts.android),
-      web: senderFor(),
+    ...deps,
+    lanes: {
+      ios: laneFor('ios', accounts.ios),
+      android: laneFor('android', accounts.android),
+      web: laneFor('web'),
     },
-    mode,
-    wallNow: wallClock.now,
     part: (key) => host.part(key),
-    warn: (line) => host.warn(line),
   }),
 );

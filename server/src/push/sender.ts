@@ -33,4 +33,3 @@ export interface Sender {
 }
 
 export type Platform = DeviceBody['platform'];
-export type Senders = Record<Platform, Sender>;

@@ -1,12 +1,14 @@
 import { offsetByKm } from '@storm-alert/domain';
 import { sql } from 'kysely';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { TURIN } from '../../../domain/tests/cells.ts';
-import { IN_FLIGHT } from '../../src/alerts/lane.ts';
+import { IN_FLIGHT, Lane } from '../../src/alerts/lane.ts';
+import { callableThread } from '../../src/entries.ts';
 import { deviceWith } from '../support/client.ts';
 import { storeCrowd } from '../support/crowd.ts';
 import { serveHere } from '../support/inProcess.ts';
+import { scratchFolder } from '../support/scratch.ts';
 import { onEachStore } from '../support/stores.ts';
 import { serveWithPush } from '../support/withPush.ts';
 
@@ -122,4 +124,28 @@ it('fails only the push whose sender throws', async () => {
     [{ outcome: 'failed' }],
     [{ outcome: 'delivered' }],
   ]);
+});
+
+it('fails only the calls that a lane’s thread had when it died, and starts another', async () => {
+  const options = { workerData: null };
+  const lane = callableThread('alerts/laneMain.ts', options);
+  onTestFinished(() => lane.terminate());
+  await expect(lane.health()).rejects.toThrow(TypeError);
+  options.workerData = { address: { folder: scratchFolder() }, account: { topic: 'app' } };
+  expect(await lane.health()).toEqual({ fault: null, storeError: null });
+});
+
+it('sends what waits when a lane that died has started again, without a new frame', async () => {
+  let die;
+  vi.spyOn(Lane.prototype, 'serve').mockReturnValueOnce(new Promise((_, reject) => (die = reject)));
+  // The frame is lost with the thread.
+  vi.spyOn(Lane.prototype, 'follow').mockResolvedValueOnce();
+  onTestFinished(() => vi.restoreAllMocks());
+  const server = await serveHere();
+  const device = await deviceWith(server, [TURIN]);
+  await server.publish(0, [over(TURIN)], { sent: false });
+  expect(await server.waiting()).toHaveLength(1);
+  die(new Error('its thread ended'));
+  await server.allSent();
+  expect(server.pushesTo(device)).toHaveLength(1);
 });

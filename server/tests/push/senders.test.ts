@@ -7,7 +7,6 @@ import tls from 'node:tls';
 
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { callableThread } from '../../src/entries.ts';
 import { pushWarning, readPushAccounts } from '../../src/push/accounts.ts';
 import { readSettings } from '../../src/settings.ts';
 import { listen, relayTo } from '../support/loopback.ts';
@@ -255,13 +254,4 @@ it('takes key files as Windows saves them, and says which phones are left out', 
     expect.stringContaining('no phone'),
     expect.stringContaining('no iPhone'),
   ]);
-});
-
-it('fails only the pushes that a sender’s thread had when it died, and starts another', async () => {
-  const options = { workerData: null };
-  const sender = callableThread('push/senderMain.ts', options);
-  onTestFinished(() => sender.terminate());
-  await expect(sender.send('not a token', payload())).rejects.toThrow(TypeError);
-  options.workerData = { topic: 'app.stormalert' };
-  expect(await sender.send('not a token', payload())).toBe('dead_token');
 });

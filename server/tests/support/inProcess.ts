@@ -2,6 +2,7 @@ import { MINUTE_MS, toIso } from '@storm-alert/domain';
 import { expect, onTestFinished } from 'vitest';
 
 import { AlertService } from '../../src/alerts/alertService.ts';
+import { Lane } from '../../src/alerts/lane.ts';
 import { wallClock } from '../../src/clock.ts';
 import { createFeed } from '../../src/feeds/createFeed.ts';
 import { ingestHere } from '../../src/leader/ingest.ts';
@@ -39,14 +40,14 @@ export async function serveHere({
     store,
     log,
     accounts: {},
-    startAlerts: (host) =>
-      new AlertService({
-        ...host,
-        store,
-        mode: choice.mode,
-        wallNow,
-        senders: { ios: recording, android: recording, web: recording, ...senders },
-      }),
+    startAlerts(host) {
+      const deps = { ...host, store, mode: choice.mode, wallNow };
+      const lanes = ['ios', 'android', 'web'].map((platform) => [
+        platform,
+        new Lane({ ...deps, platform, sender: senders[platform] ?? recording }),
+      ]);
+      return new AlertService({ ...deps, lanes: Object.fromEntries(lanes) });
+    },
     ingest: ingestHere(choice.mode, createFeed(choice, { settings, log, clock }), log),
     wallNow,
   });
