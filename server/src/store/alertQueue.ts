@@ -18,7 +18,7 @@ const outcomeIs = (outcome: AlertOutcome): RawBuilder<boolean> =>
 
 /**
  * The next phones that are not taken, each as all the alerts that wait for it, oldest first. The
- * soonest ETA goes first, then a push that sounds, then the stronger cell, whatever their frame.
+ * soonest arrival goes first, then a push that sounds, then the stronger cell, whatever their frame.
  */
 export async function waitingPhones(
   { db, isAmong }: Store,
@@ -32,7 +32,7 @@ export async function waitingPhones(
     .where('platform', '=', platform)
     .where(outcomeIs('waiting'))
     .where(({ not, parens }) => not(parens(isAmong('deviceId', [...taken]))))
-    .orderBy('etaMinutes')
+    .orderBy('contactMs')
     .orderBy('quiet')
     .orderBy('intensity', 'desc')
     .orderBy('serial')

@@ -37,6 +37,24 @@ onEachStore((emptyStore) => {
     expect(order.slice(0, IN_FLIGHT)).toEqual(expect.arrayContaining(urgent));
   });
 
+  it('sends a strong storm that is minutes away before a very strong one with the same ETA', async () => {
+    const server = await serveHere({ address: await emptyStore() });
+    const storms = (minutes) => [
+      over(offsetByKm(TURIN, 0.8 * minutes - 28, 0)),
+      over(offsetByKm(TURIN, 0.8 * minutes - 37, -60), 60),
+    ];
+    await server.publish(-5, storms(-5));
+    const devices = [
+      await deviceWith(server, [TURIN]),
+      await deviceWith(server, [offsetByKm(TURIN, 0, -60)]),
+    ];
+    await server.publish(0, storms(0));
+    expect(server.pushes).toMatchObject([
+      { token: devices[0].token, payload: { alert: { intensity: 3, etaMinutes: 30 } } },
+      { token: devices[1].token, payload: { alert: { intensity: 4, etaMinutes: 30 } } },
+    ]);
+  });
+
   it('sends what waited through an outage as one push, true of the newest frame', async () => {
     const server = await serve();
     const both = await deviceWith(server, [TURIN, { ...ASTI, name: 'Asti' }]);

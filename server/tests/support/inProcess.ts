@@ -61,6 +61,7 @@ export async function serveHere({
     stop,
     log,
     address,
+    pushes: recording.messages,
     pushesTo: ({ token }) =>
       recording.messages.filter((message) => message.token === token).map(({ payload }) => payload),
   };

@@ -9,7 +9,7 @@ export function whatWasSaid(dialect: Dialect): Migration {
     await sql`alter table devices drop column "quietChannel"`.execute(db);
     await sql`drop index "alertsWaiting"`.execute(db);
     await sql`create index "alertsWaiting"
-      on alerts (platform, "etaMinutes", quiet, intensity desc, serial)
+      on alerts (platform, "contactMs", quiet, intensity desc, serial)
       where outcome = 'waiting'`.execute(db);
     await sql`drop index "devicesUnreachable"`.execute(db);
     await sql`create index "devicesUnreachable" on devices ("heardMs")
