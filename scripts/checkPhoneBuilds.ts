@@ -49,6 +49,7 @@ export async function exportPhoneBundles(): Promise<void> {
     '--output-dir',
     'dist/phone',
     '--dump-assetmap',
+    '--no-minify',
     ...bytecode,
   ]);
   const assets: Record<string, { name: string; type: string }> = JSON.parse(

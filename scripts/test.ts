@@ -29,15 +29,15 @@ type Series = Record<string, () => unknown>;
 const SERIES: Series[] = [
   {
     'Looking for Chromium': provideChromium,
-    'Checking types': () => run('tsc && tsc -p mobile'),
     // Software WebGL takes about two cores for each page.
     'Testing in Chromium': () => vitest('browser', '--maxWorkers 50%'),
+    'Testing the phone’s modules': () => run('jest', MOBILE),
   },
   {
     'Checking the format': () => run('prettier --check --log-level warn .'),
     Linting: () => run('eslint --max-warnings 0 .'),
+    'Checking types': () => run('tsc && tsc -p mobile'),
     'Testing the domain, the server and the app’s logic': () => vitest('unit'),
-    'Testing the phone’s modules': () => run('jest', MOBILE),
     'Generating the native projects': checkPrebuild,
     'Bundling for iOS and Android': exportPhoneBundles,
   },

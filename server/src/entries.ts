@@ -20,18 +20,18 @@ function buildOfSource(): string {
 }
 
 /** The build puts every entry beside this code. */
-function pathOf(entry: string): string {
+export function builtPathOf(entry: string): string {
   folder ??= import.meta.url.endsWith('.ts') ? buildOfSource() : import.meta.dirname;
   return join(folder, `${basename(entry, '.ts')}.js`);
 }
 
 /** `entry` is a path from this folder, such as `leader/threadMain.ts`. */
 export function startThread(entry: string, options: WorkerOptions = {}): Worker {
-  return new Worker(pathOf(entry), { execArgv: [], ...options });
+  return new Worker(builtPathOf(entry), { execArgv: [], ...options });
 }
 
 export function startProcess(entry: string, options: ForkOptions): ChildProcess {
-  return fork(pathOf(entry), { execArgv: [], ...options });
+  return fork(builtPathOf(entry), { execArgv: [], ...options });
 }
 
 type Functions = Record<string, (...args: unknown[]) => unknown>;

@@ -1,14 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { rmSync } from 'node:fs';
-import { join } from 'node:path';
 
-import { buildServer } from '../../../scripts/buildServer.ts';
-import { ROOT } from '../../../scripts/expo.ts';
+import { builtPathOf } from '../../src/entries.ts';
 
-const BUILD = join(ROOT, `.cache/servers/${process.pid}`);
 const FEEDS = ['DPC', 'ARPA', 'OPERA', 'METEOHUB', 'ESOH'];
-let built;
 
 /** Every live feed's setting, pointed at one address. */
 export const feedsAt = (url) =>
@@ -25,10 +20,7 @@ export async function spawnCommand(args, env = {}, wrapper = []) {
   ) {
     throw new Error('A test must name a feed, or point every live feed at its own server');
   }
-  await (built ??= buildServer(BUILD).then(() =>
-    process.once('exit', () => rmSync(BUILD, { recursive: true, force: true })),
-  ));
-  const [program, ...rest] = [...wrapper, process.execPath, join(BUILD, 'storm-alert.js'), ...args];
+  const [program, ...rest] = [...wrapper, process.execPath, builtPathOf('storm-alert'), ...args];
   const child = spawn(program, rest, {
     env: {
       PATH: process.env.PATH,
