@@ -1,4 +1,4 @@
-// `npm test`: two series of checks, side by side. No check starts after one has failed.
+// `npm test`: three series of checks, side by side. No check starts after one has failed.
 import { spawn } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -31,15 +31,15 @@ const SERIES: Series[] = [
     'Looking for Chromium': provideChromium,
     // Software WebGL takes about two cores for each page.
     'Testing in Chromium': () => vitest('browser', '--maxWorkers 50%'),
-    'Testing the phone’s modules': () => run('jest', MOBILE),
   },
+  { 'Testing the domain, the server and the app’s logic': () => vitest('unit') },
   {
     'Checking the format': () => run('prettier --check --log-level warn .'),
     Linting: () => run('eslint --max-warnings 0 .'),
     'Checking types': () => run('tsc && tsc -p mobile'),
-    'Testing the domain, the server and the app’s logic': () => vitest('unit'),
     'Generating the native projects': checkPrebuild,
     'Bundling for iOS and Android': exportPhoneBundles,
+    'Testing the phone’s modules': () => run('jest', MOBILE),
   },
 ];
 
