@@ -13,7 +13,7 @@ const OVER_KM = 1.8;
 /** The ground under storms, then its parts that are strong, and very strong. */
 export type StormGround = readonly Ground[];
 
-export function stormGroundOf({ levels }: Contours): StormGround {
+export function stormGroundOf({ levels }: Pick<Contours, 'levels'>): StormGround {
   const [moderate = [], ...stronger] = levels.slice(STORM_LEVEL - 1).map(groundOfContour);
   return [moderate.filter((patch) => patchKm2(patch) >= STORM_KM2), ...stronger];
 }
@@ -40,7 +40,7 @@ export function skyOf(
   cells: readonly StormCell[],
   observedMs: number,
   unobserved: readonly Polygon[] = [],
-  contours: Contours | null = null,
+  contours: Pick<Contours, 'levels'> | null = null,
   chance: Uint8Array | null = null,
 ): Sky {
   return {

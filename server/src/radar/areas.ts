@@ -44,9 +44,10 @@ const IN_COVERAGE = pixelsInside(COVERAGE.coordinates);
 /** The share of the coverage that a field observes, from 0 to 1. */
 export function seenShare(field: Field): number {
   let [seen, all] = [0, 0];
-  for (let i = 0; i < GRID.size; i++) {
-    all += IN_COVERAGE[i]!;
-    if (field[i] !== UNOBSERVED) seen += IN_COVERAGE[i]!;
+  for (let i = 0; i < field.length; i++) {
+    if (!IN_COVERAGE[i]) continue;
+    all++;
+    if (field[i] !== UNOBSERVED) seen++;
   }
   return seen / all;
 }

@@ -17,7 +17,7 @@ export function mosaic(
   opera: Field | undefined,
 ): Field {
   const field = new Uint8Array(GRID.size);
-  for (let i = 0; i < GRID.size; i++) {
+  for (let i = 0; i < field.length; i++) {
     let code = national?.[i] ?? UNOBSERVED;
     if (code === UNOBSERVED) for (const volume of volumes) code = higher(code, volume.field[i]!);
     if (opera && (!IN_ITALY[i] || (code === UNOBSERVED && opera[i]! >= LEAST_FOREIGN_ECHO)))

@@ -93,8 +93,9 @@ function trace(
 
 function windowAround(values: Uint8Array, edge: number): PixelBox | null {
   let [left, top, right, bottom] = [Infinity, Infinity, -1, -1];
-  for (let row = 0, i = 0; row < GRID.height; row++) {
-    for (let col = 0; col < GRID.width; col++, i++) {
+  const { width, height } = GRID;
+  for (let row = 0, i = 0; row < height; row++) {
+    for (let col = 0; col < width; col++, i++) {
       if (values[i]! <= edge) continue;
       left = Math.min(left, col);
       right = Math.max(right, col);
@@ -130,8 +131,8 @@ function unobservedArea(field: Field): PackedArea {
 /** About a kilometre. Round figures compress better. */
 const toKm = (degrees: number): number => Math.round(degrees * 100) / 100;
 
-/** A frame's four levels and its unobserved ground, as curves that stay smooth when enlarged. */
-export function traceContours(field: Field): Contours {
+/** A frame's four levels, as curves that stay smooth when enlarged. */
+export function traceLevels(field: Field): Pick<Contours, 'levels'> {
   const strength = lookUp(field, STRENGTH_OF_CODE);
   const surface = {
     values: strength,
@@ -145,6 +146,13 @@ export function traceContours(field: Field): Contours {
       const window = windowAround(strength, edge);
       return window ? trace(surface, edge, window) : [];
     }),
+  };
+}
+
+/** All that the Map draws of a frame as shapes. */
+export function traceContours(field: Field): Contours {
+  return {
+    ...traceLevels(field),
     unobserved: unobservedArea(field),
     rain: coarseOutlines(field, RAINING, UNOBSERVED - 1).map(({ coordinates }) =>
       coordinates.map((ring) =>

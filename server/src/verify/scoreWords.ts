@@ -8,7 +8,7 @@ import {
 } from '@storm-alert/domain';
 
 import { unobservedOf } from '../radar/unobserved.ts';
-import { traceContours } from '../tiles/traceContours.ts';
+import { traceLevels } from '../tiles/traceContours.ts';
 import { ALERT_RULE, type Forecast } from './replay.ts';
 import type { Scores } from './tally.ts';
 
@@ -29,7 +29,7 @@ export function scoreWords(
   planes: Uint8Array,
   before: Figures | undefined,
 ): Figures {
-  const sky = skyOf(cells, timeMs, unobservedOf(field), traceContours(field), planes);
+  const sky = skyOf(cells, timeMs, unobservedOf(field), traceLevels(field), planes);
   const reader = { language: 'en', timeZone: 'UTC', nowMs: timeMs + READ_AFTER_MS } as const;
   const chances = towns.map(({ lat, lon }, town) => {
     const outlook = outlookOf(sky, { lat, lon, radiusKm: ALERT_RULE.radiusKm });
