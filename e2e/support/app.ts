@@ -20,6 +20,8 @@ export async function newPhone(options: BrowserContextOptions = {}): Promise<Pag
   });
   onTestFinished(() => context.close());
   context.setDefaultTimeout(60_000);
+  // Software WebGL pays for each pixel, so the map gets a quarter of them. The layout is unchanged.
+  await context.addInitScript('devicePixelRatio = 0.5');
   return context.newPage();
 }
 

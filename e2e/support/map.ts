@@ -63,7 +63,8 @@ export async function watchColours(page: Page, point: Point) {
   ).evaluateHandle((map, at) => {
     const seen = [];
     map.on('render', () => {
-      const [gl, { x, y }] = [map.getCanvas().getContext('webgl2'), map.project(at)];
+      const gl = map.getCanvas().getContext('webgl2');
+      const { x, y } = map.project(at).mult(devicePixelRatio);
       const pixel = new Uint8Array(4);
       gl.readPixels(x, gl.drawingBufferHeight - y, 1, 1, gl.RGBA, gl.UNSIGNED_BYTE, pixel);
       seen.push({ red: pixel[0], green: pixel[1], blue: pixel[2] });

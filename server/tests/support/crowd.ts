@@ -23,8 +23,8 @@ export function deviceRow(settings) {
 
 export function placeRow({ id: deviceId, minIntensity }, { lat, lon, radiusKm = 10 }) {
   const at = '2026-07-11T14:00:00.000Z';
-  const place = { id: randomUUID(), name: 'Home', alertsOn: 1, createdAt: at, updatedAt: at };
-  return { ...place, deviceId, minIntensity, lat, lon, radiusKm };
+  const saved = { name: 'Home', alertsOn: 1, createdAt: at, updatedAt: at };
+  return { id: randomUUID(), deviceId, minIntensity, lat, lon, radiusKm, ...saved };
 }
 
 /** Stores devices that each watch the spot, and resolves to their tokens, sorted. */

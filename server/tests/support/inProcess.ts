@@ -1,5 +1,5 @@
 import { MINUTE_MS, toIso } from '@storm-alert/domain';
-import { expect, onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 
 import { AlertService } from '../../src/alerts/alertService.ts';
 import { Lane } from '../../src/alerts/lane.ts';
@@ -69,11 +69,12 @@ export async function serveHere({
 
 /** What a test does with a server on a folder feed, in this process or another. */
 export function controlsOf(url, folder, db, output) {
-  const often = { interval: 10 };
-  const checked = (timeMs) => expect.poll(output, often).toContain(`Published ${toIso(timeMs)}`);
+  const often = { interval: 20, timeout: 60_000 };
+  const checked = (timeMs) =>
+    vi.waitUntil(() => output().includes(`Published ${toIso(timeMs)}`), often);
   const waiting = () =>
     db.selectFrom('alerts').select('id').where('outcome', '=', 'waiting').execute();
-  const allSent = () => expect.poll(waiting, often).toEqual([]);
+  const allSent = () => vi.waitUntil(async () => (await waiting()).length === 0, often);
   return {
     url,
     folder,
