@@ -67,24 +67,24 @@ function trace(
 ): PackedArea {
   const { left, top, width, height } = window;
   const above = new Float32Array(width * height).fill(beyond - edge);
-  const inside: number[] = [];
+  const inside = new Uint8Array(above.length);
   const [fromCol, toCol] = [Math.max(0, left), Math.min(GRID.width, left + width)];
   for (let row = Math.max(0, top); row < Math.min(GRID.height, top + height); row++) {
+    const [inGrid, inWindow] = [row * GRID.width, (row - top) * width - left];
     for (let col = fromCol; col < toCol; col++) {
-      const [i, at] = [row * GRID.width + col, (row - top) * width + col - left];
-      above[at] = soft[i]! - edge;
-      if (values[i]! > edge) inside.push(at);
+      above[inWindow + col] = soft[inGrid + col]! - edge;
+      if (values[inGrid + col]! > edge) inside[inWindow + col] = 1;
     }
   }
-  const lifted = inside.map(
-    (at) =>
-      -CORE_LIFT *
-      Math.min(above[at - 1]!, above[at + 1]!, above[at - width]!, above[at + width]!, above[at]!),
-  );
-  inside.forEach((at, index) => (above[at] = Math.max(above[at]!, lifted[index]!)));
+  const lifted = above.slice();
+  for (let i = 0; i < inside.length; i++) {
+    if (!inside[i]) continue;
+    const around = Math.min(above[i - 1]!, above[i + 1]!, above[i - width]!, above[i + width]!);
+    lifted[i] = Math.max(above[i]!, -CORE_LIFT * Math.min(around, above[i]!));
+  }
   return contours()
     .size([width, height])
-    .contour(above as unknown as number[], 0)
+    .contour(lifted as unknown as number[], 0)
     .coordinates.map((rings) =>
       rings.map((ring) => packed(ring, window, tolerancePx)).filter((ring) => ring.length >= 6),
     )
