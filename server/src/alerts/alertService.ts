@@ -102,7 +102,7 @@ export class AlertService {
 
   async standBy(): Promise<void> {
     this.leading?.abort();
-    await this.toLanes((lane) => lane.standBy());
+    this.tellLanes((lane) => lane.standBy());
   }
 
   async sendTest(device: DeviceRow, nowMs: number): Promise<TestAlertReply['outcome']> {
@@ -132,12 +132,12 @@ export class AlertService {
     let issued = 0;
     try {
       const sky = (this.sky = await skyOfRun(run, part));
-      await this.toLanes((lane) => lane.follow(sky, this.time.nowMs));
+      this.tellLanes((lane) => lane.follow(sky, this.time.nowMs));
       const moment = { sky, frameMs, ancestry: run.ancestry, nowMs, wallMs };
       const isOutdated = freshnessOf(frameMs, nowMs) === 'outdated';
       for await (const stored of isOutdated ? [] : checkFrame(store, moment)) {
         issued += stored;
-        if (stored > 0) void Promise.allSettled(this.lanes.map((lane) => lane.wake()));
+        if (stored > 0) this.tellLanes((lane) => lane.wake());
         // The next leader repeats the check.
         if (this.leading?.signal.aborted) break;
       }
@@ -149,12 +149,13 @@ export class AlertService {
     return issued;
   }
 
-  private toLanes<T>(call: (lane: Lane) => Promise<T>): Promise<T[]> {
-    return Promise.all(this.lanes.map(call));
+  /** A lane that is down holds up no other. `serve` reports it and starts it again. */
+  private tellLanes(call: (lane: Lane) => Promise<void>): void {
+    void Promise.allSettled(this.lanes.map(call));
   }
 
   private async firstOfLanes(kind: 'fault' | 'storeError'): Promise<string | null> {
-    const healths = await this.toLanes((lane) => lane.health());
+    const healths = await Promise.all(this.lanes.map((lane) => lane.health()));
     return healths.find((health) => health[kind])?.[kind] ?? null;
   }
 }

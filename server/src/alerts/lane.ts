@@ -55,7 +55,7 @@ export class Lane {
     this.time = new ServerTime(deps.mode, deps.wallNow);
   }
 
-  /** Nothing is sent before this, nor after `standBy` until it comes again. */
+  /** After each `serve`, nothing is sent until this has brought a frame. */
   async follow(sky: Sky, nowMs: number): Promise<void> {
     this.sky = sky;
     this.time.follow(nowMs);
@@ -89,7 +89,7 @@ export class Lane {
   /** Sends until `standBy`, then waits for the pushes in flight. */
   async serve(): Promise<void> {
     const { store, platform, warn } = this.deps;
-    this.isServing = true;
+    [this.isServing, this.sky] = [true, undefined];
     for (let last = false; !last;) {
       last = !this.isServing && this.flying === 0;
       this.idleRest = new AbortController();
@@ -107,7 +107,7 @@ export class Lane {
       if (isBusy) await wait(REST_MS.busy);
       else await wallClock.sleep(REST_MS.idle, this.idleRest.signal);
     }
-    [this.sky, this.storeError] = [undefined, null];
+    this.storeError = null;
   }
 
   private async save(): Promise<void> {
