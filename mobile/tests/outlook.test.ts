@@ -244,6 +244,13 @@ it('knows when a storm was last in the radius, once none is', () => {
   expect([-30, -10, 30].map(lastMs)).toEqual([at(-20), null, null]);
 });
 
+it('works a place’s outlook out once, though each screen has its own copy of the place', () => {
+  const knowledge = knowing([stormAt(-20)]);
+  const [first, second] = [0, 1].map(() => reportOf(knowledge, place('Home')).outlook);
+  expect(first.state).toBe('near');
+  expect(second).toBe(first);
+});
+
 it('gives no time since the last storm while a later frame is missing', () => {
   const run = loadedRun(0, { cellsAt: passing(-30) });
   const lastMsWithout = (minutes) => {

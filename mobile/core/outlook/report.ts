@@ -4,7 +4,6 @@ import {
   best,
   freshnessOf,
   MINUTE_MS,
-  outlookOf,
   outlookWords,
   PHRASES,
   rankOf,
@@ -15,7 +14,8 @@ import {
   type Target,
   type Words,
 } from '@storm-alert/domain';
-import { weakMapMemoize } from 'reselect';
+
+import { outlookAt } from './sky.ts';
 
 /** A saved place, or the current position, which has no name. */
 export interface Watched extends Target {
@@ -74,13 +74,10 @@ export function radarlessWords({ reader, radarMs, loading }: Knowledge): Words {
   return { mood: 'unknown', headline: seen.noRadar, lines: [{ text: limit.notRuledOut }], asOf };
 }
 
-/** Worked out once a frame, however many screens show the place. */
-const keptOutlook = weakMapMemoize(outlookOf);
-
 export function reportOf(knowledge: Knowledge, place: Watched): Report {
   const { sky, reader } = knowledge;
   const alert = alertNewerThanRadar(knowledge, place);
-  const outlook = alert ? alert.said : sky && keptOutlook(sky, place);
+  const outlook = alert ? alert.said : sky && outlookAt(sky, place);
   if (outlook)
     return { place, outlook, words: outlookWords(outlook, reader), rank: rankOf(outlook) };
   return alert

@@ -3,7 +3,6 @@ import {
   gapToGround,
   groundOfContour,
   levelOver,
-  outlookOf,
   SLOT_MS,
   stormGroundOf,
   unobservedAirAt,
@@ -17,6 +16,7 @@ import {
 import { weakMapMemoize } from 'reselect';
 
 import { ready, type Frame } from '../radar/run.ts';
+import { outlookAt } from './sky.ts';
 
 /** The place itself at one stop. */
 export interface Bar {
@@ -45,7 +45,7 @@ export function stripOf(
   sky: Sky | null,
 ): (Bar | null)[] {
   const curve = chanceAt(sky?.chance, target);
-  const motionKnown = sky && outlookOf(sky, target).storm?.motion !== 'unknown';
+  const motionKnown = sky && outlookAt(sky, target).storm?.motion !== 'unknown';
   const knownUntilMs = motionKnown ? (unobservedAirAt(sky, target)?.fromMs ?? Infinity) : 0;
   return frames.map((frame) => {
     if (!frame) return null;
