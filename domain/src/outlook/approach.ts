@@ -14,7 +14,11 @@ const SLOW_KMH = 5;
 const LEAVING_MINUTES = 15;
 
 /** When the outline first comes within the radius, by the rule that raises alerts. */
-export function contactMsOf(sky: Sky, course: Course, target: Target): number | undefined {
+export function contactMsOf(
+  sky: Pick<Sky, 'observedMs'>,
+  course: Course,
+  target: Target,
+): number | undefined {
   if (!mayBeWithin(course.bounds, target, target.radiusKm)) return undefined;
   const minutes = contactMinutes(course, target.lat, target.lon, target.radiusKm);
   return minutes < Infinity ? sky.observedMs + Math.floor(minutes) * MINUTE_MS : undefined;

@@ -103,6 +103,6 @@ export function outlookOf(sky: Sky, target: Target): Outlook {
 }
 
 /** Whether a storm is in the radius, or on a track into it. */
-export function isStormDue({ state }: Outlook): boolean {
+export function isStormDue({ state }: Pick<Outlook, 'state'>): boolean {
   return state === 'overhead' || state === 'edge' || state === 'near';
 }

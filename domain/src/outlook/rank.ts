@@ -1,6 +1,6 @@
 import { HAIL_LEVEL } from '../cells/intensity.ts';
 import { MINUTE_MS } from '../time/time.ts';
-import { NOTABLE_CHANCE } from './outlook.ts';
+import { isStormDue, NOTABLE_CHANCE } from './outlook.ts';
 import type { Outlook } from './schema.ts';
 
 const SOON_MS = 20 * MINUTE_MS;
@@ -13,7 +13,7 @@ export function rankOf({ state, chance, worst, fromMs, observedMs }: Outlook): n
   const weight = worst === HAIL_LEVEL ? 2 : 1;
   if (state === 'overhead') return weight;
   if (state === 'clear') return 0;
-  if (state !== 'near' && state !== 'edge') return weight * (chance ?? 0);
+  if (!isStormDue({ state })) return weight * (chance ?? 0);
   const rank = weight * Math.max(NOTABLE_CHANCE, chance ?? USUAL_CHANCE);
   // Hail that leaves time to act does not come before a storm that is over someone.
   return (fromMs ?? Infinity) <= observedMs + SOON_MS ? rank : Math.min(rank, ALMOST_CERTAIN);

@@ -1,13 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-import {
-  ALERT_INTENSITIES,
-  contactMinutes,
-  KM_PER_DEGREE,
-  kmPerDegreeLon,
-  MINUTE_MS,
-  type Course,
-} from '@storm-alert/domain';
+import { ALERT_INTENSITIES, contactMsOf, type Course } from '@storm-alert/domain';
 
 import { addAlerts, loadSubscribers, saveAlertCells } from '../store/newAlerts.ts';
 import type { Store } from '../store/store.ts';
@@ -34,16 +27,13 @@ export function matchTargets(
   frameMs: number,
 ): Threatened[] {
   const found: Threatened[] = [];
-  for (const { deviceId, lat, lon, radiusKm, minIntensity } of targets) {
-    const [latReach, lonReach] = [radiusKm / KM_PER_DEGREE, radiusKm / kmPerDegreeLon(lat)];
+  const frame = { observedMs: frameMs };
+  for (const target of targets) {
+    const { deviceId, minIntensity } = target;
     for (const course of courses) {
-      const { bounds } = course;
-      if (lat + latReach < bounds[1] || lat - latReach > bounds[3]) continue;
-      if (lon + lonReach < bounds[0] || lon - lonReach > bounds[2]) continue;
       if (course.cell.intensity < minIntensity) continue;
-      const contactMs =
-        frameMs + Math.floor(contactMinutes(course, lat, lon, radiusKm)) * MINUTE_MS;
-      if (contactMs === Infinity) continue;
+      const contactMs = contactMsOf(frame, course, target);
+      if (contactMs === undefined) continue;
       if (found.at(-1)?.deviceId !== deviceId)
         found.push({ deviceId, courses: new Set(), contactMs });
       const device = found.at(-1)!;

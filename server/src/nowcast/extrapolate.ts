@@ -57,11 +57,8 @@ function carry(field: Field, seenBlocks: Uint8Array, xs: Int32Array, ys: Int32Ar
           continue;
         }
         let along = (fromX - x0) * stepX + (stepX >> 1);
-        for (let to = y * width + fromX, end = y * width + toX; to < end; to++, along += stepX) {
-          const code = field[source + (along >> 16)]!;
-          // Adding 1 wraps "unobserved" round to the lowest code.
-          if (((code + 1) & 255) > ((carried[to]! + 1) & 255)) carried[to] = code;
-        }
+        for (let to = y * width + fromX, end = y * width + toX; to < end; to++, along += stepX)
+          carried[to] = higher(carried[to]!, field[source + (along >> 16)]!);
       }
     }
   }
