@@ -38,11 +38,14 @@ export function saveRun(
       .deleteFrom('parts')
       .where('key', 'not in', [...parts.keys(), ...(previous ? keysIn(previous.json) : [])])
       .execute();
-    await trx
-      .insertInto('parts')
-      .values([...parts].map(([key, bytes]) => ({ key, bytes: Buffer.from(bytes) })))
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+    const stored = await trx.selectFrom('parts').select('key').execute();
+    const fresh = [...parts].filter(([key]) => !stored.some((part) => part.key === key));
+    if (fresh.length > 0)
+      await trx
+        .insertInto('parts')
+        .values(fresh.map(([key, bytes]) => ({ key, bytes: Buffer.from(bytes) })))
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
     return (
       await trx.insertInto('runs').values({ json }).returning('serial').executeTakeFirstOrThrow()
     ).serial;
