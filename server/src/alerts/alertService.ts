@@ -13,7 +13,7 @@ import { purge } from '../store/purge.ts';
 import { promptly, type Store } from '../store/store.ts';
 import type { DeviceRow } from '../store/tables.ts';
 import { checkFrame } from './check.ts';
-import type { Lane } from './lane.ts';
+import type { Lane, LaneHealth } from './lane.ts';
 import { RECENT_MS } from './watchedSender.ts';
 
 const FAULT_NOTE = 'push fault';
@@ -88,7 +88,7 @@ export class AlertService {
       ),
       regularly('The purge', () => purge(store.db, wallNow()).finally(store.scrub)),
       regularly('Noting the push fault', async () =>
-        saveNote(store.db, FAULT_NOTE, await this.firstOfLanes('fault')),
+        saveNote(store.db, FAULT_NOTE, (await this.lanesHealth()).fault),
       ),
       regularly('The repeated check', async () => {
         await this.checking;
@@ -112,14 +112,14 @@ export class AlertService {
   async health(): Promise<AlertHealth> {
     const { db } = this.deps.store;
     const queue = await promptly(queueState(db, this.time.wallMs, RECENT_MS));
-    const fault = await (this.leading
-      ? this.firstOfLanes('fault')
-      : promptly(loadNote<string>(db, FAULT_NOTE)));
+    const { fault, storeError } = this.leading
+      ? await this.lanesHealth()
+      : { fault: await promptly(loadNote<string>(db, FAULT_NOTE)), storeError: null };
     const isOverdue = (queue.oldestWaitingSeconds ?? 0) > OVERDUE_AFTER_SECONDS;
     return {
       ...queue,
       fault: fault ?? (isOverdue ? 'An alert has waited over 5 minutes' : null),
-      storeError: this.checkError ?? (await this.firstOfLanes('storeError')),
+      storeError: this.checkError ?? storeError,
     };
   }
 
@@ -154,8 +154,11 @@ export class AlertService {
     void Promise.allSettled(this.lanes.map(call));
   }
 
-  private async firstOfLanes(kind: 'fault' | 'storeError'): Promise<string | null> {
+  private async lanesHealth(): Promise<LaneHealth> {
     const healths = await Promise.all(this.lanes.map((lane) => lane.health()));
-    return healths.find((health) => health[kind])?.[kind] ?? null;
+    return {
+      fault: healths.find(({ fault }) => fault)?.fault ?? null,
+      storeError: healths.find(({ storeError }) => storeError)?.storeError ?? null,
+    };
   }
 }

@@ -25,7 +25,7 @@ interface Deps extends Pick<Log, 'warn'> {
   wallNow: () => number;
 }
 
-interface LaneHealth {
+export interface LaneHealth {
   /** Why its pushes are not reaching phones, if they are not. */
   fault: string | null;
   /** Why the queue cannot be read or marked, if it cannot. */
